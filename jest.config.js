@@ -1,0 +1,8 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['src', 'web', 'dev'],
+  testTimeout: 60_000,
+  transformIgnorePatterns: [
+    'node_modules/(?!(@react-native[^/]*|react-native[^/]*|@react-navigation|@shopify/flash-list|nativewind|standard-navigation|uuid)/)',
+  ],
+};
