@@ -1,0 +1,57 @@
+import type { Adapters } from '@/lib/ports/adapters';
+
+import { createFakeCamera, type FakeCameraControls } from './camera.fake';
+import { createFakeConnectivity, type FakeConnectivityControls } from './connectivity.fake';
+import { fakeDatePicker } from './datePicker.fake';
+import { createFakeDevice, type FakeDeviceControls } from './device.fake';
+import { createFakeDocuments, type FakeDocumentControls } from './document.fake';
+import { createFakeFeedback, type FakeFeedbackControls } from './feedback.fake';
+import { createFakeKeystore } from './keystore.fake';
+import { createFakeNfc, type FakeNfcControls } from './nfc.fake';
+import { createFakePhotos, type FakePhotoControls } from './photo.fake';
+import { createFakeStorage } from './storage.fake';
+
+export interface FakeControls {
+  connectivity: FakeConnectivityControls;
+  device: FakeDeviceControls;
+  feedback: FakeFeedbackControls;
+  camera: FakeCameraControls;
+  nfc: FakeNfcControls;
+  photos: FakePhotoControls;
+  documents: FakeDocumentControls;
+}
+
+/** Creates adapters that need neither a DOM nor a device library. */
+export function createFakeAdapters(): { adapters: Adapters; controls: FakeControls } {
+  const connectivity = createFakeConnectivity();
+  const device = createFakeDevice();
+  const feedback = createFakeFeedback();
+  const camera = createFakeCamera();
+  const nfc = createFakeNfc();
+  const photos = createFakePhotos();
+  const documents = createFakeDocuments();
+  return {
+    adapters: {
+      serverUrl: 'https://gearcall.example.com',
+      storage: createFakeStorage(),
+      keystore: createFakeKeystore(),
+      connectivity: connectivity.port,
+      device: device.port,
+      feedback: feedback.port,
+      camera: camera.port,
+      nfc: nfc.port,
+      photos: photos.port,
+      documents: documents.port,
+      datePicker: fakeDatePicker,
+    },
+    controls: {
+      connectivity: connectivity.controls,
+      device: device.controls,
+      feedback: feedback.controls,
+      camera: camera.controls,
+      nfc: nfc.controls,
+      photos: photos.controls,
+      documents: documents.controls,
+    },
+  };
+}

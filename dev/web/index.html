@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="theme-color" content="#0B1F36" />
+    <link rel="icon" href="data:," />
+    <title>Gearcall</title>
+  </head>
+  <body>
+    <noscript>Gearcall needs JavaScript. Turn it on and reload this page.</noscript>
+    <div id="root"></div>
+    <script type="module" src="/main.tsx"></script>
+  </body>
+</html>

@@ -1,0 +1,28 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+import type { Adapters } from '@/lib/ports/adapters';
+
+import { browserCamera } from './camera.adapter';
+import { browserConnectivity } from './connectivity.adapter';
+import { browserDatePicker } from './datePicker.adapter';
+import { browserDevice } from './device.adapter';
+import { browserDocuments } from './document.adapter';
+import { createBrowserFeedback } from './feedback.adapter';
+import { browserNfc } from './nfc.adapter';
+import { browserPhotos } from './photo.adapter';
+
+export function createBrowserAdapters(): Adapters {
+  return {
+    serverUrl: window.location.origin,
+    storage: createAsyncStorage('gearcall'),
+    keystore: null,
+    connectivity: browserConnectivity,
+    device: browserDevice,
+    feedback: createBrowserFeedback(),
+    camera: browserCamera,
+    nfc: browserNfc,
+    photos: browserPhotos,
+    documents: browserDocuments,
+    datePicker: browserDatePicker,
+  };
+}

@@ -1,0 +1,14 @@
+import '../global.css';
+import './web.css';
+
+import type { ReactNode } from 'react';
+import { createRoot } from 'react-dom/client';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+export function renderRoot(children: ReactNode): void {
+  const container = document.getElementById('root');
+  if (container === null) {
+    throw new Error('index.html has no element with id "root"');
+  }
+  createRoot(container).render(<GestureHandlerRootView>{children}</GestureHandlerRootView>);
+}
