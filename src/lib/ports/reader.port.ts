@@ -44,6 +44,14 @@ export class TagAccessError extends Error {
   }
 }
 
+/** The device accepted the link but answers in no supported protocol. */
+export class UnsupportedReaderError extends Error {
+  constructor(deviceId: string) {
+    super(`Device ${deviceId} is not a supported reader`);
+    this.name = 'UnsupportedReaderError';
+  }
+}
+
 /**
  * A configured reader. Operations run one at a time in call order, and reject on a timeout or
  * link loss. Every stream completes when the link closes.
@@ -59,9 +67,11 @@ export interface ReaderConnection {
   batteryPercent$: Observable<number>;
   /** Emits once, also to a late subscriber, when the link drops or `disconnect` is called. */
   closed$: Observable<void>;
-  /** Reads until `stopReading`. With `epc`, the reader addresses only that tag. */
+  /** Reads until `stopReading`. With `epc`, only that tag is reported. */
   startReading(epc?: string): Promise<void>;
   stopReading(): Promise<void>;
+  /** Returns the power last set, which is `powerRange.maxDbm` after connecting. */
+  getPowerDbm(): number;
   /** Clamps `powerDbm` to `powerRange`. Like the memory operations, it first stops reading. */
   setPower(powerDbm: number): Promise<void>;
   /** Sounds the reader's own beeper. `null` when the model's protocol has no such command. */
@@ -78,6 +88,6 @@ export interface ReaderPort {
   requestAccess(): Promise<BluetoothAccess>;
   /** Emits each nearby candidate once, until unsubscribed or the browser's chooser closes. */
   discoverReaders(): Observable<BluetoothDevice>;
-  /** Detects the model and configures it. Rejects when the device is no supported reader. */
+  /** Detects the model and configures it. Rejects with `UnsupportedReaderError` if unknown. */
   connect(deviceId: string): Promise<ReaderConnection>;
 }

@@ -1,0 +1,20 @@
+import type { PowerRange } from '@/lib/ports/reader.port';
+
+export type PowerPreset = 'near' | 'medium' | 'far';
+
+export const POWER_PRESETS: PowerPreset[] = ['near', 'medium', 'far'];
+
+const RANGE_FRACTIONS: Record<PowerPreset, number> = { near: 1 / 3, medium: 2 / 3, far: 1 };
+
+export function clampPower(powerDbm: number, { minDbm, maxDbm }: PowerRange): number {
+  return Math.min(maxDbm, Math.max(minDbm, Math.round(powerDbm)));
+}
+
+export function getPresetPower(preset: PowerPreset, range: PowerRange): number {
+  return clampPower(range.minDbm + (range.maxDbm - range.minDbm) * RANGE_FRACTIONS[preset], range);
+}
+
+/** Returns the preset that equals `powerDbm`, or `null` for a custom power. */
+export function findPowerPreset(powerDbm: number, range: PowerRange): PowerPreset | null {
+  return POWER_PRESETS.find(preset => getPresetPower(preset, range) === powerDbm) ?? null;
+}
