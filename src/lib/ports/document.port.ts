@@ -1,7 +1,10 @@
 export interface HtmlDocument {
   /** Without an extension. */
   fileName: string;
-  /** A complete document whose `@page` rule matches `pageSize`. */
+  /**
+   * A complete document whose `@page` rule matches `pageSize`. iOS scales to the width of the body
+   * and can ignore `@page` margins, so give the body the page width in millimetres and pad it.
+   */
   html: string;
   pageSize: { widthMm: number; heightMm: number };
 }
