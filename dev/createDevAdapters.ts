@@ -4,6 +4,8 @@ import { createFakeCamera } from './fakes/camera.fake';
 import { createFakeConnectivity } from './fakes/connectivity.fake';
 import { createFakeDocuments } from './fakes/document.fake';
 import type { FakeControls } from './fakes/fakeAdapters';
+import { createFakeKeyboard } from './fakes/fakeKeyboard';
+import { createFakeReader } from './fakes/fakeReader';
 import { createFakeFeedback } from './fakes/feedback.fake';
 import { createFakeNfc } from './fakes/nfc.fake';
 
@@ -19,6 +21,8 @@ export function createDevAdapters(platformAdapters: Adapters): {
   const documents = createFakeDocuments(platformAdapters.documents);
   const camera = createFakeCamera();
   const nfc = createFakeNfc();
+  const reader = createFakeReader();
+  const keyboard = createFakeKeyboard(platformAdapters.keyboard);
   return {
     adapters: {
       ...platformAdapters,
@@ -27,6 +31,8 @@ export function createDevAdapters(platformAdapters: Adapters): {
       documents: documents.port,
       camera: camera.port,
       nfc: nfc.port,
+      reader: reader.port,
+      keyboard: keyboard.port,
     },
     controls: {
       connectivity: connectivity.controls,
@@ -34,6 +40,8 @@ export function createDevAdapters(platformAdapters: Adapters): {
       documents: documents.controls,
       camera: camera.controls,
       nfc: nfc.controls,
+      reader: reader.controls,
+      keyboard: keyboard.controls,
     },
   };
 }

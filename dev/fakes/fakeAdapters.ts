@@ -5,6 +5,8 @@ import { createFakeConnectivity, type FakeConnectivityControls } from './connect
 import { fakeDatePicker } from './datePicker.fake';
 import { createFakeDevice, type FakeDeviceControls } from './device.fake';
 import { createFakeDocuments, type FakeDocumentControls } from './document.fake';
+import { createFakeKeyboard, type FakeKeyboardControls } from './fakeKeyboard';
+import { createFakeReader, type FakeReaderControls } from './fakeReader';
 import { createFakeFeedback, type FakeFeedbackControls } from './feedback.fake';
 import { createFakeKeystore } from './keystore.fake';
 import { createFakeNfc, type FakeNfcControls } from './nfc.fake';
@@ -17,6 +19,8 @@ export interface FakeControls {
   feedback: FakeFeedbackControls;
   camera: FakeCameraControls;
   nfc: FakeNfcControls;
+  reader: FakeReaderControls;
+  keyboard: FakeKeyboardControls;
   photos: FakePhotoControls;
   documents: FakeDocumentControls;
 }
@@ -28,6 +32,8 @@ export function createFakeAdapters(): { adapters: Adapters; controls: FakeContro
   const feedback = createFakeFeedback();
   const camera = createFakeCamera();
   const nfc = createFakeNfc();
+  const reader = createFakeReader();
+  const keyboard = createFakeKeyboard();
   const photos = createFakePhotos();
   const documents = createFakeDocuments();
   return {
@@ -40,6 +46,8 @@ export function createFakeAdapters(): { adapters: Adapters; controls: FakeContro
       feedback: feedback.port,
       camera: camera.port,
       nfc: nfc.port,
+      reader: reader.port,
+      keyboard: keyboard.port,
       photos: photos.port,
       documents: documents.port,
       datePicker: fakeDatePicker,
@@ -50,6 +58,8 @@ export function createFakeAdapters(): { adapters: Adapters; controls: FakeContro
       feedback: feedback.controls,
       camera: camera.controls,
       nfc: nfc.controls,
+      reader: reader.controls,
+      keyboard: keyboard.controls,
       photos: photos.controls,
       documents: documents.controls,
     },

@@ -1,17 +1,21 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import type { Adapters } from '@/lib/ports/adapters';
+import { createBluetoothReader } from '@/lib/rfid/bluetoothReader';
 
+import { createBrowserBluetooth } from './bluetooth.adapter';
 import { browserCamera } from './camera.adapter';
 import { browserConnectivity } from './connectivity.adapter';
 import { browserDatePicker } from './datePicker.adapter';
 import { browserDevice } from './device.adapter';
 import { browserDocuments } from './document.adapter';
 import { createBrowserFeedback } from './feedback.adapter';
+import { browserKeyboard } from './keyboard.adapter';
 import { browserNfc } from './nfc.adapter';
 import { browserPhotos } from './photo.adapter';
 
 export function createBrowserAdapters(): Adapters {
+  const bluetooth = createBrowserBluetooth();
   return {
     serverUrl: window.location.origin,
     storage: createAsyncStorage('gearcall'),
@@ -21,6 +25,8 @@ export function createBrowserAdapters(): Adapters {
     feedback: createBrowserFeedback(),
     camera: browserCamera,
     nfc: browserNfc,
+    reader: createBluetoothReader(bluetooth),
+    keyboard: browserKeyboard,
     photos: browserPhotos,
     documents: browserDocuments,
     datePicker: browserDatePicker,

@@ -6,9 +6,11 @@ import type { DatePickerPort } from './datePicker.port';
 import type { DevicePort } from './device.port';
 import type { DocumentPort } from './document.port';
 import type { FeedbackPort } from './feedback.port';
+import type { KeyboardPort } from './keyboard.port';
 import type { KeystorePort } from './keystore.port';
 import type { NfcPort } from './nfc.port';
 import type { PhotoPort } from './photo.port';
+import type { ReaderPort } from './reader.port';
 import type { StoragePort } from './storage.port';
 
 /** The platform services that an entry point passes to `App`. */
@@ -23,6 +25,8 @@ export interface Adapters {
   feedback: FeedbackPort;
   camera: CameraPort;
   nfc: NfcPort;
+  reader: ReaderPort;
+  keyboard: KeyboardPort;
   photos: PhotoPort;
   documents: DocumentPort;
   datePicker: DatePickerPort;

@@ -1,8 +1,4 @@
-import {
-  type ReaderConnection,
-  TagAccessError,
-  type TagSelector,
-} from '@/lib/ports/reader.port';
+import { type ReaderConnection, TagAccessError, type TagSelector } from '@/lib/ports/reader.port';
 
 import {
   EPC_WORD_OFFSET,
@@ -47,8 +43,7 @@ export type WriteFailure =
   | 'tid_mismatch';
 
 export type IdentifyOutcome =
-  | { status: 'identified'; tag: IdentifiedTag }
-  | { status: 'failed'; reason: IdentifyFailure };
+  { status: 'identified'; tag: IdentifiedTag } | { status: 'failed'; reason: IdentifyFailure };
 
 export type WriteOutcome =
   | { status: 'written'; tag: SerializedTag }
@@ -107,7 +102,10 @@ function readTid(connection: ReaderConnection, epc: string, wordCount: number): 
   return connection.readMemory(selector, { bank: 'tid', wordOffset: 0 }, wordCount);
 }
 
-async function readTagIdentity(connection: ReaderConnection, epc: string): Promise<IdentifyOutcome> {
+async function readTagIdentity(
+  connection: ReaderConnection,
+  epc: string
+): Promise<IdentifyOutcome> {
   try {
     const tidStart = await readTid(connection, epc, USUAL_TID_WORD_COUNT);
     const wordCount = getTidWordCount(tidStart);

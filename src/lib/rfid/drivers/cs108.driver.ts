@@ -7,7 +7,13 @@ import { createCommandChannel } from '../commandChannel';
 import type { DriverSession, ReaderDriver } from '../readerDriver';
 import { sleep } from '../taskQueue';
 
-import { type Cs108Frame, decodeBatteryPercent, encodeFrame, EVENT, parseFrame } from './cs108.codec';
+import {
+  type Cs108Frame,
+  decodeBatteryPercent,
+  encodeFrame,
+  EVENT,
+  parseFrame,
+} from './cs108.codec';
 import {
   ABORT,
   encodeAccessSetup,
