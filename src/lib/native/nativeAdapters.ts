@@ -17,6 +17,7 @@ import Sound from 'react-native-sound';
 
 import type { Adapters } from '../ports/adapters';
 import type { BluetoothPort } from '../ports/bluetooth.port';
+import { createBluetoothReader } from '../rfid/bluetoothReader';
 import { createNativeBluetooth } from './bluetooth.adapter';
 import { nativeCamera } from './camera.adapter';
 import { createNativeConnectivity } from './connectivity.adapter';
@@ -24,6 +25,7 @@ import { nativeDatePicker } from './datePicker.adapter';
 import { createNativeDevice } from './device.adapter';
 import { createNativeDocuments } from './document.adapter';
 import { createNativeFeedback } from './feedback.adapter';
+import { nativeKeyboard } from './keyboard.adapter';
 import { createNativeKeystore } from './keystore.adapter';
 import { createNativeNfc } from './nfc.adapter';
 import { createNativePhotos } from './photo.adapter';
@@ -51,6 +53,8 @@ export function createNativeAdapters(serverUrl: string | null): Adapters {
     feedback: createNativeFeedback(Sound, HapticFeedback),
     camera: nativeCamera,
     nfc: createNativeNfc(Nfc, Platform.OS),
+    reader: createBluetoothReader(nativeBluetooth),
+    keyboard: nativeKeyboard,
     photos: createNativePhotos({
       picker: ImagePicker,
       resizer: ImageResizer,
