@@ -75,6 +75,7 @@ function buildBundle(platform: Platform): void {
     'entry-file': 'index.js',
     'bundle-output': bundlePath,
     'sourcemap-output': sourceMapPath,
+    'assets-dest': path.join(directory, 'assets'),
   });
   checkSourceMap(sourceMapPath);
   runCommand(getHermescPath(), ['-w', '-O', '-emit-binary', '-out', bytecodePath, bundlePath]);

@@ -1,0 +1,32 @@
+import { createNativeConnectivity } from './connectivity.adapter';
+
+function createFixture() {
+  const listeners = new Set();
+  const { isConnected$ } = createNativeConnectivity({
+    configure: () => undefined,
+    addEventListener(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  });
+  return { isConnected$, listeners };
+}
+
+test('isConnected$ treats an unknown state as connected and emits only changes', () => {
+  const { isConnected$, listeners } = createFixture();
+  const values = [];
+  isConnected$.subscribe(value => values.push(value));
+  const [listener] = listeners;
+
+  [null, true, false].forEach(isConnected => listener({ isConnected }));
+
+  expect(values).toEqual([true, false]);
+});
+
+test('isConnected$ removes its listener when unsubscribed', () => {
+  const { isConnected$, listeners } = createFixture();
+
+  isConnected$.subscribe().unsubscribe();
+
+  expect(listeners.size).toBe(0);
+});
