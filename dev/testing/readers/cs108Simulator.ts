@@ -34,7 +34,7 @@ function encodeAccessPacket(flags: number, tagError: number, hex: string) {
   const data = decodeHex(hex);
   const padding = new Uint8Array(data.length % 4);
   const wordCount = 3 + (data.length + padding.length) / 4;
-  const header = [1, flags | (padding.length << 6), 6, 0, wordCount, 0, 0, 0];
+  const header = [1, flags + padding.length * 0x40, 6, 0, wordCount, 0, 0, 0];
   return [...header, 0, 0, 0, 0, 0xc2, tagError, 0, 0, 0, 0, 0, 0, ...data, ...padding];
 }
 
@@ -85,7 +85,7 @@ export const createCs108Simulator: SimulatorFactory = (population, send) => {
     const words = Array.from({ length: getRegister(0xa04) }, (_, index) =>
       encodeBigEndian(getRegister(0xa09 + index), 2)
     );
-    const wordOffset = getRegister(0xa03) + (getRegister(0xa09) >> 16);
+    const wordOffset = getRegister(0xa03) + Math.floor(getRegister(0xa09) / 0x10000);
     const address = { bank: BANKS_BY_CODE[getRegister(0xa02)], wordOffset };
     population.writeMemory(getSelector(), address, encodeHex(words.flat()));
   }

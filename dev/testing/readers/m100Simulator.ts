@@ -23,7 +23,7 @@ export function encodeM100Reads(delimiters: Delimiters, reads: TagRead[]) {
   return reads.flatMap(({ epc, rssiDbm }) => {
     const reply = decodeHex(createPcWord(epc) + epc);
     const crc = encodeBigEndian(computeTagCrc(reply), 2);
-    return encodeFrame(delimiters, 2, 0x22, [rssiDbm & 0xff, ...reply, ...crc]);
+    return encodeFrame(delimiters, 2, 0x22, [...Uint8Array.of(rssiDbm), ...reply, ...crc]);
   });
 }
 

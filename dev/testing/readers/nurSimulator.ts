@@ -30,7 +30,7 @@ export function encodeNurNotification(code: number, data: Iterable<number>) {
 
 function encodeStream(reads: TagRead[], hasStopped: boolean) {
   const entries = reads.flatMap(({ epc, rssiDbm }) => {
-    const entry = [rssiDbm & 0xff, ...new Uint8Array(11), ...decodeHex(epc)];
+    const entry = [...Uint8Array.of(rssiDbm), ...new Uint8Array(11), ...decodeHex(epc)];
     return [entry.length, ...entry];
   });
   return encodeNurNotification(0x82, [Number(hasStopped), 1, 0, 0, 4, ...entries]);
@@ -61,7 +61,9 @@ export const createNurSimulator: SimulatorFactory = (population, send) => {
 
   function traceTag(mask: Uint8Array) {
     const [read] = population.runInventory({ bank: 'epc', value: encodeHex(mask) });
-    return read ? [0, read.rssiDbm & 0xff, 50, 0, ...decodeHex(read.epc)] : FAILURE_REPLIES.no_tag;
+    return read
+      ? [0, ...Uint8Array.of(read.rssiDbm), 50, 0, ...decodeHex(read.epc)]
+      : FAILURE_REPLIES.no_tag;
   }
 
   /** Returns the status and the result. */

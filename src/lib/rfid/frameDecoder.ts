@@ -7,6 +7,29 @@ export type ParseResult<Frame> = { frame: Frame; byteCount: number } | 'incomple
 /** Parses the frame at the start of `bytes`, which is never empty. */
 export type FrameParser<Frame> = (bytes: Uint8Array) => ParseResult<Frame>;
 
+/** Parses the complete frames in `bytes`. `onInvalid` says how much an invalid frame discards. */
+export function extractFrames<Frame>(
+  bytes: Uint8Array,
+  parseFrame: FrameParser<Frame>,
+  onInvalid: 'discard_byte' | 'discard_all'
+): { frames: Frame[]; remainder: Uint8Array } {
+  const frames: Frame[] = [];
+  let remainder = bytes;
+  while (remainder.length > 0) {
+    const result = parseFrame(remainder);
+    if (result === 'incomplete') {
+      break;
+    }
+    if (result === 'invalid') {
+      remainder = remainder.subarray(onInvalid === 'discard_byte' ? 1 : remainder.length);
+    } else {
+      frames.push(result.frame);
+      remainder = remainder.subarray(result.byteCount);
+    }
+  }
+  return { frames, remainder };
+}
+
 /** Reassembles frames from chunks. After an invalid frame it resumes at the next byte. */
 export function decodeFrames<Frame>(
   parseFrame: FrameParser<Frame>
@@ -16,20 +39,9 @@ export function decodeFrames<Frame>(
       let buffer: Uint8Array = new Uint8Array();
 
       function appendChunk(chunk: Uint8Array): Frame[] {
-        const frames: Frame[] = [];
-        buffer = concatBytes(buffer, chunk);
-        while (buffer.length > 0) {
-          const result = parseFrame(buffer);
-          if (result === 'incomplete') {
-            break;
-          }
-          if (result === 'invalid') {
-            buffer = buffer.subarray(1);
-          } else {
-            frames.push(result.frame);
-            buffer = buffer.subarray(result.byteCount);
-          }
-        }
+        const bytes = concatBytes(buffer, chunk);
+        const { frames, remainder } = extractFrames(bytes, parseFrame, 'discard_byte');
+        buffer = remainder;
         return frames;
       }
 

@@ -4,7 +4,7 @@ import { defer, filter, mergeMap, type Observable } from 'rxjs';
 import type { TagAccessFailure, TagRead } from '@/lib/ports/reader.port';
 
 import { concatBytes, createView, encodeHex } from '../bytes';
-import type { ParseResult } from '../frameDecoder';
+import { extractFrames, type ParseResult } from '../frameDecoder';
 import { decodeCheckedEpc, decodeEpc, decodeTagError, getReplyByteCount } from '../gen2';
 
 import { type Cs108Frame, EVENT } from './cs108.codec';
@@ -122,21 +122,10 @@ export function decodePackets(frames$: Observable<Cs108Frame>): Observable<Cs108
     let expectedSequenceNumber = 0;
 
     function appendFrame({ sequenceNumber, data }: Cs108Frame): Cs108Packet[] {
-      const packets: Cs108Packet[] = [];
-      buffer = sequenceNumber === expectedSequenceNumber ? concatBytes(buffer, data) : data;
+      const bytes = sequenceNumber === expectedSequenceNumber ? concatBytes(buffer, data) : data;
+      const { frames: packets, remainder } = extractFrames(bytes, parsePacket, 'discard_all');
+      buffer = remainder;
       expectedSequenceNumber = (sequenceNumber + 1) & 0xff;
-      while (buffer.length > 0) {
-        const result = parsePacket(buffer);
-        if (result === 'incomplete') {
-          break;
-        }
-        if (result === 'invalid') {
-          buffer = new Uint8Array();
-        } else {
-          packets.push(result.frame);
-          buffer = buffer.subarray(result.byteCount);
-        }
-      }
       return packets;
     }
 
