@@ -1,0 +1,15 @@
+//! Who is calling, what they may do, and the transactions that act as them.
+
+mod caller;
+mod idempotency;
+mod permissions;
+mod secret;
+mod transaction;
+mod write_locks;
+
+pub use self::caller::{Member, SignedInUser};
+pub use self::idempotency::IdempotencyKey;
+pub use self::permissions::{Permission, RequiredPermission, Role, can};
+pub use self::secret::Secret;
+pub use self::transaction::{ReadTransaction, WriteResult, WriteTransaction};
+pub use self::write_locks::WriteLocks;

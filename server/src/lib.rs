@@ -1,0 +1,16 @@
+//! The HTTP API of Gearcall. Each resource module holds its routes, bodies and SQL.
+
+rust_i18n::i18n!("locales", fallback = "en");
+
+pub mod access;
+pub mod accounts;
+pub mod clients;
+pub mod companies;
+pub mod config;
+pub mod database;
+pub mod error;
+pub mod http;
+pub mod language;
+pub mod live;
+pub mod state;
+pub mod values;

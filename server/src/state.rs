@@ -1,0 +1,39 @@
+use std::sync::Arc;
+
+use sqlx::PgPool;
+use sqlx::postgres::PgConnectOptions;
+use tokio_util::sync::CancellationToken;
+
+use crate::access::WriteLocks;
+use crate::accounts::PasswordHasher;
+use crate::config::Config;
+use crate::database;
+use crate::live::Hub;
+
+#[derive(Clone)]
+pub struct AppState {
+    pub config: Arc<Config>,
+    /// Sees no tenant rows. Handlers use it directly only to call system functions.
+    pub pool: PgPool,
+    pub hub: Arc<Hub>,
+    pub write_locks: Arc<WriteLocks>,
+    pub password_hasher: Arc<PasswordHasher>,
+    /// Cancelling it closes the sockets and stops the background tasks.
+    pub shutdown: CancellationToken,
+}
+
+impl AppState {
+    /// Connects to a migrated database and spawns the background tasks.
+    pub async fn start(config: Config, options: PgConnectOptions) -> anyhow::Result<Self> {
+        let pool = database::create_pool(options, config.database_pool_size);
+        let shutdown = CancellationToken::new();
+        Ok(Self {
+            config: Arc::new(config),
+            hub: Hub::start(&pool, &shutdown).await?,
+            write_locks: Arc::default(),
+            password_hasher: Arc::default(),
+            pool,
+            shutdown,
+        })
+    }
+}

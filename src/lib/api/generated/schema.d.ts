@@ -1,0 +1,788 @@
+// Generated from server/openapi.json by `npm run generate`.
+
+export interface paths {
+    "/auth/login": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Starts a login that lasts until sign-out. */
+        post: operations["sign_in"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/logout": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Ends the login and its access tokens. */
+        post: operations["sign_out"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/refresh": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Issues a new access token. The refresh token stays valid. */
+        post: operations["refresh_access_token"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/signup": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Creates a user, who belongs to no company yet, and signs them in. */
+        post: operations["sign_up"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/clients": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists clients by name. */
+        get: operations["list_clients"];
+        put?: never;
+        post: operations["create_client"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/clients/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["get_client"];
+        /** Replaces the client's fields. */
+        put: operations["update_client"];
+        post?: never;
+        /** Deletes a client that has no quote and no event. */
+        delete: operations["delete_client"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/clients/cities": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists the values for the `city` filter. */
+        get: operations["list_client_cities"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/companies": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["list_companies"];
+        put?: never;
+        /** Creates a company with the caller as its admin. */
+        post: operations["create_company"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Answers 200 when the database answers. */
+        get: operations["get_health"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        AccessToken: {
+            access_token: components["schemas"]["Secret"];
+        };
+        /**
+         * Format: date
+         * @description A day without a time zone, as `YYYY-MM-DD`.
+         */
+        CalendarDate: string;
+        /** @description One write can publish several changes with the same `revision`. */
+        Change: {
+            /** @description Empty when more than 100 records changed. */
+            ids: string[];
+            /** Format: int64 */
+            revision: number;
+            type: components["schemas"]["Topic"];
+        };
+        Client: {
+            active: boolean;
+            address: string;
+            city: string;
+            email: string | null;
+            /** Format: uuid */
+            id: string;
+            kind: components["schemas"]["ClientKind"];
+            name: string;
+            notes: string;
+            phone: string;
+            photo_url: components["schemas"]["PhotoUrl"] | null;
+            /** Format: int64 */
+            revision: number;
+            tax_id: string;
+        };
+        ClientCity: {
+            /** Format: int64 */
+            client_count: number;
+            name: string;
+        };
+        ClientInput: {
+            /** @description Defaults to `true`. */
+            active?: boolean | null;
+            address?: components["schemas"]["LongText"];
+            city?: components["schemas"]["ShortText"];
+            email?: components["schemas"]["Email"] | null;
+            kind: components["schemas"]["ClientKind"];
+            name: components["schemas"]["Name"];
+            notes?: components["schemas"]["LongText"];
+            phone?: components["schemas"]["ShortText"];
+            photo_url?: components["schemas"]["PhotoUrl"] | null;
+            tax_id?: components["schemas"]["ShortText"];
+        };
+        /** @enum {string} */
+        ClientKind: "individual" | "company";
+        /** @description A company as one of its members sees it. */
+        Company: {
+            /** @description A label or NFC tag holds this followed by the asset's id. */
+            asset_link_prefix: string;
+            currency: components["schemas"]["Currency"];
+            /** Format: uuid */
+            id: string;
+            /** Format: int32 */
+            minor_unit_digits: number;
+            name: string;
+            permissions: components["schemas"]["Permission"][];
+            role: components["schemas"]["Role"];
+            time_zone: string;
+        };
+        CompanyInput: {
+            currency: components["schemas"]["Currency"];
+            name: components["schemas"]["Name"];
+            /**
+             * @description An IANA name.
+             * @example Europe/Lisbon
+             */
+            time_zone: string;
+        };
+        /**
+         * @description An ISO 4217 code.
+         * @example USD
+         */
+        Currency: string;
+        /** @description The `next_cursor` of the previous page. */
+        Cursor: string;
+        /**
+         * Format: email
+         * @description An email address. It is stored and compared in lower case.
+         */
+        Email: string;
+        Health: {
+            version: string;
+        };
+        Login: {
+            access_token: components["schemas"]["Secret"];
+            refresh_token: components["schemas"]["Secret"] | null;
+            user: components["schemas"]["User"];
+        };
+        LongText: string;
+        Name: string;
+        NewPassword: string;
+        Page_Client: {
+            items: {
+                active: boolean;
+                address: string;
+                city: string;
+                email: string | null;
+                /** Format: uuid */
+                id: string;
+                kind: components["schemas"]["ClientKind"];
+                name: string;
+                notes: string;
+                phone: string;
+                photo_url: components["schemas"]["PhotoUrl"] | null;
+                /** Format: int64 */
+                revision: number;
+                tax_id: string;
+            }[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+        };
+        Page_ClientCity: {
+            items: {
+                /** Format: int64 */
+                client_count: number;
+                name: string;
+            }[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+        };
+        Page_Company: {
+            items: {
+                /** @description A label or NFC tag holds this followed by the asset's id. */
+                asset_link_prefix: string;
+                currency: components["schemas"]["Currency"];
+                /** Format: uuid */
+                id: string;
+                /** Format: int32 */
+                minor_unit_digits: number;
+                name: string;
+                permissions: components["schemas"]["Permission"][];
+                role: components["schemas"]["Role"];
+                time_zone: string;
+            }[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+        };
+        PageSize: number;
+        /** @enum {string} */
+        Permission: "read" | "scan" | "manage_assets" | "edit_pick_lists" | "edit_sales" | "read_finance" | "edit_finance" | "administer";
+        /** @description The `url` that `POST /media` returned, relative to the server's address. */
+        PhotoUrl: string;
+        /** @description The body of every error response. */
+        Problem: {
+            /** @description Stable, for clients to branch on. */
+            code: string;
+            /** @description Data that belongs to `code`; the route describes it. */
+            details?: unknown;
+            /** @description A message for each rejected field of the request, by its path. */
+            fields?: {
+                [key: string]: string;
+            };
+            /** @description For the user, in the language of `Accept-Language`. */
+            message: string;
+        };
+        RefreshTokenInput: {
+            refresh_token?: components["schemas"]["Secret"] | null;
+        };
+        /** @enum {string} */
+        Role: "admin" | "commercial" | "warehouse" | "field" | "finance";
+        /** @description A random token. The database stores only its hash. */
+        Secret: string;
+        ShortText: string;
+        SignInInput: {
+            email: components["schemas"]["Email"];
+            password: string;
+            /** @description Returns the refresh token in an HttpOnly cookie instead of the body. */
+            use_cookie?: boolean;
+        };
+        SignUpInput: {
+            email: components["schemas"]["Email"];
+            name?: components["schemas"]["Name"] | null;
+            password: components["schemas"]["NewPassword"];
+            /** @description Returns the refresh token in an HttpOnly cookie instead of the body. */
+            use_cookie?: boolean;
+        };
+        SocketMessage: components["schemas"]["StatusMessage"] | components["schemas"]["Change"];
+        /** @description Sent after authentication and every 20 seconds. A device that is behind `revision` catches up. */
+        StatusMessage: {
+            /** Format: int64 */
+            revision: number;
+            /** Format: date-time */
+            server_time: string;
+            /** Format: uuid */
+            sync_epoch: string;
+            /** @enum {string} */
+            type: "heartbeat";
+        };
+        /**
+         * Format: date-time
+         * @description An instant, in RFC 3339 format.
+         */
+        Timestamp: string;
+        /** @enum {string} */
+        Topic: "asset.updated" | "check.finished" | "check.updated" | "client.updated" | "company.updated" | "event.updated" | "finance.updated" | "folder.updated" | "member.updated" | "model.updated" | "pick_list.updated" | "portal.updated" | "quote.updated" | "scan.added" | "staff.updated" | "vehicle.updated";
+        User: {
+            email: string;
+            /** Format: uuid */
+            id: string;
+            name: string;
+        };
+        /** @description The response to a write that returns no record. */
+        WriteResult: {
+            /** Format: int64 */
+            revision: number;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    sign_in: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignInInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Login"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    sign_out: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RefreshTokenInput"];
+            };
+        };
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    refresh_access_token: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RefreshTokenInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AccessToken"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    sign_up: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignUpInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Login"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    list_clients: {
+        parameters: {
+            query?: {
+                active?: boolean;
+                city?: components["schemas"]["ShortText"];
+                cursor?: components["schemas"]["Cursor"];
+                kind?: components["schemas"]["ClientKind"];
+                limit?: components["schemas"]["PageSize"];
+                /** @description Matches any part of the name, tax ID, email, phone or city. */
+                search?: components["schemas"]["ShortText"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Client"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    create_client: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ClientInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Client"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_client: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Client"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    update_client: {
+        parameters: {
+            query: {
+                /** @description The record's `revision` when it was loaded. The update answers 409 if it has changed since. */
+                expected_revision: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ClientInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Client"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    delete_client: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WriteResult"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    list_client_cities: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ClientCity"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    list_companies: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Company"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    create_company: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CompanyInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Company"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_health: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Health"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+}
