@@ -9,6 +9,7 @@ use crate::accounts::PasswordHasher;
 use crate::config::Config;
 use crate::database;
 use crate::live::Hub;
+use crate::media::PhotoProcessor;
 
 #[derive(Clone)]
 pub struct AppState {
@@ -18,6 +19,7 @@ pub struct AppState {
     pub hub: Arc<Hub>,
     pub write_locks: Arc<WriteLocks>,
     pub password_hasher: Arc<PasswordHasher>,
+    pub photo_processor: Arc<PhotoProcessor>,
     /// Cancelling it closes the sockets and stops the background tasks.
     pub shutdown: CancellationToken,
 }
@@ -32,6 +34,7 @@ impl AppState {
             hub: Hub::start(&pool, &shutdown).await?,
             write_locks: Arc::default(),
             password_hasher: Arc::default(),
+            photo_processor: Arc::default(),
             pool,
             shutdown,
         })

@@ -35,7 +35,9 @@ fn collect_routes() -> ApiRouter {
         .merge(crate::accounts::router())
         .merge(crate::clients::router())
         .merge(crate::companies::router())
+        .merge(crate::company_settings::router())
         .merge(crate::live::router())
+        .merge(crate::media::router())
 }
 
 pub fn build_openapi() -> utoipa::openapi::OpenApi {

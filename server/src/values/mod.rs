@@ -3,12 +3,14 @@
 
 mod integer;
 mod money;
+mod percent;
 mod photo_url;
 mod revision;
 mod text;
 mod time;
 
 pub use self::money::{Currency, Money};
+pub use self::percent::Percent;
 pub use self::photo_url::PhotoUrl;
 pub use self::revision::ExpectedRevision;
 pub use self::text::{Email, LongText, Name, ShortText, parse_text};

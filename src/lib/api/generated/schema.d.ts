@@ -138,6 +138,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/company/settings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["get_company_settings"];
+        /** Replaces the settings. */
+        put: operations["update_company_settings"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -147,6 +164,40 @@ export interface paths {
         };
         /** Answers 200 when the database answers. */
         get: operations["get_health"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Stores a photo upright, without its metadata, and with a thumbnail. */
+        post: operations["upload_photo"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Returns a photo as a JPEG image. */
+        get: operations["get_photo"];
         put?: never;
         post?: never;
         delete?: never;
@@ -234,6 +285,41 @@ export interface components {
              */
             time_zone: string;
         };
+        CompanySettings: {
+            address: string;
+            currency: string;
+            /** @description The tax rate that a new quote starts with. */
+            default_tax_percent: components["schemas"]["Percent"];
+            email: string | null;
+            /** @description The currency cannot change once an amount is stored in it. */
+            is_currency_locked: boolean;
+            /** @description Printed on documents instead of `name`, unless it is empty. */
+            legal_name: string;
+            name: string;
+            phone: string;
+            /** @description Printed at the end of each quote. */
+            quote_terms: string;
+            /** Format: int64 */
+            revision: number;
+            tax_id: string;
+            time_zone: string;
+        };
+        CompanySettingsInput: {
+            address?: components["schemas"]["LongText"];
+            currency: components["schemas"]["Currency"];
+            default_tax_percent?: components["schemas"]["Percent"];
+            email?: components["schemas"]["Email"] | null;
+            legal_name?: components["schemas"]["ShortText"];
+            name: components["schemas"]["Name"];
+            phone?: components["schemas"]["ShortText"];
+            quote_terms?: components["schemas"]["LongText"];
+            tax_id?: components["schemas"]["ShortText"];
+            /**
+             * @description An IANA name.
+             * @example Europe/Lisbon
+             */
+            time_zone: string;
+        };
         /**
          * @description An ISO 4217 code.
          * @example USD
@@ -301,8 +387,20 @@ export interface components {
             next_cursor: components["schemas"]["Cursor"] | null;
         };
         PageSize: number;
+        /**
+         * @description A percentage from 0 to 100, as a decimal string.
+         * @example 12.5
+         */
+        Percent: string;
         /** @enum {string} */
         Permission: "read" | "scan" | "manage_assets" | "edit_pick_lists" | "edit_sales" | "read_finance" | "edit_finance" | "administer";
+        PhotoUpload: {
+            /**
+             * Format: binary
+             * @description A JPEG, PNG or WebP image of at most 5 MB.
+             */
+            file: string;
+        };
         /** @description The `url` that `POST /media` returned, relative to the server's address. */
         PhotoUrl: string;
         /** @description The body of every error response. */
@@ -358,6 +456,9 @@ export interface components {
         Timestamp: string;
         /** @enum {string} */
         Topic: "asset.updated" | "check.finished" | "check.updated" | "client.updated" | "company.updated" | "event.updated" | "finance.updated" | "folder.updated" | "member.updated" | "model.updated" | "pick_list.updated" | "portal.updated" | "quote.updated" | "scan.added" | "staff.updated" | "vehicle.updated";
+        UploadedPhoto: {
+            url: components["schemas"]["PhotoUrl"];
+        };
         User: {
             email: string;
             /** Format: uuid */
@@ -757,6 +858,69 @@ export interface operations {
             };
         };
     };
+    get_company_settings: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CompanySettings"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    update_company_settings: {
+        parameters: {
+            query: {
+                /** @description The record's `revision` when it was loaded. The update answers 409 if it has changed since. */
+                expected_revision: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CompanySettingsInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CompanySettings"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
     get_health: {
         parameters: {
             query?: never;
@@ -772,6 +936,71 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Health"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    upload_photo: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["PhotoUpload"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UploadedPhoto"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_photo: {
+        parameters: {
+            query?: {
+                /** @description Defaults to `full`. */
+                size?: "thumbnail" | "full";
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "image/jpeg": unknown;
                 };
             };
             /** @description The request was rejected or failed. */

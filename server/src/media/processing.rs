@@ -1,0 +1,109 @@
+//! Re-encodes an upload, so that nothing of the original file but its pixels is stored.
+
+use std::io::Cursor;
+use std::sync::Arc;
+
+use anyhow::Context;
+use axum::body::Bytes;
+use image::codecs::jpeg::JpegEncoder;
+use image::error::{LimitError, LimitErrorKind};
+use image::{
+    DynamicImage, ImageDecoder, ImageError, ImageReader, ImageResult, Limits, Pixel, Rgb, RgbImage,
+    Rgba,
+};
+use tokio::sync::Semaphore;
+
+use crate::error::{ApiError, ApiResult};
+use crate::problem;
+
+const MAX_MEGAPIXELS: u64 = 25;
+const MAX_DECODED_BYTES: u64 = MAX_MEGAPIXELS * 1_000_000 * 4;
+const IMAGE_MAX_DIMENSION: u32 = 2048;
+const THUMBNAIL_MAX_DIMENSION: u32 = 256;
+const JPEG_QUALITY: u8 = 82;
+
+pub struct ProcessedPhoto {
+    pub image: Vec<u8>,
+    pub thumbnail: Vec<u8>,
+}
+
+/// Decodes one photo at a time, which bounds the memory that uploads take.
+pub struct PhotoProcessor {
+    permits: Arc<Semaphore>,
+}
+
+impl Default for PhotoProcessor {
+    fn default() -> Self {
+        Self { permits: Arc::new(Semaphore::new(1)) }
+    }
+}
+
+impl PhotoProcessor {
+    pub async fn process_photo(&self, file: Bytes) -> ApiResult<ProcessedPhoto> {
+        let permit =
+            Arc::clone(&self.permits).acquire_owned().await.context("the semaphore is closed")?;
+        let result = tokio::task::spawn_blocking(move || {
+            let _permit = permit;
+            convert_photo(&file)
+        });
+        result.await.context("photo processing panicked")?.map_err(|error| match error {
+            ImageError::Limits(_) => ApiError::Invalid(
+                problem!("photo_has_too_many_pixels", limit = MAX_MEGAPIXELS).on_field("file"),
+            ),
+            _ => build_unreadable_error(),
+        })
+    }
+}
+
+pub fn build_unreadable_error() -> ApiError {
+    ApiError::Invalid(problem!("photo_unreadable").on_field("file"))
+}
+
+fn convert_photo(file: &[u8]) -> ImageResult<ProcessedPhoto> {
+    let mut limits = Limits::default();
+    limits.max_alloc = Some(MAX_DECODED_BYTES);
+    let mut reader = ImageReader::new(Cursor::new(file)).with_guessed_format()?;
+    reader.limits(limits);
+    let mut decoder = reader.into_decoder()?;
+    let (width, height) = decoder.dimensions();
+    if u64::from(width) * u64::from(height) > MAX_MEGAPIXELS * 1_000_000
+        || decoder.total_bytes() > MAX_DECODED_BYTES
+    {
+        return Err(ImageError::Limits(LimitError::from_kind(LimitErrorKind::DimensionError)));
+    }
+    let orientation = decoder.orientation()?;
+    let mut image = scale_down(DynamicImage::from_decoder(decoder)?, IMAGE_MAX_DIMENSION);
+    image.apply_orientation(orientation);
+    let image = remove_transparency(image);
+    Ok(ProcessedPhoto {
+        image: encode_jpeg(&image)?,
+        thumbnail: encode_jpeg(&scale_down(image, THUMBNAIL_MAX_DIMENSION))?,
+    })
+}
+
+fn scale_down(image: DynamicImage, max_dimension: u32) -> DynamicImage {
+    if image.width().max(image.height()) <= max_dimension {
+        return image;
+    }
+    image.thumbnail(max_dimension, max_dimension)
+}
+
+/// JPEG has no alpha channel. Without this, a logo's transparent background would turn black.
+fn remove_transparency(image: DynamicImage) -> DynamicImage {
+    if !image.color().has_alpha() {
+        return image.into_rgb8().into();
+    }
+    let source = image.into_rgba8();
+    let blend_over_white = |x, y| -> Rgb<u8> {
+        let mut pixel = Rgba([u8::MAX; 4]);
+        pixel.blend(source.get_pixel(x, y));
+        pixel.to_rgb()
+    };
+    RgbImage::from_fn(source.width(), source.height(), blend_over_white).into()
+}
+
+fn encode_jpeg(image: &DynamicImage) -> ImageResult<Vec<u8>> {
+    let mut jpeg = Vec::new();
+    image.write_with_encoder(JpegEncoder::new_with_quality(&mut jpeg, JPEG_QUALITY))?;
+    Ok(jpeg)
+}
