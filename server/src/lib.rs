@@ -4,15 +4,18 @@ rust_i18n::i18n!("locales", fallback = "en");
 
 pub mod access;
 pub mod accounts;
+pub mod assets;
 pub mod clients;
 pub mod companies;
 pub mod company_settings;
 pub mod config;
 pub mod database;
 pub mod error;
+pub mod folders;
 pub mod http;
 pub mod language;
 pub mod live;
 pub mod media;
+pub mod models;
 pub mod state;
 pub mod values;

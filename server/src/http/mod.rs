@@ -33,9 +33,11 @@ fn collect_routes() -> ApiRouter {
     ApiRouter::with_openapi(openapi::ApiDocument::openapi())
         .routes(routes!(get_health))
         .merge(crate::accounts::router())
+        .merge(crate::assets::router())
         .merge(crate::clients::router())
         .merge(crate::companies::router())
         .merge(crate::company_settings::router())
+        .merge(crate::folders::router())
         .merge(crate::live::router())
         .merge(crate::media::router())
 }

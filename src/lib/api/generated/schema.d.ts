@@ -1,6 +1,73 @@
 // Generated from server/openapi.json by `npm run generate`.
 
 export interface paths {
+    "/assets/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["get_asset"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/assets/batch": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Saves every asset or none. A 409 `duplicate_codes` lists the holders in `details.duplicates`. */
+        post: operations["create_asset_batch"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/assets/batch/preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Returns the codes and DMX addresses that a batch would get, and saves nothing. */
+        post: operations["preview_asset_batch"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/assets/changes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists the assets that changed, deleted ones included, by revision and id. */
+        get: operations["list_asset_changes"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/login": {
         parameters: {
             query?: never;
@@ -155,6 +222,41 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/folders": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists every folder by name. `parent_id` gives the tree. */
+        get: operations["list_folders"];
+        put?: never;
+        post: operations["create_folder"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/folders/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Renames the folder, or moves it with everything in it. */
+        put: operations["update_folder"];
+        post?: never;
+        /** Deletes a folder that has no asset and no subfolder. */
+        delete: operations["delete_folder"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -213,6 +315,135 @@ export interface components {
         AccessToken: {
             access_token: components["schemas"]["Secret"];
         };
+        Asset: {
+            code: string;
+            /** Format: uuid */
+            current_event_id: string | null;
+            current_event_name: string | null;
+            /** Format: int32 */
+            dmx_address: number | null;
+            /** Format: int32 */
+            dmx_footprint: number | null;
+            /** Format: int32 */
+            dmx_universe: number | null;
+            /** Format: uuid */
+            folder_id: string | null;
+            /** Format: uuid */
+            id: string;
+            is_case: boolean;
+            model: string;
+            /** Format: uuid */
+            model_id: string;
+            name: string;
+            nfc_uid: string | null;
+            own_photo_url: components["schemas"]["PhotoUrl"] | null;
+            parent_case_code: string | null;
+            /** Format: uuid */
+            parent_case_id: string | null;
+            parent_case_name: string | null;
+            photo_url: components["schemas"]["PhotoUrl"] | null;
+            /** Format: int64 */
+            revision: number;
+            rfid_epc: string | null;
+            rfid_tid: string | null;
+            serial: string | null;
+            shelf_location: string;
+            status: components["schemas"]["AssetStatus"];
+            status_note: string | null;
+            /** Format: date-time */
+            status_observed_at: string | null;
+            /** Format: date-time */
+            updated_at: string;
+        };
+        AssetBatch: {
+            items: components["schemas"]["Asset"][];
+            /** Format: int64 */
+            revision: number;
+        };
+        AssetBatchInput: {
+            code_prefix: components["schemas"]["CodePrefix"];
+            dmx?: components["schemas"]["DmxPatch"] | null;
+            /** Format: uuid */
+            folder_id?: string | null;
+            is_case?: boolean;
+            /** @description A new name creates the model. */
+            model: components["schemas"]["Name"];
+            name?: components["schemas"]["Name"] | null;
+            quantity: components["schemas"]["BatchQuantity"];
+            shelf_location?: components["schemas"]["ShortText"];
+            start_number?: components["schemas"]["CodeNumber"] | null;
+        };
+        AssetBatchPreview: {
+            /** @description The existing assets that hold one of the codes. Any of them blocks saving. */
+            duplicates: components["schemas"]["DuplicateCode"][];
+            items: components["schemas"]["AssetBatchPreviewItem"][];
+            /** Format: int64 */
+            start_number: number;
+        };
+        AssetBatchPreviewItem: {
+            code: string;
+            dmx: components["schemas"]["DmxPatch"] | null;
+        };
+        /** @description The fields of `AssetBatchInput` that decide codes and addresses. */
+        AssetBatchSequence: {
+            code_prefix: components["schemas"]["CodePrefix"];
+            dmx?: components["schemas"]["DmxPatch"] | null;
+            quantity: components["schemas"]["BatchQuantity"];
+            start_number?: components["schemas"]["CodeNumber"] | null;
+        };
+        /** @description The current state of one asset. A field without a value is omitted. */
+        AssetChange: {
+            code: string;
+            /** Format: uuid */
+            current_event_id?: string | null;
+            /** Format: int32 */
+            dmx_address?: number | null;
+            /** Format: int32 */
+            dmx_footprint?: number | null;
+            /** Format: int32 */
+            dmx_universe?: number | null;
+            /** Format: uuid */
+            folder_id?: string | null;
+            /** Format: uuid */
+            id: string;
+            is_case: boolean;
+            is_deleted: boolean;
+            model: string;
+            /** Format: uuid */
+            model_id: string;
+            name: string;
+            nfc_uid?: string | null;
+            /** Format: uuid */
+            parent_case_id?: string | null;
+            photo_url?: components["schemas"]["PhotoUrl"] | null;
+            /** Format: int64 */
+            revision: number;
+            rfid_epc?: string | null;
+            rfid_tid?: string | null;
+            serial?: string | null;
+            shelf_location?: string | null;
+            status: components["schemas"]["AssetStatus"];
+            status_note?: string | null;
+            /** Format: date-time */
+            status_observed_at?: string | null;
+        };
+        AssetChangePage: {
+            items: components["schemas"]["AssetChange"][];
+            next_cursor: components["schemas"]["Cursor"] | null;
+            /**
+             * Format: int64
+             * @description The company's revision in the snapshot that this page was read from.
+             */
+            revision: number;
+            /**
+             * Format: uuid
+             * @description A device discards its index when this differs from the value that it stored.
+             */
+            sync_epoch: string;
+        };
+        /** @enum {string} */
+        AssetStatus: "warehouse" | "event" | "maintenance" | "lost";
+        BatchQuantity: number;
         /**
          * Format: date
          * @description A day without a time zone, as `YYYY-MM-DD`.
@@ -262,6 +493,8 @@ export interface components {
         };
         /** @enum {string} */
         ClientKind: "individual" | "company";
+        CodeNumber: number;
+        CodePrefix: string;
         /** @description A company as one of its members sees it. */
         Company: {
             /** @description A label or NFC tag holds this followed by the asset's id. */
@@ -327,11 +560,44 @@ export interface components {
         Currency: string;
         /** @description The `next_cursor` of the previous page. */
         Cursor: string;
+        DmxAddress: number;
+        DmxFootprint: number;
+        DmxPatch: {
+            address: components["schemas"]["DmxAddress"];
+            footprint: components["schemas"]["DmxFootprint"];
+            universe: components["schemas"]["DmxUniverse"];
+        };
+        DmxUniverse: number;
+        DuplicateCode: {
+            /** Format: uuid */
+            asset_id: string;
+            asset_name: string;
+            code: string;
+        };
         /**
          * Format: email
          * @description An email address. It is stored and compared in lower case.
          */
         Email: string;
+        Folder: {
+            /**
+             * Format: int64
+             * @description Includes the assets of subfolders.
+             */
+            asset_count: number;
+            /** Format: uuid */
+            id: string;
+            name: string;
+            /** Format: uuid */
+            parent_id: string | null;
+            /** Format: int64 */
+            revision: number;
+        };
+        FolderInput: {
+            name: components["schemas"]["Name"];
+            /** Format: uuid */
+            parent_id?: string | null;
+        };
         Health: {
             version: string;
         };
@@ -383,6 +649,23 @@ export interface components {
                 permissions: components["schemas"]["Permission"][];
                 role: components["schemas"]["Role"];
                 time_zone: string;
+            }[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+        };
+        Page_Folder: {
+            items: {
+                /**
+                 * Format: int64
+                 * @description Includes the assets of subfolders.
+                 */
+                asset_count: number;
+                /** Format: uuid */
+                id: string;
+                name: string;
+                /** Format: uuid */
+                parent_id: string | null;
+                /** Format: int64 */
+                revision: number;
             }[];
             next_cursor: components["schemas"]["Cursor"] | null;
         };
@@ -479,6 +762,134 @@ export interface components {
 }
 export type $defs = Record<string, never>;
 export interface operations {
+    get_asset: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Asset"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    create_asset_batch: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AssetBatchInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AssetBatch"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    preview_asset_batch: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AssetBatchSequence"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AssetBatchPreview"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    list_asset_changes: {
+        parameters: {
+            query?: {
+                /** @description Takes precedence over `since_revision`. */
+                cursor?: components["schemas"]["Cursor"];
+                limit?: components["schemas"]["PageSize"];
+                /** @description The `revision` of the last page of the previous catch-up. Omit it to load every asset. */
+                since_revision?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AssetChangePage"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
     sign_in: {
         parameters: {
             query?: never;
@@ -908,6 +1319,133 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["CompanySettings"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    list_folders: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Folder"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    create_folder: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FolderInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Folder"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    update_folder: {
+        parameters: {
+            query: {
+                /** @description The record's `revision` when it was loaded. The update answers 409 if it has changed since. */
+                expected_revision: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FolderInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Folder"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    delete_folder: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WriteResult"];
                 };
             };
             /** @description The request was rejected or failed. */
