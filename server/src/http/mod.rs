@@ -40,6 +40,9 @@ fn collect_routes() -> ApiRouter {
         .merge(crate::folders::router())
         .merge(crate::live::router())
         .merge(crate::media::router())
+        .merge(crate::events::router())
+        .merge(crate::live::router())
+        .merge(crate::pick_lists::router())
 }
 
 pub fn build_openapi() -> utoipa::openapi::OpenApi {

@@ -3,6 +3,7 @@ use utoipa::openapi::{Content, OpenApi, Ref, ResponseBuilder};
 
 use super::{Cursor, PageSize};
 use crate::error::Problem;
+use crate::events::PickListClashDetails;
 use crate::live::SocketMessage;
 use crate::values::{CalendarDate, ShortText, Timestamp};
 
@@ -11,7 +12,16 @@ use crate::values::{CalendarDate, ShortText, Timestamp};
 #[derive(utoipa::OpenApi)]
 #[openapi(
     info(title = "Gearcall", license(name = "Proprietary")),
-    components(schemas(CalendarDate, Cursor, PageSize, Problem, ShortText, SocketMessage, Timestamp)),
+    components(schemas(
+        CalendarDate,
+        Cursor,
+        PageSize,
+        PickListClashDetails,
+        Problem,
+        ShortText,
+        SocketMessage,
+        Timestamp,
+    )),
     security(("access_token" = [], "company_id" = [])),
     modifiers(&SecuritySchemes),
 )]

@@ -1,0 +1,17 @@
+//! The assets and bulk quantities that are reserved for each event.
+
+mod fill;
+mod items;
+mod selection;
+
+use utoipa_axum::routes;
+
+pub use self::fill::{ModelQuantity, fill_pick_list};
+pub use self::items::{PickAddition, PickRejection, PickRejectionReason, add_to_pick_list};
+use crate::http::ApiRouter;
+
+pub fn router() -> ApiRouter {
+    ApiRouter::new()
+        .routes(routes!(items::add_pick_items))
+        .routes(routes!(fill::add_pick_items_by_model))
+}
