@@ -37,11 +37,10 @@ fn collect_routes() -> ApiRouter {
         .merge(crate::clients::router())
         .merge(crate::companies::router())
         .merge(crate::company_settings::router())
+        .merge(crate::events::router())
         .merge(crate::folders::router())
         .merge(crate::live::router())
         .merge(crate::media::router())
-        .merge(crate::events::router())
-        .merge(crate::live::router())
         .merge(crate::pick_lists::router())
 }
 
