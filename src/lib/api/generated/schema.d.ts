@@ -222,6 +222,81 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/events": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists events by start. */
+        get: operations["list_events"];
+        put?: never;
+        post: operations["create_event"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["get_event"];
+        /**
+         * Replaces the event's fields.
+         * @description New dates that overlap another event of a picked asset answer 409 `pick_list_clash`, whose
+         *     `details` are a `PickListClashDetails`.
+         */
+        put: operations["update_event"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events/{id}/pick-items": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Adds assets to the pick list. A case brings its contents at every depth. */
+        post: operations["add_pick_items"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events/{id}/pick-models": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Adds free units of tagged models, whole cases first, and sets the quantity of bulk models.
+         * @description A bulk quantity never falls below what has already left.
+         */
+        post: operations["add_pick_items_by_model"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/folders": {
         parameters: {
             query?: never;
@@ -579,6 +654,56 @@ export interface components {
          * @description An email address. It is stored and compared in lower case.
          */
         Email: string;
+        /** @description Each count is the sum of tagged assets and bulk quantities. */
+        Event: {
+            /** Format: uuid */
+            client_id: string;
+            client_name: string;
+            /** Format: date-time */
+            end_at: string;
+            /** Format: uuid */
+            id: string;
+            /** @description `end_at` has passed and `out_count` is not zero. */
+            is_overdue: boolean;
+            name: string;
+            notes: string;
+            /**
+             * Format: int64
+             * @description At the event now.
+             */
+            out_count: number;
+            /**
+             * Format: int64
+             * @description On the pick list, including what has come back.
+             */
+            picked_count: number;
+            /** Format: uuid */
+            quote_id: string | null;
+            /** Format: int64 */
+            revision: number;
+            /** Format: date-time */
+            start_at: string;
+            status: components["schemas"]["EventStatus"];
+            /**
+             * Format: int64
+             * @description On the pick list and still to leave.
+             */
+            to_dispatch_count: number;
+            venue: string;
+        };
+        EventInput: {
+            /** Format: uuid */
+            client_id: string;
+            /** @description When the gear is back. */
+            end_at: components["schemas"]["Timestamp"];
+            name: components["schemas"]["Name"];
+            notes?: components["schemas"]["LongText"];
+            /** @description When the gear leaves. */
+            start_at: components["schemas"]["Timestamp"];
+            venue?: components["schemas"]["ShortText"];
+        };
+        /** @enum {string} */
+        EventStatus: "planned" | "dispatched" | "live" | "returned" | "closed" | "cancelled";
         Folder: {
             /**
              * Format: int64
@@ -607,6 +732,12 @@ export interface components {
             user: components["schemas"]["User"];
         };
         LongText: string;
+        ModelQuantity: {
+            /** Format: uuid */
+            model_id: string;
+            /** Format: int32 */
+            quantity: number;
+        };
         Name: string;
         NewPassword: string;
         Page_Client: {
@@ -652,6 +783,45 @@ export interface components {
             }[];
             next_cursor: components["schemas"]["Cursor"] | null;
         };
+        Page_Event: {
+            items: {
+                /** Format: uuid */
+                client_id: string;
+                client_name: string;
+                /** Format: date-time */
+                end_at: string;
+                /** Format: uuid */
+                id: string;
+                /** @description `end_at` has passed and `out_count` is not zero. */
+                is_overdue: boolean;
+                name: string;
+                notes: string;
+                /**
+                 * Format: int64
+                 * @description At the event now.
+                 */
+                out_count: number;
+                /**
+                 * Format: int64
+                 * @description On the pick list, including what has come back.
+                 */
+                picked_count: number;
+                /** Format: uuid */
+                quote_id: string | null;
+                /** Format: int64 */
+                revision: number;
+                /** Format: date-time */
+                start_at: string;
+                status: components["schemas"]["EventStatus"];
+                /**
+                 * Format: int64
+                 * @description On the pick list and still to leave.
+                 */
+                to_dispatch_count: number;
+                venue: string;
+            }[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+        };
         Page_Folder: {
             items: {
                 /**
@@ -686,6 +856,62 @@ export interface components {
         };
         /** @description The `url` that `POST /media` returned, relative to the server's address. */
         PhotoUrl: string;
+        /** @description An asset that was already on the pick list is in neither list. */
+        PickAddition: {
+            added_asset_ids: string[];
+            rejected: components["schemas"]["PickRejection"][];
+            /** Format: int64 */
+            revision: number;
+        };
+        PickFill: {
+            added_asset_ids: string[];
+            /** Format: int64 */
+            revision: number;
+            /** @description How many of the requested units of each tagged model were not free. */
+            shortages: components["schemas"]["ModelQuantity"][];
+        };
+        PickItemsInput: {
+            asset_ids: string[];
+        };
+        /** @description An asset of the pick list that another event has reserved during the new dates. */
+        PickListClash: {
+            asset_code: string;
+            /** Format: uuid */
+            asset_id: string;
+            asset_name: string;
+            /** Format: uuid */
+            event_id: string;
+            event_name: string;
+        };
+        /** @description The `details` of the error `pick_list_clash`. */
+        PickListClashDetails: {
+            clashes: components["schemas"]["PickListClash"][];
+        };
+        PickModelInput: {
+            /** Format: uuid */
+            model_id: string;
+            /** @description For a tagged model, the number of units to add. For a bulk model, the new total. */
+            quantity: components["schemas"]["PickQuantity"];
+        };
+        PickModelsInput: {
+            models: components["schemas"]["PickModelInput"][];
+        };
+        PickQuantity: number;
+        PickRejection: {
+            asset_code: string | null;
+            /** Format: uuid */
+            asset_id: string;
+            asset_name: string | null;
+            /**
+             * Format: uuid
+             * @description The overlapping event that has reserved the asset.
+             */
+            event_id: string | null;
+            event_name: string | null;
+            reason: components["schemas"]["PickRejectionReason"];
+        };
+        /** @enum {string} */
+        PickRejectionReason: "not_found" | "maintenance" | "lost" | "reserved";
         /** @description The body of every error response. */
         Problem: {
             /** @description Stable, for clients to branch on. */
@@ -1319,6 +1545,220 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["CompanySettings"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    list_events: {
+        parameters: {
+            query?: {
+                client_id?: string;
+                cursor?: components["schemas"]["Cursor"];
+                /** @description Lists the latest start first. */
+                descending?: boolean;
+                /** @description Keeps the events that ended at or before this instant. */
+                ended_by?: components["schemas"]["Timestamp"];
+                /** @description Keeps the events that end after this instant. */
+                from?: components["schemas"]["Timestamp"];
+                limit?: components["schemas"]["PageSize"];
+                /** @description Whether the event is neither closed nor cancelled. */
+                open?: boolean;
+                /** @description Whether the event has ended with gear still out. */
+                overdue?: boolean;
+                /** @description Matches any part of the name, venue or client name. */
+                search?: components["schemas"]["ShortText"];
+                status?: components["schemas"]["EventStatus"];
+                /** @description Keeps the events that start before this instant. */
+                to?: components["schemas"]["Timestamp"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Event"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    create_event: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EventInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Event"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_event: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Event"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    update_event: {
+        parameters: {
+            query: {
+                /** @description The record's `revision` when it was loaded. The update answers 409 if it has changed since. */
+                expected_revision: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EventInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Event"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    add_pick_items: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PickItemsInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PickAddition"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    add_pick_items_by_model: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PickModelsInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PickFill"];
                 };
             };
             /** @description The request was rejected or failed. */
