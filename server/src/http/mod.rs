@@ -42,6 +42,8 @@ fn collect_routes() -> ApiRouter {
         .merge(crate::live::router())
         .merge(crate::media::router())
         .merge(crate::pick_lists::router())
+        .merge(crate::staff::router())
+        .merge(crate::vehicles::router())
 }
 
 pub fn build_openapi() -> utoipa::openapi::OpenApi {

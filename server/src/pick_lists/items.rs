@@ -69,6 +69,52 @@ pub(super) async fn add_pick_items(
     transaction.commit(addition).await
 }
 
+#[derive(Deserialize, Serialize, ToSchema)]
+pub(super) struct PickRemovalInput {
+    #[serde(default)]
+    #[schema(max_items = 5000)]
+    asset_ids: Vec<Uuid>,
+    /// Also removes every asset of this model.
+    model_id: Option<Uuid>,
+}
+
+#[derive(Serialize, ToSchema)]
+pub(super) struct PickRemoval {
+    removed_asset_ids: Vec<Uuid>,
+    revision: i64,
+}
+
+/// Removes assets from the pick list, each case with its contents. What has left stays listed.
+#[utoipa::path(post, path = "/events/{id}/pick-items/remove", responses((status = OK, body = PickRemoval)))]
+pub(super) async fn remove_pick_items(
+    member: Member<can::EditPickLists>,
+    Path(event_id): Path<Uuid>,
+    Json(input): Json<PickRemovalInput>,
+) -> ApiResult<Json<PickRemoval>> {
+    ensure_max_items("asset_ids", &input.asset_ids, MAX_ASSETS_PER_REQUEST)?;
+    let mut transaction = member.begin_write().await?;
+    fetch_open_event_window(&mut transaction, event_id).await?;
+    let removed_asset_ids = sqlx::query_scalar!(
+        "WITH removable AS (
+           SELECT assets.id, model_id FROM pick_items JOIN assets ON assets.id = asset_id
+           WHERE event_id = $1 AND released_at IS NULL AND current_event_id IS DISTINCT FROM $1),
+         named AS (
+           SELECT ARRAY(SELECT id FROM removable WHERE id = ANY ($2) OR model_id = $3) AS ids)
+         DELETE FROM pick_items
+         WHERE event_id = $1 AND asset_id IN (
+           SELECT unnest(ids || list_case_contents(ids)) FROM named INTERSECT SELECT id FROM removable)
+         RETURNING asset_id",
+        event_id,
+        &input.asset_ids,
+        input.model_id,
+    )
+    .fetch_all(&mut *transaction)
+    .await?;
+    transaction.publish(Topic::PickListUpdated, &[event_id]);
+    let removal = PickRemoval { removed_asset_ids, revision: transaction.revision };
+    transaction.commit(removal).await
+}
+
 /// Reserves `asset_ids`, and the contents of the accepted cases among them, for an open event.
 pub async fn add_to_pick_list(
     transaction: &mut WriteTransaction,

@@ -13,4 +13,6 @@ export const LIMITS = {
   PageSize: { min: 1, max: 1000 },
   PickQuantity: { min: 0, max: 1000000 },
   ShortText: { min: 0, max: 200 },
+  VehicleCapacityKg: { min: 1, max: 100000 },
+  VehiclePlate: { min: 1, max: 20 },
 } as const;

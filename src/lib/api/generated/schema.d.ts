@@ -254,6 +254,57 @@ export interface paths {
          */
         put: operations["update_event"];
         post?: never;
+        /** Deletes an event that has nothing out, no check and no finance entry. Its quote returns to `sent`. */
+        delete: operations["delete_event"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events/{id}/cancel": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Cancels an event that has nothing out, which frees its stock. */
+        post: operations["cancel_event"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events/{id}/close": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Closes an event that has nothing out. Items that never left become free. */
+        post: operations["close_event"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events/{id}/crew": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["get_event_crew"];
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -267,10 +318,45 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        get?: never;
+        /** Lists the tagged assets of the pick list by code. */
+        get: operations["list_pick_items"];
         put?: never;
         /** Adds assets to the pick list. A case brings its contents at every depth. */
         post: operations["add_pick_items"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events/{id}/pick-items/remove": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Removes assets from the pick list, each case with its contents. What has left stays listed. */
+        post: operations["remove_pick_items"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events/{id}/pick-list": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Returns the pick list by model, beside the demand of the event's quote. */
+        get: operations["get_pick_list"];
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -292,6 +378,38 @@ export interface paths {
          */
         post: operations["add_pick_items_by_model"];
         delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events/{id}/staff/{staff_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: operations["assign_staff_member"];
+        post?: never;
+        delete: operations["unassign_staff_member"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events/{id}/vehicles/{vehicle_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: operations["assign_vehicle"];
+        post?: never;
+        delete: operations["unassign_vehicle"];
         options?: never;
         head?: never;
         patch?: never;
@@ -378,6 +496,76 @@ export interface paths {
         put?: never;
         post?: never;
         delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/staff": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists staff by name. */
+        get: operations["list_staff"];
+        put?: never;
+        post: operations["create_staff_member"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/staff/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["get_staff_member"];
+        /** Replaces the staff member's fields. */
+        put: operations["update_staff_member"];
+        post?: never;
+        /** Deletes a staff member who is assigned to no event. */
+        delete: operations["delete_staff_member"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/vehicles": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists vehicles by plate. */
+        get: operations["list_vehicles"];
+        put?: never;
+        post: operations["create_vehicle"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/vehicles/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["get_vehicle"];
+        /** Replaces the vehicle's fields. */
+        put: operations["update_vehicle"];
+        post?: never;
+        /** Deletes a vehicle that is assigned to no event. */
+        delete: operations["delete_vehicle"];
         options?: never;
         head?: never;
         patch?: never;
@@ -628,6 +816,22 @@ export interface components {
              */
             time_zone: string;
         };
+        CrewAssignment: {
+            /**
+             * Format: uuid
+             * @description The id of a staff member or a vehicle.
+             */
+            assignee_id: string;
+            /** Format: date-time */
+            end_at: string;
+            /** Format: uuid */
+            event_id: string;
+            event_name: string;
+            /** @description The assignee is also assigned to this event. */
+            is_clash: boolean;
+            /** Format: date-time */
+            start_at: string;
+        };
         /**
          * @description An ISO 4217 code.
          * @example USD
@@ -690,6 +894,24 @@ export interface components {
              */
             to_dispatch_count: number;
             venue: string;
+        };
+        EventCrew: {
+            /**
+             * Format: int64
+             * @description The sum over `vehicles`.
+             */
+            capacity_kg: number;
+            /** @description `false` while no vehicle is assigned. */
+            is_over_capacity: boolean;
+            /**
+             * Format: double
+             * @description The weight of the pick list.
+             */
+            load_kg: number;
+            /** @description Every assignment to another open event that overlaps this one. */
+            overlapping_assignments: components["schemas"]["CrewAssignment"][];
+            staff: components["schemas"]["StaffMember"][];
+            vehicles: components["schemas"]["Vehicle"][];
         };
         EventInput: {
             /** Format: uuid */
@@ -839,6 +1061,51 @@ export interface components {
             }[];
             next_cursor: components["schemas"]["Cursor"] | null;
         };
+        Page_PickItem: {
+            items: {
+                /** Format: uuid */
+                asset_id: string;
+                /** @description The code of the case that holds the asset now. */
+                case_code: string | null;
+                code: string;
+                is_case: boolean;
+                /** @description `false` for an asset that was moved to the event without being picked. */
+                is_listed: boolean;
+                /** Format: uuid */
+                model_id: string;
+                name: string;
+                shelf_location: string;
+                state: components["schemas"]["PickItemState"];
+            }[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+        };
+        Page_StaffMember: {
+            items: {
+                active: boolean;
+                /** Format: uuid */
+                id: string;
+                name: string;
+                phone: string;
+                /** Format: int64 */
+                revision: number;
+                role: string;
+            }[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+        };
+        Page_Vehicle: {
+            items: {
+                active: boolean;
+                /** Format: int32 */
+                capacity_kg: number;
+                /** Format: uuid */
+                id: string;
+                model: string;
+                plate: string;
+                /** Format: int64 */
+                revision: number;
+            }[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+        };
         PageSize: number;
         /**
          * @description A percentage from 0 to 100, as a decimal string.
@@ -870,8 +1137,40 @@ export interface components {
             /** @description How many of the requested units of each tagged model were not free. */
             shortages: components["schemas"]["ModelQuantity"][];
         };
+        PickItem: {
+            /** Format: uuid */
+            asset_id: string;
+            /** @description The code of the case that holds the asset now. */
+            case_code: string | null;
+            code: string;
+            is_case: boolean;
+            /** @description `false` for an asset that was moved to the event without being picked. */
+            is_listed: boolean;
+            /** Format: uuid */
+            model_id: string;
+            name: string;
+            shelf_location: string;
+            state: components["schemas"]["PickItemState"];
+        };
         PickItemsInput: {
             asset_ids: string[];
+        };
+        /** @enum {string} */
+        PickItemState: "to_dispatch" | "at_other_event" | "maintenance" | "out" | "returned" | "lost" | "unused";
+        PickList: {
+            /** Format: int64 */
+            case_count: number;
+            /** @description By name: each model that is picked, quoted or at the event. */
+            models: components["schemas"]["PickListModel"][];
+            /**
+             * Format: int64
+             * @description The picked units that `weight_kg` omits because their model has no weight.
+             */
+            unweighed_count: number;
+            /** Format: int64 */
+            watts: number;
+            /** Format: double */
+            weight_kg: number;
         };
         /** @description An asset of the pick list that another event has reserved during the new dates. */
         PickListClash: {
@@ -886,6 +1185,44 @@ export interface components {
         /** @description The `details` of the error `pick_list_clash`. */
         PickListClashDetails: {
             clashes: components["schemas"]["PickListClash"][];
+        };
+        PickListModel: {
+            /** Format: int64 */
+            case_count: number;
+            is_bulk: boolean;
+            /** Format: int64 */
+            lost_count: number;
+            /** Format: uuid */
+            model_id: string;
+            name: string;
+            /** Format: int64 */
+            out_count: number;
+            photo_url: components["schemas"]["PhotoUrl"] | null;
+            /**
+             * Format: int64
+             * @description Includes what has come back.
+             */
+            picked_count: number;
+            /**
+             * Format: int32
+             * @description Quoted minus sub-hired. `null` for a model that the event's quote does not have.
+             */
+            quoted_count: number | null;
+            /** Format: int64 */
+            returned_count: number;
+            /**
+             * Format: int64
+             * @description Still to leave, including `unavailable_count`.
+             */
+            to_dispatch_count: number;
+            /**
+             * Format: int64
+             * @description Picked, but in maintenance or at another event now.
+             */
+            unavailable_count: number;
+            /** Format: int32 */
+            unit_watts: number | null;
+            unit_weight_kg: string | null;
         };
         PickModelInput: {
             /** Format: uuid */
@@ -912,6 +1249,19 @@ export interface components {
         };
         /** @enum {string} */
         PickRejectionReason: "not_found" | "maintenance" | "lost" | "reserved";
+        PickRemoval: {
+            removed_asset_ids: string[];
+            /** Format: int64 */
+            revision: number;
+        };
+        PickRemovalInput: {
+            asset_ids?: string[];
+            /**
+             * Format: uuid
+             * @description Also removes every asset of this model.
+             */
+            model_id?: string | null;
+        };
         /** @description The body of every error response. */
         Problem: {
             /** @description Stable, for clients to branch on. */
@@ -947,6 +1297,23 @@ export interface components {
             use_cookie?: boolean;
         };
         SocketMessage: components["schemas"]["StatusMessage"] | components["schemas"]["Change"];
+        StaffMember: {
+            active: boolean;
+            /** Format: uuid */
+            id: string;
+            name: string;
+            phone: string;
+            /** Format: int64 */
+            revision: number;
+            role: string;
+        };
+        StaffMemberInput: {
+            /** @description Defaults to `true`. */
+            active?: boolean | null;
+            name: components["schemas"]["Name"];
+            phone?: components["schemas"]["ShortText"];
+            role?: components["schemas"]["ShortText"];
+        };
         /** @description Sent after authentication and every 20 seconds. A device that is behind `revision` catches up. */
         StatusMessage: {
             /** Format: int64 */
@@ -974,6 +1341,27 @@ export interface components {
             id: string;
             name: string;
         };
+        Vehicle: {
+            active: boolean;
+            /** Format: int32 */
+            capacity_kg: number;
+            /** Format: uuid */
+            id: string;
+            model: string;
+            plate: string;
+            /** Format: int64 */
+            revision: number;
+        };
+        VehicleCapacityKg: number;
+        VehicleInput: {
+            /** @description Defaults to `true`. */
+            active?: boolean | null;
+            capacity_kg: components["schemas"]["VehicleCapacityKg"];
+            model?: components["schemas"]["ShortText"];
+            /** @description Unique in the company, ignoring case. */
+            plate: components["schemas"]["VehiclePlate"];
+        };
+        VehiclePlate: string;
         /** @description The response to a write that returns no record. */
         WriteResult: {
             /** Format: int64 */
@@ -1704,6 +2092,160 @@ export interface operations {
             };
         };
     };
+    delete_event: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WriteResult"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    cancel_event: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Event"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    close_event: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Event"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_event_crew: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EventCrew"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    list_pick_items: {
+        parameters: {
+            query?: {
+                cursor?: components["schemas"]["Cursor"];
+                limit?: components["schemas"]["PageSize"];
+                model_id?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_PickItem"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
     add_pick_items: {
         parameters: {
             query?: never;
@@ -1738,6 +2280,70 @@ export interface operations {
             };
         };
     };
+    remove_pick_items: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PickRemovalInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PickRemoval"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_pick_list: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PickList"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
     add_pick_items_by_model: {
         parameters: {
             query?: never;
@@ -1759,6 +2365,130 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["PickFill"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    assign_staff_member: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                staff_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EventCrew"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    unassign_staff_member: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                staff_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EventCrew"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    assign_vehicle: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                vehicle_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EventCrew"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    unassign_vehicle: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                vehicle_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EventCrew"];
                 };
             };
             /** @description The request was rejected or failed. */
@@ -1979,6 +2709,332 @@ export interface operations {
                 };
                 content: {
                     "image/jpeg": unknown;
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    list_staff: {
+        parameters: {
+            query?: {
+                active?: boolean;
+                cursor?: components["schemas"]["Cursor"];
+                limit?: components["schemas"]["PageSize"];
+                /** @description Matches any part of the name, role or phone. */
+                search?: components["schemas"]["ShortText"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_StaffMember"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    create_staff_member: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StaffMemberInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffMember"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_staff_member: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffMember"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    update_staff_member: {
+        parameters: {
+            query: {
+                /** @description The record's `revision` when it was loaded. The update answers 409 if it has changed since. */
+                expected_revision: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StaffMemberInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffMember"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    delete_staff_member: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WriteResult"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    list_vehicles: {
+        parameters: {
+            query?: {
+                active?: boolean;
+                cursor?: components["schemas"]["Cursor"];
+                limit?: components["schemas"]["PageSize"];
+                /** @description Matches any part of the plate or model. */
+                search?: components["schemas"]["ShortText"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Vehicle"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    create_vehicle: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VehicleInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Vehicle"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_vehicle: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Vehicle"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    update_vehicle: {
+        parameters: {
+            query: {
+                /** @description The record's `revision` when it was loaded. The update answers 409 if it has changed since. */
+                expected_revision: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VehicleInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Vehicle"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    delete_vehicle: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WriteResult"];
                 };
             };
             /** @description The request was rejected or failed. */
