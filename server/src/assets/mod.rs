@@ -3,8 +3,13 @@
 mod batch;
 mod changes;
 mod dmx;
+mod edit;
+mod history;
+mod identifiers;
+mod list;
 mod record;
 mod tag_values;
+mod tags;
 
 use utoipa_axum::routes;
 
@@ -15,8 +20,15 @@ use crate::http::ApiRouter;
 
 pub fn router() -> ApiRouter {
     ApiRouter::new()
+        .routes(routes!(list::list_assets, edit::create_asset))
+        .routes(routes!(list::count_assets))
+        .routes(routes!(list::look_up_asset))
         .routes(routes!(batch::create_asset_batch))
         .routes(routes!(batch::preview_asset_batch))
         .routes(routes!(changes::list_asset_changes))
-        .routes(routes!(record::get_asset))
+        .routes(routes!(edit::move_assets_to_folder))
+        .routes(routes!(record::get_asset, edit::update_asset, edit::delete_asset))
+        .routes(routes!(history::list_asset_history))
+        .routes(routes!(tags::set_asset_rfid_tag))
+        .routes(routes!(tags::set_asset_nfc_tag))
 }

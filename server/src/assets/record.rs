@@ -19,6 +19,17 @@ pub enum AssetStatus {
     Lost,
 }
 
+impl AssetStatus {
+    pub fn as_str(self) -> &'static str {
+        match self {
+            Self::Warehouse => "warehouse",
+            Self::Event => "event",
+            Self::Maintenance => "maintenance",
+            Self::Lost => "lost",
+        }
+    }
+}
+
 #[derive(Serialize, ToSchema)]
 pub struct Asset {
     pub id: Uuid,
@@ -28,6 +39,8 @@ pub struct Asset {
     pub model_id: Uuid,
     #[schema(required)]
     pub folder_id: Option<Uuid>,
+    #[schema(required)]
+    pub folder_name: Option<String>,
     #[schema(required)]
     pub serial: Option<String>,
     #[schema(required)]
@@ -87,6 +100,7 @@ pub async fn fetch_assets(connection: &mut PgConnection, ids: &[Uuid]) -> ApiRes
                   status AS "status: _", status_note, status_observed_at, current_event_id,
                   updated_at, revision, photo_id AS "own_photo_url: _",
                   coalesce(photo_id, (SELECT photo_id FROM models WHERE id = asset.model_id)) AS "photo_url: _",
+                  (SELECT name FROM folders WHERE id = asset.folder_id) AS folder_name,
                   (SELECT name FROM assets WHERE id = asset.parent_case_id) AS parent_case_name,
                   (SELECT code FROM assets WHERE id = asset.parent_case_id) AS parent_case_code,
                   (SELECT name FROM events WHERE id = asset.current_event_id) AS current_event_name

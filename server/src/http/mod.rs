@@ -40,6 +40,7 @@ fn collect_routes() -> ApiRouter {
         .merge(crate::events::router())
         .merge(crate::folders::router())
         .merge(crate::live::router())
+        .merge(crate::models::router())
         .merge(crate::media::router())
         .merge(crate::pick_lists::router())
         .merge(crate::staff::router())

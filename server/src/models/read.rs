@@ -1,0 +1,141 @@
+use serde::{Deserialize, Serialize};
+use sqlx::PgConnection;
+use utoipa::{IntoParams, ToSchema};
+use uuid::Uuid;
+
+use super::Weight;
+use crate::access::{Member, can};
+use crate::error::{ApiError, ApiResult};
+use crate::http::{Cursor, Json, Page, PageSize, Path, Query};
+use crate::values::{Currency, Money, Name, PhotoUrl, ShortText};
+
+#[derive(Serialize, ToSchema)]
+pub struct Model {
+    pub id: Uuid,
+    pub name: String,
+    pub day_rate: Money,
+    #[schema(required)]
+    pub replacement_value: Option<Money>,
+    #[schema(required)]
+    pub weight_kg: Option<Weight>,
+    #[schema(required)]
+    pub watts: Option<i32>,
+    #[schema(required)]
+    pub photo_url: Option<PhotoUrl>,
+    /// The number owned of a model that is counted by quantity; `null` for one with tagged assets.
+    #[schema(required)]
+    pub bulk_quantity: Option<i32>,
+    pub active: bool,
+    pub counts: ModelCounts,
+    pub revision: i64,
+}
+
+/// The number of units in each status.
+#[derive(Serialize, ToSchema)]
+pub struct ModelCounts {
+    pub total: i64,
+    pub warehouse: i64,
+    pub event: i64,
+    pub maintenance: i64,
+    pub lost: i64,
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct ModelFilter {
+    /// Matches any part of the name.
+    search: Option<ShortText>,
+    active: Option<bool>,
+    /// `true` for models counted by quantity, `false` for those with tagged assets.
+    is_bulk: Option<bool>,
+    cursor: Option<Cursor>,
+    limit: Option<PageSize>,
+}
+
+/// Lists models by name.
+#[utoipa::path(get, path = "/models", params(ModelFilter), responses((status = OK, body = Page<Model>)))]
+pub async fn list_models(
+    member: Member<can::Read>,
+    Query(filter): Query<ModelFilter>,
+) -> ApiResult<Json<Page<Model>>> {
+    let page_size = filter.limit.unwrap_or_default();
+    let after_name = Cursor::decode::<Name>(filter.cursor.as_ref())?;
+    let mut transaction = member.begin_read().await?;
+    let ids = sqlx::query_scalar!(
+        "SELECT id FROM models
+         WHERE name_key > (SELECT normalize_text($1))
+           AND name_key LIKE (SELECT build_search_pattern($2))
+           AND ($3::boolean IS NULL OR active = $3)
+           AND ($4::boolean IS NULL OR (bulk_quantity IS NOT NULL) = $4)
+         ORDER BY name_key LIMIT $5",
+        after_name.as_deref().unwrap_or_default(),
+        filter.search.as_deref().unwrap_or_default(),
+        filter.active,
+        filter.is_bulk,
+        page_size.fetch_count(),
+    )
+    .fetch_all(&mut *transaction)
+    .await?;
+    let models = fetch_models(&mut transaction, member.currency, &ids).await?;
+    Ok(Json(Page::new(models, page_size, |model| model.name.clone())))
+}
+
+#[utoipa::path(get, path = "/models/{id}", responses((status = OK, body = Model)))]
+pub async fn get_model(member: Member<can::Read>, Path(id): Path<Uuid>) -> ApiResult<Json<Model>> {
+    let mut transaction = member.begin_read().await?;
+    Ok(Json(fetch_model(&mut transaction, member.currency, id).await?))
+}
+
+pub async fn fetch_model(
+    connection: &mut PgConnection,
+    currency: Currency,
+    id: Uuid,
+) -> ApiResult<Model> {
+    fetch_models(connection, currency, &[id]).await?.pop().ok_or(ApiError::NotFound)
+}
+
+async fn fetch_models(
+    connection: &mut PgConnection,
+    currency: Currency,
+    ids: &[Uuid],
+) -> ApiResult<Vec<Model>> {
+    let rows = sqlx::query!(
+        r#"SELECT id, name, day_rate, replacement_value, weight_kg, watts, bulk_quantity, active,
+                  revision, photo_id AS "photo_url: PhotoUrl",
+                  coalesce(bulk_quantity, tagged.total) AS "total!",
+                  tagged.event + bulk.event AS "event!",
+                  tagged.maintenance AS "maintenance!", tagged.lost AS "lost!"
+           FROM models,
+             LATERAL (SELECT count(*) AS total,
+                             count(*) FILTER (WHERE status = 'event') AS event,
+                             count(*) FILTER (WHERE status = 'maintenance') AS maintenance,
+                             count(*) FILTER (WHERE status = 'lost') AS lost
+                      FROM assets WHERE model_id = models.id AND deleted_at IS NULL) tagged,
+             LATERAL (SELECT coalesce(sum(out_quantity), 0) AS event FROM pick_quantities
+                      WHERE model_id = models.id AND out_quantity > 0) bulk
+           WHERE id = ANY ($1) ORDER BY name_key"#,
+        ids,
+    )
+    .fetch_all(connection)
+    .await?;
+    let models = rows.into_iter().map(|row| Model {
+        id: row.id,
+        name: row.name,
+        day_rate: currency.round(row.day_rate),
+        replacement_value: row.replacement_value.map(|amount| currency.round(amount)),
+        weight_kg: row.weight_kg.map(Weight::from_stored),
+        watts: row.watts,
+        photo_url: row.photo_url,
+        bulk_quantity: row.bulk_quantity,
+        active: row.active,
+        counts: ModelCounts {
+            total: row.total,
+            warehouse: (row.total - row.event - row.maintenance - row.lost).max(0),
+            event: row.event,
+            maintenance: row.maintenance,
+            lost: row.lost,
+        },
+        revision: row.revision,
+    });
+    Ok(models.collect())
+}
