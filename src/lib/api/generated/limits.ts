@@ -15,4 +15,7 @@ export const LIMITS = {
   ShortText: { min: 0, max: 200 },
   VehicleCapacityKg: { min: 1, max: 100000 },
   VehiclePlate: { min: 1, max: 20 },
+  AssetCode: { min: 1, max: 64 },
+  BulkQuantity: { min: 0, max: 1000000 },
+  Watts: { min: 0, max: 1000000 },
 } as const;

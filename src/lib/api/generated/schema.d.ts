@@ -1,6 +1,23 @@
 // Generated from server/openapi.json by `npm run generate`.
 
 export interface paths {
+    "/assets": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["list_assets"];
+        put?: never;
+        /** A 409 `code_in_use` or `tag_in_use` names the holder in `details`. */
+        post: operations["create_asset"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/assets/{id}": {
         parameters: {
             query?: never;
@@ -9,7 +26,60 @@ export interface paths {
             cookie?: never;
         };
         get: operations["get_asset"];
+        /** Replaces the asset's fields, tags included. The status changes through `POST /assets/moves`. */
+        put: operations["update_asset"];
+        post?: never;
+        /** Hides the asset and frees its code and tags. It leaves its pick lists, and a case is unpacked. */
+        delete: operations["delete_asset"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/assets/{id}/history": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists the history of an asset, newest first. A deleted asset keeps its history. */
+        get: operations["list_asset_history"];
         put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/assets/{id}/nfc-tag": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Sets, replaces or removes the NFC tag. A 409 `tag_in_use` names the holder in `details`. */
+        put: operations["set_asset_nfc_tag"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/assets/{id}/rfid-tag": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Sets, replaces or removes the RFID tag. A 409 `tag_in_use` names the holder in `details`. */
+        put: operations["set_asset_rfid_tag"];
         post?: never;
         delete?: never;
         options?: never;
@@ -60,6 +130,56 @@ export interface paths {
         };
         /** Lists the assets that changed, deleted ones included, by revision and id. */
         get: operations["list_asset_changes"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/assets/counts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["count_assets"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/assets/folder-moves": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Puts up to 5,000 assets in one folder. An unknown asset answers 404 and moves none. */
+        post: operations["move_assets_to_folder"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/assets/lookup": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Returns the asset that a scanned value identifies, or 404. */
+        get: operations["look_up_asset"];
         put?: never;
         post?: never;
         delete?: never;
@@ -501,6 +621,44 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/models": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists models by name. */
+        get: operations["list_models"];
+        put?: never;
+        post: operations["create_model"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/models/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["get_model"];
+        /**
+         * Replaces the model's fields. A changed `day_rate` needs `edit_sales`, and any other change needs
+         *     `manage_assets`.
+         */
+        put: operations["update_model"];
+        post?: never;
+        /** Deletes a model that no asset, quote or pick list has ever used. */
+        delete: operations["delete_model"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/staff": {
         parameters: {
             query?: never;
@@ -591,6 +749,7 @@ export interface components {
             dmx_universe: number | null;
             /** Format: uuid */
             folder_id: string | null;
+            folder_name: string | null;
             /** Format: uuid */
             id: string;
             is_case: boolean;
@@ -704,9 +863,79 @@ export interface components {
              */
             sync_epoch: string;
         };
+        AssetCode: string;
+        /** @description The number of assets in each status. */
+        AssetCounts: {
+            /** Format: int64 */
+            event: number;
+            /** Format: int64 */
+            lost: number;
+            /** Format: int64 */
+            maintenance: number;
+            /** Format: int64 */
+            total: number;
+            /** Format: int64 */
+            warehouse: number;
+        };
+        AssetFieldChange: {
+            field: string;
+            new_value: string | null;
+            old_value: string | null;
+        };
+        AssetHistoryEntry: {
+            /** Format: uuid */
+            asset_id: string;
+            /** Format: date-time */
+            at: string;
+            /** Format: uuid */
+            case_id: string | null;
+            case_name: string | null;
+            changes: components["schemas"]["AssetFieldChange"][];
+            /** Format: uuid */
+            check_id: string | null;
+            /** Format: uuid */
+            event_id: string | null;
+            event_name: string | null;
+            /** Format: int64 */
+            id: number;
+            /** @description The change arrived after a newer one and did not take effect. */
+            is_superseded: boolean;
+            note: string | null;
+            photo_url: components["schemas"]["PhotoUrl"] | null;
+            source: components["schemas"]["AssetHistorySource"] | null;
+            type: components["schemas"]["AssetHistoryType"];
+            /** Format: uuid */
+            user_id: string;
+            /** @description `null` once the user has deleted their account. */
+            user_name: string | null;
+        };
+        /**
+         * @description How the asset was identified, or which kind of tag was written.
+         * @enum {string}
+         */
+        AssetHistorySource: "rfid" | "nfc" | "qr" | "manual";
+        /** @enum {string} */
+        AssetHistoryType: "created" | "moved" | "dispatched" | "returned" | "maintenance_in" | "maintenance_out" | "tag_written" | "lost" | "found" | "packed" | "unpacked" | "edited" | "deleted";
+        AssetInput: {
+            code: components["schemas"]["AssetCode"];
+            dmx?: components["schemas"]["DmxPatch"] | null;
+            /** Format: uuid */
+            folder_id?: string | null;
+            is_case?: boolean;
+            /** @description A new name creates the model. */
+            model: components["schemas"]["Name"];
+            name?: components["schemas"]["Name"] | null;
+            nfc_uid?: components["schemas"]["HexTag"] | null;
+            photo_url?: components["schemas"]["PhotoUrl"] | null;
+            rfid_epc?: components["schemas"]["HexTag"] | null;
+            rfid_tid?: components["schemas"]["HexTag"] | null;
+            serial?: components["schemas"]["ShortText"] | null;
+            shelf_location?: components["schemas"]["ShortText"];
+        };
         /** @enum {string} */
         AssetStatus: "warehouse" | "event" | "maintenance" | "lost";
         BatchQuantity: number;
+        BulkQuantity: number;
         /**
          * Format: date
          * @description A day without a time zone, as `YYYY-MM-DD`.
@@ -945,23 +1174,161 @@ export interface components {
             /** Format: uuid */
             parent_id?: string | null;
         };
+        FolderMoveInput: {
+            asset_ids: string[];
+            /**
+             * Format: uuid
+             * @description `null` takes the assets out of their folders.
+             */
+            folder_id?: string | null;
+        };
         Health: {
             version: string;
         };
+        /** @description An EPC, TID or NFC UID. Colons and spaces are dropped, and the digits are stored in upper case. */
+        HexTag: string;
         Login: {
             access_token: components["schemas"]["Secret"];
             refresh_token: components["schemas"]["Secret"] | null;
             user: components["schemas"]["User"];
         };
         LongText: string;
+        Model: {
+            active: boolean;
+            /**
+             * Format: int32
+             * @description The number owned of a model that is counted by quantity; `null` for one with tagged assets.
+             */
+            bulk_quantity: number | null;
+            counts: components["schemas"]["ModelCounts"];
+            day_rate: components["schemas"]["Money"];
+            /** Format: uuid */
+            id: string;
+            name: string;
+            photo_url: components["schemas"]["PhotoUrl"] | null;
+            replacement_value: components["schemas"]["Money"] | null;
+            /** Format: int64 */
+            revision: number;
+            /** Format: int32 */
+            watts: number | null;
+            weight_kg: components["schemas"]["Weight"] | null;
+        };
+        /** @description The number of units in each status. */
+        ModelCounts: {
+            /** Format: int64 */
+            event: number;
+            /** Format: int64 */
+            lost: number;
+            /** Format: int64 */
+            maintenance: number;
+            /** Format: int64 */
+            total: number;
+            /** Format: int64 */
+            warehouse: number;
+        };
+        ModelInput: {
+            /** @description Defaults to `true`. */
+            active?: boolean | null;
+            bulk_quantity?: components["schemas"]["BulkQuantity"] | null;
+            day_rate?: components["schemas"]["Money"] | null;
+            name: components["schemas"]["Name"];
+            photo_url?: components["schemas"]["PhotoUrl"] | null;
+            replacement_value?: components["schemas"]["Money"] | null;
+            watts?: components["schemas"]["Watts"] | null;
+            weight_kg?: components["schemas"]["Weight"] | null;
+        };
         ModelQuantity: {
             /** Format: uuid */
             model_id: string;
             /** Format: int32 */
             quantity: number;
         };
+        /**
+         * @description An amount as a decimal string. A response has exactly the currency's minor-unit digits.
+         * @example 19.99
+         */
+        Money: string;
         Name: string;
         NewPassword: string;
+        NfcTagInput: {
+            nfc_uid: components["schemas"]["HexTag"] | null;
+            /** @description Removes the tag from the asset that has it. */
+            take_over?: boolean;
+        };
+        Page_Asset: {
+            items: {
+                code: string;
+                /** Format: uuid */
+                current_event_id: string | null;
+                current_event_name: string | null;
+                /** Format: int32 */
+                dmx_address: number | null;
+                /** Format: int32 */
+                dmx_footprint: number | null;
+                /** Format: int32 */
+                dmx_universe: number | null;
+                /** Format: uuid */
+                folder_id: string | null;
+                folder_name: string | null;
+                /** Format: uuid */
+                id: string;
+                is_case: boolean;
+                model: string;
+                /** Format: uuid */
+                model_id: string;
+                name: string;
+                nfc_uid: string | null;
+                own_photo_url: components["schemas"]["PhotoUrl"] | null;
+                parent_case_code: string | null;
+                /** Format: uuid */
+                parent_case_id: string | null;
+                parent_case_name: string | null;
+                photo_url: components["schemas"]["PhotoUrl"] | null;
+                /** Format: int64 */
+                revision: number;
+                rfid_epc: string | null;
+                rfid_tid: string | null;
+                serial: string | null;
+                shelf_location: string;
+                status: components["schemas"]["AssetStatus"];
+                status_note: string | null;
+                /** Format: date-time */
+                status_observed_at: string | null;
+                /** Format: date-time */
+                updated_at: string;
+            }[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+        };
+        Page_AssetHistoryEntry: {
+            items: {
+                /** Format: uuid */
+                asset_id: string;
+                /** Format: date-time */
+                at: string;
+                /** Format: uuid */
+                case_id: string | null;
+                case_name: string | null;
+                changes: components["schemas"]["AssetFieldChange"][];
+                /** Format: uuid */
+                check_id: string | null;
+                /** Format: uuid */
+                event_id: string | null;
+                event_name: string | null;
+                /** Format: int64 */
+                id: number;
+                /** @description The change arrived after a newer one and did not take effect. */
+                is_superseded: boolean;
+                note: string | null;
+                photo_url: components["schemas"]["PhotoUrl"] | null;
+                source: components["schemas"]["AssetHistorySource"] | null;
+                type: components["schemas"]["AssetHistoryType"];
+                /** Format: uuid */
+                user_id: string;
+                /** @description `null` once the user has deleted their account. */
+                user_name: string | null;
+            }[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+        };
         Page_Client: {
             items: {
                 active: boolean;
@@ -1058,6 +1425,29 @@ export interface components {
                 parent_id: string | null;
                 /** Format: int64 */
                 revision: number;
+            }[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+        };
+        Page_Model: {
+            items: {
+                active: boolean;
+                /**
+                 * Format: int32
+                 * @description The number owned of a model that is counted by quantity; `null` for one with tagged assets.
+                 */
+                bulk_quantity: number | null;
+                counts: components["schemas"]["ModelCounts"];
+                day_rate: components["schemas"]["Money"];
+                /** Format: uuid */
+                id: string;
+                name: string;
+                photo_url: components["schemas"]["PhotoUrl"] | null;
+                replacement_value: components["schemas"]["Money"] | null;
+                /** Format: int64 */
+                revision: number;
+                /** Format: int32 */
+                watts: number | null;
+                weight_kg: components["schemas"]["Weight"] | null;
             }[];
             next_cursor: components["schemas"]["Cursor"] | null;
         };
@@ -1278,6 +1668,12 @@ export interface components {
         RefreshTokenInput: {
             refresh_token?: components["schemas"]["Secret"] | null;
         };
+        RfidTagInput: {
+            rfid_epc: components["schemas"]["HexTag"] | null;
+            rfid_tid?: components["schemas"]["HexTag"] | null;
+            /** @description Removes the tag from the asset that has it. */
+            take_over?: boolean;
+        };
         /** @enum {string} */
         Role: "admin" | "commercial" | "warehouse" | "field" | "finance";
         /** @description A random token. The database stores only its hash. */
@@ -1362,6 +1758,12 @@ export interface components {
             plate: components["schemas"]["VehiclePlate"];
         };
         VehiclePlate: string;
+        Watts: number;
+        /**
+         * @description Kilograms as a decimal string.
+         * @example 21.5
+         */
+        Weight: string;
         /** @description The response to a write that returns no record. */
         WriteResult: {
             /** Format: int64 */
@@ -1376,6 +1778,78 @@ export interface components {
 }
 export type $defs = Record<string, never>;
 export interface operations {
+    list_assets: {
+        parameters: {
+            query?: {
+                cursor?: components["schemas"]["Cursor"];
+                descending?: boolean;
+                /** @description Includes subfolders. */
+                folder_id?: string;
+                limit?: components["schemas"]["PageSize"];
+                model_id?: string;
+                /** @description Matches any part of the name, code, model or serial. */
+                search?: components["schemas"]["ShortText"];
+                /** @description Defaults to `code`, which also breaks ties. */
+                sort?: "code" | "name" | "status";
+                status?: components["schemas"]["AssetStatus"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Asset"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    create_asset: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AssetInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Asset"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
     get_asset: {
         parameters: {
             query?: never;
@@ -1386,6 +1860,174 @@ export interface operations {
             cookie?: never;
         };
         requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Asset"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    update_asset: {
+        parameters: {
+            query: {
+                /** @description The record's `revision` when it was loaded. The update answers 409 if it has changed since. */
+                expected_revision: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AssetInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Asset"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    delete_asset: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WriteResult"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    list_asset_history: {
+        parameters: {
+            query?: {
+                cursor?: components["schemas"]["Cursor"];
+                limit?: components["schemas"]["PageSize"];
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_AssetHistoryEntry"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    set_asset_nfc_tag: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NfcTagInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Asset"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    set_asset_rfid_tag: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RfidTagInput"];
+            };
+        };
         responses: {
             200: {
                 headers: {
@@ -1491,6 +2133,97 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["AssetChangePage"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    count_assets: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AssetCounts"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    move_assets_to_folder: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FolderMoveInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WriteResult"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    look_up_asset: {
+        parameters: {
+            query: {
+                /** @description A label link, code, EPC or NFC UID. */
+                tag_value: components["schemas"]["ShortText"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Asset"];
                 };
             };
             /** @description The request was rejected or failed. */
@@ -2709,6 +3442,171 @@ export interface operations {
                 };
                 content: {
                     "image/jpeg": unknown;
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    list_models: {
+        parameters: {
+            query?: {
+                active?: boolean;
+                cursor?: components["schemas"]["Cursor"];
+                /** @description `true` for models counted by quantity, `false` for those with tagged assets. */
+                is_bulk?: boolean;
+                limit?: components["schemas"]["PageSize"];
+                /** @description Matches any part of the name. */
+                search?: components["schemas"]["ShortText"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Model"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    create_model: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ModelInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Model"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_model: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Model"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    update_model: {
+        parameters: {
+            query: {
+                /** @description The record's `revision` when it was loaded. The update answers 409 if it has changed since. */
+                expected_revision: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ModelInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Model"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    delete_model: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WriteResult"];
                 };
             };
             /** @description The request was rejected or failed. */
