@@ -1,0 +1,175 @@
+//! Reads checks.
+
+use chrono::{DateTime, Utc};
+use serde::{Deserialize, Serialize};
+use sqlx::PgConnection;
+use utoipa::{IntoParams, ToSchema};
+use uuid::Uuid;
+
+use super::bulk::{BulkLine, list_bulk_lines};
+use super::presence::{Participant, list_participants};
+use super::{CheckContext, CheckKind, CheckStatus};
+use crate::access::{Member, can};
+use crate::error::{ApiError, ApiResult};
+use crate::http::{Cursor, Json, Page, PageSize, Path, Query};
+use crate::values::Timestamp;
+
+#[derive(Serialize, ToSchema)]
+pub struct CheckHeader {
+    id: Uuid,
+    kind: CheckKind,
+    status: CheckStatus,
+    #[schema(required)]
+    event_id: Option<Uuid>,
+    #[schema(required)]
+    event_name: Option<String>,
+    #[schema(required)]
+    folder_id: Option<Uuid>,
+    #[schema(required)]
+    folder_name: Option<String>,
+    started_by: Uuid,
+    started_at: DateTime<Utc>,
+    /// When the check was finished or cancelled.
+    #[schema(required)]
+    finished_at: Option<DateTime<Utc>>,
+}
+
+/// The counts are of tagged assets; bulk stock is counted separately.
+#[derive(Serialize, ToSchema)]
+pub struct Check {
+    #[serde(flatten)]
+    header: CheckHeader,
+    expected_count: i64,
+    checked_count: i64,
+    participants: Vec<Participant>,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct CheckDetail {
+    #[serde(flatten)]
+    check: Check,
+    missing_asset_ids: Vec<Uuid>,
+    bulk_lines: Vec<BulkLine>,
+    /// The company's revision at which this was read.
+    revision: i64,
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub(super) struct CheckFilter {
+    #[param(inline)]
+    status: Option<CheckStatus>,
+    /// `false` lists the finished and the cancelled checks.
+    is_open: Option<bool>,
+    #[param(inline)]
+    kind: Option<CheckKind>,
+    event_id: Option<Uuid>,
+    cursor: Option<Cursor>,
+    limit: Option<PageSize>,
+}
+
+/// Lists checks, the latest first.
+#[utoipa::path(get, path = "/checks", params(CheckFilter), responses((status = OK, body = Page<Check>)))]
+pub(super) async fn list_checks(
+    member: Member<can::Read>,
+    Query(filter): Query<CheckFilter>,
+) -> ApiResult<Json<Page<Check>>> {
+    let page_size = filter.limit.unwrap_or_default();
+    let (before_time, before_id) =
+        Cursor::decode::<(Timestamp, Uuid)>(filter.cursor.as_ref())?.unzip();
+    let mut transaction = member.begin_read().await?;
+    let ids = sqlx::query_scalar!(
+        "SELECT id FROM checks
+         WHERE (started_at, id) < (coalesce($1, 'infinity'::timestamptz), $2)
+           AND ($3::text IS NULL OR status = $3)
+           AND ($4::boolean IS NULL OR (status = 'open') = $4)
+           AND ($5::text IS NULL OR kind = $5)
+           AND ($6::uuid IS NULL OR event_id = $6)
+         ORDER BY started_at DESC, id DESC
+         LIMIT $7",
+        before_time.map(Timestamp::get),
+        before_id.unwrap_or_default(),
+        filter.status as _,
+        filter.is_open,
+        filter.kind as _,
+        filter.event_id,
+        page_size.fetch_count(),
+    )
+    .fetch_all(&mut *transaction)
+    .await?;
+    let checks = fetch_checks(&mut transaction, &ids).await?;
+    Ok(Json(Page::new(checks, page_size, |check| (check.header.started_at, check.header.id))))
+}
+
+#[utoipa::path(get, path = "/checks/{id}", responses((status = OK, body = CheckDetail)))]
+pub(super) async fn get_check(
+    member: Member<can::Read>,
+    Path(id): Path<Uuid>,
+) -> ApiResult<Json<CheckDetail>> {
+    let mut transaction = member.begin_read().await?;
+    let check = CheckContext::fetch(&mut transaction, id).await?;
+    Ok(Json(fetch_check_detail(&mut transaction, check.id).await?))
+}
+
+pub async fn fetch_check_detail(connection: &mut PgConnection, id: Uuid) -> ApiResult<CheckDetail> {
+    let missing_asset_ids = sqlx::query_scalar!(
+        r#"SELECT asset_id AS "asset_id!" FROM missing_check_items WHERE check_id = $1 ORDER BY asset_id"#,
+        id,
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    Ok(CheckDetail {
+        check: fetch_check(connection, id).await?,
+        missing_asset_ids,
+        bulk_lines: list_bulk_lines(connection, id).await?,
+        revision: fetch_company_revision(connection).await?,
+    })
+}
+
+pub async fn fetch_company_revision(connection: &mut PgConnection) -> ApiResult<i64> {
+    Ok(sqlx::query_scalar!("SELECT revision FROM companies").fetch_one(connection).await?)
+}
+
+pub async fn fetch_check(connection: &mut PgConnection, id: Uuid) -> ApiResult<Check> {
+    fetch_checks(connection, &[id]).await?.pop().ok_or(ApiError::NotFound)
+}
+
+async fn fetch_checks(connection: &mut PgConnection, ids: &[Uuid]) -> ApiResult<Vec<Check>> {
+    let headers = fetch_check_headers(connection, ids).await?;
+    let mut participants = list_participants(connection, ids).await?;
+    let counts = sqlx::query!(
+        r#"SELECT coalesce(final_expected_count,
+                    (SELECT count(*) FROM check_items WHERE check_id = id AND is_expected)) AS "expected!",
+                  coalesce(final_checked_count,
+                    (SELECT count(*) FROM check_scans WHERE check_id = id AND is_counted)) AS "checked!"
+           FROM checks WHERE id = ANY ($1) ORDER BY started_at DESC, id DESC"#,
+        ids,
+    )
+    .fetch_all(connection)
+    .await?;
+    let checks = headers.into_iter().zip(counts).map(|(header, count)| Check {
+        participants: participants.remove(&header.id).unwrap_or_default(),
+        header,
+        expected_count: count.expected,
+        checked_count: count.checked,
+    });
+    Ok(checks.collect())
+}
+
+/// Returns the latest check first.
+pub async fn fetch_check_headers(
+    connection: &mut PgConnection,
+    ids: &[Uuid],
+) -> ApiResult<Vec<CheckHeader>> {
+    let headers = sqlx::query_as!(
+        CheckHeader,
+        r#"SELECT id, kind AS "kind: _", status AS "status: _", event_id,
+                  (SELECT name FROM events WHERE id = event_id) AS event_name,
+                  folder_id, folder_name, started_by, started_at, finished_at
+           FROM checks WHERE id = ANY ($1) ORDER BY started_at DESC, id DESC"#,
+        ids,
+    )
+    .fetch_all(connection)
+    .await?;
+    Ok(headers)
+}

@@ -1,0 +1,179 @@
+//! The scans of one check that a request touches: loaded once, changed in memory, saved once.
+
+use std::collections::{HashMap, HashSet};
+
+use chrono::{DateTime, Utc};
+use serde::{Deserialize, Serialize};
+use sha2::{Digest, Sha256};
+use sqlx::PgConnection;
+use sqlx::types::Json;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::CheckContext;
+use super::classify::ScannedAsset;
+use crate::access::WriteTransaction;
+use crate::assets::{AssetStatus, build_code_key};
+use crate::error::ApiResult;
+use crate::live::Topic;
+use crate::movements::ScanSource;
+use crate::operations::Outcome;
+
+/// A way to settle a scan that was not counted.
+#[derive(Clone, Copy, Debug, PartialEq, Deserialize, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "text", rename_all = "snake_case")]
+#[schema(as = ScanResolution)]
+pub enum Resolution {
+    /// Replace a missing unit of the same model on the pick list.
+    Swap,
+    /// Add the asset to the pick list.
+    Add,
+    /// Count an asset that the check has come to expect since the scan.
+    Count,
+    /// Return the asset from another event, and count it for this dispatch.
+    Transfer,
+    ReturnFromEvent,
+    /// Record a lost asset, or one that is recorded as out, as in the warehouse.
+    Found,
+    /// Link an unknown tag to an asset.
+    Assign,
+}
+
+#[derive(Clone, Serialize)]
+pub struct StoredScan {
+    pub item_id: Uuid,
+    pub asset_id: Option<Uuid>,
+    pub tag_value: String,
+    pub outcome: Outcome,
+    pub resolution: Option<Resolution>,
+    pub user_id: Uuid,
+    pub device_id: String,
+    pub source: ScanSource,
+    pub via_case_id: Option<Uuid>,
+    pub at: DateTime<Utc>,
+    pub last_read_at: DateTime<Utc>,
+    pub revision: i64,
+}
+
+/// Returns the key of `check_scans`.
+pub fn build_item_id(asset_id: Option<Uuid>, tag_value: &str) -> Uuid {
+    asset_id.unwrap_or_else(|| {
+        let hash = Sha256::digest(build_code_key(tag_value));
+        Uuid::from_slice(&hash[..16]).expect("a UUID has 16 bytes")
+    })
+}
+
+pub struct ScanBook {
+    check_id: Uuid,
+    revision: i64,
+    scans: HashMap<Uuid, StoredScan>,
+    dirty_ids: HashSet<Uuid>,
+}
+
+impl ScanBook {
+    pub async fn load(
+        transaction: &mut WriteTransaction,
+        check_id: Uuid,
+        item_ids: &[Uuid],
+    ) -> ApiResult<Self> {
+        let scans = sqlx::query_as!(
+            StoredScan,
+            r#"SELECT item_id, asset_id, tag_value, outcome AS "outcome: _", resolution AS "resolution: _",
+                      user_id, device_id, source AS "source: _", via_case_id, at, last_read_at, revision
+               FROM (SELECT DISTINCT unnest($2::uuid[]) AS id) AS requested,
+               LATERAL (SELECT * FROM check_scans WHERE check_id = $1 AND item_id = requested.id LIMIT 1) AS scan"#,
+            check_id,
+            item_ids,
+        )
+        .fetch_all(&mut **transaction)
+        .await?;
+        Ok(Self {
+            check_id,
+            revision: transaction.revision,
+            scans: scans.into_iter().map(|scan| (scan.item_id, scan)).collect(),
+            dirty_ids: HashSet::new(),
+        })
+    }
+
+    pub fn get(&self, item_id: Uuid) -> Option<&StoredScan> {
+        self.scans.get(&item_id)
+    }
+
+    /// Stores `scan` under the write's revision, so that devices load it.
+    pub fn put(&mut self, scan: StoredScan) {
+        self.dirty_ids.insert(scan.item_id);
+        self.scans.insert(scan.item_id, StoredScan { revision: self.revision, ..scan });
+    }
+
+    /// Records a repeated read, and returns whether it is the latest. Devices do not load it.
+    pub fn advance_last_read(&mut self, item_id: Uuid, at: DateTime<Utc>) -> bool {
+        let Some(scan) = self.scans.get_mut(&item_id).filter(|scan| scan.last_read_at < at) else {
+            return false;
+        };
+        scan.last_read_at = at;
+        self.dirty_ids.insert(item_id);
+        true
+    }
+
+    pub async fn save(self, transaction: &mut WriteTransaction) -> ApiResult<()> {
+        let scans: Vec<_> = self.dirty_ids.iter().map(|id| &self.scans[id]).collect();
+        sqlx::query!(
+            "INSERT INTO check_scans (check_id, item_id, asset_id, tag_value, outcome, resolution, user_id,
+                                      device_id, source, via_case_id, at, last_read_at, revision)
+             SELECT $1, * FROM jsonb_to_recordset($2) AS scan (
+               item_id uuid, asset_id uuid, tag_value text, outcome text, resolution text, user_id uuid,
+               device_id text, source text, via_case_id uuid, at timestamptz, last_read_at timestamptz,
+               revision bigint)
+             ON CONFLICT (company_id, check_id, item_id) DO UPDATE
+             SET tag_value = excluded.tag_value, outcome = excluded.outcome,
+                 resolution = excluded.resolution, user_id = excluded.user_id,
+                 device_id = excluded.device_id, source = excluded.source,
+                 via_case_id = excluded.via_case_id, at = excluded.at,
+                 last_read_at = excluded.last_read_at, revision = excluded.revision",
+            self.check_id,
+            Json(&scans) as _,
+        )
+        .execute(&mut **transaction)
+        .await?;
+        if scans.iter().any(|scan| scan.revision == self.revision) {
+            transaction.publish(Topic::ScanAdded, &[self.check_id]);
+        }
+        Ok(())
+    }
+}
+
+#[derive(Clone, Copy)]
+pub struct AssetFacts {
+    pub scanned: ScannedAsset,
+    pub observed_at: Option<DateTime<Utc>>,
+}
+
+/// Returns what `check` knows about each of `asset_ids` that exists.
+pub async fn fetch_asset_facts(
+    connection: &mut PgConnection,
+    check: CheckContext,
+    asset_ids: &[Uuid],
+) -> ApiResult<HashMap<Uuid, AssetFacts>> {
+    let rows = sqlx::query!(
+        r#"SELECT id, status AS "status: AssetStatus", status_observed_at,
+                  (current_event_id = $3) IS TRUE AS "is_at_check_event!",
+                  (SELECT is_expected FROM check_items WHERE check_id = $2 AND asset_id = assets.id)
+                    IS TRUE AS "is_expected!"
+           FROM assets WHERE id = ANY ($1) AND deleted_at IS NULL"#,
+        asset_ids,
+        check.id,
+        check.event_id,
+    )
+    .fetch_all(connection)
+    .await?;
+    let facts = rows.into_iter().map(|row| {
+        let scanned = ScannedAsset {
+            status: row.status,
+            is_at_check_event: row.is_at_check_event,
+            is_expected: row.is_expected,
+        };
+        (row.id, AssetFacts { scanned, observed_at: row.status_observed_at })
+    });
+    Ok(facts.collect())
+}
