@@ -105,13 +105,19 @@ pub(super) async fn list_check_changes(
         selected.map(|item| item.asset_id).collect()
     };
     Ok(Json(CheckChanges {
-        check: fetch_check_headers(&mut transaction, &[id]).await?.pop().ok_or(ApiError::NotFound)?,
+        check: fetch_check_headers(&mut transaction, &[id])
+            .await?
+            .pop()
+            .ok_or(ApiError::NotFound)?,
         expected_asset_ids: select_asset_ids(true),
         removed_asset_ids: select_asset_ids(false),
         scans,
         damage_reports: list_damage_reports(&mut transaction, id, after_revision).await?,
         bulk_lines: list_bulk_lines(&mut transaction, id).await?,
-        participants: list_participants(&mut transaction, &[id]).await?.remove(&id).unwrap_or_default(),
+        participants: list_participants(&mut transaction, &[id])
+            .await?
+            .remove(&id)
+            .unwrap_or_default(),
         next_cursor: has_next_page.then(|| Cursor::encode(&next_positions)),
         revision: fetch_company_revision(&mut transaction).await?,
     }))

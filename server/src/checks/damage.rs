@@ -15,7 +15,7 @@ use crate::error::ApiResult;
 use crate::http::{Json, Path};
 use crate::live::Topic;
 use crate::movements::{Cause, Location, ScanSource, StatusChange, change_statuses};
-use crate::operations::{Batch, Entry, Operation, OperationResults, Outcome, cap_at_arrival};
+use crate::operations::{Batch, Entry, Operation, OperationResults, cap_at_arrival};
 use crate::values::{LongText, PhotoUrl, Timestamp};
 
 #[derive(Serialize, ToSchema)]
@@ -112,7 +112,9 @@ async fn build_changes(
     let changes = reports.iter().map(|report| {
         // A later read in the same check says that the asset is here, not that it is intact.
         let reported_at = cap_at_arrival(report.at);
-        let at = book.get(report.asset_id).map_or(reported_at, |scan| scan.last_read_at.max(reported_at));
+        let at = book
+            .get(report.asset_id)
+            .map_or(reported_at, |scan| scan.last_read_at.max(reported_at));
         let cause = Cause {
             check_id: Some(check_id),
             note: Some(report.note.to_string()).filter(|note| !note.is_empty()),

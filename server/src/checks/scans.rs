@@ -120,7 +120,8 @@ pub async fn record_reads(
     if let Some(rejection) = check.get_rejection() {
         return Ok(vec![rejection.into(); reads.len()]);
     }
-    let Subjects { asset_ids, item_ids, assets } = identify_reads(transaction, check, reads).await?;
+    let Subjects { asset_ids, item_ids, assets } =
+        identify_reads(transaction, check, reads).await?;
     let mut book = ScanBook::load(transaction, check.id, &item_ids).await?;
 
     let mut verdicts = Vec::with_capacity(reads.len());
@@ -290,7 +291,12 @@ async fn undo_reads(
             Some(scan) if scan.last_read_at > undo.at => Outcome::Superseded,
             Some(scan) => {
                 let outcome = Outcome::Undone;
-                book.put(StoredScan { outcome, resolution: None, last_read_at: undo.at, ..scan.clone() });
+                book.put(StoredScan {
+                    outcome,
+                    resolution: None,
+                    last_read_at: undo.at,
+                    ..scan.clone()
+                });
                 Outcome::Applied
             }
             None => {

@@ -68,8 +68,10 @@ pub(super) async fn move_assets(
         })
         .collect();
     let mut change_outcomes = change_statuses(&mut transaction, &changes).await?.into_iter();
-    let outcomes: Vec<_> =
-        targets.iter().filter_map(|target| target.err().or_else(|| change_outcomes.next())).collect();
+    let outcomes: Vec<_> = targets
+        .iter()
+        .filter_map(|target| target.err().or_else(|| change_outcomes.next()))
+        .collect();
     batch.commit(transaction, outcomes).await
 }
 

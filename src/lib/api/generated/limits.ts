@@ -1,9 +1,13 @@
 // Generated from server/openapi.json by `npm run generate`.
 
 export const LIMITS = {
+  AssetCode: { min: 1, max: 64 },
   BatchQuantity: { min: 1, max: 500 },
+  BulkCountDelta: { min: -1000000, max: 1000000 },
+  BulkQuantity: { min: 0, max: 1000000 },
   CodeNumber: { min: 0, max: 999999999 },
   CodePrefix: { min: 0, max: 40 },
+  DeviceId: { min: 1, max: 128 },
   DmxAddress: { min: 1, max: 512 },
   DmxFootprint: { min: 1, max: 512 },
   DmxUniverse: { min: 0, max: 63999 },
@@ -11,11 +15,11 @@ export const LIMITS = {
   Name: { min: 1, max: 120 },
   NewPassword: { min: 8, max: 128 },
   PageSize: { min: 1, max: 1000 },
+  PendingCount: { min: 0, max: 1000000000 },
   PickQuantity: { min: 0, max: 1000000 },
   ShortText: { min: 0, max: 200 },
+  TagValue: { min: 1, max: 512 },
   VehicleCapacityKg: { min: 1, max: 100000 },
   VehiclePlate: { min: 1, max: 20 },
-  AssetCode: { min: 1, max: 64 },
-  BulkQuantity: { min: 0, max: 1000000 },
   Watts: { min: 0, max: 1000000 },
 } as const;

@@ -188,6 +188,27 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/assets/moves": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Changes statuses in order. A case takes its contents, except those in maintenance or lost.
+         * @description An outcome is `applied`, `superseded`, `asset_not_found`, `event_not_found`, `event_closed`,
+         *     `invalid`, or `forbidden` for `lost` without the permission `manage_assets`.
+         */
+        post: operations["move_assets"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/login": {
         parameters: {
             query?: never;
@@ -250,6 +271,190 @@ export interface paths {
         put?: never;
         /** Creates a user, who belongs to no company yet, and signs them in. */
         post: operations["sign_up"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/checks": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists checks, the latest first. */
+        get: operations["list_checks"];
+        put?: never;
+        /** Starts a check, or joins the open one of the same kind and event or folder. */
+        post: operations["start_check"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/checks/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["get_check"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/checks/{id}/bulk-counts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Adds to the counts of bulk models.
+         * @description An outcome is `applied`, `late`, `not_on_list`, `check_cancelled`, `event_closed` or `invalid`.
+         */
+        post: operations["add_check_bulk_counts"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/checks/{id}/cancel": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Ends an open check without moving anything. Cancelling again changes nothing. */
+        post: operations["cancel_check"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/checks/{id}/changes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Lists what changed in a check after a revision. Changes to assets, pick lists and events also
+         *     change a check, so call it whenever the company's revision advances.
+         */
+        get: operations["list_check_changes"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/checks/{id}/damage-reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Sends assets to maintenance at once. A return or inventory also counts them.
+         * @description An outcome is `applied`, `superseded`, `asset_not_found`, `check_cancelled`, `event_closed` or
+         *     `invalid`.
+         */
+        post: operations["add_check_damage_reports"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/checks/{id}/finish": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Freezes the expected set and moves the counted assets. Finishing again changes nothing. */
+        post: operations["finish_check"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/checks/{id}/presence": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Reports that a device is in the check, and lists the participants. Send it every 10 seconds. */
+        post: operations["report_check_presence"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/checks/{id}/scans": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Records scans in order. An outcome is `counted`, `late` or the reason for not counting. */
+        post: operations["add_check_scans"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/checks/{id}/undos": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Undoes scans, counted or not, while the check is open.
+         * @description An outcome is `applied`, `superseded` when the asset was read again after `at`,
+         *     `check_finished`, `check_cancelled`, `event_closed` or `invalid`.
+         */
+        post: operations["undo_check_scans"];
         delete?: never;
         options?: never;
         head?: never;
@@ -935,6 +1140,19 @@ export interface components {
         /** @enum {string} */
         AssetStatus: "warehouse" | "event" | "maintenance" | "lost";
         BatchQuantity: number;
+        BulkCountBatchInput: {
+            counts: components["schemas"]["BulkCountInput"][];
+            device_id: components["schemas"]["DeviceId"];
+        };
+        BulkCountDelta: number;
+        BulkCountInput: {
+            /** @description Added to the check's count, which does not go below zero. */
+            delta: components["schemas"]["BulkCountDelta"];
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            model_id: string;
+        };
         BulkQuantity: number;
         /**
          * Format: date
@@ -949,6 +1167,155 @@ export interface components {
             revision: number;
             type: components["schemas"]["Topic"];
         };
+        /** @description The counts are of tagged assets; bulk stock is counted separately. */
+        Check: components["schemas"]["CheckHeader"] & {
+            /** Format: int64 */
+            checked_count: number;
+            /** Format: int64 */
+            expected_count: number;
+            participants: components["schemas"]["CheckParticipant"][];
+        };
+        CheckBulkLine: {
+            /**
+             * Format: int32
+             * @description The sum of all operators' counts. Finishing moves at most `expected_quantity`.
+             */
+            counted_quantity: number;
+            /** Format: int32 */
+            expected_quantity: number;
+            /**
+             * Format: int32
+             * @description The part of the shortfall that was marked as lost.
+             */
+            lost_quantity: number;
+            model: string;
+            /** Format: uuid */
+            model_id: string;
+            photo_url: components["schemas"]["PhotoUrl"] | null;
+        };
+        CheckChanges: {
+            /** @description Always complete. */
+            bulk_lines: components["schemas"]["CheckBulkLine"][];
+            /** @description Its `id` is the surviving one, also when the request used the id of a start that joined. */
+            check: components["schemas"]["CheckHeader"];
+            /** @description Each replaces the device's report with the same `asset_id`. */
+            damage_reports: components["schemas"]["CheckDamageReport"][];
+            /** @description Assets that entered the expected set. */
+            expected_asset_ids: string[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+            /** @description Always complete. */
+            participants: components["schemas"]["CheckParticipant"][];
+            /** @description Assets that left the expected set. */
+            removed_asset_ids: string[];
+            /**
+             * Format: int64
+             * @description On the last page, the next `after_revision`.
+             */
+            revision: number;
+            /** @description Each replaces the device's scan with the same `item_id`. */
+            scans: components["schemas"]["CheckScan"][];
+        };
+        CheckDamageReport: {
+            /** Format: uuid */
+            asset_id: string;
+            note: string;
+            photo_url: components["schemas"]["PhotoUrl"] | null;
+        };
+        CheckDetail: components["schemas"]["Check"] & {
+            bulk_lines: components["schemas"]["CheckBulkLine"][];
+            missing_asset_ids: string[];
+            /**
+             * Format: int64
+             * @description The company's revision at which this was read.
+             */
+            revision: number;
+        };
+        CheckHeader: {
+            /** Format: uuid */
+            event_id: string | null;
+            event_name: string | null;
+            /**
+             * Format: date-time
+             * @description When the check was finished or cancelled.
+             */
+            finished_at: string | null;
+            /** Format: uuid */
+            folder_id: string | null;
+            folder_name: string | null;
+            /** Format: uuid */
+            id: string;
+            kind: components["schemas"]["CheckKind"];
+            /** Format: date-time */
+            started_at: string;
+            /** Format: uuid */
+            started_by: string;
+            status: components["schemas"]["CheckStatus"];
+        };
+        /** @enum {string} */
+        CheckKind: "dispatch" | "return" | "inventory";
+        CheckParticipant: {
+            device_id: string;
+            /** Format: date-time */
+            last_seen_at: string;
+            name: string | null;
+            /**
+             * Format: int32
+             * @description The length of the device's queue at its last report.
+             */
+            pending_count: number;
+            state: components["schemas"]["ParticipantState"];
+            /** Format: uuid */
+            user_id: string;
+        };
+        /** @description The state of one asset or unknown tag in a check. */
+        CheckScan: {
+            /** Format: uuid */
+            asset_id: string | null;
+            /** Format: date-time */
+            at: string;
+            /** @description `portal:<id>` for a portal. */
+            device_id: string;
+            /**
+             * Format: uuid
+             * @description Unique in the check. It equals `asset_id` when there is one.
+             */
+            item_id: string;
+            /**
+             * @description `counted` and `late` are counted. `undone` and `resolved` are in no list. Any other value
+             *     is the reason that the scan is under "Not on list".
+             */
+            outcome: components["schemas"]["OperationOutcome"];
+            resolution: components["schemas"]["ScanResolution"] | null;
+            /** Format: int64 */
+            revision: number;
+            source: components["schemas"]["ScanSource"];
+            tag_value: string;
+            /** Format: uuid */
+            user_id: string;
+            /** Format: uuid */
+            via_case_id: string | null;
+        };
+        CheckStartInput: {
+            at?: components["schemas"]["Timestamp"] | null;
+            /**
+             * Format: uuid
+             * @description Required for a dispatch or return.
+             */
+            event_id?: string | null;
+            /**
+             * Format: uuid
+             * @description Limits an inventory to a folder and its subfolders.
+             */
+            folder_id?: string | null;
+            /**
+             * Format: uuid
+             * @description Client-made. Every check route accepts it, even when the response has another id.
+             */
+            id?: string | null;
+            kind: components["schemas"]["CheckKind"];
+        };
+        /** @enum {string} */
+        CheckStatus: "open" | "finished" | "cancelled";
         Client: {
             active: boolean;
             address: string;
@@ -1068,6 +1435,20 @@ export interface components {
         Currency: string;
         /** @description The `next_cursor` of the previous page. */
         Cursor: string;
+        DamageBatchInput: {
+            device_id: components["schemas"]["DeviceId"];
+            reports: components["schemas"]["DamageInput"][];
+        };
+        DamageInput: {
+            /** Format: uuid */
+            asset_id: string;
+            at: components["schemas"]["Timestamp"];
+            /** Format: uuid */
+            id: string;
+            note?: components["schemas"]["LongText"];
+            photo_url?: components["schemas"]["PhotoUrl"] | null;
+        };
+        DeviceId: string;
         DmxAddress: number;
         DmxFootprint: number;
         DmxPatch: {
@@ -1248,12 +1629,45 @@ export interface components {
          * @example 19.99
          */
         Money: string;
+        MoveBatchInput: {
+            moves: components["schemas"]["MoveInput"][];
+        };
+        MoveInput: {
+            /** Format: uuid */
+            asset_id: string;
+            at: components["schemas"]["Timestamp"];
+            /**
+             * Format: uuid
+             * @description Required when `status` is `event`, and otherwise ignored.
+             */
+            event_id?: string | null;
+            /** Format: uuid */
+            id: string;
+            note?: components["schemas"]["LongText"] | null;
+            source?: components["schemas"]["ScanSource"] | null;
+            status: components["schemas"]["AssetStatus"];
+        };
         Name: string;
         NewPassword: string;
         NfcTagInput: {
             nfc_uid: components["schemas"]["HexTag"] | null;
             /** @description Removes the tag from the asset that has it. */
             take_over?: boolean;
+        };
+        /** @enum {string} */
+        OperationOutcome: "applied" | "superseded" | "counted" | "late" | "not_on_list" | "already_dispatched" | "at_other_event" | "in_maintenance" | "in_warehouse" | "lost" | "out_of_scope" | "unknown_tag" | "count_revoked" | "resolved" | "undone" | "check_cancelled" | "check_finished" | "event_closed" | "event_not_found" | "asset_not_found" | "forbidden" | "invalid";
+        OperationResult: {
+            /** @description The check had already read this asset or tag, with the same outcome. */
+            duplicate: boolean;
+            /** Format: uuid */
+            id: string;
+            outcome: components["schemas"]["OperationOutcome"];
+        };
+        OperationResults: {
+            /** @description In the order of the request. */
+            results: components["schemas"]["OperationResult"][];
+            /** Format: int64 */
+            revision: number;
         };
         Page_Asset: {
             items: {
@@ -1326,6 +1740,33 @@ export interface components {
                 user_id: string;
                 /** @description `null` once the user has deleted their account. */
                 user_name: string | null;
+            }[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+        };
+        Page_Check: {
+            items: (components["schemas"]["CheckHeader"] & {
+                /** Format: int64 */
+                checked_count: number;
+                /** Format: int64 */
+                expected_count: number;
+                participants: components["schemas"]["CheckParticipant"][];
+            })[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+        };
+        Page_CheckParticipant: {
+            items: {
+                device_id: string;
+                /** Format: date-time */
+                last_seen_at: string;
+                name: string | null;
+                /**
+                 * Format: int32
+                 * @description The length of the device's queue at its last report.
+                 */
+                pending_count: number;
+                state: components["schemas"]["ParticipantState"];
+                /** Format: uuid */
+                user_id: string;
             }[];
             next_cursor: components["schemas"]["Cursor"] | null;
         };
@@ -1497,6 +1938,9 @@ export interface components {
             next_cursor: components["schemas"]["Cursor"] | null;
         };
         PageSize: number;
+        /** @enum {string} */
+        ParticipantState: "connected" | "disconnected" | "left";
+        PendingCount: number;
         /**
          * @description A percentage from 0 to 100, as a decimal string.
          * @example 12.5
@@ -1652,6 +2096,12 @@ export interface components {
              */
             model_id?: string | null;
         };
+        PresenceInput: {
+            device_id: components["schemas"]["DeviceId"];
+            /** @description The device is closing the check's screen. It has left only if nothing is pending. */
+            is_leaving?: boolean;
+            pending_count?: components["schemas"]["PendingCount"] | null;
+        };
         /** @description The body of every error response. */
         Problem: {
             /** @description Stable, for clients to branch on. */
@@ -1676,6 +2126,34 @@ export interface components {
         };
         /** @enum {string} */
         Role: "admin" | "commercial" | "warehouse" | "field" | "finance";
+        ScanBatchInput: {
+            device_id: components["schemas"]["DeviceId"];
+            scans: components["schemas"]["ScanInput"][];
+        };
+        ScanInput: {
+            /**
+             * Format: uuid
+             * @description What the device resolved `tag_value` to. It takes precedence, since tags can be replaced.
+             */
+            asset_id?: string | null;
+            at: components["schemas"]["Timestamp"];
+            /** Format: uuid */
+            id: string;
+            source: components["schemas"]["ScanSource"];
+            tag_value: components["schemas"]["TagValue"];
+            /**
+             * Format: uuid
+             * @description The case whose scan counted this asset.
+             */
+            via_case_id?: string | null;
+        };
+        /**
+         * @description A way to settle a scan that was not counted.
+         * @enum {string}
+         */
+        ScanResolution: "swap" | "add" | "count" | "transfer" | "return_from_event" | "found" | "assign";
+        /** @enum {string} */
+        ScanSource: "rfid" | "nfc" | "qr" | "manual";
         /** @description A random token. The database stores only its hash. */
         Secret: string;
         ShortText: string;
@@ -1721,6 +2199,7 @@ export interface components {
             /** @enum {string} */
             type: "heartbeat";
         };
+        TagValue: string;
         /**
          * Format: date-time
          * @description An instant, in RFC 3339 format.
@@ -1728,6 +2207,19 @@ export interface components {
         Timestamp: string;
         /** @enum {string} */
         Topic: "asset.updated" | "check.finished" | "check.updated" | "client.updated" | "company.updated" | "event.updated" | "finance.updated" | "folder.updated" | "member.updated" | "model.updated" | "pick_list.updated" | "portal.updated" | "quote.updated" | "scan.added" | "staff.updated" | "vehicle.updated";
+        UndoBatchInput: {
+            device_id: components["schemas"]["DeviceId"];
+            undos: components["schemas"]["UndoInput"][];
+        };
+        /** @description Identifies the scan as its `ScanInput` did, by `asset_id` or else by `tag_value`. */
+        UndoInput: {
+            /** Format: uuid */
+            asset_id?: string | null;
+            at: components["schemas"]["Timestamp"];
+            /** Format: uuid */
+            id: string;
+            tag_value?: components["schemas"]["TagValue"] | null;
+        };
         UploadedPhoto: {
             url: components["schemas"]["PhotoUrl"];
         };
@@ -2237,6 +2729,38 @@ export interface operations {
             };
         };
     };
+    move_assets: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["MoveBatchInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OperationResults"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
     sign_in: {
         parameters: {
             query?: never;
@@ -2350,6 +2874,368 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Login"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    list_checks: {
+        parameters: {
+            query?: {
+                cursor?: components["schemas"]["Cursor"];
+                event_id?: string;
+                /** @description `false` lists the finished and the cancelled checks. */
+                is_open?: boolean;
+                kind?: "dispatch" | "return" | "inventory";
+                limit?: components["schemas"]["PageSize"];
+                status?: "open" | "finished" | "cancelled";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Check"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    start_check: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CheckStartInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CheckDetail"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_check: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CheckDetail"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    add_check_bulk_counts: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["BulkCountBatchInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OperationResults"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    cancel_check: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CheckDetail"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    list_check_changes: {
+        parameters: {
+            query?: {
+                /** @description The `revision` of the last complete load. Omit it to load everything. */
+                after_revision?: number;
+                cursor?: components["schemas"]["Cursor"];
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CheckChanges"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    add_check_damage_reports: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DamageBatchInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OperationResults"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    finish_check: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CheckDetail"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    report_check_presence: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PresenceInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_CheckParticipant"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    add_check_scans: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ScanBatchInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OperationResults"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    undo_check_scans: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UndoBatchInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OperationResults"];
                 };
             };
             /** @description The request was rejected or failed. */
