@@ -14,8 +14,9 @@ CREATE TABLE quotes (
   venue text NOT NULL,
   notes text NOT NULL,
   status text NOT NULL DEFAULT 'draft' CHECK (status IN ('draft', 'sent', 'approved', 'lost')),
-  discount_percent numeric(6, 3) NOT NULL,
-  tax_percent numeric(6, 3) NOT NULL,
+  status_changed_at timestamptz NOT NULL DEFAULT now(),
+  discount_percent numeric(7, 4) NOT NULL,
+  tax_percent numeric(7, 4) NOT NULL,
   -- The server computes the amounts from the lines on every save.
   equipment_total numeric(14, 4) NOT NULL,
   service_total numeric(14, 4) NOT NULL,
@@ -26,7 +27,7 @@ CREATE TABLE quotes (
   revision bigint NOT NULL DEFAULT get_write_revision(),
   search_text text COLLATE "C" NOT NULL GENERATED ALWAYS AS (
     normalize_text(
-      'Q-' || lpad(number::text, greatest(4, length(number::text)), '0') || E'\n' || name || E'\n' || venue)
+      lpad(number::text, greatest(4, length(number::text)), '0') || E'\n' || name || E'\n' || venue)
   ) STORED,
   PRIMARY KEY (company_id, id),
   UNIQUE (company_id, number),

@@ -2,8 +2,6 @@ CREATE TABLE finance_entries (
   company_id uuid NOT NULL REFERENCES companies,
   id uuid NOT NULL,
   event_id uuid,
-  -- Set on a receivable that was created from a quote, so that the quote is billed once.
-  quote_id uuid,
   kind text NOT NULL CHECK (kind IN ('receivable', 'payable')),
   description text NOT NULL,
   amount numeric(14, 4) NOT NULL CHECK (amount >= 0),
@@ -15,10 +13,8 @@ CREATE TABLE finance_entries (
   revision bigint NOT NULL DEFAULT get_write_revision(),
   search_text text COLLATE "C" NOT NULL GENERATED ALWAYS AS (normalize_text(description)) STORED,
   PRIMARY KEY (company_id, id),
-  CONSTRAINT finance_entries_event_fkey FOREIGN KEY (company_id, event_id) REFERENCES events,
-  FOREIGN KEY (company_id, quote_id) REFERENCES quotes ON DELETE SET NULL (quote_id)
+  CONSTRAINT finance_entries_event_fkey FOREIGN KEY (company_id, event_id) REFERENCES events
 );
 CREATE INDEX ON finance_entries (company_id, due_date, id);
 CREATE INDEX ON finance_entries (company_id, event_id);
-CREATE INDEX ON finance_entries (company_id, quote_id) WHERE quote_id IS NOT NULL;
 CALL protect_tenant_table('finance_entries');

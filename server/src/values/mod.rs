@@ -1,6 +1,7 @@
 //! Input types that are validated while they are deserialised, so a handler sees only values that
 //! PostgreSQL can store. Their limits appear in the OpenAPI document, from which the app reads them.
 
+mod date_range;
 mod integer;
 mod money;
 mod percent;
@@ -9,6 +10,7 @@ mod revision;
 mod text;
 mod time;
 
+pub use self::date_range::DateRange;
 pub use self::money::{Currency, Money};
 pub use self::percent::Percent;
 pub use self::photo_url::PhotoUrl;

@@ -1,0 +1,53 @@
+-- $1: model ids. $2, $3: the half-open window. $4: the event to exclude, or NULL.
+WITH open_events AS MATERIALIZED (
+  SELECT id, quote_id, name, start_at, end_at FROM events
+  WHERE status IN ('planned', 'dispatched') AND start_at < $3 AND end_at > $2
+    AND id IS DISTINCT FROM $4
+),
+-- An asset can be moved to an event without being on its pick list.
+reserved_assets AS (
+  SELECT event_id, asset_id, model_id
+  FROM pick_items JOIN assets ON assets.id = asset_id
+  WHERE event_id = ANY (ARRAY(SELECT id FROM open_events)) AND released_at IS NULL
+    AND deleted_at IS NULL
+  UNION
+  SELECT current_event_id, id, model_id FROM assets
+  WHERE current_event_id = ANY (ARRAY(SELECT id FROM open_events))
+),
+demands AS (
+  SELECT event_id, model_id, count(*) AS quantity FROM reserved_assets GROUP BY event_id, model_id
+  UNION ALL
+  SELECT event_id, model_id, greatest(picked_quantity - returned_quantity - lost_quantity, out_quantity)
+  FROM pick_quantities JOIN open_events ON open_events.id = event_id
+  UNION ALL
+  SELECT open_events.id, quoted.model_id, quoted.quantity
+  FROM open_events,
+    -- OFFSET 0 keeps the planner from aggregating the lines of every quote.
+    LATERAL (SELECT * FROM quote_demand WHERE quote_id = open_events.quote_id OFFSET 0) AS quoted
+),
+ended_events AS MATERIALIZED (
+  SELECT id, name, end_at FROM events
+  WHERE status NOT IN ('closed', 'cancelled') AND end_at <= now() AND end_at < $3
+    AND id IS DISTINCT FROM $4
+),
+overdue_units AS (
+  SELECT current_event_id AS event_id, model_id, count(*) AS quantity FROM assets
+  WHERE current_event_id = ANY (ARRAY(SELECT id FROM ended_events))
+  GROUP BY current_event_id, model_id
+  UNION ALL
+  SELECT event_id, model_id, out_quantity
+  FROM pick_quantities JOIN ended_events ON ended_events.id = event_id
+),
+bookings AS (
+  SELECT model_id, event_id, name, max(quantity) AS quantity, start_at, end_at
+  FROM demands JOIN open_events ON open_events.id = event_id
+  GROUP BY model_id, event_id, name, start_at, end_at
+  UNION ALL
+  SELECT model_id, event_id, name, quantity, end_at, NULL
+  FROM overdue_units JOIN ended_events ON ended_events.id = event_id
+)
+SELECT model_id AS "model_id!", event_id AS "event_id!", name AS "event_name!",
+  quantity AS "quantity!", start_at AS "start_at!", end_at
+FROM bookings
+WHERE quantity > 0 AND model_id IN (SELECT unnest($1::uuid[]))
+ORDER BY start_at, event_id
