@@ -22,4 +22,8 @@ export const LIMITS = {
   VehicleCapacityKg: { min: 1, max: 100000 },
   VehiclePlate: { min: 1, max: 20 },
   Watts: { min: 0, max: 1000000 },
+  QuoteDayCount: { min: 1, max: 3650 },
+  QuoteName: { min: 0, max: 120 },
+  QuoteQuantity: { min: 1, max: 100000 },
+  SubHiredQuantity: { min: 0, max: 100000 },
 } as const;

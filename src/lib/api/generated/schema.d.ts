@@ -277,6 +277,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/availability": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists every model with the quantity that is free from `start_at` until just before `end_at`. */
+        get: operations["list_availability"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/availability/dates": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Like `GET /availability`, for whole days in the company's time zone. Both dates are included. */
+        get: operations["list_availability_by_dates"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/checks": {
         parameters: {
             query?: never;
@@ -740,6 +774,74 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/finance/entries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists entries by due date, earliest first. */
+        get: operations["list_finance_entries"];
+        put?: never;
+        post: operations["create_finance_entry"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/finance/entries/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["get_finance_entry"];
+        /** Replaces the entry's fields. */
+        put: operations["update_finance_entry"];
+        post?: never;
+        delete: operations["delete_finance_entry"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/finance/entries/{id}/payment": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Marks the entry as paid today, or as unpaid. An entry that is already paid keeps its date. */
+        post: operations["set_finance_entry_payment"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/finance/summary": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Sums the entries of one event, or of the company. */
+        get: operations["get_finance_summary"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/folders": {
         parameters: {
             query?: never;
@@ -859,6 +961,138 @@ export interface paths {
         post?: never;
         /** Deletes a model that no asset, quote or pick list has ever used. */
         delete: operations["delete_model"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/models/{id}/availability": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Returns the quantity of one model that is free on each day, in the company's time zone. */
+        get: operations["get_daily_availability"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/quotes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists quotes, newest first. */
+        get: operations["list_quotes"];
+        put?: never;
+        /** Creates a draft with the company's next number. */
+        post: operations["create_quote"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/quotes/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["get_quote"];
+        /**
+         * Replaces the quote's fields and lines.
+         * @description The event of an approved quote follows its demand, and also its client, name, venue and dates
+         *     unless they were edited on the event. New dates can answer 409 `pick_list_clash`.
+         */
+        put: operations["update_quote"];
+        post?: never;
+        /** Deletes a quote that has no event. Its number is not used again. */
+        delete: operations["delete_quote"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/quotes/{id}/approve": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Creates the quote's event and fills its pick list with free units. A shortage does not block.
+         *     Approving again returns the same event.
+         */
+        post: operations["approve_quote"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/quotes/{id}/duplicate": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Copies the quote, with its prices, to a draft with the next number. */
+        post: operations["duplicate_quote"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/quotes/{id}/receivable": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Creates a receivable for the quote's total, less the receivables that its event already has.
+         *     It is due on the quote's end date, or today if that has passed. When nothing is left to bill,
+         *     it answers 409 `quote_already_billed`.
+         */
+        post: operations["create_quote_receivable"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/quotes/{id}/status": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Marks the quote as a draft, sent or lost. An approved quote's event must be cancelled first. */
+        post: operations["set_quote_status"];
+        delete?: never;
         options?: never;
         head?: never;
         patch?: never;
@@ -1140,6 +1374,21 @@ export interface components {
         /** @enum {string} */
         AssetStatus: "warehouse" | "event" | "maintenance" | "lost";
         BatchQuantity: number;
+        /** @description One event's claim on one model. */
+        Booking: {
+            /**
+             * Format: date-time
+             * @description `null` for overdue units, which stay unavailable until they come back.
+             */
+            end_at: string | null;
+            /** Format: uuid */
+            event_id: string;
+            event_name: string;
+            /** Format: int64 */
+            quantity: number;
+            /** Format: date-time */
+            start_at: string;
+        };
         BulkCountBatchInput: {
             counts: components["schemas"]["BulkCountInput"][];
             device_id: components["schemas"]["DeviceId"];
@@ -1435,6 +1684,12 @@ export interface components {
         Currency: string;
         /** @description The `next_cursor` of the previous page. */
         Cursor: string;
+        DailyAvailability: {
+            bookings: components["schemas"]["Booking"][];
+            days: components["schemas"]["DayAvailability"][];
+            /** Format: int64 */
+            usable_count: number;
+        };
         DamageBatchInput: {
             device_id: components["schemas"]["DeviceId"];
             reports: components["schemas"]["DamageInput"][];
@@ -1447,6 +1702,15 @@ export interface components {
             id: string;
             note?: components["schemas"]["LongText"];
             photo_url?: components["schemas"]["PhotoUrl"] | null;
+        };
+        DayAvailability: {
+            /**
+             * Format: int64
+             * @description Negative when the model is overbooked.
+             */
+            available_count: number;
+            /** Format: date */
+            date: string;
         };
         DeviceId: string;
         DmxAddress: number;
@@ -1536,6 +1800,52 @@ export interface components {
         };
         /** @enum {string} */
         EventStatus: "planned" | "dispatched" | "live" | "returned" | "closed" | "cancelled";
+        FinanceEntry: {
+            amount: components["schemas"]["Money"];
+            description: string;
+            /** Format: date */
+            due_date: string;
+            /** Format: uuid */
+            event_id: string | null;
+            event_name: string | null;
+            /** Format: uuid */
+            id: string;
+            /** @description Unpaid, and due before today in the company's time zone. */
+            is_overdue: boolean;
+            kind: components["schemas"]["FinanceEntryKind"];
+            paid: boolean;
+            /** Format: date */
+            paid_date: string | null;
+            /** Format: int64 */
+            revision: number;
+        };
+        FinanceEntryInput: {
+            amount: components["schemas"]["Money"];
+            description?: components["schemas"]["ShortText"];
+            due_date: components["schemas"]["CalendarDate"];
+            /** Format: uuid */
+            event_id?: string | null;
+            kind: components["schemas"]["FinanceEntryKind"];
+            paid?: boolean;
+        };
+        /** @enum {string} */
+        FinanceEntryKind: "receivable" | "payable";
+        FinancePaymentInput: {
+            paid: boolean;
+        };
+        FinanceSummary: {
+            /** @description All receivables minus all payables, paid or not. It can be negative. */
+            margin: components["schemas"]["Money"];
+            payable: components["schemas"]["FinanceTotals"];
+            receivable: components["schemas"]["FinanceTotals"];
+            unbilled_amount: components["schemas"]["Money"] | null;
+        };
+        FinanceTotals: {
+            /** @description The part of `unpaid` that was due before today. */
+            overdue: components["schemas"]["Money"];
+            total: components["schemas"]["Money"];
+            unpaid: components["schemas"]["Money"];
+        };
         Folder: {
             /**
              * Format: int64
@@ -1593,6 +1903,23 @@ export interface components {
             /** Format: int32 */
             watts: number | null;
             weight_kg: components["schemas"]["Weight"] | null;
+        };
+        ModelAvailability: {
+            /**
+             * Format: int64
+             * @description Negative when the model is overbooked.
+             */
+            available_count: number;
+            /** @description The events that compete for the model in the window. */
+            bookings: components["schemas"]["Booking"][];
+            model: string;
+            /** Format: uuid */
+            model_id: string;
+            /**
+             * Format: int64
+             * @description The units owned, less those in maintenance or lost.
+             */
+            usable_count: number;
         };
         /** @description The number of units in each status. */
         ModelCounts: {
@@ -1852,6 +2179,28 @@ export interface components {
             }[];
             next_cursor: components["schemas"]["Cursor"] | null;
         };
+        Page_FinanceEntry: {
+            items: {
+                amount: components["schemas"]["Money"];
+                description: string;
+                /** Format: date */
+                due_date: string;
+                /** Format: uuid */
+                event_id: string | null;
+                event_name: string | null;
+                /** Format: uuid */
+                id: string;
+                /** @description Unpaid, and due before today in the company's time zone. */
+                is_overdue: boolean;
+                kind: components["schemas"]["FinanceEntryKind"];
+                paid: boolean;
+                /** Format: date */
+                paid_date: string | null;
+                /** Format: int64 */
+                revision: number;
+            }[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+        };
         Page_Folder: {
             items: {
                 /**
@@ -1892,6 +2241,26 @@ export interface components {
             }[];
             next_cursor: components["schemas"]["Cursor"] | null;
         };
+        Page_ModelAvailability: {
+            items: {
+                /**
+                 * Format: int64
+                 * @description Negative when the model is overbooked.
+                 */
+                available_count: number;
+                /** @description The events that compete for the model in the window. */
+                bookings: components["schemas"]["Booking"][];
+                model: string;
+                /** Format: uuid */
+                model_id: string;
+                /**
+                 * Format: int64
+                 * @description The units owned, less those in maintenance or lost.
+                 */
+                usable_count: number;
+            }[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+        };
         Page_PickItem: {
             items: {
                 /** Format: uuid */
@@ -1907,6 +2276,26 @@ export interface components {
                 name: string;
                 shelf_location: string;
                 state: components["schemas"]["PickItemState"];
+            }[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+        };
+        Page_QuoteSummary: {
+            items: {
+                /** Format: uuid */
+                client_id: string;
+                client_name: string;
+                /** Format: date */
+                end_date: string;
+                /** Format: uuid */
+                id: string;
+                name: string;
+                /** Format: int32 */
+                number: number;
+                /** Format: date */
+                start_date: string;
+                status: components["schemas"]["QuoteStatus"];
+                total: components["schemas"]["Money"];
+                venue: string;
             }[];
             next_cursor: components["schemas"]["Cursor"] | null;
         };
@@ -2115,6 +2504,114 @@ export interface components {
             /** @description For the user, in the language of `Accept-Language`. */
             message: string;
         };
+        Quote: {
+            client: components["schemas"]["Client"];
+            /** Format: uuid */
+            client_id: string;
+            /** Format: date-time */
+            created_at: string;
+            discount_amount: components["schemas"]["Money"];
+            discount_percent: components["schemas"]["Percent"];
+            /** Format: date */
+            end_date: string;
+            equipment_total: components["schemas"]["Money"];
+            /**
+             * Format: uuid
+             * @description The event that approving the quote created.
+             */
+            event_id: string | null;
+            /** Format: uuid */
+            id: string;
+            lines: components["schemas"]["QuoteLine"][];
+            name: string;
+            notes: string;
+            /** Format: int32 */
+            number: number;
+            /** Format: int64 */
+            revision: number;
+            service_total: components["schemas"]["Money"];
+            /** Format: date */
+            start_date: string;
+            status: components["schemas"]["QuoteStatus"];
+            /** Format: date-time */
+            status_changed_at: string;
+            tax_amount: components["schemas"]["Money"];
+            tax_percent: components["schemas"]["Percent"];
+            total: components["schemas"]["Money"];
+            venue: string;
+        };
+        QuoteDayCount: number;
+        QuoteInput: {
+            /** Format: uuid */
+            client_id: string;
+            /** @description Applies to equipment lines only. */
+            discount_percent?: components["schemas"]["Percent"];
+            end_date: components["schemas"]["CalendarDate"];
+            lines?: components["schemas"]["QuoteLineInput"][];
+            /** @description Becomes the name of the event. Without it, the event takes the client's name. */
+            name?: components["schemas"]["QuoteName"];
+            /** @description Printed on the PDF. */
+            notes?: components["schemas"]["LongText"];
+            start_date: components["schemas"]["CalendarDate"];
+            tax_percent?: components["schemas"]["Percent"];
+            venue?: components["schemas"]["ShortText"];
+        };
+        QuoteLine: {
+            /** Format: int32 */
+            days: number;
+            /** @description The text of a service line. */
+            description: string;
+            model: string | null;
+            /**
+             * Format: uuid
+             * @description `null` for a service line.
+             */
+            model_id: string | null;
+            /** Format: int32 */
+            qty: number;
+            /** Format: int32 */
+            sub_hired_qty: number;
+            supplier: string;
+            total: components["schemas"]["Money"];
+            unit_price: components["schemas"]["Money"];
+        };
+        /** @description An equipment line has `model_id` or `model`. A service line has `description` instead. */
+        QuoteLineInput: {
+            /** @description The days that are charged. */
+            days: components["schemas"]["QuoteDayCount"];
+            description?: components["schemas"]["ShortText"];
+            model?: components["schemas"]["Name"] | null;
+            /** Format: uuid */
+            model_id?: string | null;
+            qty: components["schemas"]["QuoteQuantity"];
+            sub_hired_qty?: components["schemas"]["SubHiredQuantity"] | null;
+            supplier?: components["schemas"]["ShortText"];
+            unit_price?: components["schemas"]["Money"] | null;
+        };
+        QuoteName: string;
+        QuoteQuantity: number;
+        /** @enum {string} */
+        QuoteStatus: "draft" | "sent" | "approved" | "lost";
+        QuoteStatusInput: {
+            status: components["schemas"]["UnapprovedQuoteStatus"];
+        };
+        QuoteSummary: {
+            /** Format: uuid */
+            client_id: string;
+            client_name: string;
+            /** Format: date */
+            end_date: string;
+            /** Format: uuid */
+            id: string;
+            name: string;
+            /** Format: int32 */
+            number: number;
+            /** Format: date */
+            start_date: string;
+            status: components["schemas"]["QuoteStatus"];
+            total: components["schemas"]["Money"];
+            venue: string;
+        };
         RefreshTokenInput: {
             refresh_token?: components["schemas"]["Secret"] | null;
         };
@@ -2199,6 +2696,7 @@ export interface components {
             /** @enum {string} */
             type: "heartbeat";
         };
+        SubHiredQuantity: number;
         TagValue: string;
         /**
          * Format: date-time
@@ -2207,6 +2705,8 @@ export interface components {
         Timestamp: string;
         /** @enum {string} */
         Topic: "asset.updated" | "check.finished" | "check.updated" | "client.updated" | "company.updated" | "event.updated" | "finance.updated" | "folder.updated" | "member.updated" | "model.updated" | "pick_list.updated" | "portal.updated" | "quote.updated" | "scan.added" | "staff.updated" | "vehicle.updated";
+        /** @enum {string} */
+        UnapprovedQuoteStatus: "draft" | "sent" | "lost";
         UndoBatchInput: {
             device_id: components["schemas"]["DeviceId"];
             undos: components["schemas"]["UndoInput"][];
@@ -2874,6 +3374,72 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Login"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    list_availability: {
+        parameters: {
+            query: {
+                end_at: components["schemas"]["Timestamp"];
+                /** @description The event that is being edited, which does not compete with itself. */
+                exclude_event_id?: string;
+                start_at: components["schemas"]["Timestamp"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ModelAvailability"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    list_availability_by_dates: {
+        parameters: {
+            query: {
+                end_date: components["schemas"]["CalendarDate"];
+                /** @description The event that is being edited, which does not compete with itself. */
+                exclude_event_id?: string;
+                start_date: components["schemas"]["CalendarDate"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ModelAvailability"];
                 };
             };
             /** @description The request was rejected or failed. */
@@ -4121,6 +4687,236 @@ export interface operations {
             };
         };
     };
+    list_finance_entries: {
+        parameters: {
+            query?: {
+                cursor?: components["schemas"]["Cursor"];
+                event_id?: string;
+                kind?: components["schemas"]["FinanceEntryKind"];
+                limit?: components["schemas"]["PageSize"];
+                overdue?: boolean;
+                paid?: boolean;
+                /** @description Matches any part of the description or of the event's name. */
+                search?: components["schemas"]["ShortText"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_FinanceEntry"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    create_finance_entry: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FinanceEntryInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FinanceEntry"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_finance_entry: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FinanceEntry"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    update_finance_entry: {
+        parameters: {
+            query: {
+                /** @description The record's `revision` when it was loaded. The update answers 409 if it has changed since. */
+                expected_revision: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FinanceEntryInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FinanceEntry"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    delete_finance_entry: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WriteResult"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    set_finance_entry_payment: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FinancePaymentInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FinanceEntry"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_finance_summary: {
+        parameters: {
+            query?: {
+                event_id?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FinanceSummary"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
     list_folders: {
         parameters: {
             query?: never;
@@ -4493,6 +5289,327 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["WriteResult"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_daily_availability: {
+        parameters: {
+            query: {
+                day_count: number;
+                start_date: components["schemas"]["CalendarDate"];
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DailyAvailability"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    list_quotes: {
+        parameters: {
+            query?: {
+                client_id?: string;
+                cursor?: components["schemas"]["Cursor"];
+                limit?: components["schemas"]["PageSize"];
+                /** @description Matches any part of the number, name, venue or client's name. */
+                search?: components["schemas"]["ShortText"];
+                status?: components["schemas"]["QuoteStatus"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_QuoteSummary"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    create_quote: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["QuoteInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Quote"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_quote: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Quote"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    update_quote: {
+        parameters: {
+            query: {
+                /** @description The record's `revision` when it was loaded. The update answers 409 if it has changed since. */
+                expected_revision: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["QuoteInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Quote"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    delete_quote: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WriteResult"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    approve_quote: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Event"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    duplicate_quote: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Quote"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    create_quote_receivable: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FinanceEntry"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    set_quote_status: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["QuoteStatusInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Quote"];
                 };
             };
             /** @description The request was rejected or failed. */
