@@ -15,3 +15,19 @@ too_many_attempts:
   en: "More than %{limit} attempts. Try again in %{minutes} minutes."
   pt-BR: "Mais de %{limit} tentativas. Tente de novo em %{minutes} minutos."
   es: "Más de %{limit} intentos. Inténtalo de nuevo en %{minutes} minutos."
+invalid_reset_code:
+  en: "This code is wrong, used or expired. Check the latest email, or ask for a new code."
+  pt-BR: "Este código está errado, já foi usado ou expirou. Veja o e-mail mais recente ou peça um novo código."
+  es: "Este código es incorrecto, ya se usó o caducó. Revisa el último correo o pide un código nuevo."
+last_admin_of_companies:
+  en: "You are the only admin of %{companies}. Make someone else an admin first."
+  pt-BR: "Só você administra %{companies}. Torne outra pessoa administradora antes."
+  es: "Solo tú administras %{companies}. Nombra antes a otro administrador."
+mail_disabled:
+  en: "This server can’t send email. Ask the person who runs it to set that up."
+  pt-BR: "Este servidor não envia e-mails. Peça a quem o administra para configurar o envio."
+  es: "Este servidor no puede enviar correos. Pide a quien lo gestiona que lo configure."
+wrong_password:
+  en: "That isn’t your current password."
+  pt-BR: "Essa não é a sua senha atual."
+  es: "Esa no es tu contraseña actual."

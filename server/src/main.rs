@@ -5,7 +5,7 @@ use axum::serve::ListenerExt;
 use clap::Parser;
 use gearcall_server::config::Config;
 use gearcall_server::state::AppState;
-use gearcall_server::{database, http};
+use gearcall_server::{database, http, jobs};
 use sqlx::ConnectOptions;
 use sqlx::postgres::PgConnectOptions;
 use tokio::net::TcpListener;
@@ -56,6 +56,7 @@ async fn serve(config: Config) -> anyhow::Result<()> {
     });
 
     let state = AppState::start(config, options).await?;
+    jobs::start_jobs(&state).await?;
     let shutdown = state.shutdown.clone();
     let mut terminate = signal(SignalKind::terminate())?;
     axum::serve(listener, http::build_router(state))

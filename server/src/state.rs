@@ -9,6 +9,7 @@ use crate::accounts::PasswordHasher;
 use crate::config::Config;
 use crate::database;
 use crate::live::Hub;
+use crate::mail::Mailer;
 use crate::media::PhotoProcessor;
 
 #[derive(Clone)]
@@ -17,6 +18,7 @@ pub struct AppState {
     /// Sees no tenant rows. Handlers use it directly only to call system functions.
     pub pool: PgPool,
     pub hub: Arc<Hub>,
+    pub mailer: Arc<Mailer>,
     pub write_locks: Arc<WriteLocks>,
     pub password_hasher: Arc<PasswordHasher>,
     pub photo_processor: Arc<PhotoProcessor>,
@@ -30,6 +32,7 @@ impl AppState {
         let pool = database::create_pool(options, config.database_pool_size);
         let shutdown = CancellationToken::new();
         Ok(Self {
+            mailer: Mailer::start(&config, &pool, &shutdown)?,
             config: Arc::new(config),
             hub: Hub::start(&pool, &shutdown).await?,
             write_locks: Arc::default(),

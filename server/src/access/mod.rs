@@ -2,6 +2,7 @@
 
 mod caller;
 mod idempotency;
+mod one_time_code;
 mod permissions;
 mod secret;
 mod transaction;
@@ -9,6 +10,7 @@ mod write_locks;
 
 pub use self::caller::{Member, SignedInUser};
 pub use self::idempotency::IdempotencyKey;
+pub use self::one_time_code::OneTimeCode;
 pub use self::permissions::{Permission, RequiredPermission, Role, can};
 pub use self::secret::Secret;
 pub use self::transaction::{ReadTransaction, WriteResult, WriteTransaction};

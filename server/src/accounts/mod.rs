@@ -1,12 +1,19 @@
 //! Users, their passwords and their logins.
 
+mod account_write;
 mod logins;
 mod password;
+mod password_reset;
+mod profile;
 mod sign_in;
 
 pub use self::password::{NewPassword, PasswordHasher};
 use crate::http::ApiRouter;
 
 pub fn router() -> ApiRouter {
-    ApiRouter::new().merge(logins::router()).merge(sign_in::router())
+    ApiRouter::new()
+        .merge(logins::router())
+        .merge(password_reset::router())
+        .merge(profile::router())
+        .merge(sign_in::router())
 }

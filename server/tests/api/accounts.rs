@@ -7,10 +7,6 @@ use crate::support::{PASSWORD, ResponseExt, TestApp};
 
 const EMAIL: &str = "operator@example.com";
 
-async fn sign_in(app: &TestApp, email: &str, password: &str) -> TestResponse {
-    app.server.post("/auth/login").json(&json!({ "email": email, "password": password })).await
-}
-
 async fn refresh(app: &TestApp, login: &Value) -> TestResponse {
     app.server.post("/auth/refresh").json(&json!({ "refresh_token": login["refresh_token"] })).await
 }
@@ -27,7 +23,7 @@ async fn sign_in_ignores_the_case_of_the_email(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let signed_up = app.sign_up(EMAIL).await;
 
-    let signed_in = sign_in(&app, " Operator@Example.com", PASSWORD).await.expect_ok();
+    let signed_in = app.sign_in(" Operator@Example.com", PASSWORD).await.expect_ok();
 
     assert_eq!(signed_in["user"], signed_up["user"]);
 }
@@ -37,8 +33,8 @@ async fn sign_in_answers_alike_for_a_wrong_password_and_an_unknown_email(pool: P
     let app = TestApp::start(pool).await;
     app.sign_up(EMAIL).await;
 
-    let wrong_password = sign_in(&app, EMAIL, "wrong password").await;
-    let unknown_email = sign_in(&app, "unknown@example.com", PASSWORD).await;
+    let wrong_password = app.sign_in(EMAIL, "wrong password").await;
+    let unknown_email = app.sign_in("unknown@example.com", PASSWORD).await;
 
     assert_eq!(
         wrong_password.expect_error(StatusCode::UNAUTHORIZED, "invalid_credentials"),
@@ -51,10 +47,10 @@ async fn sign_in_is_rejected_after_ten_failed_attempts(pool: PgPool) {
     let app = TestApp::start(pool).await;
     app.sign_up(EMAIL).await;
     for _ in 0..10 {
-        sign_in(&app, EMAIL, "wrong password").await.assert_status_unauthorized();
+        app.sign_in(EMAIL, "wrong password").await.assert_status_unauthorized();
     }
 
-    let response = sign_in(&app, EMAIL, PASSWORD).await;
+    let response = app.sign_in(EMAIL, PASSWORD).await;
 
     response.expect_error(StatusCode::TOO_MANY_REQUESTS, "too_many_attempts");
 }
@@ -66,7 +62,7 @@ async fn sign_in_is_allowed_again_when_the_attempt_window_has_passed(pool: PgPoo
     let insert = "INSERT INTO sign_in_attempts VALUES ($1, 50, now())";
     sqlx::query(insert).bind(EMAIL).execute(&app.owner_pool).await.unwrap();
 
-    sign_in(&app, EMAIL, PASSWORD).await.assert_status_ok();
+    app.sign_in(EMAIL, PASSWORD).await.assert_status_ok();
 }
 
 #[sqlx::test]

@@ -1,5 +1,8 @@
+mod accounts;
 mod app;
 mod builders;
+mod photos;
+mod smtp;
 mod user;
 
 use axum::http::StatusCode;
@@ -7,6 +10,8 @@ use axum_test::TestResponse;
 use serde_json::Value;
 
 pub use self::app::{PASSWORD, TestApp};
+pub use self::photos::encode_png;
+pub use self::smtp::SmtpServer;
 pub use self::user::TestUser;
 
 pub trait ResponseExt {

@@ -1,0 +1,40 @@
+//! The requests that tests of invites, members and accounts share.
+
+use axum_test::TestResponse;
+use serde_json::{Value, json};
+use sqlx::AssertSqlSafe;
+
+use super::{ResponseExt, TestApp, TestUser};
+
+impl TestApp {
+    pub async fn sign_in(&self, email: &str, password: &str) -> TestResponse {
+        self.server.post("/auth/login").json(&json!({ "email": email, "password": password })).await
+    }
+
+    /// Runs `sql` as the database's owner, for example to move an expiry time into the past.
+    pub async fn execute_sql(&self, sql: &str) {
+        sqlx::raw_sql(AssertSqlSafe(sql)).execute(&self.owner_pool).await.unwrap();
+    }
+
+    pub async fn count_rows(&self, table: &str) -> i64 {
+        let sql = format!("SELECT count(*) FROM {table}");
+        sqlx::query_scalar(AssertSqlSafe(sql)).fetch_one(&self.owner_pool).await.unwrap()
+    }
+}
+
+impl TestUser {
+    pub fn get_invites_path(&self) -> String {
+        format!("/companies/{}/invites", self.company_id)
+    }
+
+    pub async fn create_invite(&self, email: &str, role: &str) -> Value {
+        let body = json!({ "email": email, "role": role });
+        self.post(&self.get_invites_path(), body).await.expect_ok()
+    }
+
+    /// Updates a member who has not been updated before.
+    pub async fn update_member(&self, member: &TestUser, role: &str, active: bool) -> TestResponse {
+        let body = json!({ "role": role, "active": active });
+        self.put(&format!("/members/{}", member.user_id), &json!({ "revision": 0 }), body).await
+    }
+}
