@@ -31,5 +31,6 @@ pub mod staff;
 pub mod quotes;
 pub mod members;
 pub mod state;
+pub mod sync;
 pub mod values;
 pub mod vehicles;

@@ -51,6 +51,7 @@ fn collect_routes() -> ApiRouter {
         .merge(crate::members::router())
         .merge(crate::pick_lists::router())
         .merge(crate::staff::router())
+        .merge(crate::sync::router())
         .merge(crate::vehicles::router())
 }
 

@@ -19,3 +19,4 @@ mod password_reset;
 mod profile;
 mod requests;
 mod support;
+mod sync;

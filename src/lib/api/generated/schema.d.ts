@@ -1336,6 +1336,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/sync/pick-lists/{event_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Returns the part of an event's pick list that the asset index does not have. */
+        get: operations["get_sync_pick_list"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sync/state": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Returns the server's time, the folders and the current events. */
+        get: operations["get_sync_state"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/vehicles": {
         parameters: {
             query?: never;
@@ -2998,6 +3032,51 @@ export interface components {
             type: "heartbeat";
         };
         SubHiredQuantity: number;
+        SyncBulkModel: {
+            /** Format: uuid */
+            model_id: string;
+            name: string;
+            /** Format: int32 */
+            out_count: number;
+            /** Format: int32 */
+            to_dispatch_count: number;
+        };
+        SyncEvent: {
+            /** Format: date-time */
+            end_at: string;
+            /** Format: uuid */
+            id: string;
+            name: string;
+            /** @description Changes whenever the event's `SyncPickList` does. */
+            pick_list_hash: string;
+            /** Format: date-time */
+            start_at: string;
+            status: components["schemas"]["EventStatus"];
+            venue: string;
+        };
+        SyncFolder: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            /** Format: uuid */
+            parent_id: string | null;
+        };
+        SyncPickList: {
+            bulk_models: components["schemas"]["SyncBulkModel"][];
+            /** @description The assets whose reservation has not ended, including those at the event. */
+            reserved_asset_ids: string[];
+        };
+        SyncState: {
+            /** @description At most 100 open events: those that have left, then those that start nearest to now. */
+            events: components["schemas"]["SyncEvent"][];
+            folders: components["schemas"]["SyncFolder"][];
+            /** Format: int64 */
+            revision: number;
+            /** Format: date-time */
+            server_time: string;
+            /** Format: uuid */
+            sync_epoch: string;
+        };
         TagValue: string;
         /**
          * Format: date-time
@@ -6511,6 +6590,64 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["WriteResult"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_sync_pick_list: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                event_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SyncPickList"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_sync_state: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SyncState"];
                 };
             };
             /** @description The request was rejected or failed. */
