@@ -4,8 +4,8 @@ import { createFakeCamera } from './fakes/camera.fake';
 import { createFakeConnectivity } from './fakes/connectivity.fake';
 import { createFakeDocuments } from './fakes/document.fake';
 import type { FakeControls } from './fakes/fakeAdapters';
-import { createFakeKeyboard } from './fakes/fakeKeyboard';
-import { createFakeReader } from './fakes/fakeReader';
+import { createFakeKeyboard } from './fakes/keyboard.fake';
+import { createFakeReader } from './fakes/reader.fake';
 import { createFakeFeedback } from './fakes/feedback.fake';
 import { createFakeNfc } from './fakes/nfc.fake';
 

@@ -5,12 +5,12 @@ import { createFakeConnectivity, type FakeConnectivityControls } from './connect
 import { fakeDatePicker } from './datePicker.fake';
 import { createFakeDevice, type FakeDeviceControls } from './device.fake';
 import { createFakeDocuments, type FakeDocumentControls } from './document.fake';
-import { createFakeKeyboard, type FakeKeyboardControls } from './fakeKeyboard';
-import { createFakeReader, type FakeReaderControls } from './fakeReader';
 import { createFakeFeedback, type FakeFeedbackControls } from './feedback.fake';
+import { createFakeKeyboard, type FakeKeyboardControls } from './keyboard.fake';
 import { createFakeKeystore } from './keystore.fake';
 import { createFakeNfc, type FakeNfcControls } from './nfc.fake';
 import { createFakePhotos, type FakePhotoControls } from './photo.fake';
+import { createFakeReader, type FakeReaderControls } from './reader.fake';
 import { createFakeStorage } from './storage.fake';
 
 export interface FakeControls {

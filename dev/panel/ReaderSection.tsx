@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { parseWedgeRecord } from '@/lib/rfid/keyboardWedge';
 
-import type { FakeKeyboardControls } from '../fakes/fakeKeyboard';
-import type { FakeReaderControls } from '../fakes/fakeReader';
+import type { FakeKeyboardControls } from '../fakes/keyboard.fake';
+import type { FakeReaderControls } from '../fakes/reader.fake';
 import { PanelButton, PanelForm, PanelSection, PanelSwitch } from './PanelControls';
 
 const RSSI_STEP_DB = 8;

@@ -1,4 +1,4 @@
-import { createFakeReader, FAKE_HANDHELD } from '../../../dev/fakes/fakeReader';
+import { createFakeReader, FAKE_HANDHELD } from '../../../dev/fakes/reader.fake';
 import { collectValues, settle } from '../../../dev/testing/readers/readerHarness';
 
 import { findPowerPreset, getPresetPower, POWER_PRESETS } from './power';

@@ -1,4 +1,4 @@
-import { createFakeReader, FAKE_HANDHELD } from '../../../dev/fakes/fakeReader';
+import { createFakeReader, FAKE_HANDHELD } from '../../../dev/fakes/reader.fake';
 import { settle } from '../../../dev/testing/readers/readerHarness';
 
 import { generateAssetEpc } from './assetEpc';
