@@ -30,14 +30,14 @@ pub struct Booking {
 /// Returns the bookings that overlap `window`, by model id, in order of their start.
 pub async fn fetch_bookings(
     connection: &mut PgConnection,
-    model_ids: &[Uuid],
+    model_id: Option<Uuid>,
     window: &Window,
     excluded_event_id: Option<Uuid>,
 ) -> ApiResult<HashMap<Uuid, Vec<Booking>>> {
     let bookings = sqlx::query_file_as!(
         Booking,
         "src/availability/bookings.sql",
-        model_ids,
+        model_id,
         window.start,
         window.end,
         excluded_event_id,

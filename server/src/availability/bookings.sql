@@ -1,4 +1,5 @@
--- $1: model ids. $2, $3: the half-open window. $4: the event to exclude, or NULL.
+-- $1: one model, or NULL for all. $2, $3: the half-open window. $4: the event to exclude, or NULL.
+-- Each OFFSET 0 forces index lookups, where the planner would read the whole table.
 WITH open_events AS MATERIALIZED (
   SELECT id, quote_id, name, start_at, end_at FROM events
   WHERE status IN ('planned', 'dispatched') AND start_at < $3 AND end_at > $2
@@ -7,9 +8,10 @@ WITH open_events AS MATERIALIZED (
 -- An asset can be moved to an event without being on its pick list.
 reserved_assets AS (
   SELECT event_id, asset_id, model_id
-  FROM pick_items JOIN assets ON assets.id = asset_id
+  FROM pick_items,
+    LATERAL (SELECT model_id FROM assets WHERE id = asset_id AND deleted_at IS NULL OFFSET 0) AS asset
   WHERE event_id = ANY (ARRAY(SELECT id FROM open_events)) AND released_at IS NULL
-    AND deleted_at IS NULL
+    AND ($1::uuid IS NULL OR asset_id IN (SELECT id FROM assets WHERE model_id = $1 AND deleted_at IS NULL))
   UNION
   SELECT current_event_id, id, model_id FROM assets
   WHERE current_event_id = ANY (ARRAY(SELECT id FROM open_events))
@@ -22,7 +24,6 @@ demands AS (
   UNION ALL
   SELECT open_events.id, quoted.model_id, quoted.quantity
   FROM open_events,
-    -- OFFSET 0 keeps the planner from aggregating the lines of every quote.
     LATERAL (SELECT * FROM quote_demand WHERE quote_id = open_events.quote_id OFFSET 0) AS quoted
 ),
 ended_events AS MATERIALIZED (
@@ -49,5 +50,5 @@ bookings AS (
 SELECT model_id AS "model_id!", event_id AS "event_id!", name AS "event_name!",
   quantity AS "quantity!", start_at AS "start_at!", end_at
 FROM bookings
-WHERE quantity > 0 AND model_id IN (SELECT unnest($1::uuid[]))
+WHERE quantity > 0 AND ($1 IS NULL OR model_id = $1)
 ORDER BY start_at, event_id

@@ -148,9 +148,8 @@ pub async fn fetch_availability(
     )
     .fetch_all(&mut *connection)
     .await?;
-    let model_ids: Vec<Uuid> = models.iter().map(|model| model.id).collect();
     let mut bookings_by_model =
-        fetch_bookings(connection, &model_ids, window, excluded_event_id).await?;
+        fetch_bookings(connection, model_id, window, excluded_event_id).await?;
     let availability = models.into_iter().map(|model| {
         let bookings = bookings_by_model.remove(&model.id).unwrap_or_default();
         ModelAvailability {
