@@ -56,15 +56,15 @@ RETURNS integer LANGUAGE sql AS $$
   RETURNING attempt_count;
 $$;
 
--- Returns false when no login has the refresh token refresh_hash.
+-- Returns the login's user, or NULL when no login has the refresh token refresh_hash.
 CREATE FUNCTION create_access_token(refresh_hash bytea, access_hash bytea)
-RETURNS boolean LANGUAGE sql AS $$
-  WITH created AS (
+RETURNS uuid LANGUAGE sql AS $$
+  WITH login AS (
+    SELECT id, user_id FROM logins WHERE refresh_token_hash = refresh_hash FOR KEY SHARE
+  ), created AS (
     INSERT INTO access_tokens (token_hash, login_id, expires_at)
-    SELECT access_hash, id, now() + interval '1 hour'
-    FROM logins WHERE refresh_token_hash = refresh_hash FOR KEY SHARE
-    RETURNING 1)
-  SELECT EXISTS (SELECT FROM created);
+    SELECT access_hash, id, now() + interval '1 hour' FROM login)
+  SELECT user_id FROM login;
 $$;
 
 CREATE FUNCTION create_login(target_user_id uuid, refresh_hash bytea, access_hash bytea)

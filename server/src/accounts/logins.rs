@@ -69,6 +69,8 @@ struct RefreshTokenInput {
 #[derive(Serialize, ToSchema)]
 struct AccessToken {
     access_token: Secret,
+    /// A browser's cookie can belong to another user than the window that sends it expects.
+    user_id: Uuid,
 }
 
 /// Issues a new access token. The refresh token stays valid.
@@ -81,20 +83,18 @@ async fn refresh_access_token(
     let uses_cookie = input.refresh_token.is_none();
     let refresh_token = get_refresh_token(input, &cookies)?;
     let access_token = Secret::generate();
-    let is_created = sqlx::query_scalar!(
-        r#"SELECT create_access_token($1, $2) AS "is_created!""#,
+    let user_id = sqlx::query_scalar!(
+        "SELECT create_access_token($1, $2)",
         refresh_token.hash(),
         access_token.hash(),
     )
     .fetch_one(&state.pool)
-    .await?;
-    if !is_created {
-        return Err(ApiError::Unauthorized(problem!("unauthorized")));
-    }
+    .await?
+    .ok_or_else(|| ApiError::Unauthorized(problem!("unauthorized")))?;
     // Browsers limit a cookie's lifetime to 400 days, so each refresh sets it again.
     let cookies =
         if uses_cookie { cookies.add(build_cookie(&state, &refresh_token)) } else { cookies };
-    Ok((cookies, Json(AccessToken { access_token })))
+    Ok((cookies, Json(AccessToken { access_token, user_id })))
 }
 
 /// Ends the login and its access tokens.

@@ -4,7 +4,6 @@ use axum::Router;
 use axum::http::{HeaderName, HeaderValue, header};
 use axum::response::Redirect;
 use axum::routing::get;
-use tower_http::compression::CompressionLayer;
 use tower_http::services::{ServeDir, ServeFile};
 use tower_http::set_header::SetResponseHeaderLayer;
 use uuid::Uuid;
@@ -25,7 +24,6 @@ pub fn router(web_directory: &std::path::Path) -> Router<AppState> {
         .route("/", get(async || Redirect::to("/app/")))
         .route("/a/{id}", get(redirect_label_link))
         .nest_service("/app", ServeDir::new(web_directory).fallback(index_page))
-        .layer(CompressionLayer::new())
         .layer(set_header(header::CACHE_CONTROL, "no-cache"))
         .layer(set_header(header::CONTENT_SECURITY_POLICY, CONTENT_SECURITY_POLICY))
         .layer(set_header(header::REFERRER_POLICY, "no-referrer"))

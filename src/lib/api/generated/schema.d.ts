@@ -1411,6 +1411,11 @@ export interface components {
     schemas: {
         AccessToken: {
             access_token: components["schemas"]["Secret"];
+            /**
+             * Format: uuid
+             * @description A browser's cookie can belong to another user than the window that sends it expects.
+             */
+            user_id: string;
         };
         AccountInput: {
             name: components["schemas"]["Name"];

@@ -1,0 +1,27 @@
+import { execFileSync } from 'node:child_process';
+import { resolve } from 'node:path';
+
+import { recreateDatabase } from '../../dev/database';
+import { startServer } from '../../dev/server';
+import { runCargo } from '../../scripts/command';
+import { DATABASE_URL, SERVER_PORT } from './environment';
+
+const PREVIEW_DIRECTORY = resolve('build/preview');
+
+/** Serves the browser preview, which has fake scanning hardware, from the real server. */
+export default async function startTestServer() {
+  runCargo(['build', '--quiet']);
+  const buildArguments = ['--config', 'vite.config.mts', '--logLevel', 'error'];
+  execFileSync(
+    'npx',
+    ['vite', 'build', 'dev/web', '--outDir', PREVIEW_DIRECTORY, ...buildArguments],
+    { stdio: 'inherit' }
+  );
+  await recreateDatabase(DATABASE_URL);
+  const server = await startServer({
+    databaseUrl: DATABASE_URL,
+    port: SERVER_PORT,
+    environment: { WEB_DIRECTORY: PREVIEW_DIRECTORY },
+  });
+  return () => server.stop();
+}

@@ -1,0 +1,55 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { ColorName } from '@/theme/palette';
+
+import { Text } from './Text';
+
+export interface Segment<Value> {
+  value: Value;
+  label: string;
+  /** The label's colour while the segment is not selected. */
+  color?: ColorName;
+}
+
+interface SegmentedControlProps<Value> {
+  segments: Segment<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  isOnHeader?: boolean;
+}
+
+export function SegmentedControl<Value extends string>(
+  props: SegmentedControlProps<Value>
+): ReactElement {
+  const { segments, value, onChange, isOnHeader } = props;
+  const idleColor = isOnHeader ? 'on-header-muted' : 'muted';
+  return (
+    <View
+      role="tablist"
+      className={clsx('flex-row rounded-xl', isOnHeader ? 'bg-on-header/10' : 'bg-track')}>
+      {segments.map(segment => {
+        const isSelected = segment.value === value;
+        return (
+          <Pressable
+            key={segment.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(segment.value)}
+            className="min-h-11 flex-1 p-[3px] active:opacity-70">
+            <View
+              className={clsx('grow justify-center rounded-[9px] px-1', isSelected && 'bg-card')}>
+              <Text
+                variant="label"
+                color={isSelected ? 'foreground' : (segment.color ?? idleColor)}
+                className="text-center">
+                {segment.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+/** Lower-cases `text` and removes its accents, for matching. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Joins the non-empty `parts` of a row's second line. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function getInitials(name: string): string {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words
+    .map(word => [...word][0])
+    .join('')
+    .toUpperCase();
+}

@@ -1,0 +1,64 @@
+// Converts between instants and wall-clock time. dayjs's timezone plugin parses the output of
+// `toLocaleString`, which Hermes does not support, so offsets come from `Intl` directly.
+
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+dayjs.extend(utc);
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+
+/** `date` is `YYYY-MM-DD` and `time` is `HH:mm`. */
+export interface WallClock {
+  date: string;
+  time: string;
+}
+
+const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+export function toWallClock(instant: string | number | Date, timeZone: string): WallClock {
+  const parts = getPartsFormat(timeZone).formatToParts(new Date(instant));
+  const part = Object.fromEntries(parts.map(({ type, value }) => [type, value]));
+  return { date: `${part.year}-${part.month}-${part.day}`, time: `${part.hour}:${part.minute}` };
+}
+
+/** Returns the ISO 8601 instant at which clocks in `timeZone` show `wallClock`. */
+export function toInstant(wallClock: WallClock, timeZone: string): string {
+  const target = readAsUtc(wallClock);
+  const correct = (guess: number): number =>
+    guess + target - readAsUtc(toWallClock(guess, timeZone));
+  // The second correction handles a change of offset between the first guess and the result.
+  return new Date(correct(correct(target))).toISOString();
+}
+
+export function getToday(timeZone: string): string {
+  return toWallClock(Date.now(), timeZone).date;
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
+}
+
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return dayjs.utc(endDate).diff(dayjs.utc(startDate), 'day');
+}
+
+function readAsUtc({ date, time }: WallClock): number {
+  return dayjs.utc(`${date}T${time}`).valueOf();
+}
+
+function getPartsFormat(timeZone: string): Intl.DateTimeFormat {
+  const format =
+    formatsByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hourCycle: 'h23',
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+    });
+  formatsByTimeZone.set(timeZone, format);
+  return format;
+}

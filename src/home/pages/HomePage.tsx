@@ -1,0 +1,37 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScrollPage } from '@/components/layout/Page';
+import { useFormatter } from '@/i18n/useFormatter';
+import { invalidateAllQueries } from '@/lib/query/invalidation';
+import { useWorkspace } from '@/lib/workspace';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function HomePage({ navigation }: ScreenProps<'Home'>): ReactElement {
+  const { t } = useTranslation(['home', 'common']);
+  const { company } = useWorkspace();
+  const { formatDate, getToday } = useFormatter();
+  const queryClient = useQueryClient();
+  return (
+    <ScrollPage
+      isNarrow={false}
+      title={company.name}
+      subtitle={formatDate(getToday(), { weekday: 'long', day: 'numeric', month: 'long' })}
+      actions={[
+        {
+          icon: 'search-outline',
+          label: t('common:actions.search'),
+          onPress: () => navigation.navigate('Search'),
+        },
+        {
+          icon: 'person-circle-outline',
+          label: t('more.account'),
+          onPress: () => navigation.navigate('Account'),
+        },
+      ]}
+      onRefresh={() => invalidateAllQueries(queryClient)}>
+      {null}
+    </ScrollPage>
+  );
+}

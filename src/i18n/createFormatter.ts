@@ -1,0 +1,109 @@
+import { addDays, getToday, toWallClock } from '@/helpers/zonedTime';
+import type { Schema } from '@/lib/api/types';
+
+import { i18n } from './i18n';
+
+/** A `date` is a calendar date, `YYYY-MM-DD`. An `instant` is shown in the company's time zone. */
+export interface Formatter {
+  locale: string;
+  formatNumber(value: number | string, maxFractionDigits?: number): string;
+  formatMoney(amount: string | number): string;
+  /** `15 Jan`, with the year when it is not the current one, unless `options` chooses the parts. */
+  formatDate(date: string, options?: Intl.DateTimeFormatOptions): string;
+  /** Like `formatDate`, but names today, yesterday and tomorrow. */
+  formatRelativeDate(date: string): string;
+  formatDateRange(startDate: string, endDate: string): string;
+  formatTime(instant: string): string;
+  /** `Yesterday, 07:42`. */
+  formatDateTime(instant: string): string;
+  /** Returns the company's calendar date at `instant`. */
+  toDate(instant: string): string;
+  getToday(): string;
+}
+
+type CompanyFormats = Pick<Schema<'Company'>, 'time_zone' | 'currency' | 'minor_unit_digits'>;
+
+// Constructing an `Intl` format costs far more than using one, and lists format many values.
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+export function createFormatter(locale: string, company: CompanyFormats): Formatter {
+  const timeZone = company.time_zone;
+  const toDate = (instant: string): string => toWallClock(instant, timeZone).date;
+
+  function formatDate(date: string, options?: Intl.DateTimeFormatOptions): string {
+    const isCurrentYear = date.slice(0, 4) === getToday(timeZone).slice(0, 4);
+    const parts = options ?? {
+      day: 'numeric',
+      month: 'short',
+      year: isCurrentYear ? undefined : 'numeric',
+    };
+    return getDateFormat(locale, { ...parts, timeZone: 'UTC' }).format(
+      new Date(`${date}T00:00:00Z`)
+    );
+  }
+
+  function formatRelativeDate(date: string): string {
+    const today = getToday(timeZone);
+    const names = {
+      [addDays(today, -1)]: i18n.t('dates.yesterday'),
+      [today]: i18n.t('dates.today'),
+      [addDays(today, 1)]: i18n.t('dates.tomorrow'),
+    };
+    return names[date] ?? formatDate(date);
+  }
+
+  function formatTime(instant: string): string {
+    return getDateFormat(locale, { timeStyle: 'short', timeZone }).format(new Date(instant));
+  }
+
+  return {
+    locale,
+    formatNumber: (value, maximumFractionDigits = 3) =>
+      getNumberFormat(locale, { maximumFractionDigits }).format(Number(value)),
+    formatMoney: amount =>
+      getNumberFormat(locale, {
+        style: 'currency',
+        currency: company.currency,
+        minimumFractionDigits: company.minor_unit_digits,
+        maximumFractionDigits: company.minor_unit_digits,
+      }).format(Number(amount)),
+    formatDate,
+    formatRelativeDate,
+    formatDateRange: (startDate, endDate) =>
+      startDate === endDate
+        ? formatDate(startDate)
+        : `${formatDate(startDate)} – ${formatDate(endDate)}`,
+    formatTime,
+    formatDateTime: instant => `${formatRelativeDate(toDate(instant))}, ${formatTime(instant)}`,
+    toDate,
+    getToday: () => getToday(timeZone),
+  };
+}
+
+function getDateFormat(locale: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  return getOrCreate(
+    dateFormats,
+    [locale, options],
+    () => new Intl.DateTimeFormat(locale, options)
+  );
+}
+
+function getNumberFormat(locale: string, options: Intl.NumberFormatOptions): Intl.NumberFormat {
+  return getOrCreate(
+    numberFormats,
+    [locale, options],
+    () => new Intl.NumberFormat(locale, options)
+  );
+}
+
+function getOrCreate<Value>(
+  cache: Map<string, Value>,
+  keyParts: unknown[],
+  create: () => Value
+): Value {
+  const key = JSON.stringify(keyParts);
+  const value = cache.get(key) ?? create();
+  cache.set(key, value);
+  return value;
+}

@@ -1,0 +1,96 @@
+import {
+  getStateFromPath,
+  type LinkingOptions,
+  type PathConfig,
+  type PathConfigMap,
+} from '@react-navigation/native';
+
+import type { RouteName, RouteParams } from './routes';
+
+/** The web version is served under this path. */
+const BASE_PATH = '/app';
+
+const ASSET_IDS_CODEC = {
+  parse: { assetIds: (text: string) => text.split(',') },
+  stringify: { assetIds: (ids: string[]) => ids.join(',') },
+};
+
+const PATHS: Record<RouteName, string | PathConfig<object>> = {
+  // These two match any URL and leave it unchanged, so a label's link opens after sign-in.
+  SignIn: { path: '', alias: ['*'] },
+  CompanyPicker: { path: '', alias: ['*'] },
+  SignUp: 'sign-up',
+  ForgotPassword: 'forgot-password',
+  ResetPassword: 'reset-password',
+  AcceptInvite: 'invite',
+  CreateCompany: 'new-company',
+
+  Home: '',
+  More: 'more',
+  Search: 'search',
+  PendingOperations: 'pending',
+
+  Assets: 'assets',
+  Asset: { path: 'assets/:id', alias: ['a/:id'] },
+  AssetForm: 'assets/edit',
+  BatchRegister: 'assets/batch',
+  PackCase: 'assets/:id/pack',
+  Models: 'models',
+  Model: 'models/:id',
+  ModelForm: 'models/edit',
+
+  Scan: 'scan',
+  Labels: { path: 'labels/:assetIds', ...ASSET_IDS_CODEC },
+  WriteTags: { path: 'write-tags/:assetIds', ...ASSET_IDS_CODEC },
+  FindItem: 'find/:assetId',
+  ReaderSettings: 'reader',
+  PrinterSettings: 'printer',
+
+  Checks: 'checks',
+  CheckSession: 'checks/:id',
+  CheckReport: 'checks/:id/report',
+  StartInventory: 'inventory',
+
+  Events: 'events',
+  Event: 'events/:id',
+  EventForm: 'events/edit',
+  PickList: 'events/:eventId/pick-list',
+  Staff: 'staff',
+  Fleet: 'fleet',
+
+  Clients: 'clients',
+  Client: 'clients/:id',
+  ClientForm: 'clients/edit',
+  Quotes: 'quotes',
+  Quote: 'quote/:id?',
+
+  Finance: 'finance',
+  Reports: 'reports',
+
+  Users: 'users',
+  CompanySettings: 'company',
+  Account: 'account',
+  Portals: 'portals',
+  Import: 'import/:kind',
+  Export: 'export',
+};
+
+/** Maps URLs to the screens `routeNames`, with `initialRouteName` beneath any linked screen. */
+export function createLinking(
+  routeNames: RouteName[],
+  initialRouteName: RouteName
+): LinkingOptions<RouteParams> {
+  const screens = Object.fromEntries(
+    routeNames.map(name => [name, PATHS[name]])
+  ) as PathConfigMap<RouteParams>;
+  return {
+    prefixes: ['gearcall://'],
+    config: { initialRouteName, screens, path: BASE_PATH },
+    // A phone's deep link has no base path.
+    getStateFromPath: (path, config) =>
+      getStateFromPath(
+        path.startsWith(BASE_PATH) ? path : `${BASE_PATH}/${path.replace(/^\//, '')}`,
+        config
+      ),
+  };
+}

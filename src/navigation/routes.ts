@@ -1,0 +1,76 @@
+import { type RouteProp, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+import type { Schema } from '@/lib/api/types';
+
+/** Every screen and its parameters, which are ids and filters that fit in a URL. */
+export type RouteParams = {
+  SignIn: undefined;
+  SignUp: undefined;
+  ForgotPassword: undefined;
+  ResetPassword: { code?: string } | undefined;
+  AcceptInvite: { code?: string } | undefined;
+  CompanyPicker: undefined;
+  CreateCompany: undefined;
+
+  Home: undefined;
+  More: undefined;
+  Search: undefined;
+  PendingOperations: undefined;
+
+  Assets: { folderId?: string; status?: Schema<'AssetStatus'> } | undefined;
+  Asset: { id: string };
+  AssetForm: { id?: string; folderId?: string } | undefined;
+  BatchRegister: { folderId?: string } | undefined;
+  PackCase: { id: string };
+  Models: undefined;
+  Model: { id: string };
+  ModelForm: { id?: string } | undefined;
+
+  Scan: undefined;
+  Labels: { assetIds: string[] };
+  WriteTags: { assetIds: string[] };
+  FindItem: { assetId: string };
+  ReaderSettings: undefined;
+  PrinterSettings: undefined;
+
+  Checks: undefined;
+  CheckSession: { id: string };
+  CheckReport: { id: string };
+  StartInventory: undefined;
+
+  Events: undefined;
+  Event: { id: string };
+  EventForm: { id?: string; clientId?: string } | undefined;
+  PickList: { eventId: string };
+  Staff: undefined;
+  Fleet: undefined;
+
+  Clients: undefined;
+  Client: { id: string };
+  ClientForm: { id?: string } | undefined;
+  Quotes: undefined;
+  Quote: { id?: string; clientId?: string } | undefined;
+
+  Finance: undefined;
+  Reports: undefined;
+
+  Users: undefined;
+  CompanySettings: undefined;
+  Account: undefined;
+  Portals: undefined;
+  Import: { kind: 'assets' | 'clients' };
+  Export: undefined;
+};
+
+export type RouteName = keyof RouteParams;
+
+export interface ScreenProps<Name extends RouteName> {
+  route: RouteProp<RouteParams, Name>;
+  navigation: NativeStackNavigationProp<RouteParams, Name>;
+}
+
+/** For a component below a screen. A screen itself receives `navigation` as a prop. */
+export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
+  return useNavigation<NativeStackNavigationProp<RouteParams>>();
+}

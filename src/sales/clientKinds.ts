@@ -1,0 +1,3 @@
+import type { Schema } from '@/lib/api/types';
+
+export const CLIENT_KINDS = ['company', 'individual'] as const satisfies Schema<'ClientKind'>[];
