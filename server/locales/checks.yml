@@ -11,3 +11,11 @@ check_cancelled:
   en: "This check was cancelled."
   pt-BR: "Esta conferência foi cancelada."
   es: "Esta verificación se canceló."
+check_has_no_losses:
+  en: "Items can be marked as lost only from a finished return or inventory."
+  pt-BR: "Só é possível marcar itens como perdidos em um retorno ou inventário finalizado."
+  es: "Solo se pueden marcar artículos como perdidos en una devolución o un inventario terminado."
+resolution_outdated:
+  en: "This item changed in the meantime. Look at the list again."
+  pt-BR: "Este item mudou nesse meio-tempo. Confira a lista novamente."
+  es: "Este artículo cambió mientras tanto. Revisa la lista de nuevo."

@@ -7,8 +7,12 @@ mod context;
 mod damage;
 mod effects;
 mod lifecycle;
+mod losses;
 mod presence;
 mod record;
+mod report;
+mod resolution_plan;
+mod resolutions;
 mod scan_book;
 mod scans;
 
@@ -30,4 +34,8 @@ pub fn router() -> ApiRouter {
         .routes(routes!(presence::report_check_presence))
         .routes(routes!(lifecycle::finish_check))
         .routes(routes!(lifecycle::cancel_check))
+        .routes(routes!(resolutions::list_uncounted_scans, resolutions::resolve_scans))
+        .routes(routes!(report::get_check_report))
+        .routes(routes!(report::list_check_report_items))
+        .routes(routes!(losses::mark_missing_as_lost))
 }

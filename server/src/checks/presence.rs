@@ -11,7 +11,7 @@ use uuid::Uuid;
 
 use super::CheckContext;
 use crate::access::{Member, can};
-use crate::error::{ApiResult, ConstraintExt};
+use crate::error::ApiResult;
 use crate::http::{Json, Page, Path};
 use crate::state::AppState;
 use crate::{define_integer, define_text};
@@ -82,8 +82,7 @@ pub(super) async fn report_check_presence(
         input.is_leaving && pending_count == 0,
     )
     .execute(&mut *transaction)
-    .await
-    .on_missing_reference("check_participants_check_fkey")?;
+    .await?;
     let participants = list_participants(&mut transaction, &[check.id]).await?.remove(&check.id);
     transaction.commit().await?;
     Ok(Json(Page::complete(participants.unwrap_or_default())))

@@ -51,6 +51,9 @@ pub struct Cause {
     pub source: Option<ScanSource>,
     pub note: Option<String>,
     pub photo_id: Option<Uuid>,
+    /// The asset turned up in the warehouse although it was recorded elsewhere.
+    #[serde(skip)]
+    pub is_found: bool,
 }
 
 pub struct StatusChange {
@@ -159,9 +162,8 @@ impl Plan {
             return Outcome::AssetNotFound;
         };
         let origin = asset.location;
-        let is_by_check = cause.check_id.is_some();
         // Only a person takes an asset out of maintenance.
-        if is_by_check && origin == Location::MAINTENANCE && target != origin {
+        if cause.check_id.is_some() && origin == Location::MAINTENANCE && target != origin {
             return Outcome::Superseded;
         }
         let is_superseded = asset.observed_at > Some(at);
@@ -169,7 +171,7 @@ impl Plan {
         if has_effect {
             self.history.push(HistoryEntry {
                 asset_id,
-                entry_type: get_history_type(origin.status, target.status, is_by_check),
+                entry_type: get_history_type(origin.status, target.status, cause),
                 at,
                 event_id: target.event_id.or(origin.event_id),
                 is_superseded,
@@ -258,12 +260,14 @@ async fn end_reservations(
     Ok(())
 }
 
-fn get_history_type(origin: AssetStatus, target: AssetStatus, is_by_check: bool) -> &'static str {
+fn get_history_type(origin: AssetStatus, target: AssetStatus, cause: &Cause) -> &'static str {
+    let is_by_check = cause.check_id.is_some();
     match (origin, target) {
         (_, AssetStatus::Maintenance) => "maintenance_in",
         (_, AssetStatus::Lost) => "lost",
         (AssetStatus::Maintenance, _) => "maintenance_out",
         (AssetStatus::Lost, _) => "found",
+        _ if cause.is_found => "found",
         (_, AssetStatus::Event) if is_by_check => "dispatched",
         (_, AssetStatus::Warehouse) if is_by_check => "returned",
         _ => "moved",

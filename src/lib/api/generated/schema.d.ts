@@ -86,6 +86,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/assets/{id}/contents": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists the contents of a case at every depth, by code. `parent_case_id` gives the nesting. */
+        get: operations["list_case_contents"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/assets/{id}/history": {
         parameters: {
             query?: never;
@@ -120,6 +137,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/assets/{id}/pack": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Packs assets into a case, taking each out of the case that holds it. It packs all or none. */
+        post: operations["pack_assets"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/assets/{id}/rfid-tag": {
         parameters: {
             query?: never;
@@ -131,6 +165,23 @@ export interface paths {
         /** Sets, replaces or removes the RFID tag. A 409 `tag_in_use` names the holder in `details`. */
         put: operations["set_asset_rfid_tag"];
         post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/assets/{id}/unpack": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Takes assets out of a case, from any depth. An asset that is not inside is left alone. */
+        post: operations["unpack_assets"];
         delete?: never;
         options?: never;
         head?: never;
@@ -524,6 +575,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/checks/{id}/losses": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Marks missing items of a finished return or inventory as lost, except those seen since. */
+        post: operations["mark_missing_as_lost"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/checks/{id}/presence": {
         parameters: {
             query?: never;
@@ -535,6 +603,57 @@ export interface paths {
         put?: never;
         /** Reports that a device is in the check, and lists the participants. Send it every 10 seconds. */
         post: operations["report_check_presence"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/checks/{id}/report": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["get_check_report"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/checks/{id}/report/items": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists the rows of the report by section, model and code. */
+        get: operations["list_check_report_items"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/checks/{id}/resolutions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists up to 2,000 uncounted scans, each with the resolutions that the caller may apply. */
+        get: operations["list_uncounted_scans"];
+        put?: never;
+        /** Applies resolutions. It answers 409 `resolution_outdated` when none of them fits any more. */
+        post: operations["resolve_scans"];
         delete?: never;
         options?: never;
         head?: never;
@@ -1186,6 +1305,111 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/portal-reads": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Takes the tag events of an Impinj R700 webhook or of the Zebra IoT Connector. They count in the
+         *     attached check, and are discarded while the portal is detached. Repeating a post is harmless.
+         */
+        post: operations["add_portal_reads"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/portals": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists portals by name. */
+        get: operations["list_portals"];
+        put?: never;
+        post: operations["create_portal"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/portals/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["get_portal"];
+        /** Renames the portal. */
+        put: operations["update_portal"];
+        post?: never;
+        delete: operations["delete_portal"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/portals/{id}/attach": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Makes the portal's reads from now on count in an open check, as the caller's. */
+        post: operations["attach_portal"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/portals/{id}/credential": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Issues a new password. The previous one stops working. */
+        post: operations["replace_portal_credential"];
+        /** Revokes the password and detaches the portal. */
+        delete: operations["revoke_portal_credential"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/portals/{id}/detach": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["detach_portal"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/quotes": {
         parameters: {
             query?: never;
@@ -1653,6 +1877,15 @@ export interface components {
          * @description A day without a time zone, as `YYYY-MM-DD`.
          */
         CalendarDate: string;
+        CaseChange: {
+            /** @description Without the assets that were already where the request puts them. */
+            changed_asset_ids: string[];
+            /** Format: int64 */
+            revision: number;
+        };
+        CaseContentsInput: {
+            asset_ids: string[];
+        };
         /** @description One write can publish several changes with the same `revision`. */
         Change: {
             /** @description Empty when more than 100 records changed. */
@@ -1764,6 +1997,51 @@ export interface components {
             state: components["schemas"]["ParticipantState"];
             /** Format: uuid */
             user_id: string;
+        };
+        CheckReport: {
+            bulk_lines: components["schemas"]["CheckBulkLine"][];
+            check: components["schemas"]["Check"];
+            /**
+             * Format: int64
+             * @description The number of assets that marking all as lost would affect.
+             */
+            losable_count: number;
+            /** @description Without the empty sections. */
+            sections: components["schemas"]["CheckReportSectionSize"][];
+        };
+        /**
+         * @description The asset's fields are current, and are `null` for an unknown tag. The scan's fields are `null`
+         *     for an item that was not read.
+         */
+        CheckReportItem: {
+            can_mark_lost: boolean;
+            case_name: string | null;
+            code: string | null;
+            damage_note: string | null;
+            damage_photo_url: components["schemas"]["PhotoUrl"] | null;
+            is_deleted: boolean;
+            /** Format: uuid */
+            item_id: string;
+            /** Format: date-time */
+            last_seen_at: string | null;
+            name: string | null;
+            outcome: components["schemas"]["OperationOutcome"] | null;
+            photo_url: components["schemas"]["PhotoUrl"] | null;
+            /** Format: date-time */
+            scanned_at: string | null;
+            scanned_by_name: string | null;
+            section: components["schemas"]["CheckReportSection"];
+            shelf_location: string | null;
+            source: components["schemas"]["ScanSource"] | null;
+            status: components["schemas"]["AssetStatus"] | null;
+            tag_value: string | null;
+        };
+        /** @enum {string} */
+        CheckReportSection: "missing" | "moved" | "damaged" | "superseded" | "late" | "found" | "returned_from_event" | "uncounted" | "unknown_tag" | "checked";
+        CheckReportSectionSize: {
+            /** Format: int64 */
+            item_count: number;
+            section: components["schemas"]["CheckReportSection"];
         };
         /** @description The state of one asset or unknown tag in a check. */
         CheckScan: {
@@ -2187,6 +2465,20 @@ export interface components {
             user: components["schemas"]["User"];
         };
         LongText: string;
+        LossInput: {
+            asset_ids?: string[];
+            /** @description Every missing asset that is not flagged as moved. */
+            includes_all_assets?: boolean;
+            /** @description Bulk models whose shortfall is deducted from the stock. */
+            model_ids?: string[];
+        };
+        LossResult: {
+            lost_asset_count: number;
+            /** Format: int64 */
+            lost_bulk_quantity: number;
+            /** Format: int64 */
+            revision: number;
+        };
         Model: {
             active: boolean;
             /**
@@ -2402,6 +2694,32 @@ export interface components {
             }[];
             next_cursor: components["schemas"]["Cursor"] | null;
         };
+        Page_CheckReportItem: {
+            items: {
+                can_mark_lost: boolean;
+                case_name: string | null;
+                code: string | null;
+                damage_note: string | null;
+                damage_photo_url: components["schemas"]["PhotoUrl"] | null;
+                is_deleted: boolean;
+                /** Format: uuid */
+                item_id: string;
+                /** Format: date-time */
+                last_seen_at: string | null;
+                name: string | null;
+                outcome: components["schemas"]["OperationOutcome"] | null;
+                photo_url: components["schemas"]["PhotoUrl"] | null;
+                /** Format: date-time */
+                scanned_at: string | null;
+                scanned_by_name: string | null;
+                section: components["schemas"]["CheckReportSection"];
+                shelf_location: string | null;
+                source: components["schemas"]["ScanSource"] | null;
+                status: components["schemas"]["AssetStatus"] | null;
+                tag_value: string | null;
+            }[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+        };
         Page_Client: {
             items: {
                 active: boolean;
@@ -2612,6 +2930,35 @@ export interface components {
             }[];
             next_cursor: components["schemas"]["Cursor"] | null;
         };
+        Page_Portal: {
+            items: {
+                /**
+                 * Format: uuid
+                 * @description The open check to which the portal is attached.
+                 */
+                check_id: string | null;
+                check_kind: components["schemas"]["CheckKind"] | null;
+                /** @description The name of that check's event or folder. */
+                check_subject: string | null;
+                has_credential: boolean;
+                /** Format: uuid */
+                id: string;
+                /**
+                 * Format: int64
+                 * @description Reads since attaching that were stamped before it: buffered ones, or a clock that is behind.
+                 */
+                ignored_read_count: number;
+                /**
+                 * Format: date-time
+                 * @description The time of the portal's last post.
+                 */
+                last_seen_at: string | null;
+                name: string;
+                /** Format: int64 */
+                revision: number;
+            }[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+        };
         Page_QuoteSummary: {
             items: {
                 /** Format: uuid */
@@ -2642,6 +2989,25 @@ export interface components {
                 /** Format: int64 */
                 revision: number;
                 role: string;
+            }[];
+            next_cursor: components["schemas"]["Cursor"] | null;
+        };
+        Page_UncountedScan: {
+            items: {
+                /** Format: uuid */
+                asset_id: string | null;
+                /** @description The event at which the asset is recorded. */
+                current_event_name: string | null;
+                /** Format: uuid */
+                item_id: string;
+                reason: components["schemas"]["OperationOutcome"] | null;
+                replaced_asset: components["schemas"]["ReplacedAsset"] | null;
+                /** @description An overlapping event that has the asset on its pick list. */
+                reserving_event_name: string | null;
+                /** @description What can be done about it, the best fit first. */
+                resolutions: components["schemas"]["ScanResolution"][];
+                source: components["schemas"]["ScanSource"];
+                tag_value: string;
             }[];
             next_cursor: components["schemas"]["Cursor"] | null;
         };
@@ -2818,6 +3184,51 @@ export interface components {
              */
             model_id?: string | null;
         };
+        Portal: {
+            /**
+             * Format: uuid
+             * @description The open check to which the portal is attached.
+             */
+            check_id: string | null;
+            check_kind: components["schemas"]["CheckKind"] | null;
+            /** @description The name of that check's event or folder. */
+            check_subject: string | null;
+            has_credential: boolean;
+            /** Format: uuid */
+            id: string;
+            /**
+             * Format: int64
+             * @description Reads since attaching that were stamped before it: buffered ones, or a clock that is behind.
+             */
+            ignored_read_count: number;
+            /**
+             * Format: date-time
+             * @description The time of the portal's last post.
+             */
+            last_seen_at: string | null;
+            name: string;
+            /** Format: int64 */
+            revision: number;
+        };
+        PortalAttachmentInput: {
+            /** Format: uuid */
+            check_id: string;
+        };
+        /** @description What to enter in the reader. The password cannot be read again. */
+        PortalCredential: {
+            password: components["schemas"]["Secret"];
+            portal: components["schemas"]["Portal"];
+            url: string;
+            /** Format: uuid */
+            username: string;
+        };
+        PortalInput: {
+            name: components["schemas"]["Name"];
+        };
+        PortalReadResult: {
+            /** @description The number of distinct tags that were passed to a check. */
+            recorded_count: number;
+        };
         PresenceInput: {
             device_id: components["schemas"]["DeviceId"];
             /** @description The device is closing the check's screen. It has left only if nothing is pending. */
@@ -2948,12 +3359,37 @@ export interface components {
         RefreshTokenInput: {
             refresh_token?: components["schemas"]["Secret"] | null;
         };
+        ReplacedAsset: {
+            code: string;
+            /** Format: uuid */
+            id: string;
+        };
         ResetPasswordInput: {
             code: components["schemas"]["OneTimeCode"];
             email: components["schemas"]["Email"];
             password: components["schemas"]["NewPassword"];
             /** @description Returns the refresh token in an HttpOnly cookie instead of the body. */
             use_cookie?: boolean;
+        };
+        ResolutionBatchInput: {
+            items: components["schemas"]["ResolutionInput"][];
+        };
+        ResolutionInput: {
+            /**
+             * Format: uuid
+             * @description For `assign`, the asset that the tag is on; the scan then counts as a read of it. Store the
+             *     tag with `PUT /assets/{id}/rfid-tag` or `/nfc-tag` first.
+             */
+            asset_id?: string | null;
+            /** Format: uuid */
+            item_id: string;
+            resolution: components["schemas"]["ScanResolution"];
+        };
+        ResolutionResult: {
+            /** @description Without the items whose resolution no longer fits. */
+            resolved_item_ids: string[];
+            /** Format: int64 */
+            revision: number;
         };
         RfidTagInput: {
             rfid_epc: components["schemas"]["HexTag"] | null;
@@ -3092,6 +3528,22 @@ export interface components {
         Topic: "asset.updated" | "check.finished" | "check.updated" | "client.updated" | "company.updated" | "event.updated" | "finance.updated" | "folder.updated" | "member.updated" | "model.updated" | "pick_list.updated" | "portal.updated" | "quote.updated" | "scan.added" | "staff.updated" | "vehicle.updated";
         /** @enum {string} */
         UnapprovedQuoteStatus: "draft" | "sent" | "lost";
+        UncountedScan: {
+            /** Format: uuid */
+            asset_id: string | null;
+            /** @description The event at which the asset is recorded. */
+            current_event_name: string | null;
+            /** Format: uuid */
+            item_id: string;
+            reason: components["schemas"]["OperationOutcome"] | null;
+            replaced_asset: components["schemas"]["ReplacedAsset"] | null;
+            /** @description An overlapping event that has the asset on its pick list. */
+            reserving_event_name: string | null;
+            /** @description What can be done about it, the best fit first. */
+            resolutions: components["schemas"]["ScanResolution"][];
+            source: components["schemas"]["ScanSource"];
+            tag_value: string;
+        };
         UndoBatchInput: {
             device_id: components["schemas"]["DeviceId"];
             undos: components["schemas"]["UndoInput"][];
@@ -3444,6 +3896,36 @@ export interface operations {
             };
         };
     };
+    list_case_contents: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Asset"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
     list_asset_history: {
         parameters: {
             query?: {
@@ -3511,6 +3993,40 @@ export interface operations {
             };
         };
     };
+    pack_assets: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CaseContentsInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CaseChange"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
     set_asset_rfid_tag: {
         parameters: {
             query?: never;
@@ -3532,6 +4048,40 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Asset"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    unpack_assets: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CaseContentsInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CaseChange"];
                 };
             };
             /** @description The request was rejected or failed. */
@@ -4280,6 +4830,40 @@ export interface operations {
             };
         };
     };
+    mark_missing_as_lost: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["LossInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LossResult"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
     report_check_presence: {
         parameters: {
             query?: never;
@@ -4301,6 +4885,135 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Page_CheckParticipant"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_check_report: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CheckReport"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    list_check_report_items: {
+        parameters: {
+            query?: {
+                cursor?: components["schemas"]["Cursor"];
+                limit?: components["schemas"]["PageSize"];
+                /** @description Defaults to every section but `checked`. */
+                section?: components["schemas"]["CheckReportSection"];
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_CheckReportItem"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    list_uncounted_scans: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_UncountedScan"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    resolve_scans: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ResolutionBatchInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ResolutionResult"];
                 };
             };
             /** @description The request was rejected or failed. */
@@ -6144,6 +6857,319 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["DailyAvailability"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    add_portal_reads: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": Record<string, never>;
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PortalReadResult"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    list_portals: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Portal"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    create_portal: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PortalInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PortalCredential"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_portal: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Portal"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    update_portal: {
+        parameters: {
+            query: {
+                /** @description The record's `revision` when it was loaded. The update answers 409 if it has changed since. */
+                expected_revision: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PortalInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Portal"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    delete_portal: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WriteResult"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    attach_portal: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PortalAttachmentInput"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Portal"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    replace_portal_credential: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PortalCredential"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    revoke_portal_credential: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Portal"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    detach_portal: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Portal"];
                 };
             };
             /** @description The request was rejected or failed. */
