@@ -2,9 +2,11 @@ import { execFileSync } from 'node:child_process';
 import { resolve } from 'node:path';
 
 import { recreateDatabase } from '../../dev/database';
+import { startMailServer } from '../../dev/mailServer';
 import { startServer } from '../../dev/server';
 import { runCargo } from '../../scripts/command';
 import { DATABASE_URL, SERVER_PORT } from './environment';
+import { clearMail, storeMail } from './mail';
 
 const PREVIEW_DIRECTORY = resolve('build/preview');
 
@@ -18,10 +20,15 @@ export default async function startTestServer() {
     { stdio: 'inherit' }
   );
   await recreateDatabase(DATABASE_URL);
+  await clearMail();
+  const mailServer = await startMailServer(storeMail);
   const server = await startServer({
     databaseUrl: DATABASE_URL,
     port: SERVER_PORT,
-    environment: { WEB_DIRECTORY: PREVIEW_DIRECTORY },
+    environment: { WEB_DIRECTORY: PREVIEW_DIRECTORY, SMTP_URL: mailServer.url },
   });
-  return () => server.stop();
+  return async () => {
+    await server.stop();
+    await mailServer.stop();
+  };
 }

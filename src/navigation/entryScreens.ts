@@ -1,5 +1,8 @@
+import { AcceptInvitePage } from '@/auth/pages/AcceptInvitePage';
 import { CompanyPickerPage } from '@/auth/pages/CompanyPickerPage';
 import { CreateCompanyPage } from '@/auth/pages/CreateCompanyPage';
+import { ForgotPasswordPage } from '@/auth/pages/ForgotPasswordPage';
+import { ResetPasswordPage } from '@/auth/pages/ResetPasswordPage';
 import { SignInPage } from '@/auth/pages/SignInPage';
 import { SignUpPage } from '@/auth/pages/SignUpPage';
 
@@ -8,9 +11,13 @@ import type { Screens } from './Navigator';
 export const SIGNED_OUT_SCREENS: Screens = {
   SignIn: SignInPage,
   SignUp: SignUpPage,
+  AcceptInvite: AcceptInvitePage,
+  ForgotPassword: ForgotPasswordPage,
+  ResetPassword: ResetPasswordPage,
 };
 
 export const COMPANY_CHOICE_SCREENS: Screens = {
   CompanyPicker: CompanyPickerPage,
   CreateCompany: CreateCompanyPage,
+  AcceptInvite: AcceptInvitePage,
 };

@@ -7,9 +7,9 @@ import type { Schema } from '@/lib/api/types';
 export type RouteParams = {
   SignIn: undefined;
   SignUp: undefined;
-  ForgotPassword: undefined;
-  ResetPassword: { code?: string } | undefined;
-  AcceptInvite: { code?: string } | undefined;
+  ForgotPassword: { email?: string } | undefined;
+  ResetPassword: { email?: string } | undefined;
+  AcceptInvite: undefined;
   CompanyPicker: undefined;
   CreateCompany: undefined;
 

@@ -1,3 +1,7 @@
+import { AcceptInvitePage } from '@/auth/pages/AcceptInvitePage';
+import { AccountPage } from '@/company/pages/account/AccountPage';
+import { CompanySettingsPage } from '@/company/pages/CompanySettingsPage';
+import { UsersPage } from '@/company/pages/users/UsersPage';
 import { HomePage } from '@/home/pages/HomePage';
 import { MorePage } from '@/home/pages/MorePage';
 import { ClientFormPage } from '@/sales/pages/clients/ClientFormPage';
@@ -7,9 +11,13 @@ import { ClientsPage } from '@/sales/pages/clients/ClientsPage';
 import type { Screens } from './Navigator';
 
 export const WORKSPACE_SCREENS: Screens = {
+  AcceptInvite: AcceptInvitePage,
+  Account: AccountPage,
   Client: ClientPage,
   ClientForm: ClientFormPage,
   Clients: ClientsPage,
+  CompanySettings: CompanySettingsPage,
   Home: HomePage,
   More: MorePage,
+  Users: UsersPage,
 };

@@ -24,7 +24,10 @@ export function CompanyPickerPage({ navigation }: ScreenProps<'CompanyPicker'>):
     <AuthLayout
       title={t('picker.title')}
       subtitle={account?.user.email ?? ''}
-      links={[{ label: t('signOut.action'), onPress: signOut }]}>
+      links={[
+        { label: t('invite.link'), onPress: () => navigation.navigate('AcceptInvite') },
+        { label: t('signOut.action'), onPress: signOut },
+      ]}>
       {companies.length === 0 ? (
         <Text color="muted" className="text-center">
           {t('picker.empty')}

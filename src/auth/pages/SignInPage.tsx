@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { CurrentPasswordField, currentPasswordSchema } from '@/auth/components/PasswordFields';
 import { useSignIn } from '@/auth/hooks/useAuthActions';
 import { useSession } from '@/auth/hooks/useSession';
 import { Button } from '@/components/common/Button';
@@ -9,7 +10,6 @@ import { emailSchema } from '@/components/form/fieldSchemas';
 import { SaveError } from '@/components/form/SaveError';
 import { TextField } from '@/components/form/TextField';
 import { useSaveForm } from '@/components/form/useSaveForm';
-import { i18n } from '@/i18n/i18n';
 import { useAdapters } from '@/lib/ports/adapters';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -18,7 +18,7 @@ import { ServerForm } from './ui/ServerForm';
 
 const schema = z.object({
   email: emailSchema(),
-  password: z.string().min(1, { error: () => i18n.t('validation.required') }),
+  password: currentPasswordSchema,
 });
 
 export function SignInPage({ navigation }: ScreenProps<'SignIn'>): ReactElement {
@@ -37,6 +37,7 @@ export function SignInPage({ navigation }: ScreenProps<'SignIn'>): ReactElement 
   }
   const links = [
     { label: t('signIn.createCompany'), onPress: () => navigation.navigate('SignUp') },
+    { label: t('invite.link'), onPress: () => navigation.navigate('AcceptInvite') },
   ];
   if (canChangeServer) {
     links.push({ label: t('server.change'), onPress: () => setIsEditingServer(true) });
@@ -53,15 +54,18 @@ export function SignInPage({ navigation }: ScreenProps<'SignIn'>): ReactElement 
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <TextField
+      <CurrentPasswordField
         control={form.control}
         name="password"
-        kind="password"
-        icon="lock-closed-outline"
         label={t('fields.password')}
-        autoComplete="current-password"
-        enterKeyHint="go"
         onSubmitEditing={form.submit}
+      />
+      <Button
+        variant="link"
+        size="small"
+        label={t('forgot.link')}
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        className="-my-3 self-end"
       />
       <SaveError form={form} />
       <Button label={t('signIn.submit')} isBusy={form.isSaving} onPress={form.submit} />

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { NewPasswordField, newPasswordSchema } from '@/auth/components/PasswordFields';
+import { useResetPassword } from '@/auth/hooks/usePasswordReset';
+import { Button } from '@/components/common/Button';
+import { emailSchema } from '@/components/form/fieldSchemas';
+import { SaveError } from '@/components/form/SaveError';
+import { TextField } from '@/components/form/TextField';
+import { useSaveForm } from '@/components/form/useSaveForm';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { AuthLayout } from './ui/AuthLayout';
+import { CodeField, codeSchema } from './ui/CodeField';
+
+const schema = z.object({ email: emailSchema(), code: codeSchema, password: newPasswordSchema });
+
+export function ResetPasswordPage({
+  navigation,
+  route,
+}: ScreenProps<'ResetPassword'>): ReactElement {
+  const { t } = useTranslation('auth');
+  const form = useSaveForm({
+    schema,
+    initialValues: { email: route.params?.email ?? '', code: '', password: '' },
+    save: useResetPassword(),
+  });
+  const newCodeLink = {
+    label: t('reset.newCode'),
+    onPress: () => navigation.replace('ForgotPassword', { email: form.getValues('email') }),
+  };
+  return (
+    <AuthLayout
+      title={t('reset.title')}
+      subtitle={t('reset.subtitle')}
+      links={[newCodeLink]}
+      onBack={navigation.goBack}>
+      <TextField
+        control={form.control}
+        name="email"
+        kind="email"
+        icon="mail-outline"
+        label={t('fields.email')}
+        autoComplete="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('code')}
+      />
+      <CodeField
+        control={form.control}
+        name="code"
+        label={t('reset.code')}
+        placeholder="XXXX-XXXX"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <NewPasswordField
+        control={form.control}
+        name="password"
+        label={t('fields.newPassword')}
+        onSubmitEditing={form.submit}
+      />
+      <SaveError form={form} />
+      <Button label={t('reset.submit')} isBusy={form.isSaving} onPress={form.submit} />
+    </AuthLayout>
+  );
+}

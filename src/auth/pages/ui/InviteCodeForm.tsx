@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { type OpenInvite, usePreviewInvite } from '@/auth/hooks/useInvite';
+import { Button } from '@/components/common/Button';
+import { SaveError } from '@/components/form/SaveError';
+import { useSaveForm } from '@/components/form/useSaveForm';
+
+import { CodeField, codeSchema } from './CodeField';
+
+const schema = z.object({ code: codeSchema });
+
+export function InviteCodeForm({
+  onFound,
+}: {
+  onFound: (invite: OpenInvite) => void;
+}): ReactElement {
+  const { t } = useTranslation(['auth', 'common']);
+  const form = useSaveForm({
+    schema,
+    initialValues: { code: '' },
+    save: usePreviewInvite(),
+    onSaved: onFound,
+  });
+  return (
+    <>
+      <CodeField
+        control={form.control}
+        name="code"
+        label={t('invite.code')}
+        placeholder="XXXX-XXXX-XXXX-XXXX"
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
+      <SaveError form={form} />
+      <Button label={t('common:actions.continue')} isBusy={form.isSaving} onPress={form.submit} />
+    </>
+  );
+}
