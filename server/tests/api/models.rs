@@ -20,7 +20,8 @@ async fn update_field(user: &TestUser, model: &Value, field: &str, value: Value)
 
 /// Returns a model of 100 cables, of which 40 are at an event.
 async fn create_dispatched_cables(app: &TestApp, user: &TestUser) -> Value {
-    let model = user.post("/models", json!({ "name": "XLR", "bulk_quantity": 100 })).await.expect_ok();
+    let model =
+        user.post("/models", json!({ "name": "XLR", "bulk_quantity": 100 })).await.expect_ok();
     sqlx::query(
         "INSERT INTO pick_quantities (company_id, event_id, model_id, picked_quantity, dispatched_quantity)
          VALUES ($1, $2::uuid, $3::uuid, 40, 40)",
@@ -82,7 +83,10 @@ async fn warehouse_role_changes_details_but_not_the_rate(pool: PgPool) {
     let model = create_hazer(&admin).await;
 
     update_field(&operator, &model, "day_rate", json!("45")).await.assert_status_forbidden();
-    assert_eq!(update_field(&operator, &model, "watts", json!(900)).await.expect_ok()["watts"], 900);
+    assert_eq!(
+        update_field(&operator, &model, "watts", json!(900)).await.expect_ok()["watts"],
+        900
+    );
 }
 
 #[sqlx::test]
@@ -93,7 +97,10 @@ async fn commercial_role_changes_the_rate_but_not_details(pool: PgPool) {
     let model = create_hazer(&admin).await;
 
     update_field(&seller, &model, "watts", json!(900)).await.assert_status_forbidden();
-    assert_eq!(update_field(&seller, &model, "day_rate", json!("45")).await.expect_ok()["day_rate"], "45.00");
+    assert_eq!(
+        update_field(&seller, &model, "day_rate", json!("45")).await.expect_ok()["day_rate"],
+        "45.00"
+    );
 }
 
 #[sqlx::test]
@@ -145,7 +152,10 @@ async fn counts_of_bulk_stock_subtract_what_is_out(pool: PgPool) {
 
     let model = create_dispatched_cables(&app, &admin).await;
 
-    assert_eq!(model["counts"], json!({ "total": 100, "warehouse": 60, "event": 40, "maintenance": 0, "lost": 0 }));
+    assert_eq!(
+        model["counts"],
+        json!({ "total": 100, "warehouse": 60, "event": 40, "maintenance": 0, "lost": 0 })
+    );
 }
 
 #[sqlx::test]

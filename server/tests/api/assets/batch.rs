@@ -15,7 +15,10 @@ async fn register_dmx_batch(user: &TestUser, quantity: u32, start_address: u32) 
     body["dmx"] = json!({ "footprint": 200, "universe": 1, "address": start_address });
     let batch = user.post("/assets/batch", body).await.expect_ok();
     let assets = batch["items"].as_array().unwrap();
-    assets.iter().map(|asset| format!("{}/{}", asset["dmx_universe"], asset["dmx_address"])).collect()
+    assets
+        .iter()
+        .map(|asset| format!("{}/{}", asset["dmx_universe"], asset["dmx_address"]))
+        .collect()
 }
 
 #[sqlx::test]

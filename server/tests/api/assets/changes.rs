@@ -75,7 +75,10 @@ async fn feed_carries_the_new_photo_of_a_model(pool: PgPool) {
         .unwrap();
     let photo_url = format!("/media/{media_id}");
     let model_path = format!("/models/{}", asset["model_id"].as_str().unwrap());
-    admin.put(&model_path, &asset, json!({ "name": "Hazer", "photo_url": photo_url })).await.expect_ok();
+    admin
+        .put(&model_path, &asset, json!({ "name": "Hazer", "photo_url": photo_url }))
+        .await
+        .expect_ok();
 
     let page = list_changes_since(&admin, &asset["revision"]).await;
 

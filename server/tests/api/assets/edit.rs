@@ -69,7 +69,8 @@ async fn create_rejects_a_patch_that_spans_two_universes(pool: PgPool) {
 async fn update_rejects_each_identifier_of_another_asset(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let identifiers = json!({ "code": "AA01", "rfid_epc": "AA02", "rfid_tid": "AA03", "nfc_uid": "AA04" });
+    let identifiers =
+        json!({ "code": "AA01", "rfid_epc": "AA02", "rfid_tid": "AA03", "nfc_uid": "AA04" });
     let holder = create_asset(&admin, identifiers.clone()).await;
     let asset = create_asset(&admin, json!({ "code": "HZ-2" })).await;
 
@@ -146,7 +147,8 @@ async fn delete_hides_the_asset_and_keeps_its_history(pool: PgPool) {
 async fn delete_frees_the_code_and_tags(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let fields = json!({ "code": "HZ-1", "rfid_epc": "AA02", "rfid_tid": "AA03", "nfc_uid": "AA04" });
+    let fields =
+        json!({ "code": "HZ-1", "rfid_epc": "AA02", "rfid_tid": "AA03", "nfc_uid": "AA04" });
     let deleted = create_asset(&admin, fields.clone()).await;
     admin.delete(&get_asset_path(&deleted)).await.expect_ok();
 
@@ -189,7 +191,8 @@ async fn delete_ends_the_reservations_of_the_asset(pool: PgPool) {
 
     admin.delete(&format!("/assets/{}", asset_ids[0])).await.expect_ok();
 
-    let pick_items = sqlx::query("SELECT FROM pick_items").fetch_all(&app.owner_pool).await.unwrap();
+    let pick_items =
+        sqlx::query("SELECT FROM pick_items").fetch_all(&app.owner_pool).await.unwrap();
     assert!(pick_items.is_empty());
 }
 
@@ -233,7 +236,8 @@ async fn history_pages_newest_first_with_event_names(pool: PgPool) {
     let path = format!("{}/history?limit=1", get_asset_path(&asset));
 
     let first_page = admin.get(&path).await.expect_ok();
-    let last_page = admin.get(&path).add_query_param("cursor", &first_page["next_cursor"]).await.expect_ok();
+    let last_page =
+        admin.get(&path).add_query_param("cursor", &first_page["next_cursor"]).await.expect_ok();
 
     assert_eq!(collect_field(&first_page["items"], "event_name"), ["Harbour Jazz Festival"]);
     assert_eq!(collect_field(&last_page["items"], "type"), ["created"]);

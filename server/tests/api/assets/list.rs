@@ -32,7 +32,9 @@ async fn list_pages_through_each_order_in_both_directions(pool: PgPool) {
     let admin = app.create_company().await;
     create_sortable_assets(&admin).await;
 
-    for (sort, mut expected) in [("code", ["a", "B", "c"]), ("name", ["B", "a", "c"]), ("status", ["c", "a", "B"])] {
+    for (sort, mut expected) in
+        [("code", ["a", "B", "c"]), ("name", ["B", "a", "c"]), ("status", ["c", "a", "B"])]
+    {
         assert_eq!(list_codes(&admin, &format!("sort={sort}")).await, expected);
         expected.reverse();
         assert_eq!(list_codes(&admin, &format!("sort={sort}&descending=true")).await, expected);

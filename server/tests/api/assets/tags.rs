@@ -48,19 +48,26 @@ async fn replacing_a_tag_records_the_old_and_new_values(pool: PgPool) {
 
     let entry = list_history(&admin, &asset).await[0].take();
     assert_eq!((&entry["type"], &entry["source"]), (&json!("tag_written"), &json!("nfc")));
-    assert_eq!(entry["changes"], json!([{ "field": "nfc_uid", "old_value": "04A1", "new_value": "04B2" }]));
+    assert_eq!(
+        entry["changes"],
+        json!([{ "field": "nfc_uid", "old_value": "04A1", "new_value": "04B2" }])
+    );
 }
 
 #[sqlx::test]
 async fn clearing_the_rfid_tag_removes_the_tid_and_keeps_the_nfc_tag(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let fields = json!({ "code": "HZ-1", "rfid_epc": "AA02", "rfid_tid": "AA03", "nfc_uid": "AA04" });
+    let fields =
+        json!({ "code": "HZ-1", "rfid_epc": "AA02", "rfid_tid": "AA03", "nfc_uid": "AA04" });
     let asset = create_asset(&admin, fields).await;
 
     let saved = put_tag(&admin, &asset, "rfid-tag", json!({ "rfid_epc": null })).await.expect_ok();
 
-    assert_eq!(json!([saved["rfid_epc"], saved["rfid_tid"], saved["nfc_uid"]]), json!([null, null, "AA04"]));
+    assert_eq!(
+        json!([saved["rfid_epc"], saved["rfid_tid"], saved["nfc_uid"]]),
+        json!([null, null, "AA04"])
+    );
 }
 
 #[sqlx::test]
@@ -91,7 +98,9 @@ async fn tag_of_another_asset_is_a_conflict_that_names_it(pool: PgPool) {
 async fn taking_over_a_chip_removes_it_from_its_holder(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let holder = create_asset(&admin, json!({ "code": "HZ-1", "rfid_epc": "AA02", "rfid_tid": "AA03" })).await;
+    let holder =
+        create_asset(&admin, json!({ "code": "HZ-1", "rfid_epc": "AA02", "rfid_tid": "AA03" }))
+            .await;
     let asset = create_asset(&admin, json!({ "code": "HZ-2" })).await;
     let body = json!({ "rfid_epc": "BB02", "rfid_tid": "AA03", "take_over": true });
 
@@ -99,7 +108,10 @@ async fn taking_over_a_chip_removes_it_from_its_holder(pool: PgPool) {
 
     assert_eq!(saved["rfid_tid"], "AA03");
     assert_eq!(admin.get_asset(&get_id(&holder)).await["rfid_epc"], Value::Null);
-    assert_eq!(collect_field(&list_history(&admin, &holder).await, "type"), ["tag_written", "created"]);
+    assert_eq!(
+        collect_field(&list_history(&admin, &holder).await, "type"),
+        ["tag_written", "created"]
+    );
 }
 
 #[sqlx::test]
