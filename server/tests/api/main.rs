@@ -1,11 +1,13 @@
 //! Tests of the HTTP API. Each test has its own migrated database on the server at `DATABASE_URL`.
 
 mod accounts;
+mod assets;
 mod availability;
 mod clients;
 mod companies;
 mod company_settings;
 mod finance;
+mod folders;
 mod invites;
 mod isolation;
 mod jobs;
@@ -14,6 +16,7 @@ mod locales;
 mod mail;
 mod media;
 mod members;
+mod models;
 mod password_reset;
 mod profile;
 mod quotes;
