@@ -30,6 +30,8 @@ pub struct Event {
     pub client_name: String,
     #[schema(required)]
     pub quote_id: Option<Uuid>,
+    #[schema(required)]
+    pub quote_number: Option<i32>,
     pub name: String,
     pub venue: String,
     pub notes: String,
@@ -140,6 +142,7 @@ async fn fetch_events(connection: &mut PgConnection, ids: &[Uuid]) -> ApiResult<
         Event,
         r#"SELECT events.id, client_id, clients.name AS client_name, quote_id, events.name, venue,
                   events.notes, start_at, end_at, events.revision,
+                  (SELECT number FROM quotes WHERE id = quote_id) AS quote_number,
                   get_event_status(status, start_at) AS "status!: _",
                   end_at <= now() AND at_event.asset_count + bulk.out_count > 0 AS "is_overdue!",
                   listed.asset_count + bulk.picked_count AS "picked_count!",

@@ -9,6 +9,7 @@ mod company_settings;
 mod finance;
 mod folders;
 mod invites;
+mod events;
 mod isolation;
 mod jobs;
 mod live;
