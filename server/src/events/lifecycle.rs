@@ -3,7 +3,7 @@
 use uuid::Uuid;
 
 use super::{Event, EventStatus, fetch_event, fetch_open_event_window};
-use crate::access::{Member, WriteResult, can};
+use crate::access::{Member, WriteResult, WriteTransaction, can};
 use crate::error::{ApiError, ApiResult, ConstraintExt};
 use crate::http::{Json, Path};
 use crate::live::Topic;
@@ -27,7 +27,9 @@ pub(super) async fn cancel_event(
     end_event(&member, id, EventStatus::Cancelled).await
 }
 
-/// Deletes an event that has nothing out, no check and no finance entry. Its quote returns to `sent`.
+/// Deletes an event that has nothing out, no finished check and no finance entry.
+///
+/// Its quote returns to `sent`.
 #[utoipa::path(delete, path = "/events/{id}", responses((status = OK, body = WriteResult)))]
 pub(super) async fn delete_event(
     member: Member<can::Administer>,
@@ -36,10 +38,19 @@ pub(super) async fn delete_event(
     let mut transaction = member.begin_write().await?;
     let event = fetch_event(&mut transaction, id).await?;
     ensure_nothing_is_out(&event)?;
+    let finished_check = sqlx::query!(
+        "SELECT id FROM checks WHERE event_id = $1 AND status = 'finished' LIMIT 1",
+        id,
+    )
+    .fetch_optional(&mut *transaction)
+    .await?;
+    if finished_check.is_some() {
+        return Err(ApiError::Conflict(problem!("event_has_checks")));
+    }
+    publish_event_end(&mut transaction, id).await?;
     sqlx::query!("DELETE FROM events WHERE id = $1", id)
         .execute(&mut *transaction)
         .await
-        .on_constraint("checks_event_fkey", || ApiError::Conflict(problem!("event_has_checks")))
         .on_constraint("finance_entries_event_fkey", || {
             ApiError::Conflict(problem!("event_has_finance_entries"))
         })?;
@@ -53,8 +64,6 @@ pub(super) async fn delete_event(
         .await?;
         transaction.publish(Topic::QuoteUpdated, &[quote_id]);
     }
-    transaction.publish(Topic::EventUpdated, &[id]);
-    transaction.publish(Topic::PickListUpdated, &[id]);
     transaction.commit_without_record().await
 }
 
@@ -70,6 +79,7 @@ async fn end_event(
     }
     fetch_open_event_window(&mut transaction, id).await?;
     ensure_nothing_is_out(&event)?;
+    publish_event_end(&mut transaction, id).await?;
     sqlx::query!(
         "WITH released AS (
            UPDATE pick_items SET released_at = now(), is_unused = true
@@ -80,10 +90,22 @@ async fn end_event(
     )
     .execute(&mut *transaction)
     .await?;
-    transaction.publish(Topic::EventUpdated, &[id]);
-    transaction.publish(Topic::PickListUpdated, &[id]);
     let event = fetch_event(&mut transaction, id).await?;
     transaction.commit(event).await
+}
+
+/// Call it before the change, which makes the database cancel or delete the event's open checks.
+async fn publish_event_end(transaction: &mut WriteTransaction, id: Uuid) -> ApiResult<()> {
+    let open_check_ids =
+        sqlx::query_scalar!("SELECT id FROM checks WHERE event_id = $1 AND status = 'open'", id)
+            .fetch_all(&mut **transaction)
+            .await?;
+    if !open_check_ids.is_empty() {
+        transaction.publish(Topic::CheckUpdated, &open_check_ids);
+    }
+    transaction.publish(Topic::EventUpdated, &[id]);
+    transaction.publish(Topic::PickListUpdated, &[id]);
+    Ok(())
 }
 
 fn ensure_nothing_is_out(event: &Event) -> ApiResult<()> {

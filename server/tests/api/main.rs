@@ -10,6 +10,8 @@ mod finance;
 mod folders;
 mod invites;
 mod events;
+mod finance;
+mod invites;
 mod isolation;
 mod jobs;
 mod live;

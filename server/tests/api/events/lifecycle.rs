@@ -10,6 +10,13 @@ async fn post_action(fixture: &Fixture, event_id: &str, action: &str) -> TestRes
     fixture.admin.post(&format!("/events/{event_id}/{action}"), json!({})).await
 }
 
+/// Returns the check's id.
+async fn start_dispatch(fixture: &Fixture, event_id: &str) -> String {
+    fixture.admin.add_pick_items(event_id, &fixture.admin.create_assets("SPOT", 1).await).await;
+    let body = json!({ "kind": "dispatch", "event_id": event_id });
+    get_id(&fixture.admin.post("/checks", body).await.expect_ok())
+}
+
 #[sqlx::test]
 async fn close_cancel_and_delete_are_rejected_while_gear_is_out(pool: PgPool) {
     let fixture = Fixture::start(pool).await;
@@ -93,15 +100,11 @@ async fn delete_is_rejected_when_the_event_has_a_finance_entry(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn delete_is_rejected_when_the_event_has_a_check(pool: PgPool) {
+async fn delete_is_rejected_when_the_event_has_a_finished_check(pool: PgPool) {
     let fixture = Fixture::start(pool).await;
     let event_id = fixture.create_future_event(1, 2).await;
-    fixture.admin.add_pick_items(&event_id, &fixture.admin.create_assets("SPOT", 1).await).await;
-    fixture
-        .admin
-        .post("/checks", json!({ "kind": "dispatch", "event_id": event_id }))
-        .await
-        .expect_ok();
+    let check_id = start_dispatch(&fixture, &event_id).await;
+    fixture.admin.post(&format!("/checks/{check_id}/finish"), json!({})).await.expect_ok();
 
     let response = fixture.admin.delete(&format!("/events/{event_id}")).await;
 
@@ -112,9 +115,7 @@ async fn delete_is_rejected_when_the_event_has_a_check(pool: PgPool) {
 async fn cancel_also_cancels_the_open_check(pool: PgPool) {
     let fixture = Fixture::start(pool).await;
     let event_id = fixture.create_future_event(1, 2).await;
-    fixture.admin.add_pick_items(&event_id, &fixture.admin.create_assets("SPOT", 1).await).await;
-    let body = json!({ "kind": "dispatch", "event_id": event_id });
-    let check_id = get_id(&fixture.admin.post("/checks", body).await.expect_ok());
+    let check_id = start_dispatch(&fixture, &event_id).await;
 
     post_action(&fixture, &event_id, "cancel").await.expect_ok();
 
