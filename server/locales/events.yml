@@ -14,11 +14,11 @@ event_is_closed:
 pick_list_clash:
   en: "Another event has reserved gear of this pick list on these dates, such as %{code} for “%{event}”. Remove that gear from one of the lists, or choose other dates."
   pt-BR: "Outro evento reservou equipamentos desta lista de separação nestas datas, como %{code} para “%{event}”. Remova-os de uma das listas ou escolha outras datas."
-  es: "Otro evento ha reservado equipos de esta lista de preparación en estas fechas, como %{code} para «%{event}». Quítalos de una de las listas o elige otras fechas."
+  es: "Otro evento ha reservado equipos de esta lista de carga en estas fechas, como %{code} para «%{event}». Quítalos de una de las listas o elige otras fechas."
 event_has_checks:
   en: "This event has checks on record, so it cannot be deleted. Close or cancel it instead."
   pt-BR: "Este evento tem conferências registradas e não pode ser excluído. Encerre-o ou cancele-o."
-  es: "Este evento tiene controles registrados y no se puede eliminar. Ciérralo o cancélalo."
+  es: "Este evento tiene revisiones registradas y no se puede eliminar. Ciérralo o cancélalo."
 event_has_finance_entries:
   en: "This event has finance entries, so it cannot be deleted. Close or cancel it instead."
   pt-BR: "Este evento tem lançamentos financeiros e não pode ser excluído. Encerre-o ou cancele-o."
@@ -26,7 +26,7 @@ event_has_finance_entries:
 event_has_gear_out:
   en: "Items still at this event: %{count}. Return them or mark them as lost first."
   pt-BR: "Itens ainda neste evento: %{count}. Faça o retorno ou marque-os como perdidos primeiro."
-  es: "Artículos que siguen en este evento: %{count}. Devuélvelos o márcalos como perdidos primero."
+  es: "Equipos que siguen en este evento: %{count}. Devuélvelos o márcalos como perdidos primero."
 staff_member_has_events:
   en: "This person is assigned to events. Mark them as inactive instead."
   pt-BR: "Esta pessoa está escalada em eventos. Marque-a como inativa."

@@ -54,7 +54,9 @@ const PATHS: Record<RouteName, string | PathConfig<object>> = {
   Events: 'events',
   Event: 'events/:id',
   EventForm: 'events/edit',
+  EventCrew: 'events/:eventId/crew',
   PickList: 'events/:eventId/pick-list',
+  PickListScan: 'events/:eventId/pick-list/scan',
   Staff: 'staff',
   Fleet: 'fleet',
 

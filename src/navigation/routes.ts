@@ -42,7 +42,9 @@ export type RouteParams = {
   Events: undefined;
   Event: { id: string };
   EventForm: { id?: string; clientId?: string } | undefined;
+  EventCrew: { eventId: string };
   PickList: { eventId: string };
+  PickListScan: { eventId: string };
   Staff: undefined;
   Fleet: undefined;
 

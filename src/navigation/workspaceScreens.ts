@@ -2,6 +2,11 @@ import { AcceptInvitePage } from '@/auth/pages/AcceptInvitePage';
 import { AccountPage } from '@/company/pages/account/AccountPage';
 import { CompanySettingsPage } from '@/company/pages/CompanySettingsPage';
 import { UsersPage } from '@/company/pages/users/UsersPage';
+import { EventCrewPage } from '@/events/pages/crew/EventCrewPage';
+import { FleetPage } from '@/events/pages/crew/FleetPage';
+import { StaffPage } from '@/events/pages/crew/StaffPage';
+import { EventFormPage } from '@/events/pages/event/EventFormPage';
+import { EventsPage } from '@/events/pages/events/EventsPage';
 import { HomePage } from '@/home/pages/HomePage';
 import { MorePage } from '@/home/pages/MorePage';
 import { ClientFormPage } from '@/sales/pages/clients/ClientFormPage';
@@ -17,7 +22,12 @@ export const WORKSPACE_SCREENS: Screens = {
   ClientForm: ClientFormPage,
   Clients: ClientsPage,
   CompanySettings: CompanySettingsPage,
+  EventCrew: EventCrewPage,
+  EventForm: EventFormPage,
+  Events: EventsPage,
+  Fleet: FleetPage,
   Home: HomePage,
   More: MorePage,
+  Staff: StaffPage,
   Users: UsersPage,
 };

@@ -867,7 +867,10 @@ export interface paths {
          */
         put: operations["update_event"];
         post?: never;
-        /** Deletes an event that has nothing out, no check and no finance entry. Its quote returns to `sent`. */
+        /**
+         * Deletes an event that has nothing out, no finished check and no finance entry.
+         * @description Its quote returns to `sent`.
+         */
         delete: operations["delete_event"];
         options?: never;
         head?: never;
@@ -2304,6 +2307,8 @@ export interface components {
             picked_count: number;
             /** Format: uuid */
             quote_id: string | null;
+            /** Format: int32 */
+            quote_number: number | null;
             /** Format: int64 */
             revision: number;
             /** Format: date-time */
@@ -2804,6 +2809,8 @@ export interface components {
                 picked_count: number;
                 /** Format: uuid */
                 quote_id: string | null;
+                /** Format: int32 */
+                quote_number: number | null;
                 /** Format: int64 */
                 revision: number;
                 /** Format: date-time */
