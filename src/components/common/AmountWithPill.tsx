@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useFormatter } from '@/i18n/useFormatter';
+
+import { Text } from './Text';
+
+/** The trailing part of a row that has both a sum of money and a status. */
+export function AmountWithPill({
+  amount,
+  pill,
+}: {
+  amount: string;
+  pill: ReactNode;
+}): ReactElement {
+  const { formatMoney } = useFormatter();
+  return (
+    <View className="items-end gap-1">
+      <Text variant="row">{formatMoney(amount)}</Text>
+      {pill}
+    </View>
+  );
+}
