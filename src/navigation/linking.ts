@@ -67,6 +67,7 @@ const PATHS: Record<RouteName, string | PathConfig<object>> = {
   Quote: 'quote/:id?',
 
   Finance: 'finance',
+  FinanceEntry: 'finance/entry',
   Reports: 'reports',
 
   Users: 'users',

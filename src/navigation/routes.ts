@@ -55,6 +55,7 @@ export type RouteParams = {
   Quote: { id?: string; clientId?: string } | undefined;
 
   Finance: undefined;
+  FinanceEntry: { id?: string; eventId?: string } | undefined;
   Reports: undefined;
 
   Users: undefined;

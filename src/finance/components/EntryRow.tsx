@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AmountWithPill } from '@/components/common/AmountWithPill';
+import { IconButton } from '@/components/common/Button';
+import { Pill } from '@/components/common/Pill';
+import { Row } from '@/components/common/Row';
+import { type EntryState, getEntryState, getEntryTitle, getSignedAmount } from '@/finance/entries';
+import { useMarkEntryPaid } from '@/finance/hooks/useFinance';
+import { joinDetails } from '@/helpers/text';
+import { useFormatter } from '@/i18n/useFormatter';
+import type { Schema } from '@/lib/api/types';
+import { usePermission } from '@/lib/workspace';
+import { useAppNavigation } from '@/navigation/routes';
+import type { Tone } from '@/theme/tones';
+
+interface EntryProps {
+  entry: Schema<'FinanceEntry'>;
+}
+
+const STATE_TONES: Record<EntryState, Tone> = {
+  open: 'neutral',
+  overdue: 'danger',
+  paid: 'success',
+};
+
+export function EntryStatePill({ entry }: EntryProps): ReactElement {
+  const { t } = useTranslation('finance');
+  const state = getEntryState(entry);
+  return <Pill tone={STATE_TONES[state]} label={t(`state.${state}`)} />;
+}
+
+export function MarkPaidButton({
+  entry,
+  variant,
+}: EntryProps & { variant?: 'link' }): ReactElement {
+  const { t } = useTranslation('finance');
+  const markPaid = useMarkEntryPaid();
+  return (
+    <IconButton
+      variant={variant}
+      icon="checkmark"
+      label={t('markEntryPaid', { title: getEntryTitle(entry) })}
+      isDisabled={markPaid.isPending}
+      onPress={() => markPaid.mutate(entry.id)}
+    />
+  );
+}
+
+export function EntryRow({
+  entry,
+  showsEvent,
+}: EntryProps & { showsEvent?: boolean }): ReactElement {
+  const { t } = useTranslation('finance');
+  const navigation = useAppNavigation();
+  const { formatDate } = useFormatter();
+  const canEdit = usePermission('edit_finance');
+  return (
+    <Row
+      title={getEntryTitle(entry)}
+      subtitle={joinDetails(
+        t('due', { date: formatDate(entry.due_date) }),
+        showsEvent && entry.event_name
+      )}
+      trailing={
+        <AmountWithPill amount={getSignedAmount(entry)} pill={<EntryStatePill entry={entry} />} />
+      }
+      action={canEdit && !entry.paid && <MarkPaidButton entry={entry} />}
+      onPress={() => navigation.push('FinanceEntry', { id: entry.id })}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Section } from '@/components/common/Section';
+import { Text } from '@/components/common/Text';
+import { PagedRows } from '@/components/list/PagedRows';
+import { usePermission } from '@/lib/workspace';
+import { useAppNavigation } from '@/navigation/routes';
+import { useQuotes } from '@/sales/hooks/useQuotes';
+
+import { QuoteRow } from './QuoteRow';
+
+const PAGE_SIZE = 5;
+
+export function ClientQuotesSection({ clientId }: { clientId: string }): ReactElement {
+  const { t } = useTranslation('quotes');
+  const navigation = useAppNavigation();
+  const canEdit = usePermission('edit_sales');
+  const query = useQuotes({ client_id: clientId, limit: PAGE_SIZE });
+  return (
+    <Section
+      title={t('title')}
+      action={
+        canEdit && { label: t('addQuote'), onPress: () => navigation.push('Quote', { clientId }) }
+      }>
+      <PagedRows
+        query={query}
+        renderRow={quote => <QuoteRow quote={quote} />}
+        empty={
+          <Text color="muted" className="p-3.5">
+            {t('empty.forClient')}
+          </Text>
+        }
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AmountWithPill } from '@/components/common/AmountWithPill';
+import { Pill } from '@/components/common/Pill';
+import { Row } from '@/components/common/Row';
+import { joinDetails } from '@/helpers/text';
+import { useFormatter } from '@/i18n/useFormatter';
+import type { Schema } from '@/lib/api/types';
+import { useAppNavigation } from '@/navigation/routes';
+import { formatQuoteNumber } from '@/sales/quotes/quoteText';
+import type { Tone } from '@/theme/tones';
+
+const STATUS_TONES: Record<Schema<'QuoteStatus'>, Tone> = {
+  draft: 'neutral',
+  sent: 'info',
+  approved: 'success',
+  lost: 'danger',
+};
+
+export function QuoteStatusPill({ status }: { status: Schema<'QuoteStatus'> }): ReactElement {
+  const { t } = useTranslation('quotes');
+  return <Pill tone={STATUS_TONES[status]} label={t(`status.${status}`)} />;
+}
+
+export function QuoteRow({ quote }: { quote: Schema<'QuoteSummary'> }): ReactElement {
+  const navigation = useAppNavigation();
+  const { formatDateRange } = useFormatter();
+  return (
+    <Row
+      title={quote.name || quote.client_name}
+      subtitle={joinDetails(
+        formatQuoteNumber(quote.number),
+        formatDateRange(quote.start_date, quote.end_date),
+        quote.name ? quote.client_name : quote.venue
+      )}
+      trailing={
+        <AmountWithPill amount={quote.total} pill={<QuoteStatusPill status={quote.status} />} />
+      }
+      onPress={() => navigation.push('Quote', { id: quote.id })}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+// Wording that the editor, the lists and the PDF share.
+
+import type { Formatter } from '@/i18n/createFormatter';
+import { i18n } from '@/i18n/i18n';
+import type { Schema } from '@/lib/api/types';
+import type { LabeledValue } from '@/lib/documents/documentBlocks';
+
+import type { LineStock } from './quoteLines';
+import type { QuoteTotals } from './quoteTotals';
+
+export const PERCENT_FRACTION_DIGITS = 4;
+
+export type QuoteAmounts = QuoteTotals & Pick<Schema<'Quote'>, 'discount_percent' | 'tax_percent'>;
+
+export function formatQuoteNumber(number: number): string {
+  return String(number).padStart(4, '0');
+}
+
+export function formatQuoteTitle(number: number): string {
+  return i18n.t('quotes:numberedTitle', { number: formatQuoteNumber(number) });
+}
+
+/** Returns the rows that add up to the total, and then the total. Rows of zero are omitted. */
+export function listAmountRows(amounts: QuoteAmounts, formatter: Formatter): LabeledValue[] {
+  const formatPercent = (percent: string): string =>
+    formatter.formatNumber(percent, PERCENT_FRACTION_DIGITS);
+  const buildRow = (label: string, amount: string, sign = ''): LabeledValue[] =>
+    Number(amount) === 0 ? [] : [{ label, value: sign + formatter.formatMoney(amount) }];
+  return [
+    ...buildRow(i18n.t('quotes:equipment'), amounts.equipment_total),
+    ...buildRow(
+      i18n.t('quotes:discountRow', { percent: formatPercent(amounts.discount_percent) }),
+      amounts.discount_amount,
+      '−'
+    ),
+    ...buildRow(i18n.t('quotes:services'), amounts.service_total),
+    ...buildRow(
+      i18n.t('quotes:taxRow', { percent: formatPercent(amounts.tax_percent) }),
+      amounts.tax_amount
+    ),
+    { label: i18n.t('quotes:total'), value: formatter.formatMoney(amounts.total) },
+  ];
+}
+
+/** Says how many units of `model` are missing, and which events have them. */
+export function describeShortage(model: string, stock: LineStock, formatter: Formatter): string {
+  const bookings = stock.bookings.map(({ quantity, event_name: event, end_at }) =>
+    end_at === null
+      ? i18n.t('quotes:stock.overdue', { count: quantity, event })
+      : i18n.t('quotes:stock.booked', {
+          count: quantity,
+          event,
+          end: formatter.formatDateTime(end_at),
+        })
+  );
+  const summary = i18n.t('quotes:stock.shortage', {
+    model,
+    count: stock.shortCount,
+    usableCount: stock.usableCount,
+  });
+  return [summary, ...bookings].join('\n');
+}
