@@ -25,6 +25,7 @@ struct SyncState {
     folders: Vec<SyncFolder>,
     /// At most 100 open events: those that have left, then those that start nearest to now.
     events: Vec<SyncEvent>,
+    open_check_ids: Vec<Uuid>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -62,7 +63,7 @@ struct SyncBulkModel {
     out_count: i32,
 }
 
-/// Returns the server's time, the folders and the current events.
+/// Returns the server's time, the folders, the current events and the open checks.
 #[utoipa::path(get, path = "/sync/state", responses((status = OK, body = SyncState)))]
 async fn get_sync_state(member: Member<can::Read>) -> ApiResult<Json<SyncState>> {
     let mut transaction = member.begin_read().await?;
@@ -90,12 +91,16 @@ async fn get_sync_state(member: Member<can::Read>) -> ApiResult<Json<SyncState>>
     )
     .fetch_all(&mut *transaction)
     .await?;
+    let open_check_ids = sqlx::query_scalar!("SELECT id FROM checks WHERE status = 'open'")
+        .fetch_all(&mut *transaction)
+        .await?;
     Ok(Json(SyncState {
         revision: company.revision,
         sync_epoch: company.sync_epoch,
         server_time: Utc::now(),
         folders,
         events,
+        open_check_ids,
     }))
 }
 

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LabeledAction } from '@/components/common/Notice';
+import { useAppNavigation } from '@/navigation/routes';
+
+import { useReaderState, useReaderSupervisor } from '../hooks/useReader';
+import { PanelMessage } from './PanelMessage';
+import { describeReaderState } from './ReaderStatusLine';
+
+export function ReaderPanel({ fallback }: { fallback: LabeledAction }): ReactElement {
+  const { t } = useTranslation('scanning');
+  const navigation = useAppNavigation();
+  const supervisor = useReaderSupervisor();
+  const state = useReaderState();
+  if (state.status !== 'connected') {
+    return (
+      <PanelMessage
+        icon="bluetooth-outline"
+        title={describeReaderState(state, t)}
+        message={t('reader.pairHint')}
+        actions={[
+          { label: t('reader.settings'), onPress: () => navigation.navigate('ReaderSettings') },
+          fallback,
+        ]}
+      />
+    );
+  }
+  return (
+    <PanelMessage
+      icon="radio-outline"
+      title={state.isReading ? t('reader.reading') : describeReaderState(state, t)}
+      message={t(state.model.hasTrigger ? 'reader.triggerHint' : 'reader.buttonHint')}
+      actions={[
+        {
+          label: t(state.isReading ? 'reader.stop' : 'reader.start'),
+          onPress: () => supervisor.setReadingRequested(!state.isReading),
+        },
+      ]}
+    />
+  );
+}

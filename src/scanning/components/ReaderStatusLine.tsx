@@ -1,0 +1,55 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { Icon, type IconName } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { joinDetails } from '@/helpers/text';
+import type { ReaderState } from '@/lib/rfid/readerState';
+import { RECONNECT_ATTEMPT_COUNT } from '@/lib/rfid/readerSupervisor';
+import { useAppNavigation } from '@/navigation/routes';
+import type { ColorName } from '@/theme/palette';
+
+import { useReaderState } from '../hooks/useReader';
+
+const APPEARANCES: Record<ReaderState['status'], { icon: IconName; color: ColorName }> = {
+  disconnected: { icon: 'bluetooth-outline', color: 'muted' },
+  connecting: { icon: 'sync-outline', color: 'muted' },
+  connected: { icon: 'bluetooth', color: 'success' },
+  reconnecting: { icon: 'sync-outline', color: 'warning' },
+  failed: { icon: 'alert-circle-outline', color: 'danger' },
+};
+
+export function describeReaderState(state: ReaderState, t: TFunction<'scanning'>): string {
+  return state.status === 'reconnecting'
+    ? t('reader.reconnecting', { attempt: state.attempt, total: RECONNECT_ATTEMPT_COUNT })
+    : t(`reader.${state.status}`);
+}
+
+/** Opens Reader settings, which explains a failure. */
+export function ReaderStatusLine(): ReactElement {
+  const { t } = useTranslation('scanning');
+  const navigation = useAppNavigation();
+  const state = useReaderState();
+  const { icon, color } = APPEARANCES[state.status];
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('ReaderSettings')}
+      className="min-h-11 flex-1 flex-row items-center gap-2 active:opacity-70">
+      <Icon name={icon} size={16} color={color} />
+      <Text variant="label" color={state.status === 'connected' ? 'foreground' : color} className="flex-1">
+        {describeReaderState(state, t)}
+      </Text>
+      {state.status === 'connected' && (
+        <Text variant="detail" color="muted">
+          {joinDetails(
+            t('reader.power', { powerDbm: state.powerDbm }),
+            state.batteryPercent !== null && t('reader.battery', { percent: state.batteryPercent })
+          )}
+        </Text>
+      )}
+    </Pressable>
+  );
+}

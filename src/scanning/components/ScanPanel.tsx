@@ -1,0 +1,46 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useAdapters } from '@/lib/ports/adapters';
+
+import type { Scanner } from '../hooks/useScanner';
+import { CameraPanel } from './CameraPanel';
+import { NfcPanel } from './NfcPanel';
+import { ReaderPanel } from './ReaderPanel';
+import { TypedCodeSheet } from './TypedCodeSheet';
+
+const HEIGHT_FRACTION = 0.33;
+const MAX_HEIGHT = 320;
+
+interface ScanPanelProps {
+  scanner: Scanner;
+  /** Shown at the bottom of the panel, such as the result of the last scan. */
+  children?: ReactNode;
+}
+
+/**
+ * Shows the scanner's source above a list, and nothing when it has none. Every screen that scans
+ * mounts it, because it also captures keyboard-mode readers.
+ */
+export function ScanPanel({ scanner, children }: ScanPanelProps): ReactElement {
+  const { t } = useTranslation('scanning');
+  const { keyboard } = useAdapters();
+  const [isTyping, setIsTyping] = useState(false);
+  const height = Math.min(useWindowDimensions().height * HEIGHT_FRACTION, MAX_HEIGHT);
+  const fallback = { label: t('typed.title'), onPress: () => setIsTyping(true) };
+  return (
+    <>
+      {scanner.isActive && <keyboard.Capture onText={text => scanner.keyboardText$.next(text)} />}
+      {scanner.source !== null && (
+        <View className="overflow-hidden bg-header" style={{ height }}>
+          {scanner.source === 'camera' && <CameraPanel scanner={scanner} fallback={fallback} />}
+          {scanner.source === 'nfc' && <NfcPanel scanner={scanner} fallback={fallback} />}
+          {scanner.source === 'reader' && <ReaderPanel fallback={fallback} />}
+          {children ? <View className="absolute inset-x-4 bottom-3">{children}</View> : null}
+        </View>
+      )}
+      {isTyping && <TypedCodeSheet scanner={scanner} onClose={() => setIsTyping(false)} />}
+    </>
+  );
+}

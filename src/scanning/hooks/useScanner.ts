@@ -1,0 +1,93 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { delayWhen, groupBy, map, mergeMap, type Observable, Subject, throttleTime } from 'rxjs';
+
+import { useAdapters } from '@/lib/ports/adapters';
+import type { Tone } from '@/lib/ports/feedback.port';
+import type { NfcTag } from '@/lib/ports/nfc.port';
+import type { Scan } from '@/sync/engine/model';
+import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
+
+import { createScanStream } from '../stream/scanStream';
+import { useReaderConfig, useReaderSupervisor } from './useReader';
+
+/** A burst of tags sounds as a run of separate beeps. */
+const MIN_TONE_INTERVAL_MS = 120;
+
+/** The source that `ScanPanel` shows. A connected reader and a keyboard work with any of them. */
+export type PanelSource = 'camera' | 'nfc' | 'reader';
+
+export interface ScannerOptions {
+  /** Runs for each read, up to 1,000 times a second. Returns the tone to play, or `null`. */
+  onScan: (scan: Scan) => Tone | null;
+  initialSource?: PanelSource | null;
+  isEnabled?: boolean;
+}
+
+/** Passed to `ScanPanel`, `ScanSourceBar` and the other scanning components. */
+export interface Scanner {
+  /** The screen is focused and the scanner is enabled. */
+  isActive: boolean;
+  source: PanelSource | null;
+  setSource: (source: PanelSource | null) => void;
+  cameraCodes$: Subject<string>;
+  nfcTags$: Subject<NfcTag>;
+  keyboardText$: Subject<string>;
+  typedCodes$: Subject<string>;
+}
+
+/** Delivers the scans of every source to `onScan` while the screen is focused. */
+export function useScanner(options: ScannerOptions): Scanner {
+  const { onScan, initialSource = null, isEnabled = true } = options;
+  const { device, feedback } = useAdapters();
+  const engine = useSyncEngine();
+  const supervisor = useReaderSupervisor();
+  const readerConfig = useReaderConfig();
+  const isActive = useIsFocused() && isEnabled;
+  const [source, setSource] = useState(initialSource);
+  const [inputs] = useState(() => ({
+    cameraCodes$: new Subject<string>(),
+    nfcTags$: new Subject<NfcTag>(),
+    keyboardText$: new Subject<string>(),
+    typedCodes$: new Subject<string>(),
+  }));
+
+  const handleScan = useEffectEvent((scan: Scan) => ({
+    tone: onScan(scan),
+    isAudible: scan.source !== 'rfid' || readerConfig.beep,
+  }));
+
+  useEffect(() => {
+    if (!isActive) {
+      return;
+    }
+    // Reads wait for the index, so that none is lost or reported as unknown during a start.
+    const waitForIndex = <Value>(values$: Observable<Value>): Observable<Value> =>
+      values$.pipe(delayWhen(() => engine.waitUntilReady()));
+    const sources = {
+      cameraCodes$: waitForIndex(inputs.cameraCodes$),
+      nfcTags$: waitForIndex(inputs.nfcTags$),
+      keyboardText$: waitForIndex(inputs.keyboardText$),
+      typedCodes$: waitForIndex(inputs.typedCodes$),
+      readerReads$: waitForIndex(supervisor.observeReads()),
+    };
+    const subscription = createScanStream(sources, tagValue => engine.assets.resolveTag(tagValue))
+      .pipe(
+        map(scan => handleScan(scan)),
+        groupBy(({ tone }) => tone),
+        mergeMap(signals$ => signals$.pipe(throttleTime(MIN_TONE_INTERVAL_MS)))
+      )
+      .subscribe(({ tone, isAudible }) => {
+        if (tone !== null) {
+          feedback.vibrate(tone);
+          if (isAudible) {
+            feedback.playSound(tone);
+          }
+        }
+      });
+    subscription.add(device.keepScreenAwake());
+    return () => subscription.unsubscribe();
+  }, [isActive, inputs, engine, supervisor, device, feedback]);
+
+  return { ...inputs, isActive, source, setSource };
+}

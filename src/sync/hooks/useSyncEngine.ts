@@ -1,0 +1,20 @@
+import { createContext, useContext } from 'react';
+
+import type { SyncEngine, SyncStatus } from '../engine/syncEngine';
+import { useRenderOnChange } from './useRenderOnChange';
+
+export const SyncEngineContext = createContext<SyncEngine | null>(null);
+
+export function useSyncEngine(): SyncEngine {
+  const engine = useContext(SyncEngineContext);
+  if (engine === null) {
+    throw new Error('useSyncEngine requires a SyncProvider ancestor');
+  }
+  return engine;
+}
+
+export function useSyncStatus(): SyncStatus {
+  const engine = useSyncEngine();
+  useRenderOnChange(engine.statusChanged$);
+  return engine.getStatus();
+}
