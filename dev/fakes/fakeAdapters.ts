@@ -11,6 +11,7 @@ import { createFakeKeystore } from './keystore.fake';
 import { createFakeNfc, type FakeNfcControls } from './nfc.fake';
 import { createFakePhotos, type FakePhotoControls } from './photo.fake';
 import { createFakeReader, type FakeReaderControls } from './reader.fake';
+import { openSilentSocket } from './socket.fake';
 import { createFakeStorage } from './storage.fake';
 
 export interface FakeControls {
@@ -42,6 +43,7 @@ export function createFakeAdapters(): { adapters: Adapters; controls: FakeContro
       storage: createFakeStorage(),
       keystore: createFakeKeystore(),
       connectivity: connectivity.port,
+      openSocket: openSilentSocket,
       device: device.port,
       feedback: feedback.port,
       camera: camera.port,

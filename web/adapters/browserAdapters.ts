@@ -21,6 +21,7 @@ export function createBrowserAdapters(): Adapters {
     storage: createAsyncStorage('gearcall'),
     keystore: null,
     connectivity: browserConnectivity,
+    openSocket: url => new WebSocket(url),
     device: browserDevice,
     feedback: createBrowserFeedback(),
     camera: browserCamera,

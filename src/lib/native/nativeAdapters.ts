@@ -45,6 +45,7 @@ export function createNativeAdapters(serverUrl: string | null): Adapters {
     storage: createAsyncStorage('gearcall'),
     keystore: createNativeKeystore(Keychain),
     connectivity: createNativeConnectivity(NetInfo),
+    openSocket: url => new WebSocket(url),
     device: createNativeDevice({
       deviceInfo: DeviceInfo,
       localize: Localize,

@@ -11,6 +11,7 @@ import type { KeystorePort } from './keystore.port';
 import type { NfcPort } from './nfc.port';
 import type { PhotoPort } from './photo.port';
 import type { ReaderPort } from './reader.port';
+import type { SocketPort } from './socket.port';
 import type { StoragePort } from './storage.port';
 
 /** The platform services that an entry point passes to `App`. */
@@ -21,6 +22,7 @@ export interface Adapters {
   /** `null` in a browser, where the server keeps the refresh token in an HttpOnly cookie. */
   keystore: KeystorePort | null;
   connectivity: ConnectivityPort;
+  openSocket: SocketPort;
   device: DevicePort;
   feedback: FeedbackPort;
   camera: CameraPort;

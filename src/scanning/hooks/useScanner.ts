@@ -54,7 +54,7 @@ export function useScanner(options: ScannerOptions): Scanner {
 
   const handleScan = useEffectEvent((scan: Scan) => ({
     tone: onScan(scan),
-    isAudible: scan.source !== 'rfid' || readerConfig.beep,
+    isAudible: readerConfig.beep,
   }));
 
   useEffect(() => {

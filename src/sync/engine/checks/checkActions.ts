@@ -9,6 +9,7 @@ import type { Scan } from '../model';
 import type { CheckTarget, DamageOperation, Unstamped } from '../operations';
 import type { SyncEngine } from '../syncEngine';
 import { getItemKey } from './checkReplica';
+import type { CheckState } from './checkState';
 import type { CheckEntry } from './checkTally';
 import type { Verdict } from './classifyScan';
 
@@ -134,7 +135,17 @@ export class CheckActions {
     }
   }
 
-  private async sendQueue(): Promise<void> {
+  /** Returns the other devices that may hold scans that the server does not have. */
+  async listUnsyncedParticipants(check: CheckState): Promise<Schema<'CheckParticipant'>[]> {
+    const deviceId = await this.getDeviceId();
+    return check.participants.filter(
+      ({ device_id, state, pending_count }) =>
+        device_id !== deviceId && (state === 'disconnected' || pending_count > 0)
+    );
+  }
+
+  /** Resolves when the queue is empty and the device has caught up. */
+  async sendQueue(): Promise<void> {
     await this.engine.synchronize();
     const { isOnline, pendingCount } = this.engine.getStatus();
     if (!isOnline) {
