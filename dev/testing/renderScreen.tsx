@@ -8,6 +8,7 @@ import { ApiClient } from '@/lib/api/ApiClient';
 import { AdaptersContext } from '@/lib/ports/adapters';
 import { WorkspaceContext } from '@/lib/workspace';
 import { Navigator } from '@/navigation/Navigator';
+import { SyncProvider } from '@/sync/components/SyncProvider';
 
 import { createFakeAdapters } from '../fakes/fakeAdapters';
 
@@ -65,7 +66,9 @@ export async function renderScreen(screens, { routes = {}, company = {} } = {}) 
       <WorkspaceContext value={{ user: USER, company: { ...COMPANY, ...company }, api }}>
         <QueryClientProvider client={queryClient}>
           <SafeAreaProvider initialMetrics={PHONE_METRICS}>
-            <Navigator screens={screens} initialRouteName={Object.keys(screens)[0]} />
+            <SyncProvider>
+              <Navigator screens={screens} initialRouteName={Object.keys(screens)[0]} />
+            </SyncProvider>
             <OverlayHost />
           </SafeAreaProvider>
         </QueryClientProvider>

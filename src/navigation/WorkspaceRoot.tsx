@@ -10,6 +10,7 @@ import type { Schema } from '@/lib/api/types';
 import { useAdapters } from '@/lib/ports/adapters';
 import { createQueryClient } from '@/lib/query/createQueryClient';
 import { CACHE_KEY_PREFIX, WorkspaceContext } from '@/lib/workspace';
+import { SyncProvider } from '@/sync/components/SyncProvider';
 
 import { Navigator } from './Navigator';
 import { WORKSPACE_SCREENS } from './workspaceScreens';
@@ -42,7 +43,9 @@ export function WorkspaceRoot({
   return (
     <WorkspaceContext value={workspace}>
       <QueryClientProvider client={queryClient}>
-        <WorkspaceNavigator />
+        <SyncProvider>
+          <WorkspaceNavigator />
+        </SyncProvider>
       </QueryClientProvider>
     </WorkspaceContext>
   );

@@ -7,17 +7,20 @@ import { FleetPage } from '@/events/pages/crew/FleetPage';
 import { StaffPage } from '@/events/pages/crew/StaffPage';
 import { EventFormPage } from '@/events/pages/event/EventFormPage';
 import { EventsPage } from '@/events/pages/events/EventsPage';
+import { CheckSessionPage } from '@/checks/pages/session/CheckSessionPage';
 import { HomePage } from '@/home/pages/HomePage';
 import { MorePage } from '@/home/pages/MorePage';
 import { ClientFormPage } from '@/sales/pages/clients/ClientFormPage';
 import { ClientPage } from '@/sales/pages/clients/ClientPage';
 import { ClientsPage } from '@/sales/pages/clients/ClientsPage';
+import { PendingOperationsPage } from '@/sync/pages/PendingOperationsPage';
 
 import type { Screens } from './Navigator';
 
 export const WORKSPACE_SCREENS: Screens = {
   AcceptInvite: AcceptInvitePage,
   Account: AccountPage,
+  CheckSession: CheckSessionPage,
   Client: ClientPage,
   ClientForm: ClientFormPage,
   Clients: ClientsPage,
@@ -29,5 +32,6 @@ export const WORKSPACE_SCREENS: Screens = {
   Home: HomePage,
   More: MorePage,
   Staff: StaffPage,
+  PendingOperations: PendingOperationsPage,
   Users: UsersPage,
 };

@@ -81,7 +81,10 @@ export function CameraPanel({ scanner, fallback }: CameraPanelProps): ReactEleme
         <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
           <View className="aspect-square h-[56%]">
             {FRAME_CORNER_CLASS_NAMES.map(className => (
-              <View key={className} className={`absolute h-9 w-9 border-on-header-accent ${className}`} />
+              <View
+                key={className}
+                className={`absolute h-9 w-9 border-on-header-accent ${className}`}
+              />
             ))}
           </View>
         </View>

@@ -15,7 +15,12 @@ interface PanelMessageProps {
 }
 
 /** Fills a `ScanPanel` with an instruction, or with the reason that its source cannot scan. */
-export function PanelMessage({ icon, title, message, actions = [] }: PanelMessageProps): ReactElement {
+export function PanelMessage({
+  icon,
+  title,
+  message,
+  actions = [],
+}: PanelMessageProps): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <View className="max-w-[420px] items-center gap-1.5 p-4">
@@ -32,7 +37,12 @@ export function PanelMessage({ icon, title, message, actions = [] }: PanelMessag
           {actions
             .flatMap(action => action || [])
             .map((action, index) => (
-              <Button key={action.label} {...action} size="small" variant={index === 0 ? 'accent' : 'header'} />
+              <Button
+                key={action.label}
+                {...action}
+                size="small"
+                variant={index === 0 ? 'accent' : 'header'}
+              />
             ))}
         </View>
       </View>

@@ -39,7 +39,10 @@ export function ReaderStatusLine(): ReactElement {
       onPress={() => navigation.navigate('ReaderSettings')}
       className="min-h-11 flex-1 flex-row items-center gap-2 active:opacity-70">
       <Icon name={icon} size={16} color={color} />
-      <Text variant="label" color={state.status === 'connected' ? 'foreground' : color} className="flex-1">
+      <Text
+        variant="label"
+        color={state.status === 'connected' ? 'foreground' : color}
+        className="flex-1">
         {describeReaderState(state, t)}
       </Text>
       {state.status === 'connected' && (

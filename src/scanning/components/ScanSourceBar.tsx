@@ -26,7 +26,8 @@ export function ScanSourceBar({ scanner, children }: ScanSourceBarProps): ReactE
   const isCameraOpen = scanner.source === 'camera';
   const isNfcOpen = scanner.source === 'nfc';
   const isReading = reader.status === 'connected' && reader.isReading;
-  const usesReader = !isCameraOpen && reader.status !== 'disconnected' && reader.status !== 'failed';
+  const usesReader =
+    !isCameraOpen && reader.status !== 'disconnected' && reader.status !== 'failed';
   const cameraAction = {
     label: t(isCameraOpen ? 'camera.close' : 'camera.open'),
     onPress: () => scanner.setSource(isCameraOpen ? null : 'camera'),

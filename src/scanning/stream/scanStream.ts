@@ -47,7 +47,9 @@ export function createScanStream(
       )
     ),
     parseWedgeBursts(sources.keyboardText$).pipe(
-      map(({ text, epc }) => (epc === null ? createScan('qr', text) : createScan('rfid', epc, text)))
+      map(({ text, epc }) =>
+        epc === null ? createScan('qr', text) : createScan('rfid', epc, text)
+      )
     )
   );
 

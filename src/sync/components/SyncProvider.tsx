@@ -50,7 +50,10 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactElemen
       );
     subscription.add(
       uploader.rejected$.subscribe(({ count, rejection }) =>
-        showToast(i18n.t('sync:reverted', { count, reason: describeRejection(rejection) }), 'danger')
+        showToast(
+          i18n.t('sync:reverted', { count, reason: describeRejection(rejection) }),
+          'danger'
+        )
       )
     );
     // The system suspends the socket and the retry timers of an app in the background.

@@ -66,7 +66,9 @@ test('a queued move yields to a newer observation', () => {
   const { index, queue } = createIndex([createAsset('A')]);
   queue.append({ ...MOVE, asset_id: 'A' });
 
-  index.applyChanges([createAsset('A', { revision: 2, status_observed_at: '2027-01-10T11:00:00Z' })]);
+  index.applyChanges([
+    createAsset('A', { revision: 2, status_observed_at: '2027-01-10T11:00:00Z' }),
+  ]);
 
   expect(index.getAsset('A').status).toBe('warehouse');
 });

@@ -99,7 +99,8 @@ export class AssetIndex {
     }
     const contents = target.is_case ? this.listCaseContents(target.id).filter(isUsable) : [];
     const movedAssets = [target, ...contents].filter(
-      asset => !asset.status_observed_at || Date.parse(asset.status_observed_at) <= Date.parse(move.at)
+      asset =>
+        !asset.status_observed_at || Date.parse(asset.status_observed_at) <= Date.parse(move.at)
     );
     for (const asset of movedAssets) {
       this.movedAssets.set(asset.id, {

@@ -186,7 +186,10 @@ export class Downloader {
     const { api, catalog } = this.dependencies;
     for (const event of catalog.listEventsWithStalePickList()) {
       const path = { event_id: event.id };
-      await catalog.savePickList(event, await api.get('/sync/pick-lists/{event_id}', { path, signal }));
+      await catalog.savePickList(
+        event,
+        await api.get('/sync/pick-lists/{event_id}', { path, signal })
+      );
     }
   }
 

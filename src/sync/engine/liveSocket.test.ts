@@ -19,9 +19,7 @@ function subscribeToSocket() {
     sockets.push(socket);
     return socket;
   }
-  const subscription = observeSocket({ openSocket, tokens }).subscribe(event =>
-    events.push(event)
-  );
+  const subscription = observeSocket({ openSocket, tokens }).subscribe(event => events.push(event));
   return { sockets, events, subscription };
 }
 

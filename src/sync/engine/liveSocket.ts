@@ -1,4 +1,15 @@
-import { catchError, concat, defer, EMPTY, Observable, of, repeat, tap, timeout, timer } from 'rxjs';
+import {
+  catchError,
+  concat,
+  defer,
+  EMPTY,
+  Observable,
+  of,
+  repeat,
+  tap,
+  timeout,
+  timer,
+} from 'rxjs';
 
 import type { AccessTokenSource } from '@/lib/api/AccessTokenSource';
 import type { Schema } from '@/lib/api/types';

@@ -73,7 +73,9 @@ export class OperationQueue {
       ...this.rejected.keys(),
       ...this.unsavedRecords.keys(),
     ]);
-    const ids = (await this.store.listIds()).filter(id => !knownIds.has(id) && !this.active.has(id));
+    const ids = (await this.store.listIds()).filter(
+      id => !knownIds.has(id) && !this.active.has(id)
+    );
     const records: QueueRecord[] = [];
     for (let start = 0; start < ids.length; start += STORAGE_BATCH_SIZE) {
       records.push(...(await this.store.readMany(ids.slice(start, start + STORAGE_BATCH_SIZE))));

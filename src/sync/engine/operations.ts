@@ -9,11 +9,7 @@ import type { Outcome } from './model';
 export type Operation = MoveOperation | CheckOperation;
 
 export type CheckOperation =
-  | StartOperation
-  | ScanOperation
-  | UndoOperation
-  | BulkCountOperation
-  | DamageOperation;
+  StartOperation | ScanOperation | UndoOperation | BulkCountOperation | DamageOperation;
 
 interface Stamp {
   id: string;

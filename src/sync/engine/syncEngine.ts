@@ -1,4 +1,14 @@
-import { BehaviorSubject, combineLatest, EMPTY, first, merge, type Observable, Subject, Subscription, switchMap } from 'rxjs';
+import {
+  BehaviorSubject,
+  combineLatest,
+  EMPTY,
+  first,
+  merge,
+  type Observable,
+  Subject,
+  Subscription,
+  switchMap,
+} from 'rxjs';
 import { v7 as createUuid } from 'uuid';
 
 import type { ApiClient } from '@/lib/api/ApiClient';
@@ -82,8 +92,8 @@ export class SyncEngine {
 
   constructor(private readonly dependencies: SyncDependencies) {
     const { userId, companyId, api, storage, getDeviceTime, getDeviceId } = dependencies;
-    const scope = `sync/${userId}/${companyId}/`;
-    const durable = new RecordStore<never>(storage, scope);
+    const scope = `${userId}:${companyId}:sync/`;
+    const durable = new RecordStore<never>(storage, `durable:${scope}`);
     const cache = new RecordStore<never>(storage, CACHE_KEY_PREFIX + scope);
 
     const queue = new OperationQueue(durable.openChild('queue'));

@@ -59,7 +59,9 @@ export function PendingOperationsPage(): ReactElement {
     <Page
       isNarrow
       title={t('page.title')}
-      actions={[{ icon: 'sync-outline', label: t('page.syncNow'), onPress: () => engine.synchronize() }]}>
+      actions={[
+        { icon: 'sync-outline', label: t('page.syncNow'), onPress: () => engine.synchronize() },
+      ]}>
       <CardList
         items={items}
         getKey={item => item.operation.id}
@@ -143,7 +145,10 @@ function describeOperation(
     case 'bulk_count': {
       const line = check?.listBulkLines().find(({ model_id }) => model_id === operation.model_id);
       const action = t('operations.bulkCount', { delta: operation.delta });
-      return { subject: line?.model ?? t('operations.bulkStock'), action: joinDetails(action, checkName) };
+      return {
+        subject: line?.model ?? t('operations.bulkStock'),
+        action: joinDetails(action, checkName),
+      };
     }
     default:
       return { subject, action: joinDetails(t(`operations.${operation.type}`), checkName) };

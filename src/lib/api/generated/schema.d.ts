@@ -1587,7 +1587,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Returns the server's time, the folders and the current events. */
+        /** Returns the server's time, the folders, the current events and the open checks. */
         get: operations["get_sync_state"];
         put?: never;
         post?: never;
@@ -3518,6 +3518,7 @@ export interface components {
             /** @description At most 100 open events: those that have left, then those that start nearest to now. */
             events: components["schemas"]["SyncEvent"][];
             folders: components["schemas"]["SyncFolder"][];
+            open_check_ids: string[];
             /** Format: int64 */
             revision: number;
             /** Format: date-time */

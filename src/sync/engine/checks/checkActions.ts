@@ -58,7 +58,13 @@ export class CheckActions {
       this.engine.enqueue(redundantRead);
       this.engine.queue.remove([redundantRead.id]);
     } else {
-      this.engine.enqueue({ ...item, type: 'scan', check_id: checkId, source, via_case_id: viaCaseId });
+      this.engine.enqueue({
+        ...item,
+        type: 'scan',
+        check_id: checkId,
+        source,
+        via_case_id: viaCaseId,
+      });
     }
     return verdict;
   }
@@ -76,7 +82,10 @@ export class CheckActions {
     this.engine.enqueue({ type: 'bulk_count', check_id: checkId, model_id: modelId, delta });
   }
 
-  reportDamage(checkId: string, report: Omit<Unstamped<DamageOperation>, 'type' | 'check_id'>): void {
+  reportDamage(
+    checkId: string,
+    report: Omit<Unstamped<DamageOperation>, 'type' | 'check_id'>
+  ): void {
     this.engine.enqueue({ ...report, type: 'damage', check_id: checkId });
   }
 

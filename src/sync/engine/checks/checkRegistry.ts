@@ -97,7 +97,9 @@ export class CheckRegistry {
   }
 
   async remove(state: CheckState): Promise<void> {
-    const aliasIds = [...this.aliases].flatMap(([id, checkId]) => (checkId === state.id ? [id] : []));
+    const aliasIds = [...this.aliases].flatMap(([id, checkId]) =>
+      checkId === state.id ? [id] : []
+    );
     aliasIds.forEach(id => this.aliases.delete(id));
     this.states.delete(state.id);
     this.changed$.next();

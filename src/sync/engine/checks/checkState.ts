@@ -214,7 +214,8 @@ export class CheckState {
       asset: asset
         ? {
             status: asset.status,
-            is_at_check_event: Boolean(header?.event_id) && asset.current_event_id === header?.event_id,
+            is_at_check_event:
+              Boolean(header?.event_id) && asset.current_event_id === header?.event_id,
             is_expected: this.isExpected(key),
           }
         : null,

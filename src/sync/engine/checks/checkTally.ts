@@ -39,7 +39,10 @@ export class CheckTally {
     yield* this.uncounted.keys();
   }
 
-  update(key: string, item: { entry: CheckEntry | null; isExpected: boolean; modelId: string }): void {
+  update(
+    key: string,
+    item: { entry: CheckEntry | null; isExpected: boolean; modelId: string }
+  ): void {
     const { entry, isExpected, modelId } = item;
     const isItemCounted = isCounted(entry?.outcome);
     const isListed = entry !== null && entry.outcome !== 'undone' && entry.outcome !== 'resolved';

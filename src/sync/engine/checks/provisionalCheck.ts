@@ -39,7 +39,8 @@ export function predictCheck(
       candidateIds: assets.records.keys(),
       isExpected: asset =>
         asset.status === 'warehouse' &&
-        (folderId === null || catalog.getFolderPath(asset.folder_id).some(({ id }) => id === folderId)),
+        (folderId === null ||
+          catalog.getFolderPath(asset.folder_id).some(({ id }) => id === folderId)),
     };
   }
 

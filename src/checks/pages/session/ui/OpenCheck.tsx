@@ -1,0 +1,114 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { Page } from '@/components/layout/Page';
+import { ScanPanel } from '@/scanning/components/ScanPanel';
+import { ScanSourceBar } from '@/scanning/components/ScanSourceBar';
+import { useScanner } from '@/scanning/hooks/useScanner';
+import type { CheckState } from '@/sync/engine/checks/checkState';
+import type { CheckHeader } from '@/sync/engine/checks/provisionalCheck';
+
+import type { CheckSession } from '../../../hooks/useCheckSession';
+import { useEndCheck } from '../../../hooks/useEndCheck';
+import { CaseOffer } from './CaseOffer';
+import { CheckedList } from './CheckedList';
+import { LastScanNotice } from './LastScanNotice';
+import { MissingList } from './MissingList';
+import { NotOnList } from './NotOnList';
+import { ParticipantAvatars, ParticipantsSheet } from './Participants';
+import { SessionCount, SessionProgress } from './SessionProgress';
+
+type Tab = 'missing' | 'checked' | 'notOnList';
+
+export interface OpenCheckProps {
+  session: CheckSession;
+  check: CheckState;
+  header: CheckHeader;
+}
+
+export function OpenCheck(props: OpenCheckProps): ReactElement {
+  const { session, check, header } = props;
+  const { t } = useTranslation('checks');
+  const [tab, setTab] = useState<Tab>('missing');
+  const [openSheet, setOpenSheet] = useState<'participants' | 'portals' | null>(null);
+  const scanner = useScanner({ onScan: session.recordScan, isEnabled: session.canOperate });
+  const { finish, cancel, isFinishing } = useEndCheck(check, header.kind);
+  const progress = check.getProgress();
+  const missingCount = progress.expectedCount - progress.checkedCount;
+  const uncountedCount = check.tally.uncounted.size;
+  const hasPanel = scanner.source !== null;
+  const closeSheet = (): void => setOpenSheet(null);
+  const lastScanNotice = <LastScanNotice {...props} onShowUncounted={() => setTab('notOnList')} />;
+
+  return (
+    <Page
+      isNarrow
+      title={t(`kinds.${header.kind}`)}
+      subtitle={header.event_name ?? header.folder_name ?? t('wholeWarehouse')}
+      headerAside={
+        hasPanel ? (
+          <SessionCount {...progress} isCompact />
+        ) : (
+          <ParticipantAvatars check={check} onPress={() => setOpenSheet('participants')} />
+        )
+      }
+      headerContent={<SessionProgress {...progress} isCompact={hasPanel} />}
+      menu={
+        hasPanel || !session.canOperate
+          ? []
+          : [
+              {
+                icon: 'people-outline',
+                label: t('participants.title'),
+                onPress: () => setOpenSheet('participants'),
+              },
+              {
+                icon: 'close-circle-outline',
+                label: t('cancel.action'),
+                isDestructive: true,
+                onPress: cancel,
+              },
+            ]
+      }
+      footer={
+        session.canOperate && (
+          <ScanSourceBar scanner={scanner}>
+            <Button
+              label={t('finish.action')}
+              variant={missingCount === 0 || scanner.source === 'camera' ? 'primary' : 'outline'}
+              isBusy={isFinishing}
+              onPress={finish}
+            />
+          </ScanSourceBar>
+        )
+      }>
+      <ScanPanel scanner={scanner}>{scanner.source === 'camera' && lastScanNotice}</ScanPanel>
+      <View className="gap-3 px-4 pt-3">
+        {!session.canOperate && <Notice tone="info" message={t('session.readOnly')} />}
+        {session.canOperate && scanner.source !== 'camera' && lastScanNotice}
+        <CaseOffer session={session} />
+        <SegmentedControl
+          value={tab}
+          onChange={setTab}
+          segments={[
+            { value: 'missing', label: t('tabs.missing', { total: missingCount }) },
+            { value: 'checked', label: t('tabs.checked', { total: progress.checkedCount }) },
+            {
+              value: 'notOnList',
+              label: t('tabs.notOnList', { total: uncountedCount }),
+              color: uncountedCount > 0 ? 'warning' : undefined,
+            },
+          ]}
+        />
+      </View>
+      {tab === 'missing' && <MissingList {...props} scanner={scanner} />}
+      {tab === 'checked' && <CheckedList {...props} />}
+      {tab === 'notOnList' && <NotOnList {...props} />}
+      {openSheet === 'participants' && <ParticipantsSheet check={check} onClose={closeSheet} />}
+    </Page>
+  );
+}
