@@ -13,7 +13,7 @@ folder_cycle:
   es: "Una carpeta no se puede mover dentro de sí misma ni de una de sus subcarpetas."
 folder_has_assets:
   en: "This folder has assets. Move them to another folder first."
-  pt-BR: "Esta pasta tem equipamentos. Mova-os para outra pasta primeiro."
+  pt-BR: "Esta pasta tem itens. Mova-os para outra pasta primeiro."
   es: "Esta carpeta tiene equipos. Muévelos antes a otra carpeta."
 folder_has_subfolders:
   en: "This folder has subfolders. Move or delete them first."
@@ -37,7 +37,7 @@ model_is_counted_by_quantity:
   es: "%{name} se cuenta por cantidad, así que no tiene equipos individuales."
 asset_is_at_event:
   en: "This asset is at %{event}. Return it before you delete it."
-  pt-BR: "Este equipamento está em %{event}. Devolva-o antes de excluí-lo."
+  pt-BR: "Este item está em %{event}. Devolva-o antes de excluí-lo."
   es: "Este equipo está en %{event}. Devuélvelo antes de eliminarlo."
 bulk_quantity_below_out:
   en: "%{count} are at events now, so the quantity cannot be lower."
@@ -46,7 +46,7 @@ bulk_quantity_below_out:
 case_has_contents:
   en: "Unpack this case first."
   pt-BR: "Esvazie este case primeiro."
-  es: "Vacía antes esta caja."
+  es: "Vacía antes este case."
 code_in_use:
   en: "%{name} already has the code %{code}."
   pt-BR: "%{name} já tem o código %{code}."
@@ -69,7 +69,7 @@ model_has_pick_quantities:
   es: "Hay una cantidad de este modelo en una lista de carga o en un evento, así que debe seguir contándose por cantidad."
 model_in_use:
   en: "Assets, quotes or pick lists refer to this model. Mark it as inactive instead."
-  pt-BR: "Há equipamentos, orçamentos ou listas de separação com este modelo. Marque-o como inativo."
+  pt-BR: "Há itens, orçamentos ou listas de separação com este modelo. Marque-o como inativo."
   es: "Hay equipos, presupuestos o listas de carga con este modelo. Márcalo como inactivo."
 model_name_taken:
   en: "There is already a model with this name."
@@ -78,4 +78,4 @@ model_name_taken:
 tag_in_use:
   en: "This tag belongs to %{name} (%{code})."
   pt-BR: "Esta tag pertence a %{name} (%{code})."
-  es: "Esta etiqueta pertenece a %{name} (%{code})."
+  es: "Este tag pertenece a %{name} (%{code})."

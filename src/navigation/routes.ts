@@ -18,10 +18,10 @@ export type RouteParams = {
   Search: undefined;
   PendingOperations: undefined;
 
-  Assets: { folderId?: string; status?: Schema<'AssetStatus'> } | undefined;
+  Assets: { folderId?: string; modelId?: string; status?: Schema<'AssetStatus'> } | undefined;
   Asset: { id: string };
-  AssetForm: { id?: string; folderId?: string } | undefined;
-  BatchRegister: { folderId?: string } | undefined;
+  AssetForm: { id?: string; folderId?: string; code?: string } | undefined;
+  BatchRegister: { folderId?: string; model?: string } | undefined;
   PackCase: { id: string };
   Models: undefined;
   Model: { id: string };

@@ -1,0 +1,35 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Schema } from '@/lib/api/types';
+import { type Save, useSave } from '@/lib/query/useSave';
+import { useApi } from '@/lib/workspace';
+import { createFolder, deleteFolder, listFolders, updateFolder } from '@/warehouse/api/folders.api';
+import { flattenFolderTree, type Folder, type FolderNode } from '@/warehouse/helpers/folderTree';
+
+/** Every folder, in tree order. */
+export function useFolders(): UseQueryResult<FolderNode[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['folders'],
+    queryFn: () => listFolders(api),
+    select: flattenFolderTree,
+    meta: { topics: ['folder.updated', 'asset.updated'] },
+  });
+}
+
+export function useFolder(id: string | null | undefined): FolderNode | undefined {
+  return useFolders().data?.find(folder => folder.id === id);
+}
+
+/** Returns the `save` of a form. It creates a folder when `id` is absent. */
+export function useSaveFolder(id?: string): Save<Schema<'FolderInput'>, Folder> {
+  const api = useApi();
+  return useSave((body: Schema<'FolderInput'>, expectedRevision) =>
+    id ? updateFolder(api, id, expectedRevision, body) : createFolder(api, body)
+  );
+}
+
+export function useDeleteFolder(): UseMutationResult<void, Error, string> {
+  const api = useApi();
+  return useMutation({ mutationFn: id => deleteFolder(api, id) });
+}
