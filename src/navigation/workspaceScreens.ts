@@ -14,6 +14,11 @@ import { ClientFormPage } from '@/sales/pages/clients/ClientFormPage';
 import { ClientPage } from '@/sales/pages/clients/ClientPage';
 import { ClientsPage } from '@/sales/pages/clients/ClientsPage';
 import { PendingOperationsPage } from '@/sync/pages/PendingOperationsPage';
+import { AssetFormPage } from '@/warehouse/pages/asset/AssetFormPage';
+import { BatchRegisterPage } from '@/warehouse/pages/batch/BatchRegisterPage';
+import { ModelFormPage } from '@/warehouse/pages/models/ModelFormPage';
+import { ModelPage } from '@/warehouse/pages/models/ModelPage';
+import { ModelsPage } from '@/warehouse/pages/models/ModelsPage';
 
 import type { Screens } from './Navigator';
 
@@ -21,6 +26,8 @@ export const WORKSPACE_SCREENS: Screens = {
   AcceptInvite: AcceptInvitePage,
   Account: AccountPage,
   CheckSession: CheckSessionPage,
+  AssetForm: AssetFormPage,
+  BatchRegister: BatchRegisterPage,
   Client: ClientPage,
   ClientForm: ClientFormPage,
   Clients: ClientsPage,
@@ -30,6 +37,9 @@ export const WORKSPACE_SCREENS: Screens = {
   Events: EventsPage,
   Fleet: FleetPage,
   Home: HomePage,
+  Model: ModelPage,
+  ModelForm: ModelFormPage,
+  Models: ModelsPage,
   More: MorePage,
   Staff: StaffPage,
   PendingOperations: PendingOperationsPage,

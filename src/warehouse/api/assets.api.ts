@@ -15,7 +15,11 @@ export function getAsset(api: ApiClient, id: string): Promise<Asset> {
   return api.get('/assets/{id}', { path: { id } });
 }
 
-export function listAssetHistory(api: ApiClient, id: string, query: QueryOf<'/assets/{id}/history'>): Promise<Page<Schema<'AssetHistoryEntry'>>> {
+export function listAssetHistory(
+  api: ApiClient,
+  id: string,
+  query: QueryOf<'/assets/{id}/history'>
+): Promise<Page<Schema<'AssetHistoryEntry'>>> {
   return api.get('/assets/{id}/history', { path: { id }, query });
 }
 
@@ -23,27 +27,49 @@ export function createAsset(api: ApiClient, body: Schema<'AssetInput'>): Promise
   return api.create('/assets', { body });
 }
 
-export function updateAsset(api: ApiClient, id: string, expectedRevision: number, body: Schema<'AssetInput'>): Promise<Asset> {
-  return api.put('/assets/{id}', { path: { id }, query: { expected_revision: expectedRevision }, body });
+export function updateAsset(
+  api: ApiClient,
+  id: string,
+  expectedRevision: number,
+  body: Schema<'AssetInput'>
+): Promise<Asset> {
+  return api.put('/assets/{id}', {
+    path: { id },
+    query: { expected_revision: expectedRevision },
+    body,
+  });
 }
 
 export async function deleteAsset(api: ApiClient, id: string): Promise<void> {
   await api.delete('/assets/{id}', { path: { id } });
 }
 
-export async function moveAssetsToFolder(api: ApiClient, body: Schema<'FolderMoveInput'>): Promise<void> {
+export async function moveAssetsToFolder(
+  api: ApiClient,
+  body: Schema<'FolderMoveInput'>
+): Promise<void> {
   await api.post('/assets/folder-moves', { body });
 }
 
-export function previewBatch(api: ApiClient, body: Schema<'AssetBatchSequence'>): Promise<Schema<'AssetBatchPreview'>> {
+export function previewBatch(
+  api: ApiClient,
+  body: Schema<'AssetBatchSequence'>
+): Promise<Schema<'AssetBatchPreview'>> {
   return api.post('/assets/batch/preview', { body });
 }
 
-export async function createBatch(api: ApiClient, body: Schema<'AssetBatchInput'>): Promise<Asset[]> {
+export async function createBatch(
+  api: ApiClient,
+  body: Schema<'AssetBatchInput'>
+): Promise<Asset[]> {
   return (await api.create('/assets/batch', { body })).items;
 }
 
-export function setRfidTag(api: ApiClient, id: string, body: Schema<'RfidTagInput'>): Promise<Asset> {
+export function setRfidTag(
+  api: ApiClient,
+  id: string,
+  body: Schema<'RfidTagInput'>
+): Promise<Asset> {
   return api.put('/assets/{id}/rfid-tag', { path: { id }, body });
 }
 
@@ -51,10 +77,18 @@ export function setNfcTag(api: ApiClient, id: string, body: Schema<'NfcTagInput'
   return api.put('/assets/{id}/nfc-tag', { path: { id }, body });
 }
 
-export async function packAssets(api: ApiClient, caseId: string, assetIds: string[]): Promise<void> {
+export async function packAssets(
+  api: ApiClient,
+  caseId: string,
+  assetIds: string[]
+): Promise<void> {
   await api.post('/assets/{id}/pack', { path: { id: caseId }, body: { asset_ids: assetIds } });
 }
 
-export async function unpackAssets(api: ApiClient, caseId: string, assetIds: string[]): Promise<void> {
+export async function unpackAssets(
+  api: ApiClient,
+  caseId: string,
+  assetIds: string[]
+): Promise<void> {
   await api.post('/assets/{id}/unpack', { path: { id: caseId }, body: { asset_ids: assetIds } });
 }

@@ -11,8 +11,17 @@ export function createFolder(api: ApiClient, body: Schema<'FolderInput'>): Promi
   return api.create('/folders', { body });
 }
 
-export function updateFolder(api: ApiClient, id: string, expectedRevision: number, body: Schema<'FolderInput'>): Promise<Folder> {
-  return api.put('/folders/{id}', { path: { id }, query: { expected_revision: expectedRevision }, body });
+export function updateFolder(
+  api: ApiClient,
+  id: string,
+  expectedRevision: number,
+  body: Schema<'FolderInput'>
+): Promise<Folder> {
+  return api.put('/folders/{id}', {
+    path: { id },
+    query: { expected_revision: expectedRevision },
+    body,
+  });
 }
 
 export async function deleteFolder(api: ApiClient, id: string): Promise<void> {

@@ -15,8 +15,17 @@ export function createModel(api: ApiClient, body: Schema<'ModelInput'>): Promise
   return api.create('/models', { body });
 }
 
-export function updateModel(api: ApiClient, id: string, expectedRevision: number, body: Schema<'ModelInput'>): Promise<Model> {
-  return api.put('/models/{id}', { path: { id }, query: { expected_revision: expectedRevision }, body });
+export function updateModel(
+  api: ApiClient,
+  id: string,
+  expectedRevision: number,
+  body: Schema<'ModelInput'>
+): Promise<Model> {
+  return api.put('/models/{id}', {
+    path: { id },
+    query: { expected_revision: expectedRevision },
+    body,
+  });
 }
 
 export async function deleteModel(api: ApiClient, id: string): Promise<void> {

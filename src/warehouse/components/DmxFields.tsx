@@ -17,7 +17,11 @@ interface DmxFieldsProps<Values extends { dmx: DmxValues }, Input> {
   children?: ReactNode;
 }
 
-export function DmxFields<Values extends { dmx: DmxValues }, Input>({ control, label, children }: DmxFieldsProps<Values, Input>): ReactElement {
+export function DmxFields<Values extends { dmx: DmxValues }, Input>({
+  control,
+  label,
+  children,
+}: DmxFieldsProps<Values, Input>): ReactElement {
   const { t } = useTranslation('assets');
   const getPath = (field: keyof DmxValues): Path<Values> => `dmx.${field}` as Path<Values>;
   const isEnabled = useWatch({ control, name: getPath('isEnabled') });
@@ -28,7 +32,14 @@ export function DmxFields<Values extends { dmx: DmxValues }, Input>({ control, l
         <View className="gap-3 px-3.5 pb-3.5">
           <View className="flex-row gap-2">
             {NUMBER_FIELDS.map(field => (
-              <TextField key={field} control={control} name={getPath(field)} kind="integer" label={t(`dmx.${field}`)} className="flex-1" />
+              <TextField
+                key={field}
+                control={control}
+                name={getPath(field)}
+                kind="integer"
+                label={t(`dmx.${field}`)}
+                className="flex-1"
+              />
             ))}
           </View>
           {children}

@@ -33,7 +33,9 @@ export function FolderPickerSheet(props: FolderPickerSheetProps): ReactElement {
   const [search, setSearch] = useState('');
   const { data, error, refetch } = useFolders();
   const searchTerm = normalizeText(search.trim());
-  const matches = data?.filter(folder => !isInSubtree(folder, excludedId) && normalizeText(folder.name).includes(searchTerm));
+  const matches = data?.filter(
+    folder => !isInSubtree(folder, excludedId) && normalizeText(folder.name).includes(searchTerm)
+  );
 
   function selectFolder(folder: FolderNode | null): void {
     onClose();
@@ -48,7 +50,11 @@ export function FolderPickerSheet(props: FolderPickerSheetProps): ReactElement {
       query={{ data: matches, error, refetch }}
       header={
         <Card>
-          <FolderRow name={rootLabel ?? t('folders.none')} isSelected={selectedId === null} onPress={() => selectFolder(null)} />
+          <FolderRow
+            name={rootLabel ?? t('folders.none')}
+            isSelected={selectedId === null}
+            onPress={() => selectFolder(null)}
+          />
         </Card>
       }
       renderRow={folder => (
@@ -60,14 +66,22 @@ export function FolderPickerSheet(props: FolderPickerSheetProps): ReactElement {
           onPress={() => selectFolder(folder)}
         />
       )}
-      empty={<EmptyState icon="folder-outline" title={t('folders.empty.title')} message={t('folders.empty.message')} />}
+      empty={
+        <EmptyState
+          icon="folder-outline"
+          title={t('folders.empty.title')}
+          message={t('folders.empty.message')}
+        />
+      }
       onClose={onClose}
     />
   );
 }
 
 /** Holds a folder's id, or `null`. */
-export function FolderField<Values extends FieldValues, Input>(props: FieldProps<Values, Input> & FolderChoices): ReactElement {
+export function FolderField<Values extends FieldValues, Input>(
+  props: FieldProps<Values, Input> & FolderChoices
+): ReactElement {
   const { control, name, rootLabel, excludedId, ...layout } = props;
   const { t } = useTranslation('assets');
   const { field, fieldState } = useController({ control, name });

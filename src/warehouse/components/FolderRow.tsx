@@ -20,17 +20,30 @@ interface FolderRowProps {
   onPress: () => void;
 }
 
-export function FolderRow({ name, assetCount, depth = 0, isSelected, hasChevron, onPress }: FolderRowProps): ReactElement {
+export function FolderRow({
+  name,
+  assetCount,
+  depth = 0,
+  isSelected,
+  hasChevron,
+  onPress,
+}: FolderRowProps): ReactElement {
   const { formatNumber } = useFormatter();
   return (
     <Pressable
       role="button"
       aria-pressed={isSelected}
       onPress={() => onPress()}
-      className={clsx('min-h-[46px] flex-row items-center gap-2.5 py-2 pr-3.5', isSelected ? 'bg-accent-tint' : 'hover:bg-track/50 active:bg-track')}
+      className={clsx(
+        'min-h-[46px] flex-row items-center gap-2.5 py-2 pr-3.5',
+        isSelected ? 'bg-accent-tint' : 'hover:bg-track/50 active:bg-track'
+      )}
       style={{ paddingLeft: BASE_PADDING + INDENT * Math.min(depth, MAX_INDENTED_DEPTH) }}>
       <Icon name={isSelected ? 'folder-open' : 'folder-outline'} color="accent-text" />
-      <Text variant={isSelected || hasChevron ? 'row' : 'body'} numberOfLines={2} className="flex-1">
+      <Text
+        variant={isSelected || hasChevron ? 'row' : 'body'}
+        numberOfLines={2}
+        className="flex-1">
         {name}
       </Text>
       {assetCount !== undefined && (

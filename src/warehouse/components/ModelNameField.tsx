@@ -17,7 +17,9 @@ import { ModelPickerSheet } from './ModelPickerSheet';
 const MAX_SUGGESTIONS = 8;
 
 /** Holds a model's name. It suggests existing models, and any other name creates one on save. */
-export function ModelNameField<Values extends FieldValues, Input>(props: FieldProps<Values, Input>): ReactElement {
+export function ModelNameField<Values extends FieldValues, Input>(
+  props: FieldProps<Values, Input>
+): ReactElement {
   const { t } = useTranslation('assets');
   const { field } = useController({ control: props.control, name: props.name });
   const [isPicking, setIsPicking] = useState(false);
@@ -33,7 +35,14 @@ export function ModelNameField<Values extends FieldValues, Input>(props: FieldPr
         kind="name"
         maxLength={LIMITS.Name.max}
         hint={isNew ? t('form.newModel') : undefined}
-        trailing={<IconButton variant="plain" icon="chevron-down" label={t('models.choose')} onPress={() => setIsPicking(true)} />}
+        trailing={
+          <IconButton
+            variant="plain"
+            icon="chevron-down"
+            label={t('models.choose')}
+            onPress={() => setIsPicking(true)}
+          />
+        }
       />
       {suggestions.length > 0 && (
         <ChipRow>
@@ -42,7 +51,13 @@ export function ModelNameField<Values extends FieldValues, Input>(props: FieldPr
           ))}
         </ChipRow>
       )}
-      {isPicking && <ModelPickerSheet isBulk={false} onSelect={model => field.onChange(model.name)} onClose={() => setIsPicking(false)} />}
+      {isPicking && (
+        <ModelPickerSheet
+          isBulk={false}
+          onSelect={model => field.onChange(model.name)}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
     </View>
   );
 }

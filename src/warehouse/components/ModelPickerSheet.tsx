@@ -21,7 +21,12 @@ interface ModelPickerSheetProps {
 }
 
 /** Picks an active model. */
-export function ModelPickerSheet({ isBulk, renderTrailing, onSelect, onClose }: ModelPickerSheetProps): ReactElement {
+export function ModelPickerSheet({
+  isBulk,
+  renderTrailing,
+  onSelect,
+  onClose,
+}: ModelPickerSheetProps): ReactElement {
   const { t } = useTranslation('assets');
   const [search, setSearch] = useState('');
   const query = useModels({ active: true, is_bulk: isBulk, search: useDebouncedValue(search) });
@@ -41,7 +46,13 @@ export function ModelPickerSheet({ isBulk, renderTrailing, onSelect, onClose }: 
           }}
         />
       )}
-      empty={<EmptyState icon="albums-outline" title={t('models.empty.title')} message={t('models.empty.message')} />}
+      empty={
+        <EmptyState
+          icon="albums-outline"
+          title={t('models.empty.title')}
+          message={t('models.empty.message')}
+        />
+      }
       onClose={onClose}
     />
   );

@@ -16,7 +16,10 @@ const fetched = {
 test('chooseLatest shows a queued move over the fetched asset', () => {
   const indexed = { ...fetched, status: 'warehouse' as const, current_event_id: null };
 
-  expect(chooseLatest(fetched, indexed)).toMatchObject({ status: 'warehouse', current_event_name: null });
+  expect(chooseLatest(fetched, indexed)).toMatchObject({
+    status: 'warehouse',
+    current_event_name: null,
+  });
 });
 
 test('chooseLatest ignores an index that is behind', () => {

@@ -5,7 +5,8 @@ import type { Tone } from '@/theme/tones';
 export type AssetStatus = Schema<'AssetStatus'>;
 
 /** What an asset from the API and one from the device's index have in common. */
-export type AssetSummary = Omit<Schema<'AssetChange'>, 'is_deleted'> & Partial<Pick<Schema<'Asset'>, 'current_event_name'>>;
+export type AssetSummary = Omit<Schema<'AssetChange'>, 'is_deleted'> &
+  Partial<Pick<Schema<'Asset'>, 'current_event_name'>>;
 
 export const ASSET_STATUSES = ['warehouse', 'event', 'maintenance', 'lost'] as const;
 
@@ -17,7 +18,10 @@ export const STATUS_STYLES: Record<AssetStatus, { tone: Tone; icon: IconName }> 
 };
 
 /** Returns the more recent version. On a tie `indexed` wins, because it includes queued moves. */
-export function chooseLatest(fetched: AssetSummary, indexed: AssetSummary | undefined): AssetSummary {
+export function chooseLatest(
+  fetched: AssetSummary,
+  indexed: AssetSummary | undefined
+): AssetSummary {
   if (indexed === undefined || indexed.revision < fetched.revision) {
     return fetched;
   }

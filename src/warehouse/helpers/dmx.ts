@@ -13,7 +13,9 @@ interface DmxFields {
 
 export function getDmxPatch(asset: DmxFields): DmxPatch | null {
   const { dmx_universe: universe, dmx_address: address, dmx_footprint: footprint } = asset;
-  return typeof universe === 'number' && address ? { universe, address, footprint: footprint ?? 1 } : null;
+  return typeof universe === 'number' && address
+    ? { universe, address, footprint: footprint ?? 1 }
+    : null;
 }
 
 /** `2/201`. */
@@ -28,5 +30,8 @@ export function formatChannelRange({ address, footprint }: DmxPatch): string {
 
 export function groupByUniverse(patches: DmxPatch[]): { universe: number; patches: DmxPatch[] }[] {
   const universes = [...new Set(patches.map(patch => patch.universe))];
-  return universes.map(universe => ({ universe, patches: patches.filter(patch => patch.universe === universe) }));
+  return universes.map(universe => ({
+    universe,
+    patches: patches.filter(patch => patch.universe === universe),
+  }));
 }

@@ -1,6 +1,12 @@
 import { flattenFolderTree, formatFolderPath, isInSubtree } from './folderTree';
 
-const createFolder = (id: string, parent_id: string | null) => ({ id, name: id, parent_id, asset_count: 0, revision: 1 });
+const createFolder = (id: string, parent_id: string | null) => ({
+  id,
+  name: id,
+  parent_id,
+  asset_count: 0,
+  revision: 1,
+});
 
 const nodes = flattenFolderTree([
   createFolder('Effects', 'Lighting'),
@@ -19,5 +25,8 @@ test('flattenFolderTree lists each folder before its descendants', () => {
 });
 
 test('isInSubtree matches the root and its descendants only', () => {
-  expect(nodes.filter(node => isInSubtree(node, 'Effects')).map(node => node.id)).toEqual(['Effects', 'Hazers']);
+  expect(nodes.filter(node => isInSubtree(node, 'Effects')).map(node => node.id)).toEqual([
+    'Effects',
+    'Hazers',
+  ]);
 });

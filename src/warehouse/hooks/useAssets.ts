@@ -1,4 +1,11 @@
-import { keepPreviousData, skipToken, useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  skipToken,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { type PhotoValue, resolvePhotoUrl } from '@/components/photos/photoValue';
 import type { Schema } from '@/lib/api/types';
@@ -26,7 +33,11 @@ const HISTORY_PAGE_SIZE = 20;
 
 export function useAssetCounts(): UseQueryResult<Schema<'AssetCounts'>> {
   const api = useApi();
-  return useQuery({ queryKey: ['assetCounts'], queryFn: () => countAssets(api), meta: { topics: ['asset.updated'] } });
+  return useQuery({
+    queryKey: ['assetCounts'],
+    queryFn: () => countAssets(api),
+    meta: { topics: ['asset.updated'] },
+  });
 }
 
 export function useAsset(id: string | undefined): UseQueryResult<Asset> {
@@ -76,7 +87,9 @@ export function useUnpackAssets(caseId: string): UseMutationResult<void, Error, 
   return useMutation({ mutationFn: assetIds => unpackAssets(api, caseId, assetIds) });
 }
 
-export function useBatchPreview(sequence: Schema<'AssetBatchSequence'> | undefined): UseQueryResult<Schema<'AssetBatchPreview'>> {
+export function useBatchPreview(
+  sequence: Schema<'AssetBatchSequence'> | undefined
+): UseQueryResult<Schema<'AssetBatchPreview'>> {
   const api = useApi();
   return useQuery({
     queryKey: ['batchPreview', sequence],

@@ -15,7 +15,10 @@ interface DeleteOptions {
 }
 
 /** Returns the menu entry that deletes `record` after a confirmation, if the user may. */
-export function useDeleteAction(mutation: UseMutationResult<void, Error, string>, { record, label, message, onDeleted }: DeleteOptions): MenuAction | false {
+export function useDeleteAction(
+  mutation: UseMutationResult<void, Error, string>,
+  { record, label, message, onDeleted }: DeleteOptions
+): MenuAction | false {
   const { t } = useTranslation(['assets', 'common']);
   const canDelete = usePermission('administer');
   if (!canDelete || record === undefined) {
@@ -25,7 +28,14 @@ export function useDeleteAction(mutation: UseMutationResult<void, Error, string>
   const confirmLabel = t('common:actions.delete');
 
   async function confirmDelete(): Promise<void> {
-    if (await askConfirmation({ title: t('delete.title', { name }), message, confirmLabel, isDestructive: true })) {
+    if (
+      await askConfirmation({
+        title: t('delete.title', { name }),
+        message,
+        confirmLabel,
+        isDestructive: true,
+      })
+    ) {
       mutation.mutate(id, {
         onSuccess: () => {
           showToast(t('delete.done', { name }));
@@ -35,5 +45,10 @@ export function useDeleteAction(mutation: UseMutationResult<void, Error, string>
     }
   }
 
-  return { icon: 'trash-outline', label: label ?? confirmLabel, isDestructive: true, onPress: confirmDelete };
+  return {
+    icon: 'trash-outline',
+    label: label ?? confirmLabel,
+    isDestructive: true,
+    onPress: confirmDelete,
+  };
 }

@@ -1,4 +1,9 @@
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { Schema } from '@/lib/api/types';
 import { type Save, useSave } from '@/lib/query/useSave';

@@ -1,4 +1,10 @@
-import { skipToken, useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  skipToken,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { type PhotoValue, resolvePhotoUrl } from '@/components/photos/photoValue';
 import type { QueryOf, Schema } from '@/lib/api/types';
@@ -6,7 +12,13 @@ import type { Topic } from '@/lib/query/invalidation';
 import { type PagedQuery, usePagedQuery } from '@/lib/query/usePagedQuery';
 import { type Save, useSave } from '@/lib/query/useSave';
 import { useApi } from '@/lib/workspace';
-import { createModel, deleteModel, getModel, listModels, updateModel } from '@/warehouse/api/models.api';
+import {
+  createModel,
+  deleteModel,
+  getModel,
+  listModels,
+  updateModel,
+} from '@/warehouse/api/models.api';
 
 type Model = Schema<'Model'>;
 export type ModelFilter = QueryOf<'/models'>;

@@ -58,20 +58,53 @@ function AssetForm({ asset }: { asset: Partial<Schema<'Asset'>> }): ReactElement
     <FormPage title={t(asset.id ? 'edit' : 'new')} subtitle={asset.name} form={form}>
       <ModelNameField control={control} name="model" label={t('fields.model')} />
       <TextField control={control} name="code" kind="code" label={t('fields.code')} />
-      <TextField control={control} name="name" kind="name" label={t('fields.name')} placeholder={t('form.sameAsModel')} />
+      <TextField
+        control={control}
+        name="name"
+        kind="name"
+        label={t('fields.name')}
+        placeholder={t('form.sameAsModel')}
+      />
       <FolderField control={control} name="folder_id" label={t('fields.folder')} />
       <View className="flex-row gap-3">
-        <TextField control={control} name="serial" kind="code" label={t('fields.serial')} className="flex-1" />
-        <TextField control={control} name="shelf_location" label={t('fields.shelf_location')} className="flex-1" />
+        <TextField
+          control={control}
+          name="serial"
+          kind="code"
+          label={t('fields.serial')}
+          className="flex-1"
+        />
+        <TextField
+          control={control}
+          name="shelf_location"
+          label={t('fields.shelf_location')}
+          className="flex-1"
+        />
       </View>
-      <PhotoField control={control} name="photo" label={t('fields.photo_url')} hint={t('form.photoHint')} />
+      <PhotoField
+        control={control}
+        name="photo"
+        label={t('fields.photo_url')}
+        hint={t('form.photoHint')}
+      />
       <Card>
-        <SwitchField control={control} name="is_case" label={t('form.isCase')} hint={t('form.isCaseHint')} />
+        <SwitchField
+          control={control}
+          name="is_case"
+          label={t('form.isCase')}
+          hint={t('form.isCaseHint')}
+        />
       </Card>
       <DmxFields control={control} label={t('fields.dmx_address')} />
       <Section title={t('fields.tags')}>
         <TextField control={control} name="rfid_epc" kind="code" label={t('fields.rfid_epc')} />
-        <TextField control={control} name="nfc_uid" kind="code" label={t('fields.nfc_uid')} hint={t('form.tagHint')} />
+        <TextField
+          control={control}
+          name="nfc_uid"
+          kind="code"
+          label={t('fields.nfc_uid')}
+          hint={t('form.tagHint')}
+        />
       </Section>
     </FormPage>
   );

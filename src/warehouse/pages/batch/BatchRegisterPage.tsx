@@ -48,7 +48,11 @@ const schema = sequenceSchema.extend({
 
 export function BatchRegisterPage({ route }: ScreenProps<'BatchRegister'>): ReactElement {
   const [savedAssets, setSavedAssets] = useState<Schema<'Asset'>[]>();
-  return savedAssets ? <BatchSavedPage assets={savedAssets} /> : <BatchForm {...route.params} onSaved={setSavedAssets} />;
+  return savedAssets ? (
+    <BatchSavedPage assets={savedAssets} />
+  ) : (
+    <BatchForm {...route.params} onSaved={setSavedAssets} />
+  );
 }
 
 interface BatchFormProps {
@@ -95,12 +99,37 @@ function BatchForm({ folderId, model = '', onSaved }: BatchFormProps): ReactElem
       submitLabel={sequence && t('batch.save', { count: sequence.quantity })}>
       <ModelNameField control={control} name="model" label={t('fields.model')} />
       <View className="flex-row gap-3">
-        <StepperField control={control} name="quantity" label={t('batch.quantity')} limits={LIMITS.BatchQuantity} className="flex-1" />
-        <TextField control={control} name="code_prefix" kind="code" label={t('batch.codePrefix')} placeholder={t('batch.codePrefixExample')} className="flex-1" />
+        <StepperField
+          control={control}
+          name="quantity"
+          label={t('batch.quantity')}
+          limits={LIMITS.BatchQuantity}
+          className="flex-1"
+        />
+        <TextField
+          control={control}
+          name="code_prefix"
+          kind="code"
+          label={t('batch.codePrefix')}
+          placeholder={t('batch.codePrefixExample')}
+          className="flex-1"
+        />
       </View>
       <View className="flex-row gap-3">
-        <FolderField control={control} name="folder_id" label={t('fields.folder')} className="flex-1" />
-        <TextField control={control} name="start_number" kind="integer" label={t('batch.startNumber')} placeholder={t('batch.nextFree')} className="flex-1" />
+        <FolderField
+          control={control}
+          name="folder_id"
+          label={t('fields.folder')}
+          className="flex-1"
+        />
+        <TextField
+          control={control}
+          name="start_number"
+          kind="integer"
+          label={t('batch.startNumber')}
+          placeholder={t('batch.nextFree')}
+          className="flex-1"
+        />
       </View>
       <DmxFields control={control} label={t('batch.dmx')}>
         {patches.length > 0 && <DmxBars patches={patches} />}
@@ -108,16 +137,34 @@ function BatchForm({ folderId, model = '', onSaved }: BatchFormProps): ReactElem
       <Section title={t('batch.preview')} summary={summary}>
         {sequence ? (
           <QueryContent isCompact query={previewQuery}>
-            {data => <BatchPreview preview={data} onUseNextFreeNumber={() => form.setValue('start_number', '', { shouldValidate: true })} />}
+            {data => (
+              <BatchPreview
+                preview={data}
+                onUseNextFreeNumber={() =>
+                  form.setValue('start_number', '', { shouldValidate: true })
+                }
+              />
+            )}
           </QueryContent>
         ) : (
-          <Notice tone="neutral" message={t('batch.incomplete', { maxQuantity: LIMITS.BatchQuantity.max, maxChannel: LIMITS.DmxAddress.max })} />
+          <Notice
+            tone="neutral"
+            message={t('batch.incomplete', {
+              maxQuantity: LIMITS.BatchQuantity.max,
+              maxChannel: LIMITS.DmxAddress.max,
+            })}
+          />
         )}
       </Section>
       <Section title={t('batch.options')}>
         <TextField control={control} name="shelf_location" label={t('fields.shelf_location')} />
         <Card>
-          <SwitchField control={control} name="is_case" label={t('batch.areCases')} hint={t('form.isCaseHint')} />
+          <SwitchField
+            control={control}
+            name="is_case"
+            label={t('batch.areCases')}
+            hint={t('form.isCaseHint')}
+          />
         </Card>
       </Section>
     </FormPage>

@@ -63,21 +63,61 @@ function ModelForm({ model }: { model?: Schema<'Model'> }): ReactElement {
         readOnly={!canEditRate}
         hint={canEditRate ? undefined : t('models.rateReadOnly')}
       />
-      <TextField {...detailProps} name="replacement_value" kind="decimal" suffix={currency} label={t('models.fields.replacement_value')} />
+      <TextField
+        {...detailProps}
+        name="replacement_value"
+        kind="decimal"
+        suffix={currency}
+        label={t('models.fields.replacement_value')}
+      />
       <View className="flex-row gap-3">
-        <TextField {...detailProps} name="weight_kg" kind="decimal" suffix="kg" label={t('models.fields.weight_kg')} className="flex-1" />
-        <TextField {...detailProps} name="watts" kind="integer" suffix="W" label={t('models.fields.watts')} className="flex-1" />
+        <TextField
+          {...detailProps}
+          name="weight_kg"
+          kind="decimal"
+          suffix="kg"
+          label={t('models.fields.weight_kg')}
+          className="flex-1"
+        />
+        <TextField
+          {...detailProps}
+          name="watts"
+          kind="integer"
+          suffix="W"
+          label={t('models.fields.watts')}
+          className="flex-1"
+        />
       </View>
-      {canEditDetails && <PhotoField control={control} name="photo" label={t('fields.photo_url')} />}
+      {canEditDetails && (
+        <PhotoField control={control} name="photo" label={t('fields.photo_url')} />
+      )}
       {canEditDetails && !hasAssets && (
         <Card>
-          <SwitchField control={control} name="isBulk" label={t('models.countByQuantity')} hint={t('models.countByQuantityHint')} />
-          {isBulk && <TextField control={control} name="bulk_quantity" kind="integer" label={t('models.fields.bulk_quantity')} className="px-3.5 pb-3.5" />}
+          <SwitchField
+            control={control}
+            name="isBulk"
+            label={t('models.countByQuantity')}
+            hint={t('models.countByQuantityHint')}
+          />
+          {isBulk && (
+            <TextField
+              control={control}
+              name="bulk_quantity"
+              kind="integer"
+              label={t('models.fields.bulk_quantity')}
+              className="px-3.5 pb-3.5"
+            />
+          )}
         </Card>
       )}
       {canEditDetails && model && (
         <Card>
-          <SwitchField control={control} name="active" label={t('models.fields.active')} hint={t('models.activeHint')} />
+          <SwitchField
+            control={control}
+            name="active"
+            label={t('models.fields.active')}
+            hint={t('models.activeHint')}
+          />
         </Card>
       )}
     </FormPage>

@@ -55,7 +55,12 @@ export function ModelPage({ route, navigation }: ScreenProps<'Model'>): ReactEle
             <ModelFields model={model} />
             <ModelStock model={model} />
             {canManageAssets && model.bulk_quantity === null && (
-              <Button variant="outline" icon="add" label={t('models.registerUnits')} onPress={() => navigation.navigate('BatchRegister', { model: model.name })} />
+              <Button
+                variant="outline"
+                icon="add"
+                label={t('models.registerUnits')}
+                onPress={() => navigation.navigate('BatchRegister', { model: model.name })}
+              />
             )}
           </>
         )}
@@ -71,10 +76,20 @@ function ModelFields({ model }: { model: Model }): ReactElement {
   return (
     <RowGroup>
       <ValueRow label={t('models.fields.day_rate')}>{formatMoney(model.day_rate)}</ValueRow>
-      {replacement_value !== null && <ValueRow label={t('models.fields.replacement_value')}>{formatMoney(replacement_value)}</ValueRow>}
-      {weight_kg !== null && <ValueRow label={t('models.fields.weight_kg')}>{`${formatNumber(weight_kg)} kg`}</ValueRow>}
-      {watts !== null && <ValueRow label={t('models.fields.watts')}>{`${formatNumber(watts)} W`}</ValueRow>}
-      <ValueRow label={t('models.tracking')}>{t(`models.filters.${model.bulk_quantity === null ? 'tagged' : 'bulk'}`)}</ValueRow>
+      {replacement_value !== null && (
+        <ValueRow label={t('models.fields.replacement_value')}>
+          {formatMoney(replacement_value)}
+        </ValueRow>
+      )}
+      {weight_kg !== null && (
+        <ValueRow label={t('models.fields.weight_kg')}>{`${formatNumber(weight_kg)} kg`}</ValueRow>
+      )}
+      {watts !== null && (
+        <ValueRow label={t('models.fields.watts')}>{`${formatNumber(watts)} W`}</ValueRow>
+      )}
+      <ValueRow label={t('models.tracking')}>
+        {t(`models.filters.${model.bulk_quantity === null ? 'tagged' : 'bulk'}`)}
+      </ValueRow>
     </RowGroup>
   );
 }
@@ -87,7 +102,13 @@ function ModelStock({ model }: { model: Model }): ReactElement {
   return (
     <Section
       title={t('models.stock')}
-      action={isTagged && model.counts.total > 0 && { label: t('models.showUnits'), onPress: () => navigation.push('Assets', { modelId: model.id }) }}>
+      action={
+        isTagged &&
+        model.counts.total > 0 && {
+          label: t('models.showUnits'),
+          onPress: () => navigation.push('Assets', { modelId: model.id }),
+        }
+      }>
       <RowGroup>
         {(isTagged ? ASSET_STATUSES : BULK_STATUSES).map(status => (
           <Row
@@ -95,7 +116,11 @@ function ModelStock({ model }: { model: Model }): ReactElement {
             title={t(`statuses.${status}`)}
             leading={<Tile {...STATUS_STYLES[status]} size={32} />}
             trailing={<Text variant="section">{formatNumber(model.counts[status])}</Text>}
-            onPress={isTagged && model.counts[status] > 0 ? () => navigation.push('Assets', { modelId: model.id, status }) : undefined}
+            onPress={
+              isTagged && model.counts[status] > 0
+                ? () => navigation.push('Assets', { modelId: model.id, status })
+                : undefined
+            }
           />
         ))}
       </RowGroup>

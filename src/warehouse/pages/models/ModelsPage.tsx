@@ -51,20 +51,38 @@ export function ModelsPage({ navigation }: ScreenProps<'Models'>): ReactElement 
   const chips = (
     <ChipRow>
       {FILTER_NAMES.map(name => (
-        <Chip key={name} label={t(`models.filters.${name}`)} isSelected={name === filterName} onPress={() => setFilterName(name)} />
+        <Chip
+          key={name}
+          label={t(`models.filters.${name}`)}
+          isSelected={name === filterName}
+          onPress={() => setFilterName(name)}
+        />
       ))}
     </ChipRow>
   );
   const emptyState = (
-    <EmptyState icon="albums-outline" title={t('models.empty.title')} message={t('models.empty.message')}>
+    <EmptyState
+      icon="albums-outline"
+      title={t('models.empty.title')}
+      message={t('models.empty.message')}>
       {canCreate && <Button label={t('models.empty.create')} onPress={openForm} />}
     </EmptyState>
   );
   return (
     <Page
       title={t('models.title')}
-      actions={[canCreate && { icon: 'add', label: t('models.new'), isPrimary: true, onPress: openForm }]}
-      headerContent={!hasNoModels && <SearchField value={search} onChange={setSearch} placeholder={t('models.searchPlaceholder')} />}>
+      actions={[
+        canCreate && { icon: 'add', label: t('models.new'), isPrimary: true, onPress: openForm },
+      ]}
+      headerContent={
+        !hasNoModels && (
+          <SearchField
+            value={search}
+            onChange={setSearch}
+            placeholder={t('models.searchPlaceholder')}
+          />
+        )
+      }>
       <QueryList
         query={query}
         header={!hasNoModels && chips}
@@ -92,7 +110,10 @@ function useColumns(): Column<Model>[] {
       weight: 1.8,
       render: model =>
         model.active ? (
-          <Pill tone="accent" label={t(`models.filters.${model.bulk_quantity === null ? 'tagged' : 'bulk'}`)} />
+          <Pill
+            tone="accent"
+            label={t(`models.filters.${model.bulk_quantity === null ? 'tagged' : 'bulk'}`)}
+          />
         ) : (
           <Pill label={t('models.inactive')} />
         ),
@@ -100,6 +121,11 @@ function useColumns(): Column<Model>[] {
     countColumn(t('models.fields.total'), 'total'),
     countColumn(t('statuses.warehouse'), 'warehouse'),
     countColumn(t('statuses.event'), 'event'),
-    { title: t('models.fields.day_rate'), weight: 1.6, isNumeric: true, render: model => formatMoney(model.day_rate) },
+    {
+      title: t('models.fields.day_rate'),
+      weight: 1.6,
+      isNumeric: true,
+      render: model => formatMoney(model.day_rate),
+    },
   ];
 }

@@ -24,7 +24,9 @@ export const assetFormSchema = z.object({
   nfc_uid: tagSchema,
 });
 
-export function toAssetFormValues(asset: Partial<Schema<'Asset'>>): z.input<typeof assetFormSchema> {
+export function toAssetFormValues(
+  asset: Partial<Schema<'Asset'>>
+): z.input<typeof assetFormSchema> {
   return {
     model: asset.model ?? '',
     // A blank name follows the model.

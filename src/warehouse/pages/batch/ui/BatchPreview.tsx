@@ -19,17 +19,30 @@ interface BatchPreviewProps {
 }
 
 /** Lists the batch's codes and addresses, or the collisions that block it. */
-export function BatchPreview({ preview: { items, duplicates }, onUseNextFreeNumber }: BatchPreviewProps): ReactElement {
+export function BatchPreview({
+  preview: { items, duplicates },
+  onUseNextFreeNumber,
+}: BatchPreviewProps): ReactElement {
   const { t } = useTranslation('assets');
   if (duplicates.length > 0) {
     return (
       <>
         <Notice tone="danger" message={t('batch.collisions', { count: duplicates.length })} />
-        <Button variant="outline" size="small" label={t('batch.useNextFree')} onPress={onUseNextFreeNumber} />
+        <Button
+          variant="outline"
+          size="small"
+          label={t('batch.useNextFree')}
+          onPress={onUseNextFreeNumber}
+        />
         <ExpandableRows
           items={duplicates}
           renderRow={({ code, asset_name }) => (
-            <Row key={code} title={code} subtitle={asset_name} trailing={<Pill tone="danger" label={t('batch.inUse')} />} />
+            <Row
+              key={code}
+              title={code}
+              subtitle={asset_name}
+              trailing={<Pill tone="danger" label={t('batch.inUse')} />}
+            />
           )}
         />
       </>
@@ -38,13 +51,21 @@ export function BatchPreview({ preview: { items, duplicates }, onUseNextFreeNumb
   return (
     <ExpandableRows
       items={items}
-      renderRow={({ code, dmx }) => <Row key={code} title={code} trailing={dmx && <Pill label={formatDmxAddress(dmx)} />} />}
+      renderRow={({ code, dmx }) => (
+        <Row key={code} title={code} trailing={dmx && <Pill label={formatDmxAddress(dmx)} />} />
+      )}
     />
   );
 }
 
 /** Shows the first rows and the last, which tells where the sequence ends. */
-function ExpandableRows<Item>({ items, renderRow }: { items: Item[]; renderRow: (item: Item) => ReactElement }): ReactElement {
+function ExpandableRows<Item>({
+  items,
+  renderRow,
+}: {
+  items: Item[];
+  renderRow: (item: Item) => ReactElement;
+}): ReactElement {
   const { t } = useTranslation('assets');
   const [leadingCount, setLeadingCount] = useState(INITIAL_ROW_COUNT);
   const hiddenCount = items.length - leadingCount - 1;
@@ -55,7 +76,12 @@ function ExpandableRows<Item>({ items, renderRow }: { items: Item[]; renderRow: 
     <RowGroup>
       {items.slice(0, leadingCount).map(renderRow)}
       <View>
-        <Button variant="link" size="small" label={t('batch.hiddenRows', { count: hiddenCount })} onPress={() => setLeadingCount(leadingCount + ROWS_PER_STEP)} />
+        <Button
+          variant="link"
+          size="small"
+          label={t('batch.hiddenRows', { count: hiddenCount })}
+          onPress={() => setLeadingCount(leadingCount + ROWS_PER_STEP)}
+        />
       </View>
       {items.slice(-1).map(renderRow)}
     </RowGroup>

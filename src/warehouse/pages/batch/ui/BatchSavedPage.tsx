@@ -15,10 +15,28 @@ export function BatchSavedPage({ assets }: { assets: Schema<'Asset'>[] }): React
   const assetIds = assets.map(asset => asset.id);
   const codeRange = [...new Set([assets[0]?.code, assets[assets.length - 1]?.code])].join(' – ');
   return (
-    <ScrollPage isClosable title={t('batch.title')} footer={<Button label={t('common:actions.done')} onPress={navigation.goBack} className="flex-1" />}>
-      <EmptyState icon="checkmark-circle-outline" title={t('batch.saved', { count: assets.length })} message={joinDetails(assets[0]?.model, codeRange)}>
-        <Button variant="outline" icon="print-outline" label={t('actions.printLabels')} onPress={() => navigation.navigate('Labels', { assetIds })} />
-        <Button variant="outline" icon="radio-outline" label={t('actions.writeTags')} onPress={() => navigation.navigate('WriteTags', { assetIds })} />
+    <ScrollPage
+      isClosable
+      title={t('batch.title')}
+      footer={
+        <Button label={t('common:actions.done')} onPress={navigation.goBack} className="flex-1" />
+      }>
+      <EmptyState
+        icon="checkmark-circle-outline"
+        title={t('batch.saved', { count: assets.length })}
+        message={joinDetails(assets[0]?.model, codeRange)}>
+        <Button
+          variant="outline"
+          icon="print-outline"
+          label={t('actions.printLabels')}
+          onPress={() => navigation.navigate('Labels', { assetIds })}
+        />
+        <Button
+          variant="outline"
+          icon="radio-outline"
+          label={t('actions.writeTags')}
+          onPress={() => navigation.navigate('WriteTags', { assetIds })}
+        />
       </EmptyState>
     </ScrollPage>
   );

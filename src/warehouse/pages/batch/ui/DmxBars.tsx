@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { type DimensionValue, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
-import { CHANNELS_PER_UNIVERSE, type DmxPatch, formatChannelRange, groupByUniverse } from '@/warehouse/helpers/dmx';
+import {
+  CHANNELS_PER_UNIVERSE,
+  type DmxPatch,
+  formatChannelRange,
+  groupByUniverse,
+} from '@/warehouse/helpers/dmx';
 
 const MAX_UNIVERSES = 6;
 /** A narrower fixture has no room for its channel range. */
@@ -33,10 +38,20 @@ export function DmxBars({ patches }: { patches: DmxPatch[] }): ReactElement {
             {group.patches.map((patch, index) => (
               <View
                 key={patch.address}
-                className={clsx('absolute h-full items-center justify-center', index % 2 === 0 ? 'bg-primary' : 'bg-primary/80')}
-                style={{ left: toPercentage(patch.address - 1), width: toPercentage(patch.footprint) }}>
+                className={clsx(
+                  'absolute h-full items-center justify-center',
+                  index % 2 === 0 ? 'bg-primary' : 'bg-primary/80'
+                )}
+                style={{
+                  left: toPercentage(patch.address - 1),
+                  width: toPercentage(patch.footprint),
+                }}>
                 {patch.footprint >= MIN_LABELED_FOOTPRINT && (
-                  <Text variant="pill" color="on-primary" numberOfLines={1} allowFontScaling={false}>
+                  <Text
+                    variant="pill"
+                    color="on-primary"
+                    numberOfLines={1}
+                    allowFontScaling={false}>
                     {formatChannelRange(patch)}
                   </Text>
                 )}

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { decimalSchema, integerSchema, optionalSchema, textSchema } from '@/components/form/fieldSchemas';
+import {
+  decimalSchema,
+  integerSchema,
+  optionalSchema,
+  textSchema,
+} from '@/components/form/fieldSchemas';
 import { photoSchema, type PhotoValue } from '@/components/photos/photoValue';
 import { formatDecimalInput } from '@/helpers/decimalInput';
 import { LIMITS } from '@/lib/api/generated/limits';
@@ -21,11 +26,16 @@ interface ModelFormValues {
   active: boolean;
 }
 
-export function createModelFormSchema(minorUnitDigits: number): z.ZodType<ModelDraft, ModelFormValues> {
+export function createModelFormSchema(
+  minorUnitDigits: number
+): z.ZodType<ModelDraft, ModelFormValues> {
   const amountSchema = optionalSchema(decimalSchema(minorUnitDigits));
   return z
     .custom<ModelFormValues>()
-    .transform(({ isBulk, ...values }) => ({ ...values, bulk_quantity: isBulk ? values.bulk_quantity : null }))
+    .transform(({ isBulk, ...values }) => ({
+      ...values,
+      bulk_quantity: isBulk ? values.bulk_quantity : null,
+    }))
     .pipe(
       z.object({
         name: textSchema(LIMITS.Name),
@@ -41,7 +51,10 @@ export function createModelFormSchema(minorUnitDigits: number): z.ZodType<ModelD
     );
 }
 
-export function toModelFormValues(model: Schema<'Model'> | undefined, locale: string): ModelFormValues {
+export function toModelFormValues(
+  model: Schema<'Model'> | undefined,
+  locale: string
+): ModelFormValues {
   return {
     name: model?.name ?? '',
     day_rate: formatDecimalInput(model?.day_rate, locale),
