@@ -11,6 +11,7 @@ use crate::database;
 use crate::live::Hub;
 use crate::mail::Mailer;
 use crate::media::PhotoProcessor;
+use crate::spreadsheet::FileTaskLimit;
 
 #[derive(Clone)]
 pub struct AppState {
@@ -22,6 +23,7 @@ pub struct AppState {
     pub write_locks: Arc<WriteLocks>,
     pub password_hasher: Arc<PasswordHasher>,
     pub photo_processor: Arc<PhotoProcessor>,
+    pub file_task_limit: FileTaskLimit,
     /// Cancelling it closes the sockets and stops the background tasks.
     pub shutdown: CancellationToken,
 }
@@ -38,6 +40,7 @@ impl AppState {
             write_locks: Arc::default(),
             password_hasher: Arc::default(),
             photo_processor: Arc::default(),
+            file_task_limit: FileTaskLimit::default(),
             pool,
             shutdown,
         })

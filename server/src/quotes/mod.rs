@@ -9,7 +9,7 @@ mod totals;
 
 use utoipa_axum::routes;
 
-pub use self::record::format_quote_number;
+pub use self::record::{QuoteStatus, format_quote_number};
 use crate::http::ApiRouter;
 
 pub fn router() -> ApiRouter {

@@ -1,0 +1,67 @@
+//! Finds the delimiter or sheet, and the header row, by the headers that are recognised.
+
+use std::cmp::Reverse;
+use std::ops::ControlFlow;
+
+use super::fields::{FieldHeaders, Mapping};
+use crate::error::{ApiError, ApiResult};
+use crate::problem;
+use crate::spreadsheet::{Row, Source, Spreadsheet};
+
+/// The number of filled rows, from the top, among which the header must be.
+const HEADER_SEARCH_ROWS: usize = 30;
+
+pub struct Header {
+    pub source: Source,
+    pub row: Row,
+    pub suggested_mapping: Mapping,
+}
+
+impl Header {
+    /// Searches the sheet `sheet_name`, or all sheets or delimiters if the file has no such sheet.
+    pub fn find(
+        spreadsheet: &mut Spreadsheet,
+        fields: &FieldHeaders,
+        sheet_name: Option<&str>,
+    ) -> ApiResult<Self> {
+        let sources = spreadsheet.list_sources();
+        let chosen_source = sheet_name.map(|name| Source::Sheet(name.to_owned()));
+        let sources = chosen_source
+            .filter(|source| sources.contains(source))
+            .map_or(sources, |one| vec![one]);
+        let mut candidates = Vec::new();
+        let mut first_error = None;
+        for source in sources {
+            let mut rows = Vec::new();
+            let result = spreadsheet.read_rows(&source, |row| {
+                rows.push(row);
+                let is_complete = rows.len() == HEADER_SEARCH_ROWS;
+                Ok(if is_complete { ControlFlow::Break(()) } else { ControlFlow::Continue(()) })
+            });
+            // A wrong delimiter can fail here. The right one fails again when its rows are read.
+            first_error = first_error.or(result.err());
+            candidates.extend(Self::find_among(rows, fields, &source));
+        }
+        candidates.into_iter().min_by_key(|header| Reverse(header.get_score())).ok_or_else(|| {
+            first_error.unwrap_or_else(|| ApiError::Invalid(problem!("import_file_empty")))
+        })
+    }
+
+    fn find_among(rows: Vec<Row>, fields: &FieldHeaders, source: &Source) -> Option<Self> {
+        let max_width = rows.iter().map(|row| row.list_filled_cells().count()).max()?;
+        let candidates = rows.into_iter().map(|row| Self {
+            source: source.clone(),
+            suggested_mapping: Mapping::suggest(fields, &row.cells),
+            row,
+        });
+        // One recognised cell can be a title or a value. Without two, the first wide row is taken.
+        candidates.min_by_key(|header| match header.get_score() {
+            (field_count @ 2.., _) => Reverse((field_count, true)),
+            (_, width) => Reverse((0, width * 2 > max_width)),
+        })
+    }
+
+    fn get_score(&self) -> (usize, usize) {
+        (self.suggested_mapping.count_fields(), self.row.list_filled_cells().count())
+    }
+}
