@@ -245,8 +245,8 @@ word_deleted:
   es: "Eliminado"
 word_dispatched:
   en: "Dispatched"
-  pt-BR: "Despachado"
-  es: "Despachado"
+  pt-BR: "Saída"
+  es: "Salida"
 word_draft:
   en: "Draft"
   pt-BR: "Rascunho"
@@ -317,8 +317,8 @@ word_receivable:
   es: "Por cobrar"
 word_returned:
   en: "Returned"
-  pt-BR: "Devolvido"
-  es: "Devuelto"
+  pt-BR: "Retorno"
+  es: "Devolución"
 word_rfid:
   en: "RFID"
   pt-BR: "RFID"
@@ -330,7 +330,7 @@ word_sent:
 word_tag_written:
   en: "Tag written"
   pt-BR: "Tag gravada"
-  es: "Etiqueta grabada"
+  es: "Tag grabado"
 word_tagged:
   en: "Individual"
   pt-BR: "Individual"

@@ -6,7 +6,7 @@ import_ambiguous_number:
 import_case_exists:
   en: "This case is already in Gearcall. Clear this cell, and pack the item by scanning it after the import."
   pt-BR: "Este case já está no Gearcall. Limpe esta célula e embale o item pela leitura depois da importação."
-  es: "Este case ya está en Gearcall. Vacía esta celda y guarda el artículo escaneándolo después de importar."
+  es: "Este case ya está en Gearcall. Vacía esta celda y guarda el equipo escaneándolo después de importar."
 import_case_not_in_file:
   en: "No row of this file has the code %{code}. Add a row for the case, or clear this cell."
   pt-BR: "Nenhuma linha deste arquivo tem o código %{code}. Adicione uma linha para o case ou limpe esta célula."
@@ -62,7 +62,7 @@ import_model_detail_differs:
 import_model_is_tagged:
   en: "%{name} is already in Gearcall as a model with individual assets. Use another name, or remove the quantity."
   pt-BR: "%{name} já está no Gearcall como modelo com itens individuais. Use outro nome ou remova a quantidade."
-  es: "%{name} ya está en Gearcall como modelo con artículos individuales. Usa otro nombre o quita la cantidad."
+  es: "%{name} ya está en Gearcall como modelo con equipos individuales. Usa otro nombre o quita la cantidad."
 import_model_mixed_tracking:
   en: "%{name} has both individual rows and rows with only a quantity. Use one way for each model."
   pt-BR: "%{name} tem linhas individuais e linhas só com quantidade. Use uma única forma por modelo."
@@ -90,11 +90,11 @@ import_not_whole_number:
 import_quantity_exceeds_rows:
   en: "The quantity is %{quantity}, but this model has fewer rows. Give each individual item its own row, or track the model by quantity."
   pt-BR: "A quantidade é %{quantity}, mas este modelo tem menos linhas. Use uma linha para cada item individual ou controle o modelo por quantidade."
-  es: "La cantidad es %{quantity}, pero este modelo tiene menos filas. Usa una fila por artículo individual o controla el modelo por cantidad."
+  es: "La cantidad es %{quantity}, pero este modelo tiene menos filas. Usa una fila por equipo individual o controla el modelo por cantidad."
 import_quantity_with_code:
   en: "A row with a code, serial number or tag is one item, so its quantity must be 1. To count the model by quantity, clear those cells."
   pt-BR: "Uma linha com código, número de série ou tag é um único item, então a quantidade deve ser 1. Para contar o modelo por quantidade, limpe essas células."
-  es: "Una fila con código, número de serie o etiqueta es un solo artículo, así que la cantidad debe ser 1. Para contar el modelo por cantidad, vacía esas celdas."
+  es: "Una fila con código, número de serie o tag es un solo equipo, así que la cantidad debe ser 1. Para contar el modelo por cantidad, vacía esas celdas."
 import_too_many_columns:
   en: "A file can have at most %{limit} columns."
   pt-BR: "O arquivo pode ter no máximo %{limit} colunas."
@@ -122,11 +122,11 @@ import_unreadable_workbook:
 import_value_repeated:
   en: "Row %{row} has the same value. Each item needs its own."
   pt-BR: "A linha %{row} tem o mesmo valor. Cada item precisa do seu."
-  es: "La fila %{row} tiene el mismo valor. Cada artículo necesita el suyo."
+  es: "La fila %{row} tiene el mismo valor. Cada equipo necesita el suyo."
 import_value_taken:
   en: "This already belongs to %{code} (%{name}), which is another item."
   pt-BR: "Isto já pertence a %{code} (%{name}), que é outro item."
-  es: "Esto ya pertenece a %{code} (%{name}), que es otro artículo."
+  es: "Esto ya pertenece a %{code} (%{name}), que es otro equipo."
 import_workbook_too_large:
   en: "This workbook expands to more than %{limit} MB. Save the sheet as “CSV UTF-8”, or split it."
   pt-BR: "Esta planilha ocupa mais de %{limit} MB ao ser aberta. Salve a aba como “CSV UTF-8” ou divida-a."

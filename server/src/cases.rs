@@ -15,9 +15,9 @@ use crate::problem;
 use crate::values::ensure_max_items;
 
 /// The number of cases that can enclose an asset.
-const MAX_CASE_DEPTH: usize = 5;
+pub const MAX_CASE_DEPTH: usize = 5;
 /// Counted at every depth of the outermost case.
-const MAX_CASE_CONTENTS: usize = 2000;
+pub const MAX_CASE_CONTENTS: usize = 2000;
 
 pub fn router() -> ApiRouter {
     ApiRouter::new()

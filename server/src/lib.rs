@@ -33,7 +33,6 @@ pub mod operations;
 pub mod pick_lists;
 pub mod portals;
 pub mod quotes;
-pub mod quotes;
 pub mod reports;
 pub mod search;
 pub mod spreadsheet;

@@ -14,7 +14,7 @@ use crate::error::ApiResult;
 use crate::events::EventStatus;
 use crate::http::{ApiRouter, Json, Query};
 use crate::quotes::QuoteStatus;
-use crate::values::Name;
+use crate::values::ShortText;
 
 const RESULTS_PER_KIND: usize = 8;
 /// The extra row shows that more results exist.
@@ -28,7 +28,7 @@ pub fn router() -> ApiRouter {
 #[into_params(parameter_in = Query)]
 struct SearchFilter {
     /// Ignores case and accents. An asset is also found by its whole EPC, NFC UID or label link.
-    search: Name,
+    search: ShortText,
 }
 
 #[derive(Serialize, ToSchema)]

@@ -48,20 +48,25 @@ impl Header {
     }
 
     fn find_among(rows: Vec<Row>, fields: &FieldHeaders, source: &Source) -> Option<Self> {
-        let max_width = rows.iter().map(|row| row.list_filled_cells().count()).max()?;
+        let mut widths: Vec<_> = rows.iter().map(|row| row.list_filled_cells().count()).collect();
+        widths.sort_unstable();
+        let median_width = *widths.get(widths.len().checked_sub(1)? / 2)?;
         let candidates = rows.into_iter().map(|row| Self {
             source: source.clone(),
             suggested_mapping: Mapping::suggest(fields, &row.cells),
             row,
         });
-        // One recognised cell can be a title or a value. Without two, the first wide row is taken.
+        // Without recognised headers, the first row that is wider than a title is taken.
         candidates.min_by_key(|header| match header.get_score() {
-            (field_count @ 2.., _) => Reverse((field_count, true)),
-            (_, width) => Reverse((0, width * 2 > max_width)),
+            (0, width) => Reverse((0, width * 2 > median_width)),
+            (field_count, _) => Reverse((field_count, true)),
         })
     }
 
+    /// Returns the numbers of recognised and of filled cells. A single recognised cell does not
+    /// count, because it can be a title or a value.
     fn get_score(&self) -> (usize, usize) {
-        (self.suggested_mapping.count_fields(), self.row.list_filled_cells().count())
+        let field_count = self.suggested_mapping.count_fields();
+        (if field_count > 1 { field_count } else { 0 }, self.row.list_filled_cells().count())
     }
 }

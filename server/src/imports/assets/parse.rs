@@ -7,6 +7,7 @@ use uuid::Uuid;
 use super::models::ModelDetails;
 use super::{AssetRecord, AssetRecords, RowReference, TAG_FIELDS};
 use crate::assets::{AssetStatus, DmxPatch, build_code_key};
+use crate::cases::{MAX_CASE_CONTENTS, MAX_CASE_DEPTH};
 use crate::imports::PREVIEW_ROW_COUNT;
 use crate::imports::fields::{ASSET_FIELDS, FieldHeaders, ImportField};
 use crate::imports::file::Records;
@@ -14,8 +15,6 @@ use crate::imports::row::{Choices, ErrorList, RowReader};
 use crate::models::BulkQuantity;
 use crate::translate;
 use crate::values::{LongText, Name};
-
-const MAX_CASE_DEPTH: i32 = 5;
 
 #[derive(Clone, Copy, PartialEq)]
 enum Tracking {
@@ -113,7 +112,7 @@ impl Records for AssetRecords {
             }
         }
         self.link_cases(errors);
-        self.measure_case_depths(errors);
+        self.check_case_limits(errors);
     }
 }
 
@@ -211,16 +210,25 @@ impl AssetRecords {
     }
 
     /// A cycle has no outermost case, so it exceeds the depth limit too.
-    fn measure_case_depths(&mut self, errors: &mut ErrorList) {
-        let max_depth = MAX_CASE_DEPTH as usize;
+    fn check_case_limits(&mut self, errors: &mut ErrorList) {
+        let mut content_counts = vec![0; self.assets.len()];
         for index in 0..self.assets.len() {
             let get_case_index = |index: &usize| self.assets[*index].case_index;
-            let cases = std::iter::successors(get_case_index(&index), get_case_index);
-            let depth = cases.take(max_depth + 1).count();
-            self.assets[index].case_depth = depth;
-            if depth > max_depth {
-                let message = translate!("import_case_too_deep", limit = max_depth);
-                errors.add_for_cell(self.assets[index].row, ImportField::CaseCode, message);
+            let case_indexes: Vec<_> =
+                std::iter::successors(get_case_index(&index), get_case_index)
+                    .take(MAX_CASE_DEPTH + 1)
+                    .collect();
+            let asset = &mut self.assets[index];
+            asset.case_depth = case_indexes.len();
+            if asset.case_depth > MAX_CASE_DEPTH {
+                let message = translate!("import_case_too_deep", limit = MAX_CASE_DEPTH);
+                errors.add_for_cell(asset.row, ImportField::CaseCode, message);
+            } else if let Some(&outermost_index) = case_indexes.last() {
+                content_counts[outermost_index] += 1;
+                if content_counts[outermost_index] > MAX_CASE_CONTENTS {
+                    let message = translate!("case_too_full", limit = MAX_CASE_CONTENTS);
+                    errors.add_for_cell(asset.row, ImportField::CaseCode, message);
+                }
             }
         }
     }

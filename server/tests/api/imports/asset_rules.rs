@@ -116,7 +116,7 @@ async fn import_keeps_the_price_of_an_existing_model(pool: PgPool) {
 #[sqlx::test]
 async fn import_packs_contents_into_a_case_that_comes_in_a_later_chunk(pool: PgPool) {
     let (_app, admin) = start(pool).await;
-    let contents: String = (0..2_001).map(|number| format!("P-{number},Par,C-1\n")).collect();
+    let contents: String = (0..2_000).map(|number| format!("P-{number},Par,C-1\n")).collect();
 
     admin.import_assets(format!("code,name,packed in\n{contents}C-1,Case,\n")).await;
 

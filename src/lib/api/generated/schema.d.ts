@@ -1031,6 +1031,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/exports/{dataset}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Returns a dataset as a file. `finance` needs the permission `read_finance`, and the others
+         *     `administer`.
+         */
+        get: operations["export_dataset"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/finance/entries": {
         parameters: {
             query?: never;
@@ -1145,6 +1165,97 @@ export interface paths {
         get: operations["get_health"];
         put?: never;
         post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/imports/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Returns how far the import with this `import_id` is, or 404 before it has saved any record.
+         *     Only the import's own response shows that it was committed.
+         */
+        get: operations["get_import_progress"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/imports/assets": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Adds the assets, models and folders of the file in the body. A file with errors answers 422
+         *     `import_has_errors`, with `details.errors` as in the preview.
+         */
+        post: operations["import_assets"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/imports/assets/preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Reads the file in the body as assets, and saves nothing. */
+        post: operations["preview_asset_import"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/imports/clients": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Adds the clients of the file in the body. Errors answer as for assets. */
+        post: operations["import_clients"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/imports/clients/preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Reads the file in the body as clients, and saves nothing. */
+        post: operations["preview_client_import"];
         delete?: never;
         options?: never;
         head?: never;
@@ -1522,6 +1633,77 @@ export interface paths {
         put?: never;
         /** Marks the quote as a draft, sent or lost. An approved quote's event must be cancelled first. */
         post: operations["set_quote_status"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reports/losses": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Covers the events that start in the period. */
+        get: operations["get_loss_report"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reports/revenue": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * An entry of an event counts on the day that the event starts, so that a job's revenue and cost
+         *     fall in one month. Any other entry counts on its due date.
+         */
+        get: operations["get_revenue_report"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reports/utilisation": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A unit is booked from its event's start until the event's end, or its return if that is earlier. */
+        get: operations["get_utilisation_report"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/search": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Returns up to 8 results of each kind. */
+        get: operations["search_records"];
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -2259,6 +2441,8 @@ export interface components {
             /** Format: date */
             date: string;
         };
+        /** @enum {string} */
+        DecimalSeparator: "point" | "comma";
         DeleteAccountInput: {
             current_password: string;
         };
@@ -2350,6 +2534,14 @@ export interface components {
             start_at: components["schemas"]["Timestamp"];
             venue?: components["schemas"]["ShortText"];
         };
+        EventLosses: components["schemas"]["LossFigures"] & {
+            client_name: string;
+            /** Format: uuid */
+            event_id: string;
+            name: string;
+            /** Format: date-time */
+            start_at: string;
+        };
         /** @enum {string} */
         EventStatus: "planned" | "dispatched" | "live" | "returned" | "closed" | "cancelled";
         FinanceEntry: {
@@ -2433,6 +2625,152 @@ export interface components {
         };
         /** @description An EPC, TID or NFC UID. Colons and spaces are dropped, and the digits are stored in upper case. */
         HexTag: string;
+        ImportColumn: {
+            field: components["schemas"]["ImportField"] | null;
+            /** @description The header, or the column's letter if it has none. */
+            header: string;
+            /** @description The first value below the header. */
+            sample: string;
+        };
+        ImportedAssetRow: {
+            /**
+             * Format: int32
+             * @description Set for a model that is counted by quantity.
+             */
+            bulk_quantity: number | null;
+            code: string | null;
+            day_rate: components["schemas"]["Money"] | null;
+            /** @description The names from the top-level folder down. */
+            folder_path: string[];
+            /** @description The company already has this asset or, for a row that is no asset, this model. */
+            is_existing: boolean;
+            model: string;
+            name: string;
+            /** Format: int32 */
+            row: number;
+            serial: string | null;
+        };
+        ImportedClientRow: {
+            active: boolean;
+            address: components["schemas"]["LongText"];
+            city: components["schemas"]["ShortText"];
+            email: components["schemas"]["Email"] | null;
+            /** @description The company already has this client. */
+            is_existing: boolean;
+            kind: components["schemas"]["ClientKind"];
+            name: components["schemas"]["Name"];
+            notes: components["schemas"]["LongText"];
+            phone: components["schemas"]["ShortText"];
+            /** Format: int32 */
+            row: number;
+            tax_id: components["schemas"]["ShortText"];
+        };
+        ImportError: {
+            /** @description The header of the column. */
+            column: string | null;
+            message: string;
+            /**
+             * Format: int32
+             * @description The row's number in the file. `null` for an error in the mapping.
+             */
+            row: number | null;
+        };
+        /** @enum {string} */
+        ImportField: "code" | "name" | "model" | "folder" | "serial" | "tracking" | "quantity" | "day_rate" | "replacement_value" | "weight_kg" | "watts" | "model_active" | "shelf_location" | "status" | "status_note" | "rfid_epc" | "rfid_tid" | "nfc_uid" | "dmx_universe" | "dmx_address" | "dmx_footprint" | "is_case" | "case_code" | "kind" | "tax_id" | "email" | "phone" | "address" | "city" | "notes" | "active";
+        ImportFieldOption: {
+            field: components["schemas"]["ImportField"];
+            label: string;
+        };
+        /** @description How the file was read. */
+        ImportLayout: {
+            column_mapping: components["schemas"]["ImportColumn"][];
+            decimal_separator: components["schemas"]["DecimalSeparator"] | null;
+            /** @description The fields that a column can be mapped to. */
+            fields: components["schemas"]["ImportFieldOption"][];
+            has_ambiguous_numbers: boolean;
+            /** Format: int32 */
+            header_row: number;
+            /** @description The filled rows below the header, without repeated headers and totals. */
+            row_count: number;
+            sheet: string | null;
+            /** @description Empty for a CSV file. */
+            sheet_names: string[];
+        };
+        ImportPreview_ImportedAssetRow: components["schemas"]["ImportLayout"] & {
+            error_count: number;
+            /** @description The first 100 errors, by row. */
+            errors: components["schemas"]["ImportError"][];
+            /** @description The first 20 valid rows. */
+            rows: {
+                /**
+                 * Format: int32
+                 * @description Set for a model that is counted by quantity.
+                 */
+                bulk_quantity: number | null;
+                code: string | null;
+                day_rate: components["schemas"]["Money"] | null;
+                /** @description The names from the top-level folder down. */
+                folder_path: string[];
+                /** @description The company already has this asset or, for a row that is no asset, this model. */
+                is_existing: boolean;
+                model: string;
+                name: string;
+                /** Format: int32 */
+                row: number;
+                serial: string | null;
+            }[];
+            totals: components["schemas"]["ImportTotals"];
+        };
+        ImportPreview_ImportedClientRow: components["schemas"]["ImportLayout"] & {
+            error_count: number;
+            /** @description The first 100 errors, by row. */
+            errors: components["schemas"]["ImportError"][];
+            /** @description The first 20 valid rows. */
+            rows: {
+                active: boolean;
+                address: components["schemas"]["LongText"];
+                city: components["schemas"]["ShortText"];
+                email: components["schemas"]["Email"] | null;
+                /** @description The company already has this client. */
+                is_existing: boolean;
+                kind: components["schemas"]["ClientKind"];
+                name: components["schemas"]["Name"];
+                notes: components["schemas"]["LongText"];
+                phone: components["schemas"]["ShortText"];
+                /** Format: int32 */
+                row: number;
+                tax_id: components["schemas"]["ShortText"];
+            }[];
+            totals: components["schemas"]["ImportTotals"];
+        };
+        ImportProgress: {
+            /** Format: int32 */
+            saved_count: number;
+            /** Format: int32 */
+            total_count: number;
+        };
+        ImportResult: {
+            /** Format: int64 */
+            revision: number;
+            totals: components["schemas"]["ImportTotals"];
+        };
+        ImportTotals: {
+            /** @description The assets or clients that the company already has. They are not changed. */
+            existing_count: number;
+            /** @description These keep their prices and quantities. */
+            existing_model_count: number;
+            /** @description The new assets whose rows have no code. */
+            generated_code_count: number;
+            /**
+             * Format: int64
+             * @description The units of the new models that are counted by quantity.
+             */
+            new_bulk_quantity: number;
+            /** @description The assets or clients that are added. */
+            new_count: number;
+            new_folder_count: number;
+            new_model_count: number;
+        };
         Invite: {
             email: string;
             /** Format: date-time */
@@ -2470,12 +2808,38 @@ export interface components {
             user: components["schemas"]["User"];
         };
         LongText: string;
+        LossFigures: {
+            /**
+             * Format: int64
+             * @description Units that went from the event to maintenance.
+             */
+            damaged_count: number;
+            /**
+             * Format: int64
+             * @description Units that were marked as lost at the event and have not been found.
+             */
+            lost_count: number;
+            /**
+             * Format: int64
+             * @description Units that are still out after the event was returned.
+             */
+            missing_count: number;
+            /** @description The replacement value of the lost and missing units whose model has one. */
+            value: components["schemas"]["Money"];
+        };
         LossInput: {
             asset_ids?: string[];
             /** @description Every missing asset that is not flagged as moved. */
             includes_all_assets?: boolean;
             /** @description Bulk models whose shortfall is deducted from the stock. */
             model_ids?: string[];
+        };
+        LossReport: {
+            /** @description The events with an affected unit. */
+            event_count: number;
+            /** @description The 50 events with the most affected units. */
+            events: components["schemas"]["EventLosses"][];
+            total: components["schemas"]["LossFigures"];
         };
         LossResult: {
             lost_asset_count: number;
@@ -2550,6 +2914,20 @@ export interface components {
             model_id: string;
             /** Format: int32 */
             quantity: number;
+        };
+        ModelUtilisation: {
+            /** Format: int64 */
+            event_count: number;
+            model: string;
+            /** Format: uuid */
+            model_id: string;
+            /**
+             * Format: int64
+             * @description The units owned now, without lost ones.
+             */
+            unit_count: number;
+            /** @description The time for which units were booked, as a share of `unit_count` times the period. */
+            utilisation_percent: string;
         };
         /**
          * @description An amount as a decimal string. A response has exactly the currency's minor-unit digits.
@@ -3398,6 +3776,28 @@ export interface components {
             /** Format: int64 */
             revision: number;
         };
+        RevenueFigures: {
+            /** @description The sum of payables, paid or not. */
+            cost: components["schemas"]["Money"];
+            /** @description Revenue minus cost. It can be negative. */
+            margin: components["schemas"]["Money"];
+            /** @description `null` without revenue. */
+            margin_percent: string | null;
+            /** @description The sum of receivables, paid or not. */
+            revenue: components["schemas"]["Money"];
+        };
+        RevenueMonth: components["schemas"]["RevenueFigures"] & {
+            /**
+             * Format: date
+             * @description The month's first day.
+             */
+            month: string;
+        };
+        RevenueReport: {
+            /** @description Every month that the period touches, in order. */
+            months: components["schemas"]["RevenueMonth"][];
+            total: components["schemas"]["RevenueFigures"];
+        };
         RfidTagInput: {
             rfid_epc: components["schemas"]["HexTag"] | null;
             rfid_tid?: components["schemas"]["HexTag"] | null;
@@ -3434,6 +3834,58 @@ export interface components {
         ScanResolution: "swap" | "add" | "count" | "transfer" | "return_from_event" | "found" | "assign";
         /** @enum {string} */
         ScanSource: "rfid" | "nfc" | "qr" | "manual";
+        SearchGroup_AssetMatch: {
+            has_more: boolean;
+            items: {
+                code: string;
+                /** Format: uuid */
+                id: string;
+                name: string;
+                status: components["schemas"]["AssetStatus"];
+            }[];
+        };
+        SearchGroup_ClientMatch: {
+            has_more: boolean;
+            items: {
+                city: string;
+                /** Format: uuid */
+                id: string;
+                kind: components["schemas"]["ClientKind"];
+                name: string;
+            }[];
+        };
+        SearchGroup_EventMatch: {
+            has_more: boolean;
+            items: {
+                client_name: string;
+                /** Format: uuid */
+                id: string;
+                name: string;
+                /** Format: date-time */
+                start_at: string;
+                status: components["schemas"]["EventStatus"];
+            }[];
+        };
+        SearchGroup_QuoteMatch: {
+            has_more: boolean;
+            items: {
+                client_name: string;
+                /** Format: uuid */
+                id: string;
+                name: string;
+                /** Format: int32 */
+                number: number;
+                /** Format: date */
+                start_date: string;
+                status: components["schemas"]["QuoteStatus"];
+            }[];
+        };
+        SearchResults: {
+            assets: components["schemas"]["SearchGroup_AssetMatch"];
+            clients: components["schemas"]["SearchGroup_ClientMatch"];
+            events: components["schemas"]["SearchGroup_EventMatch"];
+            quotes: components["schemas"]["SearchGroup_QuoteMatch"];
+        };
         /** @description A random token. The database stores only its hash. */
         Secret: string;
         ShortText: string;
@@ -3573,6 +4025,16 @@ export interface components {
             /** Format: uuid */
             id: string;
             name: string;
+        };
+        UtilisationReport: {
+            /** @description The mean over the models. `null` without models. */
+            average_percent: string | null;
+            /** @description Those of them that no event booked in the period. */
+            idle_model_count: number;
+            /** @description The models that have units. */
+            model_count: number;
+            /** @description The first 50 models in the requested order. */
+            models: components["schemas"]["ModelUtilisation"][];
         };
         Vehicle: {
             active: boolean;
@@ -6101,6 +6563,42 @@ export interface operations {
             };
         };
     };
+    export_dataset: {
+        parameters: {
+            query: {
+                /** @description The last day, included. */
+                end_date?: components["schemas"]["CalendarDate"];
+                format: "csv" | "xlsx";
+                /** @description The first day of history, of quotes by start date, or of finance by due date. */
+                start_date?: components["schemas"]["CalendarDate"];
+            };
+            header?: never;
+            path: {
+                dataset: "assets" | "history" | "clients" | "quotes" | "quote_lines" | "finance" | "asset_template" | "client_template";
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/octet-stream": string;
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
     list_finance_entries: {
         parameters: {
             query?: {
@@ -6473,6 +6971,212 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Health"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_import_progress: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportProgress"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    import_assets: {
+        parameters: {
+            query?: {
+                /** @description Decides numbers such as `1.250`. Defaults to what the file's other numbers show. */
+                decimal_separator?: "point" | "comma";
+                /** @description An id that the caller makes, to follow the import at `GET /imports/{id}`. */
+                import_id?: string;
+                /**
+                 * @description The `ImportField` of each column in order, separated by commas and empty for a column that
+                 *     is not imported, as in `code,,name`. Defaults to the suggested mapping.
+                 */
+                mapping?: string;
+                /** @description The name of a workbook's sheet. Defaults to the one with the most recognised headers. */
+                sheet?: components["schemas"]["ShortText"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/octet-stream": string;
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportResult"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    preview_asset_import: {
+        parameters: {
+            query?: {
+                /** @description Decides numbers such as `1.250`. Defaults to what the file's other numbers show. */
+                decimal_separator?: "point" | "comma";
+                /** @description An id that the caller makes, to follow the import at `GET /imports/{id}`. */
+                import_id?: string;
+                /**
+                 * @description The `ImportField` of each column in order, separated by commas and empty for a column that
+                 *     is not imported, as in `code,,name`. Defaults to the suggested mapping.
+                 */
+                mapping?: string;
+                /** @description The name of a workbook's sheet. Defaults to the one with the most recognised headers. */
+                sheet?: components["schemas"]["ShortText"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/octet-stream": string;
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportPreview_ImportedAssetRow"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    import_clients: {
+        parameters: {
+            query?: {
+                /** @description Decides numbers such as `1.250`. Defaults to what the file's other numbers show. */
+                decimal_separator?: "point" | "comma";
+                /** @description An id that the caller makes, to follow the import at `GET /imports/{id}`. */
+                import_id?: string;
+                /**
+                 * @description The `ImportField` of each column in order, separated by commas and empty for a column that
+                 *     is not imported, as in `code,,name`. Defaults to the suggested mapping.
+                 */
+                mapping?: string;
+                /** @description The name of a workbook's sheet. Defaults to the one with the most recognised headers. */
+                sheet?: components["schemas"]["ShortText"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/octet-stream": string;
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportResult"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    preview_client_import: {
+        parameters: {
+            query?: {
+                /** @description Decides numbers such as `1.250`. Defaults to what the file's other numbers show. */
+                decimal_separator?: "point" | "comma";
+                /** @description An id that the caller makes, to follow the import at `GET /imports/{id}`. */
+                import_id?: string;
+                /**
+                 * @description The `ImportField` of each column in order, separated by commas and empty for a column that
+                 *     is not imported, as in `code,,name`. Defaults to the suggested mapping.
+                 */
+                mapping?: string;
+                /** @description The name of a workbook's sheet. Defaults to the one with the most recognised headers. */
+                sheet?: components["schemas"]["ShortText"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/octet-stream": string;
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportPreview_ImportedClientRow"];
                 };
             };
             /** @description The request was rejected or failed. */
@@ -7466,6 +8170,134 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Quote"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_loss_report: {
+        parameters: {
+            query: {
+                /** @description Included. */
+                end_date: components["schemas"]["CalendarDate"];
+                start_date: components["schemas"]["CalendarDate"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LossReport"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_revenue_report: {
+        parameters: {
+            query: {
+                /** @description Included. */
+                end_date: components["schemas"]["CalendarDate"];
+                start_date: components["schemas"]["CalendarDate"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RevenueReport"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    get_utilisation_report: {
+        parameters: {
+            query: {
+                /** @description Included. */
+                end_date: components["schemas"]["CalendarDate"];
+                order?: "most_used" | "least_used";
+                start_date: components["schemas"]["CalendarDate"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UtilisationReport"];
+                };
+            };
+            /** @description The request was rejected or failed. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Problem"];
+                };
+            };
+        };
+    };
+    search_records: {
+        parameters: {
+            query: {
+                /** @description Ignores case and accents. An asset is also found by its whole EPC, NFC UID or label link. */
+                search: components["schemas"]["ShortText"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SearchResults"];
                 };
             };
             /** @description The request was rejected or failed. */
