@@ -8,11 +8,15 @@ import { StaffPage } from '@/events/pages/crew/StaffPage';
 import { EventFormPage } from '@/events/pages/event/EventFormPage';
 import { EventsPage } from '@/events/pages/events/EventsPage';
 import { CheckSessionPage } from '@/checks/pages/session/CheckSessionPage';
+import { FinanceEntryPage } from '@/finance/pages/FinanceEntryPage';
+import { FinancePage } from '@/finance/pages/FinancePage';
 import { HomePage } from '@/home/pages/HomePage';
 import { MorePage } from '@/home/pages/MorePage';
 import { ClientFormPage } from '@/sales/pages/clients/ClientFormPage';
 import { ClientPage } from '@/sales/pages/clients/ClientPage';
 import { ClientsPage } from '@/sales/pages/clients/ClientsPage';
+import { QuotePage } from '@/sales/pages/quotes/QuotePage';
+import { QuotesPage } from '@/sales/pages/quotes/QuotesPage';
 import { PendingOperationsPage } from '@/sync/pages/PendingOperationsPage';
 import { AssetFormPage } from '@/warehouse/pages/asset/AssetFormPage';
 import { BatchRegisterPage } from '@/warehouse/pages/batch/BatchRegisterPage';
@@ -35,6 +39,8 @@ export const WORKSPACE_SCREENS: Screens = {
   EventCrew: EventCrewPage,
   EventForm: EventFormPage,
   Events: EventsPage,
+  Finance: FinancePage,
+  FinanceEntry: FinanceEntryPage,
   Fleet: FleetPage,
   Home: HomePage,
   Model: ModelPage,
@@ -43,5 +49,7 @@ export const WORKSPACE_SCREENS: Screens = {
   More: MorePage,
   Staff: StaffPage,
   PendingOperations: PendingOperationsPage,
+  Quote: QuotePage,
+  Quotes: QuotesPage,
   Users: UsersPage,
 };

@@ -47,5 +47,5 @@ test('a sub-hired quantity above the quantity is invalid', () => {
 test('a service line requires a description', () => {
   const line = createLine({ days: 1 });
 
-  expect(listInvalidFields(createLineSchema(line, 2), toLineValues(line))).toEqual(['description']);
+  expect(listInvalidFields(createLineSchema(line, 2), toLineValues(line))).toEqual(['title']);
 });

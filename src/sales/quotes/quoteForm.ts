@@ -15,7 +15,7 @@ import { i18n } from '@/i18n/i18n';
 import { LIMITS } from '@/lib/api/generated/limits';
 import type { Schema } from '@/lib/api/types';
 
-import { countQuoteDays, type DraftLine, isServiceLine } from './quoteLines';
+import { countQuoteDays, type DraftLine, getLineTitle, isServiceLine } from './quoteLines';
 import { PERCENT_FRACTION_DIGITS, type QuoteAmounts } from './quoteText';
 import { calculateQuoteTotals } from './quoteTotals';
 
@@ -99,7 +99,7 @@ export function calculateAmounts(
 }
 
 export type LineValues = Record<
-  'description' | 'qty' | 'days' | 'unit_price' | 'sub_hired_qty' | 'supplier',
+  'title' | 'qty' | 'days' | 'unit_price' | 'sub_hired_qty' | 'supplier',
   string
 >;
 
@@ -108,9 +108,10 @@ export function createLineSchema(
   line: DraftLine,
   minorUnitDigits: number
 ): z.ZodType<DraftLine, LineValues> {
+  const isService = isServiceLine(line);
   return z
     .object({
-      description: textSchema({ ...LIMITS.ShortText, min: isServiceLine(line) ? 1 : 0 }),
+      title: textSchema(isService ? { ...LIMITS.ShortText, min: 1 } : LIMITS.Name),
       qty: integerSchema(LIMITS.QuoteQuantity),
       days: integerSchema(LIMITS.QuoteDayCount),
       unit_price: decimalSchema(minorUnitDigits),
@@ -123,12 +124,16 @@ export function createLineSchema(
       path: ['sub_hired_qty'],
       error: () => i18n.t('quotes:line.subHireTooLarge'),
     })
-    .transform(fields => ({ ...line, ...fields }));
+    .transform(({ title, ...fields }) => ({
+      ...line,
+      ...fields,
+      ...(isService ? { description: title } : { model: title }),
+    }));
 }
 
 export function toLineValues(line: DraftLine): LineValues {
   return {
-    description: line.description,
+    title: getLineTitle(line),
     qty: String(line.qty),
     days: String(line.days),
     unit_price: formatDecimalInput(line.unit_price, i18n.language),

@@ -1,4 +1,4 @@
-import { adjustLineDays, calculateLineStock, createLine } from './quoteLines';
+import { adjustLineDays, calculateLineStock, createLine, linkModelByName } from './quoteLines';
 
 function createParLine(fields) {
   return createLine({ model_id: 'par', model: 'Par', days: 1, ...fields });
@@ -50,4 +50,10 @@ test('new dates change the days only of lines that charged the whole period', ()
   });
 
   expect(adjustedLines.map(line => line.days)).toEqual([5, 1]);
+});
+
+test('a typed model name is linked to the existing model, ignoring case and accents', () => {
+  const availability = new Map([['par', { model_id: 'par', model: 'Par' }]]);
+
+  expect(linkModelByName(createLine({ model: 'PÁR', days: 1 }), availability).model_id).toBe('par');
 });

@@ -1,3 +1,4 @@
+import { normalizeText } from '@/helpers/text';
 import { countDaysBetween } from '@/helpers/zonedTime';
 import type { Schema } from '@/lib/api/types';
 
@@ -39,6 +40,22 @@ export function createLine(fields: Partial<DraftLine> & Pick<DraftLine, 'days'>)
     supplier: '',
     ...fields,
   };
+}
+
+export function createModelLine(model: Schema<'Model'>, days: number): DraftLine {
+  return createLine({ model_id: model.id, model: model.name, days, unit_price: model.day_rate });
+}
+
+/** A typed name can be that of an existing model, which the server would use on saving. */
+export function linkModelByName(line: DraftLine, availability?: AvailabilityByModel): DraftLine {
+  if (line.model_id !== null || line.model === null) {
+    return line;
+  }
+  const name = normalizeText(line.model);
+  const match = [...(availability?.values() ?? [])].find(
+    ({ model }) => normalizeText(model) === name
+  );
+  return match ? { ...line, model_id: match.model_id, model: match.model } : line;
 }
 
 /** Lines that charged the whole of the previous dates charge the whole of the new ones. */

@@ -1,0 +1,176 @@
+import { type ReactElement, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { RowGroup } from '@/components/common/Card';
+import { Notice } from '@/components/common/Notice';
+import type { QueryState } from '@/components/common/QueryContent';
+import { Section } from '@/components/common/Section';
+import { Text } from '@/components/common/Text';
+import { useFormatter } from '@/i18n/useFormatter';
+import type { Schema } from '@/lib/api/types';
+import type { QuoteControl } from '@/sales/quotes/quoteForm';
+import {
+  type AvailabilityByModel,
+  calculateLineStock,
+  createLine,
+  createModelLine,
+  type DraftLine,
+  getLineTitle,
+  isServiceLine,
+  type LineStock,
+  linkModelByName,
+} from '@/sales/quotes/quoteLines';
+import { describeShortage } from '@/sales/quotes/quoteText';
+import { ModelPickerSheet } from '@/warehouse/components/ModelPickerSheet';
+
+import { LineRow, StockPill } from './LineRow';
+import { LineSheet } from './LineSheet';
+
+interface QuoteLinesProps {
+  control: QuoteControl;
+  /** The days that a new equipment line charges. */
+  dayCount: number;
+  availability: QueryState<AvailabilityByModel>;
+  isReadOnly: boolean;
+}
+
+/** A new line has no `index`. */
+interface OpenLine {
+  line: DraftLine;
+  index?: number;
+}
+
+export function QuoteLines({
+  control,
+  dayCount,
+  availability,
+  isReadOnly,
+}: QuoteLinesProps): ReactElement {
+  const { t } = useTranslation(['quotes', 'common']);
+  const formatter = useFormatter();
+  const { field } = useController({ control, name: 'lines' });
+  const [isPickingModel, setIsPickingModel] = useState(false);
+  const [openLine, setOpenLine] = useState<OpenLine | null>(null);
+  const lines = field.value;
+  const closedLines = lines.filter((_, index) => index !== openLine?.index);
+
+  function findStock(line: DraftLine, allLines: DraftLine[]): LineStock | undefined {
+    return availability.data && !isServiceLine(line)
+      ? calculateLineStock(line, allLines, availability.data)
+      : undefined;
+  }
+
+  function findOpenLineStock(editedLine: DraftLine): LineStock | undefined {
+    const line = linkModelByName(editedLine, availability.data);
+    return findStock(line, [...closedLines, line]);
+  }
+
+  function openBlankLine(fields: Pick<DraftLine, 'model' | 'days'>): void {
+    setOpenLine({ line: createLine({ ...fields, unit_price: '' }) });
+  }
+
+  function storeLines(editedLines: DraftLine[]): void {
+    field.onChange(editedLines);
+    setOpenLine(null);
+  }
+
+  function applyLine(editedLine: DraftLine): void {
+    storeLines(
+      openLine?.index === undefined
+        ? [...lines, editedLine]
+        : lines.map((line, index) => (index === openLine.index ? editedLine : line))
+    );
+  }
+
+  const rows = lines.map((line, index) => ({ line, index, stock: findStock(line, lines) }));
+  const shortagesByModel = new Map(
+    rows.flatMap(({ line, stock }) =>
+      stock?.shortCount ? [[getLineTitle(line), stock] as const] : []
+    )
+  );
+
+  function renderModelStock(model: Schema<'Model'>): ReactElement | undefined {
+    const stock = findStock(createModelLine(model, dayCount), []);
+    return stock && <StockPill stock={stock} />;
+  }
+
+  function renderRows(isService: boolean): ReactElement {
+    const matchingRows = rows.filter(({ line }) => isServiceLine(line) === isService);
+    return (
+      <RowGroup>
+        {matchingRows.map(({ line, index, stock }) => (
+          <LineRow
+            key={index}
+            line={line}
+            stock={stock}
+            onPress={() => setOpenLine({ line, index })}
+          />
+        ))}
+        {matchingRows.length === 0 && (
+          <Text color="muted" className="p-3.5">
+            {t(isService ? 'noServices' : 'noEquipment')}
+          </Text>
+        )}
+        {!isService && !isReadOnly && (
+          <Button
+            variant="link"
+            size="small"
+            label={t('addOtherModel')}
+            onPress={() => openBlankLine({ model: '', days: dayCount })}
+          />
+        )}
+      </RowGroup>
+    );
+  }
+
+  return (
+    <>
+      <Section
+        title={t('equipment')}
+        action={!isReadOnly && { label: t('addLine'), onPress: () => setIsPickingModel(true) }}>
+        {renderRows(false)}
+        {[...shortagesByModel].map(([model, stock]) => (
+          <Notice key={model} tone="warning" message={describeShortage(model, stock, formatter)} />
+        ))}
+        {availability.error && (
+          <Notice
+            tone="neutral"
+            message={t('stock.unknown')}
+            action={{ label: t('common:actions.retry'), onPress: availability.refetch }}
+          />
+        )}
+      </Section>
+      {(!isReadOnly || lines.some(isServiceLine)) && (
+        <Section
+          title={t('services')}
+          action={
+            !isReadOnly && {
+              label: t('addService'),
+              onPress: () => openBlankLine({ model: null, days: 1 }),
+            }
+          }>
+          {renderRows(true)}
+        </Section>
+      )}
+      {isPickingModel && (
+        <ModelPickerSheet
+          renderTrailing={renderModelStock}
+          onSelect={model => setOpenLine({ line: createModelLine(model, dayCount) })}
+          onClose={() => setIsPickingModel(false)}
+        />
+      )}
+      {openLine && (
+        <LineSheet
+          line={openLine.line}
+          isReadOnly={isReadOnly}
+          findStock={findOpenLineStock}
+          onApply={line => applyLine(linkModelByName(line, availability.data))}
+          onRemove={openLine.index === undefined ? undefined : () => storeLines(closedLines)}
+          onClose={() => setOpenLine(null)}
+        />
+      )}
+    </>
+  );
+}
