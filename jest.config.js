@@ -3,6 +3,6 @@ module.exports = {
   roots: ['src', 'web', 'dev'],
   testTimeout: 60_000,
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native[^/]*|react-native[^/]*|@react-navigation|@shopify/flash-list|nativewind|standard-navigation|uuid)/)',
+    'node_modules/(?!(@react-native[^/]*|react-native[^/]*|@react-navigation|@shopify/flash-list|nativewind|standard-navigation|qr|uuid)/)',
   ],
 };

@@ -7,6 +7,7 @@ import type { DevControls } from './createDevAdapters';
 import { CameraSection } from './panel/CameraSection';
 import { NetworkSection } from './panel/NetworkSection';
 import { NfcSection } from './panel/NfcSection';
+import { PrinterSection } from './panel/PrinterSection';
 import { ReaderSection } from './panel/ReaderSection';
 
 /** Drives the fake hardware. Collapsed, it is a handle inside the page's 16-point margin. */
@@ -29,6 +30,7 @@ export function DevPanel({ controls }: { controls: DevControls }): ReactElement 
         <CameraSection camera={controls.camera} />
         <NfcSection nfc={controls.nfc} />
         <ReaderSection reader={controls.reader} keyboard={controls.keyboard} />
+        <PrinterSection printer={controls.printer} />
         <NetworkSection connectivity={controls.connectivity} />
       </ScrollView>
     </View>

@@ -4,14 +4,15 @@ import { createFakeCamera } from './fakes/camera.fake';
 import { createFakeConnectivity } from './fakes/connectivity.fake';
 import { createFakeDocuments } from './fakes/document.fake';
 import type { FakeControls } from './fakes/fakeAdapters';
-import { createFakeKeyboard } from './fakes/keyboard.fake';
-import { createFakeReader } from './fakes/reader.fake';
 import { createFakeFeedback } from './fakes/feedback.fake';
+import { createFakeKeyboard } from './fakes/keyboard.fake';
+import { createFakePrinter } from './fakes/labelPrinter.fake';
 import { createFakeNfc } from './fakes/nfc.fake';
+import { createFakeReader } from './fakes/reader.fake';
 
 export type DevControls = Omit<FakeControls, 'device' | 'photos'>;
 
-/** Replaces the scanning hardware of `platformAdapters` with fakes, and records its output. */
+/** Replaces the scanning and printing hardware of `platformAdapters` with fakes, and records its output. */
 export function createDevAdapters(platformAdapters: Adapters): {
   adapters: Adapters;
   controls: DevControls;
@@ -23,6 +24,7 @@ export function createDevAdapters(platformAdapters: Adapters): {
   const nfc = createFakeNfc();
   const reader = createFakeReader();
   const keyboard = createFakeKeyboard(platformAdapters.keyboard);
+  const printer = createFakePrinter();
   return {
     adapters: {
       ...platformAdapters,
@@ -33,6 +35,7 @@ export function createDevAdapters(platformAdapters: Adapters): {
       nfc: nfc.port,
       reader: reader.port,
       keyboard: keyboard.port,
+      printer: printer.port,
     },
     controls: {
       connectivity: connectivity.controls,
@@ -42,6 +45,7 @@ export function createDevAdapters(platformAdapters: Adapters): {
       nfc: nfc.controls,
       reader: reader.controls,
       keyboard: keyboard.controls,
+      printer: printer.controls,
     },
   };
 }

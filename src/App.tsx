@@ -9,6 +9,7 @@ import { i18n, resolveLocale } from '@/i18n/i18n';
 import { type Adapters, AdaptersContext } from '@/lib/ports/adapters';
 import { loadPreferences, usePreferences } from '@/lib/preferences.store';
 import { SessionRoot } from '@/navigation/SessionRoot';
+import { ReaderProvider } from '@/scanning/components/ReaderProvider';
 import { PaletteScope } from '@/theme/PaletteScope';
 import { useThemePalette } from '@/theme/useThemePalette';
 
@@ -33,7 +34,7 @@ export function App({ adapters }: { adapters: Adapters }): ReactElement {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <PaletteScope palette={useThemePalette()} className="flex-1 bg-header">
             <StatusBar barStyle="light-content" />
-            {isRestored && <SessionRoot />}
+            <ReaderProvider>{isRestored && <SessionRoot />}</ReaderProvider>
             <OverlayHost />
           </PaletteScope>
         </SafeAreaProvider>

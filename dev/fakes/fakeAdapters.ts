@@ -8,8 +8,10 @@ import { createFakeDocuments, type FakeDocumentControls } from './document.fake'
 import { createFakeFeedback, type FakeFeedbackControls } from './feedback.fake';
 import { createFakeKeyboard, type FakeKeyboardControls } from './keyboard.fake';
 import { createFakeKeystore } from './keystore.fake';
+import { createFakePrinter, type FakePrinterControls } from './labelPrinter.fake';
 import { createFakeNfc, type FakeNfcControls } from './nfc.fake';
 import { createFakePhotos, type FakePhotoControls } from './photo.fake';
+import { fakeRasterizer } from './rasterizer.fake';
 import { createFakeReader, type FakeReaderControls } from './reader.fake';
 import { openSilentSocket } from './socket.fake';
 import { createFakeStorage } from './storage.fake';
@@ -22,6 +24,7 @@ export interface FakeControls {
   nfc: FakeNfcControls;
   reader: FakeReaderControls;
   keyboard: FakeKeyboardControls;
+  printer: FakePrinterControls;
   photos: FakePhotoControls;
   documents: FakeDocumentControls;
 }
@@ -35,6 +38,7 @@ export function createFakeAdapters(): { adapters: Adapters; controls: FakeContro
   const nfc = createFakeNfc();
   const reader = createFakeReader();
   const keyboard = createFakeKeyboard();
+  const printer = createFakePrinter();
   const photos = createFakePhotos();
   const documents = createFakeDocuments();
   return {
@@ -50,6 +54,8 @@ export function createFakeAdapters(): { adapters: Adapters; controls: FakeContro
       nfc: nfc.port,
       reader: reader.port,
       keyboard: keyboard.port,
+      printer: printer.port,
+      rasterizer: fakeRasterizer,
       photos: photos.port,
       documents: documents.port,
       datePicker: fakeDatePicker,
@@ -62,6 +68,7 @@ export function createFakeAdapters(): { adapters: Adapters; controls: FakeContro
       nfc: nfc.controls,
       reader: reader.controls,
       keyboard: keyboard.controls,
+      printer: printer.controls,
       photos: photos.controls,
       documents: documents.controls,
     },

@@ -29,7 +29,7 @@ export type RouteParams = {
 
   Scan: undefined;
   Labels: { assetIds: string[] };
-  WriteTags: { assetIds: string[] };
+  WriteTags: { assetIds: string[]; method?: 'rfid' | 'nfc' };
   FindItem: { assetId: string };
   ReaderSettings: undefined;
   PrinterSettings: undefined;

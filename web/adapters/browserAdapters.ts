@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import type { Adapters } from '@/lib/ports/adapters';
+import { createBluetoothPrinter } from '@/lib/printing/bluetoothPrinter';
 import { createBluetoothReader } from '@/lib/rfid/bluetoothReader';
 
 import { createBrowserBluetooth } from './bluetooth.adapter';
@@ -13,6 +14,7 @@ import { createBrowserFeedback } from './feedback.adapter';
 import { browserKeyboard } from './keyboard.adapter';
 import { browserNfc } from './nfc.adapter';
 import { browserPhotos } from './photo.adapter';
+import { browserRasterizer } from './rasterizer.adapter';
 
 export function createBrowserAdapters(): Adapters {
   const bluetooth = createBrowserBluetooth();
@@ -28,6 +30,8 @@ export function createBrowserAdapters(): Adapters {
     nfc: browserNfc,
     reader: createBluetoothReader(bluetooth),
     keyboard: browserKeyboard,
+    printer: createBluetoothPrinter(bluetooth),
+    rasterizer: browserRasterizer,
     photos: browserPhotos,
     documents: browserDocuments,
     datePicker: browserDatePicker,

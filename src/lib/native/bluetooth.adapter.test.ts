@@ -156,3 +156,16 @@ test('close after a dropped link does not disconnect a later connection', async 
 
   expect(device.cancelConnection).not.toHaveBeenCalled();
 });
+
+test('connect retries a service discovery that fails twice', async () => {
+  const { bluetooth, device } = createFixture();
+  const error = new Error('Service discovery failed');
+  jest
+    .spyOn(device, 'discoverAllServicesAndCharacteristics')
+    .mockRejectedValueOnce(error)
+    .mockRejectedValueOnce(error);
+
+  const { profile } = await bluetooth.connect('reader', [PROFILE]);
+
+  expect(profile).toBe(PROFILE);
+});

@@ -1,7 +1,7 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { Permission, PermissionStatus } from 'react-native';
 import type { BleManager, Device, State } from 'react-native-ble-plx';
-import { filter, firstValueFrom, map, Observable, share, Subject } from 'rxjs';
+import { defer, filter, firstValueFrom, map, Observable, retry, share, Subject } from 'rxjs';
 
 import { createChunkWriter, MIN_CHUNK_SIZE } from '../bluetooth/createChunkWriter';
 import type {
@@ -14,6 +14,8 @@ import type {
 
 const ANDROID_12_API_LEVEL = 31;
 const CONNECT_TIMEOUT_MS = 10_000;
+/** Service discovery can fail directly after connecting, and Nordic ID's own code retries it so. */
+const DISCOVERY_RETRY = { count: 2, delay: 500 };
 /** The largest MTU that fits one link-layer packet. */
 const MAX_MTU = 247;
 const ATT_HEADER_SIZE = 3;
@@ -160,7 +162,9 @@ export function createNativeBluetooth({
       });
       try {
         // This copy of the device has the negotiated MTU.
-        const discoveredDevice = await device.discoverAllServicesAndCharacteristics();
+        const discoveredDevice = await firstValueFrom(
+          defer(() => device.discoverAllServicesAndCharacteristics()).pipe(retry(DISCOVERY_RETRY))
+        );
         const profile = await findProfile(discoveredDevice, profiles);
         return { profile, transport: await openTransport(discoveredDevice, profile) };
       } catch (error) {

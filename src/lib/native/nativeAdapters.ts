@@ -12,11 +12,13 @@ import * as ImagePicker from 'react-native-image-picker';
 import * as Keychain from 'react-native-keychain';
 import * as Localize from 'react-native-localize';
 import * as Nfc from 'react-native-nfc-manager';
+import { Images } from 'react-native-nitro-image';
 import Share from 'react-native-share';
 import Sound from 'react-native-sound';
 
 import type { Adapters } from '../ports/adapters';
 import type { BluetoothPort } from '../ports/bluetooth.port';
+import { createBluetoothPrinter } from '../printing/bluetoothPrinter';
 import { createBluetoothReader } from '../rfid/bluetoothReader';
 import { createNativeBluetooth } from './bluetooth.adapter';
 import { nativeCamera } from './camera.adapter';
@@ -29,9 +31,10 @@ import { nativeKeyboard } from './keyboard.adapter';
 import { createNativeKeystore } from './keystore.adapter';
 import { createNativeNfc } from './nfc.adapter';
 import { createNativePhotos } from './photo.adapter';
+import { createNativeRasterizer } from './rasterizer.adapter';
 
 /** The transport of the reader and printer drivers. */
-export const nativeBluetooth: BluetoothPort = createNativeBluetooth({
+const nativeBluetooth: BluetoothPort = createNativeBluetooth({
   // The constructor returns a shared instance. Its first call raises the iOS permission prompt.
   getManager: () => new BleManager(),
   requestPermissions: permissions => PermissionsAndroid.requestMultiple(permissions),
@@ -56,6 +59,8 @@ export function createNativeAdapters(serverUrl: string | null): Adapters {
     nfc: createNativeNfc(Nfc, Platform.OS),
     reader: createBluetoothReader(nativeBluetooth),
     keyboard: nativeKeyboard,
+    printer: createBluetoothPrinter(nativeBluetooth),
+    rasterizer: createNativeRasterizer(Images),
     photos: createNativePhotos({
       picker: ImagePicker,
       resizer: ImageResizer,
