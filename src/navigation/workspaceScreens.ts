@@ -6,7 +6,10 @@ import { EventCrewPage } from '@/events/pages/crew/EventCrewPage';
 import { FleetPage } from '@/events/pages/crew/FleetPage';
 import { StaffPage } from '@/events/pages/crew/StaffPage';
 import { EventFormPage } from '@/events/pages/event/EventFormPage';
+import { EventPage } from '@/events/pages/event/EventPage';
 import { EventsPage } from '@/events/pages/events/EventsPage';
+import { PickListPage } from '@/events/pages/pickList/PickListPage';
+import { PickListScanPage } from '@/events/pages/pickList/PickListScanPage';
 import { CheckSessionPage } from '@/checks/pages/session/CheckSessionPage';
 import { FinanceEntryPage } from '@/finance/pages/FinanceEntryPage';
 import { FinancePage } from '@/finance/pages/FinancePage';
@@ -36,6 +39,7 @@ export const WORKSPACE_SCREENS: Screens = {
   ClientForm: ClientFormPage,
   Clients: ClientsPage,
   CompanySettings: CompanySettingsPage,
+  Event: EventPage,
   EventCrew: EventCrewPage,
   EventForm: EventFormPage,
   Events: EventsPage,
@@ -47,6 +51,8 @@ export const WORKSPACE_SCREENS: Screens = {
   ModelForm: ModelFormPage,
   Models: ModelsPage,
   More: MorePage,
+  PickList: PickListPage,
+  PickListScan: PickListScanPage,
   Staff: StaffPage,
   PendingOperations: PendingOperationsPage,
   Quote: QuotePage,

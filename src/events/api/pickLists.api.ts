@@ -50,3 +50,14 @@ export function removePickItems(
 ): Promise<Schema<'PickRemoval'>> {
   return api.post('/events/{id}/pick-items/remove', { path: { id }, body });
 }
+
+/** Returns how many units of each model the other events leave for `event`, by model id. */
+export async function getAvailableCounts(
+  api: ApiClient,
+  { id, start_at, end_at }: Schema<'Event'>
+): Promise<Map<string, number>> {
+  const { items } = await api.get('/availability', {
+    query: { start_at, end_at, exclude_event_id: id },
+  });
+  return new Map(items.map(model => [model.model_id, model.available_count]));
+}

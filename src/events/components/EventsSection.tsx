@@ -8,8 +8,8 @@ import { QueryContent } from '@/components/common/QueryContent';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Tile } from '@/components/common/Tile';
+import type { ListQuery } from '@/components/list/QueryList';
 import type { Schema } from '@/lib/api/types';
-import type { PagedQuery } from '@/lib/query/usePagedQuery';
 import { useAppNavigation } from '@/navigation/routes';
 
 import { EventRow } from './EventRow';
@@ -17,7 +17,7 @@ import { EventRow } from './EventRow';
 interface EventsSectionProps {
   title: string;
   action: LabeledAction | false;
-  query: PagedQuery<Schema<'Event'>>;
+  query: ListQuery<Schema<'Event'>>;
   emptyMessage: string;
   isToday?: boolean;
 }
@@ -58,7 +58,7 @@ export function EventsSection({
                 size="small"
                 label={t('showMore')}
                 isBusy={query.isFetchingNextPage}
-                onPress={query.fetchNextPage}
+                onPress={() => query.fetchNextPage?.()}
               />
             )}
           </RowGroup>

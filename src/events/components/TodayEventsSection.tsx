@@ -2,22 +2,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOpenDestination } from '@/components/layout/useOpenDestination';
-import { getDaysFilter } from '@/events/helpers/schedule';
-import { useOverdueAndEvents } from '@/events/hooks/useEvents';
-import { getToday } from '@/helpers/zonedTime';
-import { useWorkspace } from '@/lib/workspace';
+import { isEventOpen } from '@/events/helpers/schedule';
+import { useAgenda } from '@/events/hooks/useEvents';
+import { useFormatter } from '@/i18n/useFormatter';
+import type { Schema } from '@/lib/api/types';
 
 import { EventsSection } from './EventsSection';
 
 /** The overdue returns, and the open events of the company's today. */
 export function TodayEventsSection(): ReactElement {
   const { t } = useTranslation(['events', 'common']);
-  const timeZone = useWorkspace().company.time_zone;
+  const { getToday, toDate } = useFormatter();
   const openDestination = useOpenDestination();
-  const query = useOverdueAndEvents({
-    ...getDaysFilter(getToday(timeZone), 1, timeZone),
-    open: true,
-  });
+  const agenda = useAgenda();
+  const hasStarted = (event: Schema<'Event'>): boolean => toDate(event.start_at) <= getToday();
+  const query = {
+    ...agenda,
+    data: agenda.data?.filter(event => hasStarted(event) && isEventOpen(event)),
+    hasNextPage: agenda.hasNextPage && agenda.data?.every(hasStarted),
+  };
   return (
     <EventsSection
       isToday

@@ -1,8 +1,10 @@
 import {
+  type InfiniteData,
   skipToken,
   useMutation,
   type UseMutationResult,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -14,11 +16,13 @@ import {
   listEvents,
   updateEvent,
 } from '@/events/api/events.api';
-import type { QueryOf, Schema } from '@/lib/api/types';
+import { getDayStart } from '@/events/helpers/schedule';
+import { getToday } from '@/helpers/zonedTime';
+import type { Page, QueryOf, Schema } from '@/lib/api/types';
 import type { Topic } from '@/lib/query/invalidation';
 import { type PagedQuery, usePagedQuery } from '@/lib/query/usePagedQuery';
 import { type Save, useSave } from '@/lib/query/useSave';
-import { useApi } from '@/lib/workspace';
+import { useApi, useWorkspace } from '@/lib/workspace';
 
 type Event = Schema<'Event'>;
 export type EventFilter = QueryOf<'/events'>;
@@ -42,25 +46,42 @@ export function useEvents(filter: EventFilter): PagedQuery<Event> {
   });
 }
 
-/** Like `useEvents`, with the overdue events before those of `filter`. */
-export function useOverdueAndEvents(filter: EventFilter): PagedQuery<Event> {
+/** The overdue events, then those that end today or later. */
+export function useAgenda(): PagedQuery<Event> {
+  const api = useApi();
+  const timeZone = useWorkspace().company.time_zone;
+  const getTodayStart = (): string => getDayStart(getToday(timeZone), timeZone);
   const overdueEvents = useEvents({ overdue: true }).data ?? [];
-  const query = useEvents(filter);
+  const query = usePagedQuery({
+    // The key has no date, so that a device that is offline overnight still finds its copy.
+    queryKey: ['events', 'agenda'],
+    fetchPage: cursor => listEvents(api, { from: getTodayStart(), cursor }),
+    meta: { topics: EVENT_TOPICS },
+  });
   if (query.data === undefined) {
     return query;
   }
+  const todayStart = Date.parse(getTodayStart());
   const overdueIds = new Set(overdueEvents.map(event => event.id));
-  return {
-    ...query,
-    data: [...overdueEvents, ...query.data.filter(event => !overdueIds.has(event.id))],
-  };
+  const currentEvents = query.data.filter(
+    event => !overdueIds.has(event.id) && Date.parse(event.end_at) > todayStart
+  );
+  return { ...query, data: [...overdueEvents, ...currentEvents] };
 }
 
 export function useEvent(id: string | undefined): UseQueryResult<Event> {
   const api = useApi();
+  const queryClient = useQueryClient();
   return useQuery({
     queryKey: ['event', id],
     queryFn: id ? () => getEvent(api, id) : skipToken,
+    // A listed event opens at once, and offline too, where its checks can still start.
+    initialData: () =>
+      queryClient
+        .getQueriesData<InfiniteData<Page<Event>>>({ queryKey: ['events'] })
+        .flatMap(([, list]) => list?.pages.flatMap(page => page.items) ?? [])
+        .find(event => event.id === id),
+    initialDataUpdatedAt: 0,
     meta: { topics: EVENT_TOPICS },
   });
 }

@@ -7,6 +7,7 @@ import {
 
 import {
   addPickItems,
+  getAvailableCounts,
   getPickList,
   listPickItems,
   pickModels,
@@ -44,6 +45,15 @@ export function usePickItems(
   });
 }
 
+export function useAvailableCounts(event: Schema<'Event'>): UseQueryResult<Map<string, number>> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['eventAvailability', event.id, event.start_at, event.end_at],
+    queryFn: () => getAvailableCounts(api, event),
+    meta: { topics: [...EVENT_TOPICS, 'model.updated'], isTransient: true },
+  });
+}
+
 export function useAddPickItems(): UseMutationResult<
   Schema<'PickAddition'>,
   Error,
@@ -73,9 +83,14 @@ export function useSavePickQuantity(
   );
 }
 
+/** `onRemoved` also runs when the removal has unmounted the caller. */
 export function useRemovePickItems(
-  eventId: string
+  eventId: string,
+  onRemoved: (removal: Schema<'PickRemoval'>) => void
 ): UseMutationResult<Schema<'PickRemoval'>, Error, Schema<'PickRemovalInput'>> {
   const api = useApi();
-  return useMutation({ mutationFn: body => removePickItems(api, eventId, body) });
+  return useMutation({
+    mutationFn: body => removePickItems(api, eventId, body),
+    onSuccess: onRemoved,
+  });
 }

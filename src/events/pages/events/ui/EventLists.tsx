@@ -8,7 +8,7 @@ import { EventRow } from '@/events/components/EventRow';
 import { EventStatusPill } from '@/events/components/EventStatusPill';
 import { getDayStart } from '@/events/helpers/schedule';
 import { useEventFormatter } from '@/events/hooks/useEventFormatter';
-import { type EventFilter, useEvents, useOverdueAndEvents } from '@/events/hooks/useEvents';
+import { type EventFilter, useAgenda, useEvents } from '@/events/hooks/useEvents';
 import { addDays, getToday } from '@/helpers/zonedTime';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
@@ -26,9 +26,8 @@ export interface EventViewProps {
 export function AgendaList(props: EventViewProps): ReactElement {
   const { t } = useTranslation('events');
   const { formatDate, formatRelativeDate, toDate } = useFormatter();
-  const timeZone = useWorkspace().company.time_zone;
-  const today = getToday(timeZone);
-  const query = useOverdueAndEvents({ from: getDayStart(today, timeZone) });
+  const today = getToday(useWorkspace().company.time_zone);
+  const query = useAgenda();
   const hasStarted = (event: Event): boolean => toDate(event.start_at) <= today;
 
   function getGroupTitle(event: Event): string {
