@@ -31,3 +31,7 @@ export function createCompany(
 ): Promise<Schema<'Company'>> {
   return api.create('/companies', { body });
 }
+
+export function getAccount(api: ApiClient): Promise<Schema<'User'>> {
+  return api.get('/account', {});
+}

@@ -8,12 +8,14 @@ import {
   type Users,
   useUsers,
 } from '@/company/hooks/useUsers';
+import { AdminOnlyPage } from '@/company/components/AdminOnlyPage';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Section } from '@/components/common/Section';
 import { Page } from '@/components/layout/Page';
 import { CardList } from '@/components/list/CardList';
+import { usePermission } from '@/lib/workspace';
 
 import { InviteCodeSheet } from './ui/InviteCodeSheet';
 import { InviteRow } from './ui/InviteRow';
@@ -36,6 +38,11 @@ function buildListItems({ members, invites }: Users): ListItem[] {
 
 export function UsersPage(): ReactElement {
   const { t } = useTranslation('company');
+  return usePermission('administer') ? <UserList /> : <AdminOnlyPage title={t('users.title')} />;
+}
+
+function UserList(): ReactElement {
+  const { t } = useTranslation('company');
   const query = useUsers();
   const [isInviting, setIsInviting] = useState(false);
   const [issuedInvite, setIssuedInvite] = useState<IssuedInvite | null>(null);
@@ -48,7 +55,7 @@ export function UsersPage(): ReactElement {
 
   function renderRow({ group, record }: ListItem): ReactElement {
     return group === 'invites' ? (
-      <InviteRow invite={record} onResent={setIssuedInvite} />
+      <InviteRow key={record.id} invite={record} onResent={setIssuedInvite} />
     ) : (
       <MemberRow member={record} onPress={() => setEditedMemberId(record.id)} />
     );

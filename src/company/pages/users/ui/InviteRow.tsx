@@ -10,9 +10,9 @@ import {
 } from '@/company/hooks/useUsers';
 import { ActionSheet } from '@/components/common/ActionSheet';
 import { askConfirmation, showToast } from '@/components/common/overlay.store';
-import { Pill } from '@/components/common/Pill';
 import { Row } from '@/components/common/Row';
 import { Tile } from '@/components/common/Tile';
+import { joinDetails } from '@/helpers/text';
 import { useFormatter } from '@/i18n/useFormatter';
 
 interface InviteRowProps {
@@ -27,6 +27,9 @@ export function InviteRow({ invite, onResent }: InviteRowProps): ReactElement {
   const resend = useResendInvite();
   const revoke = useRevokeInvite();
   const isBusy = resend.isPending || revoke.isPending;
+  const expiry = t(invite.is_expired ? 'invite.expiredOn' : 'invite.expiresOn', {
+    date: formatDate(toDate(invite.expires_at)),
+  });
 
   async function confirmRevoke(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -44,18 +47,14 @@ export function InviteRow({ invite, onResent }: InviteRowProps): ReactElement {
     <>
       <Row
         title={invite.email}
-        subtitle={t(invite.is_expired ? 'invite.expiredOn' : 'invite.expiresOn', {
-          date: formatDate(toDate(invite.expires_at)),
-        })}
+        subtitle={joinDetails(t(`common:roles.${invite.role}`), expiry)}
         leading={
           <Tile
             icon={invite.is_expired ? 'time-outline' : 'mail-outline'}
             tone={invite.is_expired ? 'warning' : 'info'}
           />
         }
-        trailing={
-          isBusy ? <ActivityIndicator /> : <Pill label={t(`common:roles.${invite.role}`)} />
-        }
+        trailing={isBusy ? <ActivityIndicator /> : undefined}
         onPress={isBusy ? undefined : () => setIsMenuOpen(true)}
       />
       {isMenuOpen && (
