@@ -1,6 +1,8 @@
 import { AcceptInvitePage } from '@/auth/pages/AcceptInvitePage';
 import { AccountPage } from '@/company/pages/account/AccountPage';
 import { CompanySettingsPage } from '@/company/pages/CompanySettingsPage';
+import { ExportPage } from '@/company/pages/ExportPage';
+import { ImportPage } from '@/company/pages/import/ImportPage';
 import { UsersPage } from '@/company/pages/users/UsersPage';
 import { EventCrewPage } from '@/events/pages/crew/EventCrewPage';
 import { FleetPage } from '@/events/pages/crew/FleetPage';
@@ -13,6 +15,7 @@ import { PickListScanPage } from '@/events/pages/pickList/PickListScanPage';
 import { CheckSessionPage } from '@/checks/pages/session/CheckSessionPage';
 import { FinanceEntryPage } from '@/finance/pages/FinanceEntryPage';
 import { FinancePage } from '@/finance/pages/FinancePage';
+import { ReportsPage } from '@/finance/pages/reports/ReportsPage';
 import { HomePage } from '@/home/pages/HomePage';
 import { MorePage } from '@/home/pages/MorePage';
 import { ClientFormPage } from '@/sales/pages/clients/ClientFormPage';
@@ -45,14 +48,17 @@ export const WORKSPACE_SCREENS: Screens = {
   Events: EventsPage,
   Finance: FinancePage,
   FinanceEntry: FinanceEntryPage,
+  Export: ExportPage,
   Fleet: FleetPage,
   Home: HomePage,
+  Import: ImportPage,
   Model: ModelPage,
   ModelForm: ModelFormPage,
   Models: ModelsPage,
   More: MorePage,
   PickList: PickListPage,
   PickListScan: PickListScanPage,
+  Reports: ReportsPage,
   Staff: StaffPage,
   PendingOperations: PendingOperationsPage,
   Quote: QuotePage,
