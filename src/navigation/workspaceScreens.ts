@@ -18,6 +18,7 @@ import { FinancePage } from '@/finance/pages/FinancePage';
 import { ReportsPage } from '@/finance/pages/reports/ReportsPage';
 import { HomePage } from '@/home/pages/HomePage';
 import { MorePage } from '@/home/pages/MorePage';
+import { SearchPage } from '@/home/pages/search/SearchPage';
 import { ClientFormPage } from '@/sales/pages/clients/ClientFormPage';
 import { ClientPage } from '@/sales/pages/clients/ClientPage';
 import { ClientsPage } from '@/sales/pages/clients/ClientsPage';
@@ -59,6 +60,7 @@ export const WORKSPACE_SCREENS: Screens = {
   PickList: PickListPage,
   PickListScan: PickListScanPage,
   Reports: ReportsPage,
+  Search: SearchPage,
   Staff: StaffPage,
   PendingOperations: PendingOperationsPage,
   Quote: QuotePage,

@@ -10,6 +10,7 @@ import { Logo } from '@/components/common/Logo';
 import { Text } from '@/components/common/Text';
 import { joinDetails } from '@/helpers/text';
 import { useWorkspace } from '@/lib/workspace';
+import { useAppNavigation } from '@/navigation/routes';
 
 import { canOpenDestination, type DestinationName, DESTINATIONS } from './destinations';
 import { useOpenDestination } from './useOpenDestination';
@@ -18,6 +19,7 @@ export function Sidebar({ current }: { current: DestinationName }): ReactElement
   const { t } = useTranslation();
   const { company, user } = useWorkspace();
   const openDestination = useOpenDestination();
+  const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const names = (Object.keys(DESTINATIONS) as DestinationName[]).filter(name =>
     canOpenDestination(name, company.permissions)
@@ -33,6 +35,13 @@ export function Sidebar({ current }: { current: DestinationName }): ReactElement
           {t('appName')}
         </Text>
       </View>
+      <Pressable
+        role="link"
+        onPress={() => navigation.navigate('Search', undefined, { pop: true })}
+        className="mx-3 mb-3 min-h-11 flex-row items-center gap-3 rounded-[10px] border border-on-header/15 px-3 hover:bg-on-header/5 active:opacity-70">
+        <Icon name="search-outline" color="on-header-muted" />
+        <Text color="on-header-muted">{t('actions.search')}</Text>
+      </Pressable>
       <ScrollView className="px-3">
         {names.map(name => (
           <Pressable

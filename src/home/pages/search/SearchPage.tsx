@@ -1,0 +1,48 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryContent } from '@/components/common/QueryContent';
+import { SearchField } from '@/components/common/SearchField';
+import { EmptyState, NoMatchState } from '@/components/common/States';
+import { ScrollPage } from '@/components/layout/Page';
+import { useDebouncedValue } from '@/helpers/useDebouncedValue';
+import { useSearch } from '@/home/hooks/useSearch';
+
+import { SearchResults } from './ui/SearchResults';
+
+export function SearchPage(): ReactElement {
+  const { t } = useTranslation(['home', 'common']);
+  const [text, setText] = useState('');
+  const search = useDebouncedValue(text.trim());
+  const query = useSearch(search);
+  return (
+    <ScrollPage
+      title={t('common:actions.search')}
+      headerContent={
+        <SearchField
+          autoFocus
+          value={text}
+          onChange={setText}
+          placeholder={t('search.placeholder')}
+        />
+      }>
+      {search ? (
+        <QueryContent query={query}>
+          {results =>
+            Object.values(results).some(group => group.items.length > 0) ? (
+              <SearchResults results={results} />
+            ) : (
+              <NoMatchState search={search} onClear={() => setText('')} />
+            )
+          }
+        </QueryContent>
+      ) : (
+        <EmptyState
+          icon="search-outline"
+          title={t('search.emptyTitle')}
+          message={t('search.emptyMessage')}
+        />
+      )}
+    </ScrollPage>
+  );
+}
