@@ -2,17 +2,25 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OpenChecksSection } from '@/checks/components/OpenChecksSection';
+import { QueryContent } from '@/components/common/QueryContent';
 import { ScrollPage } from '@/components/layout/Page';
+import { TodayEventsSection } from '@/events/components/TodayEventsSection';
 import { useFormatter } from '@/i18n/useFormatter';
 import { invalidateAllQueries } from '@/lib/query/invalidation';
 import { useWorkspace } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
+import { useAssetCounts } from '@/warehouse/hooks/useAssets';
+
+import { FirstSteps } from './ui/FirstSteps';
+import { StatusCounts } from './ui/StatusCounts';
 
 export function HomePage({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const { company } = useWorkspace();
   const { formatDate, getToday } = useFormatter();
   const queryClient = useQueryClient();
+  const countsQuery = useAssetCounts();
   return (
     <ScrollPage
       isNarrow={false}
@@ -31,7 +39,12 @@ export function HomePage({ navigation }: ScreenProps<'Home'>): ReactElement {
         },
       ]}
       onRefresh={() => invalidateAllQueries(queryClient)}>
-      {null}
+      <QueryContent isCompact query={countsQuery}>
+        {counts => <StatusCounts counts={counts} />}
+      </QueryContent>
+      {countsQuery.data?.total === 0 && <FirstSteps />}
+      <OpenChecksSection />
+      <TodayEventsSection />
     </ScrollPage>
   );
 }

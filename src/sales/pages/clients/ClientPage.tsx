@@ -10,9 +10,11 @@ import { QueryContent } from '@/components/common/QueryContent';
 import { ValueRow } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
 import { ScrollPage } from '@/components/layout/Page';
+import { ClientEventsSection } from '@/events/components/ClientEventsSection';
 import type { Schema } from '@/lib/api/types';
 import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
+import { ClientQuotesSection } from '@/sales/components/ClientQuotesSection';
 import { ClientTile } from '@/sales/components/ClientRow';
 import { useClient, useDeleteClient } from '@/sales/hooks/useClients';
 
@@ -93,6 +95,8 @@ function ClientDetails({ client }: { client: Schema<'Client'> }): ReactElement {
           ))}
         </RowGroup>
       )}
+      <ClientQuotesSection clientId={client.id} />
+      <ClientEventsSection clientId={client.id} />
     </>
   );
 }
