@@ -1,0 +1,1 @@
+export { loadDemo as default } from '../support/demoScreens';
