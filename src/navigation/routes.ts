@@ -25,7 +25,7 @@ export type RouteParams = {
   PackCase: { id: string };
   Models: undefined;
   Model: { id: string };
-  ModelForm: { id?: string } | undefined;
+  ModelForm: { id?: string; tracking?: 'bulk' } | undefined;
 
   Scan: undefined;
   Labels: { assetIds: string[] };

@@ -33,6 +33,6 @@ export function isInSubtree(node: FolderNode, rootId: string | undefined): boole
   return node.path.some(folder => folder.id === rootId);
 }
 
-export function formatFolderPath(path: Folder[]): string {
+export function formatFolderPath(path: Pick<Folder, 'name'>[]): string {
   return path.map(folder => folder.name).join(' / ');
 }

@@ -23,7 +23,7 @@ export function ModelFormPage({ route }: ScreenProps<'ModelForm'>): ReactElement
   const id = route.params?.id;
   const query = useModel(id);
   return id === undefined ? (
-    <ModelForm />
+    <ModelForm startsAsBulk={route.params?.tracking === 'bulk'} />
   ) : (
     <RecordLoader title={t('models.edit')} query={query}>
       {model => <ModelForm model={model} />}
@@ -31,7 +31,12 @@ export function ModelFormPage({ route }: ScreenProps<'ModelForm'>): ReactElement
   );
 }
 
-function ModelForm({ model }: { model?: Schema<'Model'> }): ReactElement {
+interface ModelFormProps {
+  model?: Schema<'Model'>;
+  startsAsBulk?: boolean;
+}
+
+function ModelForm({ model, startsAsBulk }: ModelFormProps): ReactElement {
   const { t, i18n } = useTranslation('assets');
   const navigation = useAppNavigation();
   const { currency, minor_unit_digits } = useWorkspace().company;
@@ -39,7 +44,7 @@ function ModelForm({ model }: { model?: Schema<'Model'> }): ReactElement {
   const canEditRate = usePermission('edit_sales');
   const form = useSaveForm({
     schema: createModelFormSchema(minor_unit_digits),
-    initialValues: toModelFormValues(model, i18n.language),
+    initialValues: { ...toModelFormValues(model, i18n.language), ...(startsAsBulk && { isBulk: true }) },
     revision: model?.revision,
     save: useSaveModel(model?.id),
     onSaved: ({ id }) => {

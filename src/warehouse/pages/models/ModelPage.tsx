@@ -15,6 +15,7 @@ import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
 import { usePermission } from '@/lib/workspace';
 import { type ScreenProps, useAppNavigation } from '@/navigation/routes';
+import { ModelAvailabilityChart } from '@/sales/components/ModelAvailabilityChart';
 import { ASSET_STATUSES, STATUS_STYLES } from '@/warehouse/helpers/assetSummary';
 import { useDeleteAction } from '@/warehouse/hooks/useDeleteAction';
 import { useDeleteModel, useModel } from '@/warehouse/hooks/useModels';
@@ -54,6 +55,7 @@ export function ModelPage({ route, navigation }: ScreenProps<'Model'>): ReactEle
             {model.photo_url && <Photo photoUrl={model.photo_url} label={model.name} />}
             <ModelFields model={model} />
             <ModelStock model={model} />
+            <ModelAvailabilityChart modelId={id} />
             {canManageAssets && model.bulk_quantity === null && (
               <Button
                 variant="outline"

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/common/overlay.store';
+import type { MoveTarget } from '@/sync/engine/syncEngine';
+import { useMoveAssets } from '@/sync/hooks/useAssetIndex';
+
+type Move = (assetIds: string[], target: MoveTarget, eventName?: string) => void;
+
+/** Returns a function that queues a move and confirms it to the user. */
+export function useMoveWithToast(): Move {
+  const { t } = useTranslation('assets');
+  const moveAssets = useMoveAssets();
+  return (assetIds, target, eventName) => {
+    moveAssets(assetIds, target);
+    const targetName = eventName ?? t(`move.targets.${target.status}`);
+    showToast(t('move.done', { count: assetIds.length, target: targetName }));
+  };
+}
