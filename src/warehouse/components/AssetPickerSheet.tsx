@@ -19,7 +19,13 @@ interface AssetPickerSheetProps {
 }
 
 /** Picks an asset, with or without a connection. */
-export function AssetPickerSheet({ title, filter, staysOpen, onSelect, onClose }: AssetPickerSheetProps): ReactElement {
+export function AssetPickerSheet({
+  title,
+  filter,
+  staysOpen,
+  onSelect,
+  onClose,
+}: AssetPickerSheetProps): ReactElement {
   const { t } = useTranslation('assets');
   const [search, setSearch] = useState('');
   const query = useAssetList({ ...filter, search: useDebouncedValue(search) });

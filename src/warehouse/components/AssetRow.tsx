@@ -10,11 +10,26 @@ import { useAssetView } from '@/warehouse/hooks/useAssetView';
 
 import { AssetStatusPill } from './AssetStatusPill';
 
-export function AssetTile({ asset, size }: { asset: Pick<AssetSummary, 'photo_url' | 'is_case'>; size?: number }): ReactElement {
-  return <PhotoTile photoUrl={asset.photo_url} icon={asset.is_case ? 'briefcase-outline' : 'cube-outline'} size={size} />;
+export function AssetTile({
+  asset,
+  size,
+}: {
+  asset: Pick<AssetSummary, 'photo_url' | 'is_case'>;
+  size?: number;
+}): ReactElement {
+  return (
+    <PhotoTile
+      photoUrl={asset.photo_url}
+      icon={asset.is_case ? 'briefcase-outline' : 'cube-outline'}
+      size={size}
+    />
+  );
 }
 
-interface AssetRowProps extends Pick<RowProps, 'leading' | 'trailing' | 'action' | 'onPress' | 'onLongPress'> {
+interface AssetRowProps extends Pick<
+  RowProps,
+  'leading' | 'trailing' | 'action' | 'onPress' | 'onLongPress'
+> {
   /** From the API or from the device's index. */
   asset: AssetSummary;
   /** Replaces what follows the code on the second line. */
@@ -22,7 +37,13 @@ interface AssetRowProps extends Pick<RowProps, 'leading' | 'trailing' | 'action'
 }
 
 /** By default it starts with the asset's photo and ends with its status. */
-export function AssetRow({ asset: source, detail, leading, trailing, ...rowProps }: AssetRowProps): ReactElement {
+export function AssetRow({
+  asset: source,
+  detail,
+  leading,
+  trailing,
+  ...rowProps
+}: AssetRowProps): ReactElement {
   const { t } = useTranslation('assets');
   const { asset, contentCount, location } = useAssetView(source);
   const patch = getDmxPatch(asset);
@@ -31,7 +52,9 @@ export function AssetRow({ asset: source, detail, leading, trailing, ...rowProps
     if (asset.is_case) {
       return contentCount > 0 ? t('row.contents', { count: contentCount }) : t('row.emptyCase');
     }
-    return patch && asset.status === 'warehouse' ? t('row.dmx', { address: formatDmxAddress(patch) }) : location;
+    return patch && asset.status === 'warehouse'
+      ? t('row.dmx', { address: formatDmxAddress(patch) })
+      : location;
   }
 
   return (

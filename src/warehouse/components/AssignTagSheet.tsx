@@ -33,5 +33,12 @@ export function AssignTagSheet({ tag, onAssigned, onClose }: AssignTagSheetProps
     });
   }
 
-  return <AssetPickerSheet staysOpen title={t('assign.title')} onSelect={selectAsset} onClose={onClose} />;
+  return (
+    <AssetPickerSheet
+      staysOpen
+      title={t('assign.title')}
+      onSelect={selectAsset}
+      onClose={onClose}
+    />
+  );
 }

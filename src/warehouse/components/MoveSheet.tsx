@@ -34,7 +34,13 @@ interface MoveSheetProps {
 }
 
 /** Changes the status of assets. The move is queued, so it works without a connection. */
-export function MoveSheet({ assetIds, initialStatus, source, onMoved, onClose }: MoveSheetProps): ReactElement {
+export function MoveSheet({
+  assetIds,
+  initialStatus,
+  source,
+  onMoved,
+  onClose,
+}: MoveSheetProps): ReactElement {
   const { t } = useTranslation('assets');
   const [status, setStatus] = useState(initialStatus);
   const canMarkLost = usePermission('manage_assets');
@@ -49,11 +55,31 @@ export function MoveSheet({ assetIds, initialStatus, source, onMoved, onClose }:
   }
 
   if (status === 'event') {
-    return <EventStep title={title} onSelect={({ id, name }) => finish({ status, event_id: id }, name)} onClose={onClose} />;
+    return (
+      <EventStep
+        title={title}
+        onSelect={({ id, name }) => finish({ status, event_id: id }, name)}
+        onClose={onClose}
+      />
+    );
   }
-  const contentNotice = contentCount > 0 && <Notice tone="info" icon="briefcase-outline" message={t('move.withContents', { count: contentCount })} />;
+  const contentNotice = contentCount > 0 && (
+    <Notice
+      tone="info"
+      icon="briefcase-outline"
+      message={t('move.withContents', { count: contentCount })}
+    />
+  );
   if (status !== undefined) {
-    return <NoteStep status={status} count={assetIds.length} notice={contentNotice} onSubmit={note => finish({ status, note })} onClose={onClose} />;
+    return (
+      <NoteStep
+        status={status}
+        count={assetIds.length}
+        notice={contentNotice}
+        onSubmit={note => finish({ status, note })}
+        onClose={onClose}
+      />
+    );
   }
   return (
     <Sheet title={title} onClose={onClose}>
@@ -65,7 +91,9 @@ export function MoveSheet({ assetIds, initialStatus, source, onMoved, onClose }:
             title={t(`move.targets.${target}`)}
             subtitle={t(`move.hints.${target}`)}
             leading={<Tile {...STATUS_STYLES[target]} />}
-            onPress={() => (target === 'warehouse' ? finish({ status: target }) : setStatus(target))}
+            onPress={() =>
+              target === 'warehouse' ? finish({ status: target }) : setStatus(target)
+            }
           />
         ))}
       </RowGroup>
@@ -94,7 +122,11 @@ function EventStep({ title, onSelect, onClose }: EventStepProps): ReactElement {
   return (
     <OptionSheet
       title={title}
-      options={storedEvents.map(({ id, name, venue }) => ({ value: id, label: name, description: venue }))}
+      options={storedEvents.map(({ id, name, venue }) => ({
+        value: id,
+        label: name,
+        description: venue,
+      }))}
       value={null}
       onSelect={id => storedEvents.filter(event => event.id === id).forEach(onSelect)}
       onClose={onClose}
@@ -124,7 +156,13 @@ function NoteStep({ status, count, notice, onSubmit, onClose }: NoteStepProps): 
   return (
     <FormSheet title={t('itemCount', { count })} form={form} submitLabel={label} onClose={onClose}>
       {notice}
-      <TextField control={form.control} name="note" kind="multiline" label={t(`move.notes.${status}`)} placeholder={t('move.optional')} />
+      <TextField
+        control={form.control}
+        name="note"
+        kind="multiline"
+        label={t(`move.notes.${status}`)}
+        placeholder={t('move.optional')}
+      />
     </FormSheet>
   );
 }

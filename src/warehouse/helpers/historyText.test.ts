@@ -4,16 +4,27 @@ import { getHistoryTitle, listHistoryDetails } from './historyText';
 
 const t = i18n.getFixedT('en', 'assets');
 
-const createEntry = fields => ({ source: null, event_name: null, note: null, changes: [], is_superseded: false, ...fields });
+const createEntry = fields => ({
+  source: null,
+  event_name: null,
+  note: null,
+  changes: [],
+  is_superseded: false,
+  ...fields,
+});
 
 test('the title of a dispatch names its event', () => {
-  expect(getHistoryTitle(t, createEntry({ type: 'dispatched', event_name: 'Winter Gala' }))).toBe('Dispatched to Winter Gala');
+  expect(getHistoryTitle(t, createEntry({ type: 'dispatched', event_name: 'Winter Gala' }))).toBe(
+    'Dispatched to Winter Gala'
+  );
 });
 
 test('a cleared tag reads as removed', () => {
   const changes = [{ field: 'nfc_uid', old_value: '04A1', new_value: null }];
 
-  expect(getHistoryTitle(t, createEntry({ type: 'tag_written', source: 'nfc', changes }))).toBe('NFC tag removed');
+  expect(getHistoryTitle(t, createEntry({ type: 'tag_written', source: 'nfc', changes }))).toBe(
+    'NFC tag removed'
+  );
 });
 
 test('a new EPC that drops the old TID reads as written', () => {
@@ -22,11 +33,15 @@ test('a new EPC that drops the old TID reads as written', () => {
     { field: 'rfid_tid', old_value: 'BB01', new_value: null },
   ];
 
-  expect(getHistoryTitle(t, createEntry({ type: 'tag_written', source: 'rfid', changes }))).toBe('RFID tag written');
+  expect(getHistoryTitle(t, createEntry({ type: 'tag_written', source: 'rfid', changes }))).toBe(
+    'RFID tag written'
+  );
 });
 
 test('an edit lists old and new values under the names that users know', () => {
   const changes = [{ field: 'shelf_location', old_value: 'A1', new_value: 'B2' }];
 
-  expect(listHistoryDetails(t, createEntry({ type: 'edited', changes }))).toEqual(['Shelf: A1 → B2']);
+  expect(listHistoryDetails(t, createEntry({ type: 'edited', changes }))).toEqual([
+    'Shelf: A1 → B2',
+  ]);
 });

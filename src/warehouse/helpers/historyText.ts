@@ -16,7 +16,9 @@ export function getHistoryTitle(t: Translate, entry: HistoryEntry): string {
   if (type === 'returned' && event) {
     return t('history.returnedFrom', { event });
   }
-  const isTagRemoved = changes.some(({ field, new_value }) => field !== 'rfid_tid' && new_value === null);
+  const isTagRemoved = changes.some(
+    ({ field, new_value }) => field !== 'rfid_tid' && new_value === null
+  );
   if (type === 'tag_written' && isTagRemoved) {
     return t('history.tagRemoved', { kind });
   }
@@ -35,7 +37,10 @@ export function listHistoryDetails(t: Translate, entry: HistoryEntry): string[] 
   return lines.filter((line): line is string => Boolean(line));
 }
 
-function describeChange(t: Translate, { field, old_value, new_value }: Schema<'AssetFieldChange'>): string {
+function describeChange(
+  t: Translate,
+  { field, old_value, new_value }: Schema<'AssetFieldChange'>
+): string {
   if (field === 'photo_url') {
     return t('history.photoChanged');
   }

@@ -6,7 +6,12 @@ interface CaseIndex {
 }
 
 /** Returns why scanning `assetId` changes nothing in the case `caseId`, or `null` if it does. */
-export function findPackRefusal(index: CaseIndex, mode: PackMode, caseId: string, assetId: string): PackRefusal | null {
+export function findPackRefusal(
+  index: CaseIndex,
+  mode: PackMode,
+  caseId: string,
+  assetId: string
+): PackRefusal | null {
   const isInside = listEnclosingCaseIds(index, assetId).has(caseId);
   if (mode === 'unpack') {
     return isInside ? null : 'notInside';
@@ -21,7 +26,9 @@ export function findPackRefusal(index: CaseIndex, mode: PackMode, caseId: string
 /** Drops each asset that is inside another of `assetIds`, because it travels with that case. */
 export function keepOutermost(index: CaseIndex, assetIds: string[]): string[] {
   const scannedIds = new Set(assetIds);
-  return assetIds.filter(id => ![...listEnclosingCaseIds(index, id)].some(caseId => scannedIds.has(caseId)));
+  return assetIds.filter(
+    id => ![...listEnclosingCaseIds(index, id)].some(caseId => scannedIds.has(caseId))
+  );
 }
 
 function listEnclosingCaseIds(index: CaseIndex, assetId: string): Set<string> {

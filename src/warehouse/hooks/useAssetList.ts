@@ -48,13 +48,21 @@ export function useAssetList(filter: AssetFilter): AssetList {
 }
 
 /** Resolves to the ids of the first `limit` matches of `filter` in the device's index. */
-export async function listMatchingAssetIds(engine: SyncEngine, filter: AssetFilter, limit: number): Promise<string[]> {
+export async function listMatchingAssetIds(
+  engine: SyncEngine,
+  filter: AssetFilter,
+  limit: number
+): Promise<string[]> {
   await engine.waitUntilReady();
   const matches = await searchAssets(engine.assets, createIndexSearch(engine, filter, limit));
   return matches.map(asset => asset.id);
 }
 
-function createIndexSearch({ catalog }: SyncEngine, { search, status, model_id, folder_id }: AssetFilter, limit: number): AssetSearch {
+function createIndexSearch(
+  { catalog }: SyncEngine,
+  { search, status, model_id, folder_id }: AssetFilter,
+  limit: number
+): AssetSearch {
   return {
     text: search ?? '',
     limit,

@@ -19,13 +19,19 @@ export function useAssignTag(tag: AssignableTag): UseMutationResult<boolean, Err
   const api = useApi();
 
   async function saveTag(id: string, take_over: boolean): Promise<boolean> {
-    await (tag.kind === 'rfid' ? setRfidTag(api, id, { rfid_epc: tag.value, take_over }) : setNfcTag(api, id, { nfc_uid: tag.value, take_over }));
+    await (tag.kind === 'rfid'
+      ? setRfidTag(api, id, { rfid_epc: tag.value, take_over })
+      : setNfcTag(api, id, { nfc_uid: tag.value, take_over }));
     return true;
   }
 
   async function assignTag({ id, code, rfid_epc, nfc_uid }: AssetSummary): Promise<boolean> {
     const hasTag = Boolean(tag.kind === 'rfid' ? rfid_epc : nfc_uid);
-    const replacement = { title: t('assign.replaceTitle', { code }), message: t('assign.replaceMessage'), confirmLabel: t('assign.replace') };
+    const replacement = {
+      title: t('assign.replaceTitle', { code }),
+      message: t('assign.replaceMessage'),
+      confirmLabel: t('assign.replace'),
+    };
     if (hasTag && !(await askConfirmation(replacement))) {
       return false;
     }
@@ -35,7 +41,11 @@ export function useAssignTag(tag: AssignableTag): UseMutationResult<boolean, Err
       if (!hasErrorCode(error, 'tag_in_use')) {
         throw error;
       }
-      const takeOver = { title: t('assign.takeOverTitle', { code }), message: error.message, confirmLabel: t('actions.move') };
+      const takeOver = {
+        title: t('assign.takeOverTitle', { code }),
+        message: error.message,
+        confirmLabel: t('actions.move'),
+      };
       return (await askConfirmation(takeOver)) && saveTag(id, true);
     }
   }

@@ -48,7 +48,9 @@ export function usePacking(caseId: string): Packing {
     if (source === 'rfid') {
       return null;
     }
-    setRefusalMessage(refusal ? t(`cases.refusals.${refusal}`, { code: asset?.code }) : t('scan.noMatch'));
+    setRefusalMessage(
+      refusal ? t(`cases.refusals.${refusal}`, { code: asset?.code }) : t('scan.noMatch')
+    );
     return refusal === 'alreadyInside' ? 'duplicate' : 'rejected';
   }
 

@@ -46,11 +46,26 @@ export function AssetPage({ route, navigation }: ScreenProps<'Asset'>): ReactEle
       title={asset?.name ?? t('asset')}
       subtitle={joinDetails(asset?.code, folder?.name)}
       actions={[
-        canEdit && asset !== undefined && { icon: 'create-outline', label: t('common:actions.edit'), onPress: () => navigation.navigate('AssetForm', { id }) },
+        canEdit &&
+          asset !== undefined && {
+            icon: 'create-outline',
+            label: t('common:actions.edit'),
+            onPress: () => navigation.navigate('AssetForm', { id }),
+          },
       ]}
       menu={[
-        canMove && isAvailable && { icon: 'construct-outline', label: t('actions.sendToMaintenance'), onPress: () => setSheet('maintenance') },
-        canPick && isAvailable && { icon: 'list-outline', label: t('actions.addToPickList'), onPress: () => setSheet('pickList') },
+        canMove &&
+          isAvailable && {
+            icon: 'construct-outline',
+            label: t('actions.sendToMaintenance'),
+            onPress: () => setSheet('maintenance'),
+          },
+        canPick &&
+          isAvailable && {
+            icon: 'list-outline',
+            label: t('actions.addToPickList'),
+            onPress: () => setSheet('pickList'),
+          },
         deleteAction,
       ]}
       onRefresh={() => invalidateTopics(queryClient, ['asset.updated'])}>
@@ -66,7 +81,9 @@ export function AssetPage({ route, navigation }: ScreenProps<'Asset'>): ReactEle
         )}
       </QueryContent>
       {sheet === 'move' && <MoveSheet assetIds={[id]} onClose={closeSheet} />}
-      {sheet === 'maintenance' && <MoveSheet assetIds={[id]} initialStatus="maintenance" onClose={closeSheet} />}
+      {sheet === 'maintenance' && (
+        <MoveSheet assetIds={[id]} initialStatus="maintenance" onClose={closeSheet} />
+      )}
       {sheet === 'pickList' && <AddToPickListSheet assetIds={[id]} onClose={closeSheet} />}
     </ScrollPage>
   );

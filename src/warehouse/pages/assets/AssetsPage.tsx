@@ -44,7 +44,9 @@ export function AssetsPage({ route, navigation }: ScreenProps<'Assets'>): ReactE
   const selection = useSelection(filter);
   const table = useAssetTable(order, setOrder, selection);
   // A link can name a folder that no longer exists, and only "Show all" leads out of it.
-  const isFiltered = Boolean(search || debouncedSearch || status || modelId || (folderId && !folder));
+  const isFiltered = Boolean(
+    search || debouncedSearch || status || modelId || (folderId && !folder)
+  );
   const isEmpty = !isFiltered && list.data?.length === 0 && !list.isPlaceholderData;
   const hasNoAssets = isEmpty && folderId === undefined;
 
@@ -66,7 +68,11 @@ export function AssetsPage({ route, navigation }: ScreenProps<'Assets'>): ReactE
         title: t('selection.count', { count: selection.ids.size }),
         subtitle,
         actions: [
-          { icon: 'checkmark-done-outline', label: t('selection.all'), onPress: selection.selectAll },
+          {
+            icon: 'checkmark-done-outline',
+            label: t('selection.all'),
+            onPress: selection.selectAll,
+          },
           { icon: 'close', label: t('selection.end'), onPress: selection.end },
         ],
       }
@@ -81,7 +87,10 @@ export function AssetsPage({ route, navigation }: ScreenProps<'Assets'>): ReactE
     </>
   );
   return (
-    <Page {...header} headerContent={!isDesk && !hasNoAssets && searchField} footer={isSelectingOnPhone && <SelectionBar selection={selection} />}>
+    <Page
+      {...header}
+      headerContent={!isDesk && !hasNoAssets && searchField}
+      footer={isSelectingOnPhone && <SelectionBar selection={selection} />}>
       <View className="flex-1 flex-row">
         {isDesk && <FolderPanel folder={folder} onOpen={openFolder} onCreate={openNewFolder} />}
         <View className="flex-1">
@@ -96,13 +105,27 @@ export function AssetsPage({ route, navigation }: ScreenProps<'Assets'>): ReactE
             query={list}
             table={table}
             header={!isDesk && phoneListHeader}
-            renderRow={asset => <AssetListRow asset={asset} selection={selection} onMove={() => setMovingAssetId(asset.id)} />}
-            empty={isFiltered ? <NoMatchState search={search} onClear={clearFilters} /> : <NoAssetsState folderId={folderId} />}
+            renderRow={asset => (
+              <AssetListRow
+                asset={asset}
+                selection={selection}
+                onMove={() => setMovingAssetId(asset.id)}
+              />
+            )}
+            empty={
+              isFiltered ? (
+                <NoMatchState search={search} onClear={clearFilters} />
+              ) : (
+                <NoAssetsState folderId={folderId} />
+              )
+            }
           />
         </View>
       </View>
       {sheet}
-      {movingAssetId !== undefined && <MoveSheet assetIds={[movingAssetId]} onClose={() => setMovingAssetId(undefined)} />}
+      {movingAssetId !== undefined && (
+        <MoveSheet assetIds={[movingAssetId]} onClose={() => setMovingAssetId(undefined)} />
+      )}
     </Page>
   );
 }
@@ -115,5 +138,8 @@ function useSubtitle(folder: FolderNode | undefined): string | undefined {
   if (count === undefined) {
     return undefined;
   }
-  return joinDetails(isDesk && folder && formatFolderPath(folder.path), count === 0 ? t('noItems') : t('itemCount', { count }));
+  return joinDetails(
+    isDesk && folder && formatFolderPath(folder.path),
+    count === 0 ? t('noItems') : t('itemCount', { count })
+  );
 }

@@ -46,14 +46,26 @@ export function PackCasePage({ route }: ScreenProps<'PackCase'>): ReactElement {
   ];
 
   function unpackAsset(assetId: string): void {
-    unpackAssets.mutate([assetId], { onSuccess: () => showToast(t('cases.unpacked', { count: 1 })) });
+    unpackAssets.mutate([assetId], {
+      onSuccess: () => showToast(t('cases.unpacked', { count: 1 })),
+    });
   }
 
   function renderAction({ id: assetId, code, isPending }: (typeof items)[number]): ReactElement {
     return isPending ? (
-      <IconButton variant="plain" icon="close" label={t('scan.remove', { code })} onPress={() => packing.removeAsset(assetId)} />
+      <IconButton
+        variant="plain"
+        icon="close"
+        label={t('scan.remove', { code })}
+        onPress={() => packing.removeAsset(assetId)}
+      />
     ) : (
-      <IconButton variant="plain" icon="remove-circle-outline" label={t('cases.unpackItem', { code })} onPress={() => unpackAsset(assetId)} />
+      <IconButton
+        variant="plain"
+        icon="remove-circle-outline"
+        label={t('cases.unpackItem', { code })}
+        onPress={() => unpackAsset(assetId)}
+      />
     );
   }
 
@@ -63,7 +75,14 @@ export function PackCasePage({ route }: ScreenProps<'PackCase'>): ReactElement {
         <ScanSourceBar scanner={scanner} />
       </View>
       {pendingAssets.length > 0 && (
-        <Button variant="accent" label={t(isPacking ? 'cases.confirmPack' : 'cases.confirmUnpack', { count: pendingAssets.length })} isBusy={packing.isSaving} onPress={packing.save} />
+        <Button
+          variant="accent"
+          label={t(isPacking ? 'cases.confirmPack' : 'cases.confirmUnpack', {
+            count: pendingAssets.length,
+          })}
+          isBusy={packing.isSaving}
+          onPress={packing.save}
+        />
       )}
     </View>
   );
@@ -72,26 +91,70 @@ export function PackCasePage({ route }: ScreenProps<'PackCase'>): ReactElement {
       isNarrow
       title={t(canPack ? 'cases.title' : 'cases.contents')}
       subtitle={joinDetails(query.data?.name, query.data?.code)}
-      actions={[canPack && { icon: 'search-outline', label: t('cases.search'), onPress: () => setIsSearching(true) }]}
-      headerContent={canPack && <SegmentedControl isOnHeader segments={MODES.map(value => ({ value, label: t(`cases.${value}`) }))} value={mode} onChange={packing.setMode} />}
+      actions={[
+        canPack && {
+          icon: 'search-outline',
+          label: t('cases.search'),
+          onPress: () => setIsSearching(true),
+        },
+      ]}
+      headerContent={
+        canPack && (
+          <SegmentedControl
+            isOnHeader
+            segments={MODES.map(value => ({ value, label: t(`cases.${value}`) }))}
+            value={mode}
+            onChange={packing.setMode}
+          />
+        )
+      }
       footer={canPack && footer}>
       <ScanPanel scanner={scanner} />
       <CardList
         items={items}
         getKey={item => `${item.isPending}:${item.id}`}
         getGroup={item => String(item.isPending)}
-        header={packing.refusalMessage ? <Notice tone="warning" message={packing.refusalMessage} /> : null}
+        header={
+          packing.refusalMessage ? <Notice tone="warning" message={packing.refusalMessage} /> : null
+        }
         renderGroupHeader={({ isPending }) =>
           isPending ? (
-            <Section title={t(isPacking ? 'cases.toPack' : 'cases.toUnpack')} action={{ label: t('actions.clear'), onPress: packing.clear }} />
+            <Section
+              title={t(isPacking ? 'cases.toPack' : 'cases.toUnpack')}
+              action={{ label: t('actions.clear'), onPress: packing.clear }}
+            />
           ) : (
-            <Section title={t('cases.contents')} summary={t('itemCount', { count: contents.length })} />
+            <Section
+              title={t('cases.contents')}
+              summary={t('itemCount', { count: contents.length })}
+            />
           )
         }
         renderRow={item => <CaseContentRow asset={item} action={canPack && renderAction(item)} />}
-        placeholder={<QueryContent query={query}>{() => <EmptyState icon="briefcase-outline" title={t('cases.emptyTitle')} message={t('cases.emptyMessage')} />}</QueryContent>}
+        placeholder={
+          <QueryContent query={query}>
+            {() => (
+              <EmptyState
+                icon="briefcase-outline"
+                title={t('cases.emptyTitle')}
+                message={t('cases.emptyMessage')}
+              />
+            )}
+          </QueryContent>
+        }
       />
-      {isSearching && <AssetPickerSheet onSelect={asset => packing.addScan({ source: 'manual', tagValue: asset.code, asset: { ...asset, is_deleted: false } })} onClose={() => setIsSearching(false)} />}
+      {isSearching && (
+        <AssetPickerSheet
+          onSelect={asset =>
+            packing.addScan({
+              source: 'manual',
+              tagValue: asset.code,
+              asset: { ...asset, is_deleted: false },
+            })
+          }
+          onClose={() => setIsSearching(false)}
+        />
+      )}
     </Page>
   );
 }

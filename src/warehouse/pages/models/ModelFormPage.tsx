@@ -44,7 +44,10 @@ function ModelForm({ model, startsAsBulk }: ModelFormProps): ReactElement {
   const canEditRate = usePermission('edit_sales');
   const form = useSaveForm({
     schema: createModelFormSchema(minor_unit_digits),
-    initialValues: { ...toModelFormValues(model, i18n.language), ...(startsAsBulk && { isBulk: true }) },
+    initialValues: {
+      ...toModelFormValues(model, i18n.language),
+      ...(startsAsBulk && { isBulk: true }),
+    },
     revision: model?.revision,
     save: useSaveModel(model?.id),
     onSaved: ({ id }) => {

@@ -38,7 +38,11 @@ export function ScanPage({ navigation }: ScreenProps<'Scan'>): ReactElement {
   const unknownScans = scans.filter(scan => !scan.asset);
   const count = assetScans.length;
   // The list must not grow behind the sheet that asks where to move it.
-  const scanner = useScanner({ onScan: handleScan, initialSource: 'camera', isEnabled: !isMoving && !assigningTag });
+  const scanner = useScanner({
+    onScan: handleScan,
+    initialSource: 'camera',
+    isEnabled: !isMoving && !assigningTag,
+  });
 
   function handleScan(scan: Scan): Tone {
     // One pull of a reader's trigger reads many tags, so no single one of them is meant.
@@ -50,14 +54,23 @@ export function ScanPage({ navigation }: ScreenProps<'Scan'>): ReactElement {
   }
 
   function removeScan(scan: Scan): void {
-    list.remove(list.scans.filter(other => other.tagValue === scan.tagValue || getScanKey(other) === getScanKey(scan)));
+    list.remove(
+      list.scans.filter(
+        other => other.tagValue === scan.tagValue || getScanKey(other) === getScanKey(scan)
+      )
+    );
   }
 
   const clearList = (): void => list.remove(list.scans);
   const [firstSource, ...otherSources] = new Set(assetScans.map(scan => scan.source));
   const modeSwitch = (
     <Card>
-      <SwitchRow label={t('scan.collect')} hint={t(isCollecting ? 'scan.collectOnHint' : 'scan.collectOffHint')} value={isCollecting} onChange={setIsCollecting} />
+      <SwitchRow
+        label={t('scan.collect')}
+        hint={t(isCollecting ? 'scan.collectOnHint' : 'scan.collectOffHint')}
+        value={isCollecting}
+        onChange={setIsCollecting}
+      />
     </Card>
   );
   return (
@@ -65,9 +78,25 @@ export function ScanPage({ navigation }: ScreenProps<'Scan'>): ReactElement {
       isNarrow
       title={t('common:destinations.Scan')}
       subtitle={t(`scan.hints.${scanner.source ?? 'reader'}`)}
-      actions={[{ icon: 'keypad-outline', label: t('scanning:typed.title'), onPress: () => setIsTyping(true) }]}
+      actions={[
+        {
+          icon: 'keypad-outline',
+          label: t('scanning:typed.title'),
+          onPress: () => setIsTyping(true),
+        },
+      ]}
       headerContent={<ScanSourceTabs isOnHeader scanner={scanner} />}
-      footer={canMove && count > 0 && <Button icon="swap-horizontal-outline" label={t('move.title', { count })} onPress={() => setIsMoving(true)} className="flex-1" />}>
+      footer={
+        canMove &&
+        count > 0 && (
+          <Button
+            icon="swap-horizontal-outline"
+            label={t('move.title', { count })}
+            onPress={() => setIsMoving(true)}
+            className="flex-1"
+          />
+        )
+      }>
       <ScanPanel scanner={scanner} />
       <CardList
         items={[...assetScans, ...unknownScans]}
@@ -77,22 +106,39 @@ export function ScanPage({ navigation }: ScreenProps<'Scan'>): ReactElement {
         renderGroupHeader={({ asset }) => (
           <Section
             title={asset ? t('itemCount', { count }) : t('scan.unknownTags')}
-            action={(asset !== undefined || count === 0) && { label: t('actions.clear'), onPress: clearList }}
+            action={
+              (asset !== undefined || count === 0) && {
+                label: t('actions.clear'),
+                onPress: clearList,
+              }
+            }
           />
         )}
-        renderRow={scan => <ScanRow scan={scan} onAssign={setAssigningTag} onRemove={() => removeScan(scan)} />}
+        renderRow={scan => (
+          <ScanRow scan={scan} onAssign={setAssigningTag} onRemove={() => removeScan(scan)} />
+        )}
       />
       {isTyping && <TypedCodeSheet scanner={scanner} onClose={() => setIsTyping(false)} />}
       {isMoving && (
-        <MoveSheet assetIds={assetScans.map(getScanKey)} source={otherSources.length === 0 ? firstSource : undefined} onMoved={clearList} onClose={() => setIsMoving(false)} />
+        <MoveSheet
+          assetIds={assetScans.map(getScanKey)}
+          source={otherSources.length === 0 ? firstSource : undefined}
+          onMoved={clearList}
+          onClose={() => setIsMoving(false)}
+        />
       )}
-      {assigningTag && <AssignTagSheet tag={assigningTag} onClose={() => setAssigningTag(undefined)} />}
+      {assigningTag && (
+        <AssignTagSheet tag={assigningTag} onClose={() => setAssigningTag(undefined)} />
+      )}
     </Page>
   );
 }
 
 /** Gives each scan the current state of its asset, and an unknown tag the asset it has since got. */
 function refreshScans(index: AssetIndex, scans: Scan[]): Scan[] {
-  const refreshed = scans.map(scan => ({ ...scan, asset: scan.asset ? index.getAsset(scan.asset.id) : index.resolveTag(scan.tagValue) }));
+  const refreshed = scans.map(scan => ({
+    ...scan,
+    asset: scan.asset ? index.getAsset(scan.asset.id) : index.resolveTag(scan.tagValue),
+  }));
   return [...new Map(refreshed.map(scan => [getScanKey(scan), scan])).values()];
 }

@@ -23,12 +23,26 @@ export function AssetFields({ asset }: { asset: AssetSummary }): ReactElement {
     { label: t('fields.folder'), value: folderPath },
     { label: t('fields.shelf_location'), value: asset.shelf_location },
     { label: t('fields.serial'), value: asset.serial },
-    { label: t('fields.dmx'), value: patch && t('detail.dmx', { universe: patch.universe, channels: formatChannelRange(patch) }) },
+    {
+      label: t('fields.dmx'),
+      value:
+        patch && t('detail.dmx', { universe: patch.universe, channels: formatChannelRange(patch) }),
+    },
   ];
   return (
     <RowGroup>
-      <LinkRow label={t('fields.model')} value={asset.model} onPress={() => navigation.push('Model', { id: asset.model_id })} />
-      {parentCase && <LinkRow label={t('fields.packedIn')} value={`${parentCase.name} · ${parentCase.code}`} onPress={() => navigation.push('Asset', { id: parentCase.id })} />}
+      <LinkRow
+        label={t('fields.model')}
+        value={asset.model}
+        onPress={() => navigation.push('Model', { id: asset.model_id })}
+      />
+      {parentCase && (
+        <LinkRow
+          label={t('fields.packedIn')}
+          value={`${parentCase.name} · ${parentCase.code}`}
+          onPress={() => navigation.push('Asset', { id: parentCase.id })}
+        />
+      )}
       {textFields.map(({ label, value }) =>
         value ? (
           <ValueRow key={label} label={label}>
@@ -37,16 +51,33 @@ export function AssetFields({ asset }: { asset: AssetSummary }): ReactElement {
         ) : null
       )}
       <TagRow label={t('history.sources.rfid')} value={asset.rfid_epc} assetId={asset.id} />
-      {asset.rfid_tid ? <TagRow label={t('fields.rfid_tid')} value={asset.rfid_tid} assetId={asset.id} /> : null}
+      {asset.rfid_tid ? (
+        <TagRow label={t('fields.rfid_tid')} value={asset.rfid_tid} assetId={asset.id} />
+      ) : null}
       <TagRow label={t('history.sources.nfc')} value={asset.nfc_uid} assetId={asset.id} />
     </RowGroup>
   );
 }
 
-function LinkRow({ label, value, onPress }: { label: string; value: string; onPress: () => void }): ReactElement {
+function LinkRow({
+  label,
+  value,
+  onPress,
+}: {
+  label: string;
+  value: string;
+  onPress: () => void;
+}): ReactElement {
   return (
     <ValueRow label={label}>
-      <Button variant="link" size="small" label={value} accessibilityLabel={`${label}: ${value}`} onPress={onPress} className="shrink" />
+      <Button
+        variant="link"
+        size="small"
+        label={value}
+        accessibilityLabel={`${label}: ${value}`}
+        onPress={onPress}
+        className="shrink"
+      />
     </ValueRow>
   );
 }
@@ -62,11 +93,21 @@ function TagRow({ label, value, assetId }: TagRowProps): ReactElement {
   const navigation = useAppNavigation();
   const canWrite = usePermission('manage_assets');
   if (!value && canWrite) {
-    return <LinkRow label={label} value={t('detail.writeTag')} onPress={() => navigation.navigate('WriteTags', { assetIds: [assetId] })} />;
+    return (
+      <LinkRow
+        label={label}
+        value={t('detail.writeTag')}
+        onPress={() => navigation.navigate('WriteTags', { assetIds: [assetId] })}
+      />
+    );
   }
   return (
     <ValueRow label={label}>
-      <Text selectable variant="detail" color={value ? 'foreground' : 'muted'} className="flex-1 py-2.5 text-right">
+      <Text
+        selectable
+        variant="detail"
+        color={value ? 'foreground' : 'muted'}
+        className="flex-1 py-2.5 text-right">
         {value ?? t('detail.noTag')}
       </Text>
     </ValueRow>

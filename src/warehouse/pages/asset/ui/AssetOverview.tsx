@@ -29,7 +29,9 @@ export function AssetOverview({ asset }: { asset: AssetSummary }): ReactElement 
   const { event, location } = useAssetView(asset);
   const { current_event_id: eventId, status_observed_at: observedAt } = asset;
   const observedKey = asset.status === 'warehouse' ? 'detail.lastSeen' : 'detail.since';
-  const timeText = event ? t('detail.dueBack', { time: formatDateTime(event.end_at) }) : observedAt && t(observedKey, { time: formatDateTime(observedAt) });
+  const timeText = event
+    ? t('detail.dueBack', { time: formatDateTime(event.end_at) })
+    : observedAt && t(observedKey, { time: formatDateTime(observedAt) });
   return (
     <>
       {asset.photo_url ? <Photo photoUrl={asset.photo_url} label={asset.name} /> : null}
@@ -48,8 +50,17 @@ export function AssetOverview({ asset }: { asset: AssetSummary }): ReactElement 
             </Text>
           ) : null}
         </Pressable>
-        <View role="img" aria-label={t('detail.qrLabel', { code: asset.code })} className="rounded bg-paper p-1.5">
-          <QRCode value={linkPrefix + asset.id} size={QR_SIZE} ecl="L" color={ink} backgroundColor={paper} />
+        <View
+          role="img"
+          aria-label={t('detail.qrLabel', { code: asset.code })}
+          className="rounded bg-paper p-1.5">
+          <QRCode
+            value={linkPrefix + asset.id}
+            size={QR_SIZE}
+            ecl="L"
+            color={ink}
+            backgroundColor={paper}
+          />
         </View>
       </Card>
       <UnavailableNotice asset={asset} />
@@ -57,7 +68,11 @@ export function AssetOverview({ asset }: { asset: AssetSummary }): ReactElement 
   );
 }
 
-function UnavailableNotice({ asset: { id, status } }: { asset: AssetSummary }): ReactElement | null {
+function UnavailableNotice({
+  asset: { id, status },
+}: {
+  asset: AssetSummary;
+}): ReactElement | null {
   const { t } = useTranslation('assets');
   const canMove = usePermission('scan');
   const moveAssets = useMoveWithToast();
@@ -65,6 +80,15 @@ function UnavailableNotice({ asset: { id, status } }: { asset: AssetSummary }): 
     return null;
   }
   const isLost = status === 'lost';
-  const action = { label: t(isLost ? 'actions.found' : 'actions.repaired'), onPress: () => moveAssets([id], { status: 'warehouse' }) };
-  return <Notice tone={isLost ? 'danger' : 'warning'} message={t(isLost ? 'detail.isLost' : 'detail.isInMaintenance')} action={canMove ? action : undefined} />;
+  const action = {
+    label: t(isLost ? 'actions.found' : 'actions.repaired'),
+    onPress: () => moveAssets([id], { status: 'warehouse' }),
+  };
+  return (
+    <Notice
+      tone={isLost ? 'danger' : 'warning'}
+      message={t(isLost ? 'detail.isLost' : 'detail.isInMaintenance')}
+      action={canMove ? action : undefined}
+    />
+  );
 }

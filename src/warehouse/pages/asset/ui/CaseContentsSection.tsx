@@ -21,7 +21,10 @@ export function CaseContentsSection({ caseId }: { caseId: string }): ReactElemen
   const count = contents.length;
   const openCase = (): void => navigation.navigate('PackCase', { id: caseId });
   return (
-    <Section title={t('cases.contents')} summary={count > 0 ? t('itemCount', { count }) : undefined} action={canPack && { label: t('cases.pack'), onPress: openCase }}>
+    <Section
+      title={t('cases.contents')}
+      summary={count > 0 ? t('itemCount', { count }) : undefined}
+      action={canPack && { label: t('cases.pack'), onPress: openCase }}>
       {count === 0 ? (
         <Notice tone="neutral" icon="briefcase-outline" message={t('cases.emptyTitle')} />
       ) : (
@@ -29,7 +32,14 @@ export function CaseContentsSection({ caseId }: { caseId: string }): ReactElemen
           {contents.slice(0, MAX_ROWS).map(asset => (
             <CaseContentRow key={asset.id} asset={asset} />
           ))}
-          {count > MAX_ROWS && <Button variant="link" size="small" label={t('cases.showAll', { count })} onPress={openCase} />}
+          {count > MAX_ROWS && (
+            <Button
+              variant="link"
+              size="small"
+              label={t('cases.showAll', { count })}
+              onPress={openCase}
+            />
+          )}
         </RowGroup>
       )}
     </Section>

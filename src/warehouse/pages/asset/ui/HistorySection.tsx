@@ -50,7 +50,13 @@ export function HistorySection({ assetId }: { assetId: string }): ReactElement {
         )}
       </QueryContent>
       {query.hasNextPage && (
-        <Button variant="outline" size="small" label={t('actions.showMore')} isBusy={query.isFetchingNextPage} onPress={query.fetchNextPage} />
+        <Button
+          variant="outline"
+          size="small"
+          label={t('actions.showMore')}
+          isBusy={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
       )}
     </Section>
   );
@@ -62,12 +68,20 @@ function TimelineEntry({ entry, isLast }: { entry: HistoryEntry; isLast: boolean
   const { icon, tone } = MARKERS[entry.type];
   const { color, tintClassName } = TONES[entry.is_superseded ? 'neutral' : tone];
   const title = getHistoryTitle(t, entry);
-  const source = entry.type !== 'tag_written' && entry.source && t(`history.sources.${entry.source}`);
-  const lines = [joinDetails(formatDateTime(entry.at), entry.user_name, source), ...listHistoryDetails(t, entry)];
+  const source =
+    entry.type !== 'tag_written' && entry.source && t(`history.sources.${entry.source}`);
+  const lines = [
+    joinDetails(formatDateTime(entry.at), entry.user_name, source),
+    ...listHistoryDetails(t, entry),
+  ];
   return (
     <View className="flex-row gap-3">
       <View className="items-center">
-        <View className={clsx('h-[30px] w-[30px] items-center justify-center rounded-full', tintClassName)}>
+        <View
+          className={clsx(
+            'h-[30px] w-[30px] items-center justify-center rounded-full',
+            tintClassName
+          )}>
           <Icon name={icon} size={16} color={color} />
         </View>
         {!isLast && <View className="w-0.5 flex-1 bg-border" />}

@@ -19,10 +19,20 @@ export function AssetFilterChips({ params, onChange }: AssetFilterChipsProps): R
   return (
     <>
       {params.modelId !== undefined && (
-        <Chip isSelected icon="close" label={model?.name ?? t('fields.model')} onPress={() => onChange({ modelId: undefined })} />
+        <Chip
+          isSelected
+          icon="close"
+          label={model?.name ?? t('fields.model')}
+          onPress={() => onChange({ modelId: undefined })}
+        />
       )}
       {[undefined, ...ASSET_STATUSES].map(status => (
-        <Chip key={status ?? 'all'} label={t(status ? `statuses.${status}` : 'all')} isSelected={status === params.status} onPress={() => onChange({ status })} />
+        <Chip
+          key={status ?? 'all'}
+          label={t(status ? `statuses.${status}` : 'all')}
+          isSelected={status === params.status}
+          onPress={() => onChange({ status })}
+        />
       ))}
     </>
   );

@@ -29,16 +29,33 @@ export function AssetListRow({ asset, selection, onMove }: AssetListRowProps): R
   const isSelected = selection.ids.has(id);
   const toggle = (): void => selection.toggle(id);
   const selectionMark = (
-    <View role="img" aria-label={t(isSelected ? 'selection.selected' : 'selection.notSelected')} className="h-10 w-10 items-center justify-center">
-      <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={26} color={isSelected ? 'accent-text' : 'muted'} />
+    <View
+      role="img"
+      aria-label={t(isSelected ? 'selection.selected' : 'selection.notSelected')}
+      className="h-10 w-10 items-center justify-center">
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={26}
+        color={isSelected ? 'accent-text' : 'muted'}
+      />
     </View>
   );
   return (
     <SwipeRow
       recordId={id}
       actions={[
-        canMove && { icon: 'swap-horizontal-outline', label: t('actions.move'), tone: 'info', onPress: onMove },
-        canPrint && { icon: 'print-outline', label: t('actions.label'), tone: 'accent', onPress: () => navigation.navigate('Labels', { assetIds: [id] }) },
+        canMove && {
+          icon: 'swap-horizontal-outline',
+          label: t('actions.move'),
+          tone: 'info',
+          onPress: onMove,
+        },
+        canPrint && {
+          icon: 'print-outline',
+          label: t('actions.label'),
+          tone: 'accent',
+          onPress: () => navigation.navigate('Labels', { assetIds: [id] }),
+        },
       ]}>
       <AssetRow
         asset={asset}

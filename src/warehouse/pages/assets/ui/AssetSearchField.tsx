@@ -53,10 +53,20 @@ export function AssetSearchField({ value, onChange }: AssetSearchFieldProps): Re
         onChange={onChange}
         onSubmit={handleSubmit}
         placeholder={t(isDesk ? 'deskSearchPlaceholder' : 'searchPlaceholder')}
-        action={<IconButton variant="plain" icon="scan-outline" label={t('actions.scanToFind')} onPress={() => setScanState('scanning')} />}
+        action={
+          <IconButton
+            variant="plain"
+            icon="scan-outline"
+            label={t('actions.scanToFind')}
+            onPress={() => setScanState('scanning')}
+          />
+        }
       />
       {scanState !== 'closed' && (
-        <ScanSheet title={t('actions.scanToFind')} onScan={handleScan} onClose={() => setScanState('closed')}>
+        <ScanSheet
+          title={t('actions.scanToFind')}
+          onScan={handleScan}
+          onClose={() => setScanState('closed')}>
           {scanState === 'unknownTag' && <Notice tone="warning" message={t('scan.noMatch')} />}
         </ScanSheet>
       )}

@@ -30,8 +30,20 @@ export function FolderFormSheet({ folder, onClose }: FolderFormSheetProps): Reac
   });
   return (
     <FormSheet title={t(folder.id ? 'folders.edit' : 'folders.new')} form={form} onClose={onClose}>
-      <TextField autoFocus control={form.control} name="name" label={t('fields.name')} onSubmitEditing={form.submit} />
-      <FolderField control={form.control} name="parent_id" label={t('folders.parent')} rootLabel={t('folders.topLevel')} excludedId={folder.id} />
+      <TextField
+        autoFocus
+        control={form.control}
+        name="name"
+        label={t('fields.name')}
+        onSubmitEditing={form.submit}
+      />
+      <FolderField
+        control={form.control}
+        name="parent_id"
+        label={t('folders.parent')}
+        rootLabel={t('folders.topLevel')}
+        excludedId={folder.id}
+      />
     </FormSheet>
   );
 }

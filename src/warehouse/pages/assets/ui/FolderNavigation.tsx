@@ -31,7 +31,10 @@ export function FolderBreadcrumb({ folder, onOpen }: FolderNavigationProps): Rea
     <View className="-my-3 flex-row flex-wrap items-center gap-x-1.5">
       {ancestors.map(({ id, name }) => (
         <Fragment key={id ?? 'all'}>
-          <Pressable role="button" onPress={() => onOpen(id)} className="min-h-11 min-w-11 max-w-[70%] justify-center active:opacity-70">
+          <Pressable
+            role="button"
+            onPress={() => onOpen(id)}
+            className="min-h-11 min-w-11 max-w-[70%] justify-center active:opacity-70">
             <Text variant="label" color="accent-text" numberOfLines={1}>
               {name}
             </Text>
@@ -59,34 +62,76 @@ export function SubfolderRows({ folder, onOpen }: FolderNavigationProps): ReactE
     <>
       <RowGroup>
         {subfolders.slice(0, MAX_SUBFOLDER_ROWS).map(({ id, name, asset_count }) => (
-          <FolderRow key={id} hasChevron name={name} assetCount={asset_count} onPress={() => onOpen(id)} />
+          <FolderRow
+            key={id}
+            hasChevron
+            name={name}
+            assetCount={asset_count}
+            onPress={() => onOpen(id)}
+          />
         ))}
         {subfolders.length > MAX_SUBFOLDER_ROWS && (
-          <Button variant="link" size="small" label={t('folders.showAll', { count: folders.length })} onPress={() => setIsPicking(true)} />
+          <Button
+            variant="link"
+            size="small"
+            label={t('folders.showAll', { count: folders.length })}
+            onPress={() => setIsPicking(true)}
+          />
         )}
       </RowGroup>
       {isPicking && (
-        <FolderPickerSheet rootLabel={t('folders.all')} selectedId={folder?.id ?? null} onSelect={selected => onOpen(selected?.id)} onClose={() => setIsPicking(false)} />
+        <FolderPickerSheet
+          rootLabel={t('folders.all')}
+          selectedId={folder?.id ?? null}
+          onSelect={selected => onOpen(selected?.id)}
+          onClose={() => setIsPicking(false)}
+        />
       )}
     </>
   );
 }
 
 /** The tree beside the table at a desk. It is expanded along the path to `folder`. */
-export function FolderPanel({ folder, onOpen, onCreate }: FolderNavigationProps & { onCreate?: () => void }): ReactElement {
+export function FolderPanel({
+  folder,
+  onOpen,
+  onCreate,
+}: FolderNavigationProps & { onCreate?: () => void }): ReactElement {
   const { t } = useTranslation('assets');
   const totalCount = useAssetCounts().data?.total;
-  const visibleFolders = useFolders().data?.filter(({ parent_id }) => parent_id === null || (folder && isInSubtree(folder, parent_id)));
+  const visibleFolders = useFolders().data?.filter(
+    ({ parent_id }) => parent_id === null || (folder && isInSubtree(folder, parent_id))
+  );
   return (
     <View className="w-[232px] py-3 pl-4">
       <Card className="shrink">
         <ScrollView>
-          <FolderRow name={t('folders.all')} assetCount={totalCount} isSelected={!folder} onPress={() => onOpen(undefined)} />
+          <FolderRow
+            name={t('folders.all')}
+            assetCount={totalCount}
+            isSelected={!folder}
+            onPress={() => onOpen(undefined)}
+          />
           {visibleFolders?.map(({ id, name, asset_count, depth }) => (
-            <FolderRow key={id} name={name} assetCount={asset_count} depth={depth} isSelected={id === folder?.id} onPress={() => onOpen(id)} />
+            <FolderRow
+              key={id}
+              name={name}
+              assetCount={asset_count}
+              depth={depth}
+              isSelected={id === folder?.id}
+              onPress={() => onOpen(id)}
+            />
           ))}
         </ScrollView>
-        {onCreate && <Button variant="link" size="small" icon="add" label={t('folders.new')} onPress={onCreate} />}
+        {onCreate && (
+          <Button
+            variant="link"
+            size="small"
+            icon="add"
+            label={t('folders.new')}
+            onPress={onCreate}
+          />
+        )}
       </Card>
     </View>
   );

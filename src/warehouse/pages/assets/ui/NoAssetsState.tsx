@@ -17,10 +17,25 @@ export function NoAssetsState({ folderId }: { folderId: string | undefined }): R
       icon={folderId ? 'folder-open-outline' : 'cube-outline'}
       title={t(folderId ? 'empty.folderTitle' : 'empty.title')}
       message={t(folderId ? 'empty.folderMessage' : 'empty.message')}>
-      {canCreate && <Button label={t(folderId ? 'new' : 'empty.create')} onPress={() => navigation.navigate('AssetForm', { folderId })} />}
-      {canCreate && <Button variant="outline" label={t('empty.batch')} onPress={() => navigation.navigate('BatchRegister', { folderId })} />}
+      {canCreate && (
+        <Button
+          label={t(folderId ? 'new' : 'empty.create')}
+          onPress={() => navigation.navigate('AssetForm', { folderId })}
+        />
+      )}
+      {canCreate && (
+        <Button
+          variant="outline"
+          label={t('empty.batch')}
+          onPress={() => navigation.navigate('BatchRegister', { folderId })}
+        />
+      )}
       {canImport && !folderId && (
-        <Button variant="link" label={t('common:actions.importSpreadsheet')} onPress={() => navigation.navigate('Import', { kind: 'assets' })} />
+        <Button
+          variant="link"
+          label={t('common:actions.importSpreadsheet')}
+          onPress={() => navigation.navigate('Import', { kind: 'assets' })}
+        />
       )}
     </EmptyState>
   );

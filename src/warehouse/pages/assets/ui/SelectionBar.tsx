@@ -45,24 +45,58 @@ export function SelectionBar({ selection }: { selection: Selection }): ReactElem
       {isDesk ? (
         <View className="mx-4 mt-3 flex-row flex-wrap items-center gap-x-4 rounded-xl bg-accent-tint pl-4">
           <Text variant="row">{t('selection.count', { count })}</Text>
-          <Button variant="link" size="small" label={t('selection.all')} onPress={selection.selectAll} className="mr-auto" />
+          <Button
+            variant="link"
+            size="small"
+            label={t('selection.all')}
+            onPress={selection.selectAll}
+            className="mr-auto"
+          />
           {actions.map(({ label, onPress }) => (
-            <Button {...buttonProps} key={label} variant="link" size="small" label={label} onPress={onPress} />
+            <Button
+              {...buttonProps}
+              key={label}
+              variant="link"
+              size="small"
+              label={label}
+              onPress={onPress}
+            />
           ))}
-          <IconButton variant="plain" icon="close" label={t('selection.end')} onPress={selection.end} />
+          <IconButton
+            variant="plain"
+            icon="close"
+            label={t('selection.end')}
+            onPress={selection.end}
+          />
         </View>
       ) : (
         <>
           {mainAction && <Button {...mainAction} {...buttonProps} className="flex-1" />}
           {otherActions.length > 0 && (
-            <IconButton {...buttonProps} size="large" icon="ellipsis-horizontal" label={t('common:actions.more')} onPress={() => setSheet('menu')} />
+            <IconButton
+              {...buttonProps}
+              size="large"
+              icon="ellipsis-horizontal"
+              label={t('common:actions.more')}
+              onPress={() => setSheet('menu')}
+            />
           )}
         </>
       )}
-      {sheet === 'menu' && <ActionSheet title={t('selection.count', { count })} actions={otherActions} onClose={closeSheet} />}
-      {sheet === 'move' && <MoveSheet assetIds={assetIds} onMoved={selection.end} onClose={closeSheet} />}
+      {sheet === 'menu' && (
+        <ActionSheet
+          title={t('selection.count', { count })}
+          actions={otherActions}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'move' && (
+        <MoveSheet assetIds={assetIds} onMoved={selection.end} onClose={closeSheet} />
+      )}
       {sheet === 'folder' && <FolderPickerSheet onSelect={saveFolder} onClose={closeSheet} />}
-      {sheet === 'pickList' && <AddToPickListSheet assetIds={assetIds} onAdded={selection.end} onClose={closeSheet} />}
+      {sheet === 'pickList' && (
+        <AddToPickListSheet assetIds={assetIds} onAdded={selection.end} onClose={closeSheet} />
+      )}
     </>
   );
 }
@@ -80,11 +114,31 @@ function useBulkActions(assetIds: string[], openSheet: (name: SheetName) => void
   const canPick = usePermission('edit_pick_lists');
   const canManage = usePermission('manage_assets');
   const actions: (MenuAction | false)[] = [
-    canMove && { icon: 'swap-horizontal-outline', label: t('actions.moveTo'), onPress: () => openSheet('move') },
-    canPick && { icon: 'list-outline', label: t('actions.addToPickList'), onPress: () => openSheet('pickList') },
-    canManage && { icon: 'folder-outline', label: t('actions.moveToFolder'), onPress: () => openSheet('folder') },
-    canManage && { icon: 'print-outline', label: t('actions.printLabels'), onPress: () => navigation.navigate('Labels', { assetIds }) },
-    canManage && { icon: 'radio-outline', label: t('actions.writeTags'), onPress: () => navigation.navigate('WriteTags', { assetIds }) },
+    canMove && {
+      icon: 'swap-horizontal-outline',
+      label: t('actions.moveTo'),
+      onPress: () => openSheet('move'),
+    },
+    canPick && {
+      icon: 'list-outline',
+      label: t('actions.addToPickList'),
+      onPress: () => openSheet('pickList'),
+    },
+    canManage && {
+      icon: 'folder-outline',
+      label: t('actions.moveToFolder'),
+      onPress: () => openSheet('folder'),
+    },
+    canManage && {
+      icon: 'print-outline',
+      label: t('actions.printLabels'),
+      onPress: () => navigation.navigate('Labels', { assetIds }),
+    },
+    canManage && {
+      icon: 'radio-outline',
+      label: t('actions.writeTags'),
+      onPress: () => navigation.navigate('WriteTags', { assetIds }),
+    },
   ];
   return actions.filter(action => action !== false);
 }

@@ -19,7 +19,11 @@ import type { Selection } from './useSelection';
 
 export type AssetOrder = Required<Pick<AssetFilter, 'sort' | 'descending'>>;
 
-export function useAssetTable(order: AssetOrder, onOrderChange: (order: AssetOrder) => void, selection: Selection): TableLayout<AssetSummary> {
+export function useAssetTable(
+  order: AssetOrder,
+  onOrderChange: (order: AssetOrder) => void,
+  selection: Selection
+): TableLayout<AssetSummary> {
   const { t } = useTranslation('assets');
   const navigation = useAppNavigation();
   const canSelect = useCanSelect();
@@ -28,7 +32,8 @@ export function useAssetTable(order: AssetOrder, onOrderChange: (order: AssetOrd
   function createSort(field: AssetOrder['sort']): Column<AssetSummary>['sort'] {
     const isCurrent = order.sort === field;
     const direction = order.descending ? 'descending' : 'ascending';
-    const onPress = (): void => onOrderChange({ sort: field, descending: isCurrent && !order.descending });
+    const onPress = (): void =>
+      onOrderChange({ sort: field, descending: isCurrent && !order.descending });
     // The device's index is searched in code order only.
     return isOnline ? { direction: isCurrent ? direction : null, onPress } : undefined;
   }
@@ -42,15 +47,28 @@ export function useAssetTable(order: AssetOrder, onOrderChange: (order: AssetOrd
         aria-label={t('selection.toggle', { code })}
         onPress={() => selection.toggle(id)}
         className="h-11 w-11 items-end justify-center">
-        <Icon name={isSelected ? 'checkbox' : 'square-outline'} color={isSelected ? 'primary' : 'muted'} />
+        <Icon
+          name={isSelected ? 'checkbox' : 'square-outline'}
+          color={isSelected ? 'primary' : 'muted'}
+        />
       </Pressable>
     );
   }
 
   return {
     columns: [
-      { title: t('fields.code'), weight: 2.2, sort: createSort('code'), render: asset => asset.code },
-      { title: t('fields.name'), weight: 3.2, sort: createSort('name'), render: asset => asset.name },
+      {
+        title: t('fields.code'),
+        weight: 2.2,
+        sort: createSort('code'),
+        render: asset => asset.code,
+      },
+      {
+        title: t('fields.name'),
+        weight: 3.2,
+        sort: createSort('name'),
+        render: asset => asset.name,
+      },
       { title: t('fields.status'), weight: 2.3, sort: createSort('status'), render: renderStatus },
       { title: t('fields.where'), weight: 2.8, render: renderLocation },
       { title: t('fields.dmx'), weight: 1.1, render: renderDmxAddress },

@@ -26,7 +26,11 @@ interface AssetsHeader extends Pick<HeaderProps, 'actions' | 'menu'> {
   openNewFolder: (() => void) | undefined;
 }
 
-export function useAssetsHeader({ folder, onOpenFolder, onSelect }: AssetsHeaderOptions): AssetsHeader {
+export function useAssetsHeader({
+  folder,
+  onOpenFolder,
+  onSelect,
+}: AssetsHeaderOptions): AssetsHeader {
   const { t } = useTranslation('assets');
   const navigation = useAppNavigation();
   const isDesk = useIsDesk();
@@ -42,28 +46,93 @@ export function useAssetsHeader({ folder, onOpenFolder, onSelect }: AssetsHeader
   const params = { folderId: folder?.id };
   const closeSheet = (): void => setSheetName(undefined);
 
-  const newAsset: MenuAction = { icon: 'cube-outline', label: t('new'), description: t('add.assetHint'), onPress: () => navigation.navigate('AssetForm', params) };
-  const newBatch: MenuAction = { icon: 'copy-outline', label: t('batch.title'), description: t('add.batchHint'), onPress: () => navigation.navigate('BatchRegister', params) };
-  const newBulkStock: MenuAction = { icon: 'layers-outline', label: t('add.bulk'), description: t('add.bulkHint'), onPress: () => navigation.navigate('ModelForm', { tracking: 'bulk' }) };
-  const newFolder: MenuAction = { icon: 'folder-outline', label: t('folders.new'), onPress: () => setSheetName('newFolder') };
-  const editFolder: MenuAction = { icon: 'create-outline', label: t('folders.edit'), onPress: () => setSheetName('editFolder') };
-  const models: MenuAction = { icon: 'albums-outline', label: t('models.title'), onPress: () => navigation.navigate('Models') };
+  const newAsset: MenuAction = {
+    icon: 'cube-outline',
+    label: t('new'),
+    description: t('add.assetHint'),
+    onPress: () => navigation.navigate('AssetForm', params),
+  };
+  const newBatch: MenuAction = {
+    icon: 'copy-outline',
+    label: t('batch.title'),
+    description: t('add.batchHint'),
+    onPress: () => navigation.navigate('BatchRegister', params),
+  };
+  const newBulkStock: MenuAction = {
+    icon: 'layers-outline',
+    label: t('add.bulk'),
+    description: t('add.bulkHint'),
+    onPress: () => navigation.navigate('ModelForm', { tracking: 'bulk' }),
+  };
+  const newFolder: MenuAction = {
+    icon: 'folder-outline',
+    label: t('folders.new'),
+    onPress: () => setSheetName('newFolder'),
+  };
+  const editFolder: MenuAction = {
+    icon: 'create-outline',
+    label: t('folders.edit'),
+    onPress: () => setSheetName('editFolder'),
+  };
+  const models: MenuAction = {
+    icon: 'albums-outline',
+    label: t('models.title'),
+    onPress: () => navigation.navigate('Models'),
+  };
   const transfers: (MenuAction | false)[] = [
-    canAdminister && { icon: 'cloud-upload-outline', label: t('actions.import'), onPress: () => navigation.navigate('Import', { kind: 'assets' }) },
-    canAdminister && { icon: 'download-outline', label: t('actions.export'), onPress: () => navigation.navigate('Export') },
+    canAdminister && {
+      icon: 'cloud-upload-outline',
+      label: t('actions.import'),
+      onPress: () => navigation.navigate('Import', { kind: 'assets' }),
+    },
+    canAdminister && {
+      icon: 'download-outline',
+      label: t('actions.export'),
+      onPress: () => navigation.navigate('Export'),
+    },
   ];
-  const folderActions = [canAdminister && newFolder, canAdminister && folder !== undefined && editFolder, deleteFolder];
+  const folderActions = [
+    canAdminister && newFolder,
+    canAdminister && folder !== undefined && editFolder,
+    deleteFolder,
+  ];
 
   const deskHeader: Pick<HeaderProps, 'actions' | 'menu'> = {
-    actions: [...transfers, canManage && newBatch, canManage && { ...newAsset, icon: 'add', isPrimary: true }],
+    actions: [
+      ...transfers,
+      canManage && newBatch,
+      canManage && { ...newAsset, icon: 'add', isPrimary: true },
+    ],
     menu: [models, canManage && newBulkStock, ...folderActions],
   };
   const phoneHeader: Pick<HeaderProps, 'actions' | 'menu'> = {
-    actions: [canManage && { icon: 'add', label: t('actions.add'), isPrimary: true, onPress: () => setSheetName('add') }],
-    menu: [onSelect !== undefined && { icon: 'checkmark-circle-outline', label: t('selection.start'), onPress: onSelect }, models, ...folderActions, ...transfers],
+    actions: [
+      canManage && {
+        icon: 'add',
+        label: t('actions.add'),
+        isPrimary: true,
+        onPress: () => setSheetName('add'),
+      },
+    ],
+    menu: [
+      onSelect !== undefined && {
+        icon: 'checkmark-circle-outline',
+        label: t('selection.start'),
+        onPress: onSelect,
+      },
+      models,
+      ...folderActions,
+      ...transfers,
+    ],
   };
   const sheets = {
-    add: <ActionSheet title={t('actions.add')} actions={[newAsset, newBatch, newBulkStock, canAdminister && newFolder]} onClose={closeSheet} />,
+    add: (
+      <ActionSheet
+        title={t('actions.add')}
+        actions={[newAsset, newBatch, newBulkStock, canAdminister && newFolder]}
+        onClose={closeSheet}
+      />
+    ),
     newFolder: <FolderFormSheet folder={{ parent_id: folder?.id }} onClose={closeSheet} />,
     editFolder: folder && <FolderFormSheet folder={folder} onClose={closeSheet} />,
   };

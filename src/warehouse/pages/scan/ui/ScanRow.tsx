@@ -38,9 +38,18 @@ export function ScanRow({ scan, onAssign, onRemove }: ScanRowProps): ReactElemen
     />
   );
   return (
-    <SwipeRow recordId={getScanKey(scan)} actions={[{ icon: 'close', label: t('common:actions.remove'), tone: 'danger', onPress: onRemove }]}>
+    <SwipeRow
+      recordId={getScanKey(scan)}
+      actions={[
+        { icon: 'close', label: t('common:actions.remove'), tone: 'danger', onPress: onRemove },
+      ]}>
       {asset ? (
-        <AssetRow asset={asset} action={foundButton} trailing={foundButton ? null : undefined} onPress={() => navigation.navigate('Asset', { id: asset.id })} />
+        <AssetRow
+          asset={asset}
+          action={foundButton}
+          trailing={foundButton ? null : undefined}
+          onPress={() => navigation.navigate('Asset', { id: asset.id })}
+        />
       ) : (
         <UnknownTagRow scan={scan} onAssign={onAssign} />
       )}
@@ -48,7 +57,10 @@ export function ScanRow({ scan, onAssign, onRemove }: ScanRowProps): ReactElemen
   );
 }
 
-function UnknownTagRow({ scan: { source, tagValue }, onAssign }: Omit<ScanRowProps, 'onRemove'>): ReactElement {
+function UnknownTagRow({
+  scan: { source, tagValue },
+  onAssign,
+}: Omit<ScanRowProps, 'onRemove'>): ReactElement {
   const { t } = useTranslation('assets');
   const navigation = useAppNavigation();
   const canManage = usePermission('manage_assets');
@@ -60,11 +72,20 @@ function UnknownTagRow({ scan: { source, tagValue }, onAssign }: Omit<ScanRowPro
     if (source === 'rfid' || source === 'nfc') {
       return {
         subtitle: `${t(`history.sources.${source}`)} ${abbreviateHexTag(tagValue)}`,
-        action: { label: t('actions.assign'), onPress: () => onAssign({ kind: source, value: tagValue }) },
+        action: {
+          label: t('actions.assign'),
+          onPress: () => onAssign({ kind: source, value: tagValue }),
+        },
       };
     }
-    const register = { label: t('actions.register'), onPress: () => navigation.navigate('AssetForm', { code: tagValue }) };
-    return { subtitle: tagValue, action: tagValue.length <= LIMITS.AssetCode.max ? register : undefined };
+    const register = {
+      label: t('actions.register'),
+      onPress: () => navigation.navigate('AssetForm', { code: tagValue }),
+    };
+    return {
+      subtitle: tagValue,
+      action: tagValue.length <= LIMITS.AssetCode.max ? register : undefined,
+    };
   }
 
   const { subtitle, action } = describeTag();
