@@ -11,6 +11,7 @@ import { useAdapters } from '@/lib/ports/adapters';
 import { createQueryClient } from '@/lib/query/createQueryClient';
 import { CACHE_KEY_PREFIX, WorkspaceContext } from '@/lib/workspace';
 import { SyncProvider } from '@/sync/components/SyncProvider';
+import { TagOutboxProvider } from '@/warehouse/components/TagOutboxProvider';
 
 import { Navigator } from './Navigator';
 import { WORKSPACE_SCREENS } from './workspaceScreens';
@@ -44,7 +45,9 @@ export function WorkspaceRoot({
     <WorkspaceContext value={workspace}>
       <QueryClientProvider client={queryClient}>
         <SyncProvider>
-          <WorkspaceNavigator />
+          <TagOutboxProvider>
+            <WorkspaceNavigator />
+          </TagOutboxProvider>
         </SyncProvider>
       </QueryClientProvider>
     </WorkspaceContext>

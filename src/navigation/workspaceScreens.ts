@@ -24,12 +24,17 @@ import { ClientPage } from '@/sales/pages/clients/ClientPage';
 import { ClientsPage } from '@/sales/pages/clients/ClientsPage';
 import { QuotePage } from '@/sales/pages/quotes/QuotePage';
 import { QuotesPage } from '@/sales/pages/quotes/QuotesPage';
+import { FindItemPage } from '@/scanning/pages/FindItemPage';
+import { ReaderSettingsPage } from '@/scanning/pages/ReaderSettingsPage';
 import { PendingOperationsPage } from '@/sync/pages/PendingOperationsPage';
 import { AssetFormPage } from '@/warehouse/pages/asset/AssetFormPage';
 import { BatchRegisterPage } from '@/warehouse/pages/batch/BatchRegisterPage';
+import { LabelsPage } from '@/warehouse/pages/labels/LabelsPage';
+import { PrinterSettingsPage } from '@/warehouse/pages/labels/PrinterSettingsPage';
 import { ModelFormPage } from '@/warehouse/pages/models/ModelFormPage';
 import { ModelPage } from '@/warehouse/pages/models/ModelPage';
 import { ModelsPage } from '@/warehouse/pages/models/ModelsPage';
+import { WriteTagsPage } from '@/warehouse/pages/tagWriting/WriteTagsPage';
 
 import type { Screens } from './Navigator';
 
@@ -50,15 +55,19 @@ export const WORKSPACE_SCREENS: Screens = {
   Finance: FinancePage,
   FinanceEntry: FinanceEntryPage,
   Export: ExportPage,
+  FindItem: FindItemPage,
   Fleet: FleetPage,
   Home: HomePage,
   Import: ImportPage,
+  Labels: LabelsPage,
   Model: ModelPage,
   ModelForm: ModelFormPage,
   Models: ModelsPage,
   More: MorePage,
   PickList: PickListPage,
   PickListScan: PickListScanPage,
+  PrinterSettings: PrinterSettingsPage,
+  ReaderSettings: ReaderSettingsPage,
   Reports: ReportsPage,
   Search: SearchPage,
   Staff: StaffPage,
@@ -66,4 +75,5 @@ export const WORKSPACE_SCREENS: Screens = {
   Quote: QuotePage,
   Quotes: QuotesPage,
   Users: UsersPage,
+  WriteTags: WriteTagsPage,
 };

@@ -13,8 +13,3 @@ export function clampPower(powerDbm: number, { minDbm, maxDbm }: PowerRange): nu
 export function getPresetPower(preset: PowerPreset, range: PowerRange): number {
   return clampPower(range.minDbm + (range.maxDbm - range.minDbm) * RANGE_FRACTIONS[preset], range);
 }
-
-/** Returns the preset that equals `powerDbm`, or `null` for a custom power. */
-export function findPowerPreset(powerDbm: number, range: PowerRange): PowerPreset | null {
-  return POWER_PRESETS.find(preset => getPresetPower(preset, range) === powerDbm) ?? null;
-}

@@ -1,0 +1,136 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { showToast } from '@/components/common/overlay.store';
+import { QueryContent } from '@/components/common/QueryContent';
+import { EmptyState } from '@/components/common/States';
+import { ScrollPage } from '@/components/layout/Page';
+import { joinDetails } from '@/helpers/text';
+import { usePermission } from '@/lib/workspace';
+import { type ScreenProps, useAppNavigation } from '@/navigation/routes';
+import { ReaderNotice } from '@/scanning/components/ReaderNotice';
+import { useProximity } from '@/scanning/hooks/useProximity';
+import { useReaderConfig, useReaderState, useReaderSupervisor } from '@/scanning/hooks/useReader';
+import { useSelectedAssets } from '@/scanning/hooks/useSelectedAssets';
+import type { IndexedAsset } from '@/sync/engine/model';
+import { useMoveAssets } from '@/sync/hooks/useAssetIndex';
+import { PALETTES } from '@/theme/palette';
+import { PaletteScope } from '@/theme/PaletteScope';
+
+import { LastKnownLocation } from './ui/LastKnownLocation';
+import { PowerPresets } from './ui/PowerPresets';
+import { SignalGauge } from './ui/SignalGauge';
+
+/** The search is dark in both themes, so that the gauge reads at arm's length. */
+const SEARCH_PALETTE = {
+  ...PALETTES.dark,
+  background: PALETTES.dark.header,
+  card: PALETTES.dark.border,
+};
+
+export function FindItemPage({ route, navigation }: ScreenProps<'FindItem'>): ReactElement {
+  const { assetId } = route.params;
+  const { t } = useTranslation('hardware');
+  const canWriteTags = usePermission('manage_assets');
+  const query = useSelectedAssets([assetId]);
+  const asset = query.data?.[0];
+  if (asset?.rfid_epc) {
+    return (
+      <PaletteScope palette={SEARCH_PALETTE} className="flex-1">
+        <TagSearch asset={asset} epc={asset.rfid_epc} />
+      </PaletteScope>
+    );
+  }
+  return (
+    <ScrollPage title={t('find.title')} subtitle={joinDetails(asset?.name, asset?.code)}>
+      <QueryContent query={query}>
+        {() => (
+          <EmptyState
+            icon="radio-outline"
+            title={t('find.noTag.title')}
+            message={t('find.noTag.message')}>
+            {canWriteTags && (
+              <Button
+                label={t('find.noTag.write')}
+                onPress={() =>
+                  navigation.navigate('WriteTags', { assetIds: [assetId], method: 'rfid' })
+                }
+              />
+            )}
+          </EmptyState>
+        )}
+      </QueryContent>
+      {asset && <LastKnownLocation asset={asset} />}
+    </ScrollPage>
+  );
+}
+
+function TagSearch({ asset, epc }: { asset: IndexedAsset; epc: string }): ReactElement {
+  const { t } = useTranslation('hardware');
+  const navigation = useAppNavigation();
+  const supervisor = useReaderSupervisor();
+  const reader = useReaderState();
+  const config = useReaderConfig();
+  const moveAssets = useMoveAssets();
+  const canMarkFound = usePermission('scan') && asset.status === 'lost';
+  const [isAudible, setIsAudible] = useState(config.beep);
+  const signal = useProximity(epc, isAudible);
+  const isReading = reader.status === 'connected' && reader.isReading;
+
+  // The search starts at full range, and narrowing it must not weaken the next check.
+  useFocusEffect(
+    useCallback(() => {
+      void supervisor.setPower(null);
+      return () => {
+        void supervisor.setPower(config.powerDbm);
+      };
+    }, [supervisor, config.powerDbm])
+  );
+
+  function finishSearch(): void {
+    if (canMarkFound) {
+      moveAssets([asset.id], { status: 'warehouse' });
+      showToast(t('find.markedFound', { code: asset.code }));
+    }
+    navigation.goBack();
+  }
+
+  return (
+    <ScrollPage
+      title={t('find.title')}
+      subtitle={joinDetails(asset.name, asset.code)}
+      actions={[
+        {
+          icon: isAudible ? 'volume-high-outline' : 'volume-mute-outline',
+          label: t(isAudible ? 'find.mute' : 'find.unmute'),
+          onPress: () => setIsAudible(!isAudible),
+        },
+      ]}
+      footer={
+        <>
+          <Button
+            className="flex-1"
+            variant="header"
+            icon={isReading ? 'pause' : 'play'}
+            label={t(isReading ? 'find.pause' : 'find.search')}
+            isDisabled={reader.status !== 'connected'}
+            onPress={() => supervisor.setReadingRequested(!isReading)}
+          />
+          <Button
+            className="flex-1"
+            label={t(canMarkFound ? 'find.markFound' : 'find.found')}
+            onPress={finishSearch}
+          />
+        </>
+      }>
+      <ReaderNotice />
+      <SignalGauge signal={signal} isReading={isReading} />
+      <LastKnownLocation asset={asset} />
+      {reader.status === 'connected' && (
+        <PowerPresets reader={reader} onChange={powerDbm => supervisor.setPower(powerDbm)} />
+      )}
+    </ScrollPage>
+  );
+}
