@@ -17,7 +17,9 @@ test('acceptance 5: two devices that scan 6 items each with 2 overlaps both show
 
   await expectProgress(first, 10, 10);
   await expectProgress(second, 10, 10);
-  expect(await queryDatabase('SELECT FROM check_scans WHERE check_id = $1', [check.id])).toHaveLength(10);
+  expect(
+    await queryDatabase('SELECT FROM check_scans WHERE check_id = $1', [check.id])
+  ).toHaveLength(10);
 });
 
 test('acceptance 6: an asset that is not on the pick list warns and is not counted', async ({
@@ -42,7 +44,13 @@ test('acceptance 7: a return with 8 of 10 scanned reports 2 missing items, still
   const assets = await createAssets(admin, 10);
   const event = await createEvent(admin, assets);
   const at = new Date().toISOString();
-  const moves = assets.map(({ id }) => ({ id: randomUUID(), asset_id: id, status: 'event', event_id: event.id, at }));
+  const moves = assets.map(({ id }) => ({
+    id: randomUUID(),
+    asset_id: id,
+    status: 'event',
+    event_id: event.id,
+    at,
+  }));
   await admin.api.post('/assets/moves', { body: { moves } });
   const check = await admin.api.post('/checks', { body: { kind: 'return', event_id: event.id } });
   const page = await openDevice(admin, `checks/${check.id}`);
@@ -115,7 +123,10 @@ test('cancelling a check closes it on the other device', async ({ admin, openDev
 test('finishing warns about a participant who is disconnected', async ({ admin, openDevice }) => {
   const { check } = await startDispatch(admin, 2);
   const operator = await addMember(admin, 'field', 'Field operator');
-  await operator.api.post('/checks/{id}/presence', { path: { id: check.id }, body: { device_id: 'dock' } });
+  await operator.api.post('/checks/{id}/presence', {
+    path: { id: check.id },
+    body: { device_id: 'dock' },
+  });
   await queryDatabase(
     `UPDATE check_participants SET last_seen_at = now() - interval '5 minutes' WHERE check_id = $1`,
     [check.id]
@@ -124,5 +135,7 @@ test('finishing warns about a participant who is disconnected', async ({ admin, 
 
   await pressButton(page, 'Finish');
 
-  await expect(getVisibleText(page, 'Field operator may have scans that have not arrived')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'Field operator may have scans that have not arrived')
+  ).toBeVisible();
 });

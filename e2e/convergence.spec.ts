@@ -30,7 +30,9 @@ async function createScenario() {
   const admin = await createCompany();
   const picked = await createAssets(admin, ASSET_COUNT);
   const spare = await createAssets(admin, ASSET_COUNT, { model: 'Wash 19', codePrefix: 'WS-' });
-  const cable = await admin.api.post('/models', { body: { name: 'XLR 10 m', bulk_quantity: 1000 } });
+  const cable = await admin.api.post('/models', {
+    body: { name: 'XLR 10 m', bulk_quantity: 1000 },
+  });
   const event = await createEvent(admin, picked);
   await admin.api.post('/events/{id}/pick-models', {
     path: { id: event.id },
@@ -39,7 +41,14 @@ async function createScenario() {
   const devices = await Promise.all(
     Array.from({ length: DEVICE_COUNT }, () => startSimulatedDevice(admin))
   );
-  return { admin, picked, spare, cable, devices, dispatch: { kind: 'dispatch', event_id: event.id } };
+  return {
+    admin,
+    picked,
+    spare,
+    cable,
+    devices,
+    dispatch: { kind: 'dispatch', event_id: event.id },
+  };
 }
 
 /** Runs `steps`, and returns the state that applying each once, in that order, gives. */

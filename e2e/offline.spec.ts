@@ -14,14 +14,18 @@ async function createServerSwitch(page: Page) {
     url => !url.pathname.startsWith('/app'),
     route => (isReachable ? route.continue() : route.abort())
   );
-  await page.routeWebSocket(/\/ws/, socket => (isReachable ? socket.connectToServer() : socket.close()));
+  await page.routeWebSocket(/\/ws/, socket =>
+    isReachable ? socket.connectToServer() : socket.close()
+  );
   return (value: boolean) => {
     isReachable = value;
   };
 }
 
 function countScans(checkId: string) {
-  return queryDatabase('SELECT FROM check_scans WHERE check_id = $1', [checkId]).then(rows => rows.length);
+  return queryDatabase('SELECT FROM check_scans WHERE check_id = $1', [checkId]).then(
+    rows => rows.length
+  );
 }
 
 test('acceptance 9: 3 offline scans reach the other device after reconnecting', async ({
@@ -104,7 +108,9 @@ test('a 403 reverts the scan and says why', async ({ admin, openDevice }) => {
   await page.context().setOffline(true);
   await scanLabels(page, [assets[0]]);
   await expectProgress(page, 1, 2);
-  await queryDatabase(`UPDATE memberships SET role = 'finance' WHERE user_id = $1`, [operator.user.id]);
+  await queryDatabase(`UPDATE memberships SET role = 'finance' WHERE user_id = $1`, [
+    operator.user.id,
+  ]);
 
   await page.context().setOffline(false);
 
@@ -132,7 +138,9 @@ test('a device whose clock is a day ahead cannot undo a later change made on ano
   await Promise.all([ahead.stop(), other.stop()]);
 });
 
-test('scans that arrive after another device finished are late and take effect', async ({ admin }) => {
+test('scans that arrive after another device finished are late and take effect', async ({
+  admin,
+}) => {
   const { assets, check } = await startDispatch(admin, 10);
   const [first, second] = [await startSimulatedDevice(admin), await startSimulatedDevice(admin)];
   first.setOffline(true);

@@ -163,7 +163,9 @@ export class MemoryCompany {
     check.frozenIds = this.listExpectedIds(check);
     check.header = { ...check.header, status: 'finished', finished_at: new Date().toISOString() };
     const location =
-      kind === 'dispatch' ? ({ status: 'event', event_id } as const) : ({ status: 'warehouse' } as const);
+      kind === 'dispatch'
+        ? ({ status: 'event', event_id } as const)
+        : ({ status: 'warehouse' } as const);
     for (const { item_id, outcome, at } of check.scans.values()) {
       if (isCounted(outcome)) {
         this.moveAsset({ ...location, asset_id: item_id, at });

@@ -19,19 +19,26 @@ export async function prepareDispatch(api: ApiClient, quantity: number): Promise
     body: { model: 'Spot 700 Profile', quantity, code_prefix: 'MH-' },
   });
   await api.post('/assets/batch', { body: { model: 'Wash 19', quantity: 1, code_prefix: 'WS-' } });
-  const client = await api.post('/clients', { body: { kind: 'company', name: 'Harbour Arts Trust' } });
+  const client = await api.post('/clients', {
+    body: { kind: 'company', name: 'Harbour Arts Trust' },
+  });
   const window = { start_at: '2031-05-01T08:00:00Z', end_at: '2031-05-02T08:00:00Z' };
   const event = await api.post('/events', {
     body: { ...window, client_id: client.id, name: 'Harbour Jazz Festival' },
   });
   const assetIds = items.map(asset => asset.id);
-  await api.post('/events/{id}/pick-items', { path: { id: event.id }, body: { asset_ids: assetIds } });
+  await api.post('/events/{id}/pick-items', {
+    path: { id: event.id },
+    body: { asset_ids: assetIds },
+  });
   return { eventId: event.id, assetIds };
 }
 
 async function startDispatch(api: ApiClient): Promise<Dispatch & { id: string }> {
   const dispatch = await prepareDispatch(api, 2);
-  const { id } = await api.post('/checks', { body: { kind: 'dispatch', event_id: dispatch.eventId } });
+  const { id } = await api.post('/checks', {
+    body: { kind: 'dispatch', event_id: dispatch.eventId },
+  });
   return { ...dispatch, id };
 }
 
@@ -62,7 +69,9 @@ export const contractTests: Record<string, (api: ApiClient) => Promise<void>> = 
     const scanId = createUuid();
     await scanCode(api, id, 'MH-0001', scanId);
 
-    deepEqual(await scanCode(api, id, 'MH-0001', scanId), [{ outcome: 'counted', duplicate: false }]);
+    deepEqual(await scanCode(api, id, 'MH-0001', scanId), [
+      { outcome: 'counted', duplicate: false },
+    ]);
   },
 
   async 'a scan of an asset that is not picked is not counted'(api) {

@@ -40,7 +40,9 @@ export function createMemoryRoutes(company: MemoryCompany): MemoryRoutes {
         company.applyOnce(body.moves, move => company.moveAsset(move))
       ),
     'GET /assets/changes': ({ query }): Schema<'AssetChangePage'> => ({
-      items: [...assets.values()].filter(asset => asset.revision > Number(query.since_revision ?? -1)),
+      items: [...assets.values()].filter(
+        asset => asset.revision > Number(query.since_revision ?? -1)
+      ),
       next_cursor: null,
       revision: company.revision,
       sync_epoch: company.epoch,
@@ -65,7 +67,15 @@ export function createMemoryRoutes(company: MemoryCompany): MemoryRoutes {
       server_time: new Date().toISOString(),
       folders: [],
       events: [...events].map(([id, { name, start_at, end_at, venue = '', assetIds }]) => {
-        return { id, name, venue, start_at, end_at, status: 'planned', pick_list_hash: assetIds.join() };
+        return {
+          id,
+          name,
+          venue,
+          start_at,
+          end_at,
+          status: 'planned',
+          pick_list_hash: assetIds.join(),
+        };
       }),
       open_check_ids: company.listOpenChecks().map(check => check.header.id),
     }),

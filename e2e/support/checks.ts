@@ -19,7 +19,13 @@ export function startSimulatedDevice(
   options: Partial<SimulatedDeviceOptions> = {}
 ) {
   const openSocket = url => new WebSocket(url);
-  return SimulatedDevice.start({ userId: user.id, companyId: company.id, api, openSocket, ...options });
+  return SimulatedDevice.start({
+    userId: user.id,
+    companyId: company.id,
+    api,
+    openSocket,
+    ...options,
+  });
 }
 
 /** Shows each of `items` to the camera of a check session, which is opened first when it is closed. */

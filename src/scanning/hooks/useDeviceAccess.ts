@@ -25,7 +25,9 @@ export function useNfcAvailability(): DeviceAccess<NfcAvailability> {
 /** Asks again when the user comes back from the system settings. */
 function useAccessValue<Value>(getValue: () => Promise<Value>): DeviceAccess<Value> {
   const [value, setValue] = useState<Value | null>(null);
-  const refresh = useCallback(() => void getValue().then(setValue), [getValue]);
+  const refresh = useCallback(() => {
+    void getValue().then(setValue);
+  }, [getValue]);
   useEffect(() => {
     refresh();
     const listener = AppState.addEventListener('change', state => state === 'active' && refresh());

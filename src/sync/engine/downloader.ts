@@ -119,7 +119,8 @@ export class Downloader {
       const query = { ...assets.getNextQuery(), limit: LIMITS.PageSize.max };
       page = await api.get('/assets/changes', { query, signal });
       if (page.sync_epoch !== catalog.epoch) {
-        throw new Error(`sync_epoch changed to ${page.sync_epoch} during a catch-up`);
+        await this.downloadCatalog(signal);
+        return this.downloadAssets(signal);
       }
       if (page.next_cursor !== null && !this.isComplete$.value && this.totalAssetCount === null) {
         this.totalAssetCount = (await api.get('/assets/counts', { signal })).total;

@@ -168,7 +168,7 @@ export class SyncEngine {
   /** Emits once, as soon as an unknown tag can no longer be one that is still loading. */
   waitUntilReady(): Observable<unknown> {
     return combineLatest([this.isLoaded$, this.downloader.isComplete$, this.isOnline$]).pipe(
-      first(([isLoaded, isComplete, isOnline]) => isLoaded && (isComplete || !isOnline))
+      first(([isLoaded, isComplete, isOnline]) => isLoaded && (isComplete || !isOnline || this.hasCacheFailed))
     );
   }
 
@@ -196,11 +196,16 @@ export class SyncEngine {
   }
 
   private async load(): Promise<void> {
-    await Promise.all([this.clock.load(), this.catalog.load(), this.downloader.load()]);
-    await this.checks.loadAliases();
-    await this.queue.load();
-    await this.assetReplica.load();
-    await this.checks.loadReplicas();
+    try {
+      await Promise.all([this.clock.load(), this.catalog.load(), this.checks.loadAliases()]);
+      await this.queue.load();
+      await this.assetReplica.load();
+      await this.checks.loadReplicas();
+      await this.downloader.load();
+    } catch (error) {
+      // The catch-up replaces the copy, and the first heartbeat loads the queue again.
+      this.reportError(error);
+    }
     this.isLoaded$.next(true);
   }
 

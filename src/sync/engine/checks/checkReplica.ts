@@ -46,9 +46,11 @@ export class CheckReplica {
   }
 
   async load(): Promise<void> {
-    const rows: CheckRow[] = [];
-    this.revision = await this.log.load(loadedRows => rows.push(...loadedRows));
-    await forEachSlice(rows, row => this.put(row));
+    const segments: CheckRow[][] = [];
+    this.revision = await this.log.load(rows => segments.push(rows));
+    // The Checked list shows scans in the order of their arrival.
+    segments.sort((a, b) => (a[0]?.revision ?? 0) - (b[0]?.revision ?? 0));
+    await forEachSlice(segments.flat(), row => this.put(row));
   }
 
   async applyPage(page: Schema<'CheckChanges'>): Promise<void> {
