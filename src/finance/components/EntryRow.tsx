@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AmountWithPill } from '@/components/common/AmountWithPill';
 import { IconButton } from '@/components/common/Button';
+import { Icon } from '@/components/common/Icon';
 import { Pill } from '@/components/common/Pill';
 import { Row } from '@/components/common/Row';
 import { type EntryState, getEntryState, getEntryTitle, getSignedAmount } from '@/finance/entries';
@@ -30,16 +32,20 @@ export function EntryStatePill({ entry }: EntryProps): ReactElement {
   return <Pill tone={STATE_TONES[state]} label={t(`state.${state}`)} />;
 }
 
-export function MarkPaidButton({
-  entry,
-  variant,
-}: EntryProps & { variant?: 'link' }): ReactElement {
+export function PaidCheckbox({ entry }: EntryProps): ReactElement {
   const { t } = useTranslation('finance');
   const markPaid = useMarkEntryPaid();
+  if (entry.paid) {
+    return (
+      <View className="h-11 w-11 items-center justify-center">
+        <Icon name="checkbox" size={22} color="success" />
+      </View>
+    );
+  }
   return (
     <IconButton
-      variant={variant}
-      icon="checkmark"
+      variant="plain"
+      icon="square-outline"
       label={t('markEntryPaid', { title: getEntryTitle(entry) })}
       isDisabled={markPaid.isPending}
       onPress={() => markPaid.mutate(entry.id)}
@@ -65,7 +71,7 @@ export function EntryRow({
       trailing={
         <AmountWithPill amount={getSignedAmount(entry)} pill={<EntryStatePill entry={entry} />} />
       }
-      action={canEdit && !entry.paid && <MarkPaidButton entry={entry} />}
+      action={canEdit && <PaidCheckbox entry={entry} />}
       onPress={() => navigation.push('FinanceEntry', { id: entry.id })}
     />
   );

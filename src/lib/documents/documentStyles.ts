@@ -50,12 +50,12 @@ export function renderDocumentStyles(pageSize: HtmlDocument['pageSize'], footerT
     table { width: 100%; border-collapse: collapse }
     thead { break-after: avoid }
     tr { break-inside: avoid }
-    th, td { padding: 1.8mm 2.5mm; text-align: left; vertical-align: top }
+    th, td { padding: 1.4mm 2.5mm; text-align: left; vertical-align: top }
     th { background: ${COLORS.header}; color: ${COLORS['on-header']}; overflow-wrap: normal }
     td { border-bottom: 0.2mm solid ${COLORS.border} }
     td .muted { font-size: 8.5pt }
     .numeric { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums }
-    .totals { width: 85mm; margin-left: auto; break-inside: avoid }
+    .totals { width: 85mm; margin-left: auto; break-inside: avoid; break-before: avoid }
     .totals > div { display: flex; justify-content: space-between; gap: 6mm; padding: 1.2mm 2.5mm }
     .totals > div:last-child {
       margin-top: 1.5mm; padding: 2.5mm; font-size: 12pt; font-weight: 700;

@@ -15,6 +15,7 @@ import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
 import { useAppNavigation } from '@/navigation/routes';
 import { useDailyAvailability } from '@/sales/hooks/useAvailability';
+import { formatBookingEnd } from '@/sales/quotes/quoteText';
 import { useIsDesk } from '@/theme/useIsDesk';
 
 /** How many units of a model are free on each day, and the events that take the rest. */
@@ -118,14 +119,14 @@ function DayBar({
 function BookingRow({ booking }: { booking: Schema<'Booking'> }): ReactElement {
   const { t } = useTranslation('quotes');
   const navigation = useAppNavigation();
-  const { formatDateTime } = useFormatter();
-  const start = formatDateTime(booking.start_at);
+  const formatter = useFormatter();
+  const start = formatter.formatDate(formatter.toDate(booking.start_at));
   return (
     <Row
       title={booking.event_name}
       subtitle={
         booking.end_at
-          ? `${start} – ${formatDateTime(booking.end_at)}`
+          ? `${start} – ${formatBookingEnd(booking.end_at, formatter)}`
           : t('chart.overdue', { start })
       }
       trailing={

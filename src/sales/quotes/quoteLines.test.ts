@@ -1,4 +1,10 @@
-import { adjustLineDays, calculateLineStock, createLine, linkModelByName } from './quoteLines';
+import {
+  adjustLineDays,
+  calculateLineStock,
+  createLine,
+  linkModelByName,
+  locateLine,
+} from './quoteLines';
 
 function createParLine(fields) {
   return createLine({ model_id: 'par', model: 'Par', days: 1, ...fields });
@@ -56,4 +62,10 @@ test('a typed model name is linked to the existing model, ignoring case and acce
   const availability = new Map([['par', { model_id: 'par', model: 'Par' }]]);
 
   expect(linkModelByName(createLine({ model: 'PÁR', days: 1 }), availability).model_id).toBe('par');
+});
+
+test('a line is located after the line above it was removed', () => {
+  const lines = [createParLine(), createLine({ description: 'Rigging', days: 1 })];
+
+  expect(locateLine(lines, lines[0], 1)).toBe(0);
 });

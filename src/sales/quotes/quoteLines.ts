@@ -58,6 +58,13 @@ export function linkModelByName(line: DraftLine, availability?: AvailabilityByMo
   return match ? { ...line, model_id: match.model_id, model: match.model } : line;
 }
 
+/** Returns the index of `line`, or -1. Another user's save can move it from `previousIndex`. */
+export function locateLine(lines: DraftLine[], line: DraftLine, previousIndex: number): number {
+  const titles = lines.map(getLineTitle);
+  const title = getLineTitle(line);
+  return titles[previousIndex] === title ? previousIndex : titles.indexOf(title);
+}
+
 /** Lines that charged the whole of the previous dates charge the whole of the new ones. */
 export function adjustLineDays(
   lines: DraftLine[],

@@ -50,7 +50,7 @@ export function describeShortage(model: string, stock: LineStock, formatter: For
       : i18n.t('quotes:stock.booked', {
           count: quantity,
           event,
-          end: formatter.formatDateTime(end_at),
+          end: formatBookingEnd(end_at, formatter),
         })
   );
   const summary = i18n.t('quotes:stock.shortage', {
@@ -59,4 +59,13 @@ export function describeShortage(model: string, stock: LineStock, formatter: For
     usableCount: stock.usableCount,
   });
   return [summary, ...bookings].join('\n');
+}
+
+/** An end at midnight is named by the day that it closes. */
+export function formatBookingEnd(
+  endAt: string,
+  { toDate, formatDate, formatDateTime }: Formatter
+): string {
+  const lastDate = toDate(new Date(Date.parse(endAt) - 1).toISOString());
+  return lastDate === toDate(endAt) ? formatDateTime(endAt) : formatDate(lastDate);
 }

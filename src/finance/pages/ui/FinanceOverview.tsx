@@ -17,7 +17,7 @@ export function FinanceOverview({ summary }: { summary: Schema<'FinanceSummary'>
       {ENTRY_KINDS.map(kind => {
         const { unpaid, overdue } = summary[kind];
         return (
-          <Card key={kind} className="min-w-[136px] grow p-3.5">
+          <Card key={kind} className="min-w-[136px] flex-1 p-3.5">
             <MoneyFigure
               label={t(`overview.${kind}`)}
               amount={unpaid}
@@ -28,7 +28,7 @@ export function FinanceOverview({ summary }: { summary: Schema<'FinanceSummary'>
           </Card>
         );
       })}
-      <Card className="min-w-[280px] max-w-full grow-[2]">
+      <Card className="min-w-[280px] flex-[2.5]">
         <MarginFigures summary={summary} />
       </Card>
     </View>

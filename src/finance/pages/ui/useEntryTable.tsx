@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { TableLayout } from '@/components/list/Table';
-import { EntryStatePill, MarkPaidButton } from '@/finance/components/EntryRow';
+import { EntryStatePill, PaidCheckbox } from '@/finance/components/EntryRow';
 import { getEntryTitle, getSignedAmount } from '@/finance/entries';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
@@ -29,12 +28,6 @@ export function useEntryTable(): TableLayout<Schema<'FinanceEntry'>> {
       },
     ],
     onPressRow: ({ id }) => navigation.push('FinanceEntry', { id }),
-    renderRowControl: canEdit
-      ? entry => (
-          <View className="w-11">
-            {!entry.paid && <MarkPaidButton entry={entry} variant="link" />}
-          </View>
-        )
-      : undefined,
+    renderRowControl: canEdit ? entry => <PaidCheckbox entry={entry} /> : undefined,
   };
 }

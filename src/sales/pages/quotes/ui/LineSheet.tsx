@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Notice } from '@/components/common/Notice';
 import { ValueRow } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
 import { FormSheet } from '@/components/form/FormSheet';
@@ -17,8 +16,9 @@ import { LIMITS } from '@/lib/api/generated/limits';
 import { useWorkspace } from '@/lib/workspace';
 import { createLineSchema, toLineValues } from '@/sales/quotes/quoteForm';
 import { type DraftLine, isServiceLine, type LineStock } from '@/sales/quotes/quoteLines';
-import { describeShortage } from '@/sales/quotes/quoteText';
 import { calculateLineTotal } from '@/sales/quotes/quoteTotals';
+
+import { StockNotice } from './StockNotice';
 
 interface LineSheetProps {
   line: DraftLine;
@@ -56,7 +56,7 @@ export function LineSheet({
     sub_hired_qty: Number(values.sub_hired_qty) || 0,
   };
   const isService = isServiceLine(line);
-  const model = values.title?.trim();
+  const model = values.title?.trim() ?? '';
   const stock = isService || !model ? undefined : findStock({ ...line, ...quantities, model });
   const title = line.model || t(isService ? 'line.service' : 'line.otherModel');
   const fieldProps = {
@@ -64,7 +64,15 @@ export function LineSheet({
     readOnly: isReadOnly,
     onSubmitEditing: isReadOnly ? undefined : form.submit,
   };
-  const CountField = isReadOnly ? TextField : StepperField;
+
+  function renderCountField(
+    name: 'qty' | 'days',
+    label: string,
+    limits: { min: number; max: number }
+  ): ReactElement {
+    const props = { ...fieldProps, name, label, className: 'flex-1' };
+    return isReadOnly ? <TextField {...props} /> : <StepperField {...props} limits={limits} />;
+  }
 
   function subHireShortage(shortCount: number): void {
     const quantity = Math.min(quantities.qty, quantities.sub_hired_qty + shortCount);
@@ -83,42 +91,14 @@ export function LineSheet({
         />
       )}
       <View className="flex-row gap-3">
-        <CountField
-          {...fieldProps}
-          name="qty"
-          label={t('line.quantity')}
-          limits={LIMITS.QuoteQuantity}
-          className="flex-1"
-        />
-        <CountField
-          {...fieldProps}
-          name="days"
-          label={t('line.days')}
-          limits={LIMITS.QuoteDayCount}
-          className="flex-1"
-        />
+        {renderCountField('qty', t('line.quantity'), LIMITS.QuoteQuantity)}
+        {renderCountField('days', t('line.days'), LIMITS.QuoteDayCount)}
       </View>
-      {stock?.shortCount === 0 && (
-        <Notice
-          tone="success"
-          message={t('stock.freeOnDates', {
-            count: stock.freeCount,
-            usableCount: stock.usableCount,
-          })}
-        />
-      )}
-      {stock && stock.shortCount > 0 && (
-        <Notice
-          tone="warning"
-          message={describeShortage(model ?? title, stock, formatter)}
-          action={
-            isReadOnly
-              ? undefined
-              : {
-                  label: t('line.subHireShortage'),
-                  onPress: () => subHireShortage(stock.shortCount),
-                }
-          }
+      {stock && (
+        <StockNotice
+          model={model}
+          stock={stock}
+          onSubHire={isReadOnly ? undefined : subHireShortage}
         />
       )}
       <TextField

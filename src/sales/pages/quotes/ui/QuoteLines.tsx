@@ -8,7 +8,6 @@ import { Notice } from '@/components/common/Notice';
 import type { QueryState } from '@/components/common/QueryContent';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
-import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
 import type { QuoteControl } from '@/sales/quotes/quoteForm';
 import {
@@ -21,12 +20,13 @@ import {
   isServiceLine,
   type LineStock,
   linkModelByName,
+  locateLine,
 } from '@/sales/quotes/quoteLines';
-import { describeShortage } from '@/sales/quotes/quoteText';
 import { ModelPickerSheet } from '@/warehouse/components/ModelPickerSheet';
 
 import { LineRow, StockPill } from './LineRow';
 import { LineSheet } from './LineSheet';
+import { StockNotice } from './StockNotice';
 
 interface QuoteLinesProps {
   control: QuoteControl;
@@ -49,12 +49,13 @@ export function QuoteLines({
   isReadOnly,
 }: QuoteLinesProps): ReactElement {
   const { t } = useTranslation(['quotes', 'common']);
-  const formatter = useFormatter();
   const { field } = useController({ control, name: 'lines' });
   const [isPickingModel, setIsPickingModel] = useState(false);
   const [openLine, setOpenLine] = useState<OpenLine | null>(null);
   const lines = field.value;
-  const closedLines = lines.filter((_, index) => index !== openLine?.index);
+  const openIndex =
+    openLine?.index === undefined ? -1 : locateLine(lines, openLine.line, openLine.index);
+  const closedLines = lines.filter((_, index) => index !== openIndex);
 
   function findStock(line: DraftLine, allLines: DraftLine[]): LineStock | undefined {
     return availability.data && !isServiceLine(line)
@@ -78,16 +79,17 @@ export function QuoteLines({
 
   function applyLine(editedLine: DraftLine): void {
     storeLines(
-      openLine?.index === undefined
+      openIndex === -1
         ? [...lines, editedLine]
-        : lines.map((line, index) => (index === openLine.index ? editedLine : line))
+        : lines.map((line, index) => (index === openIndex ? editedLine : line))
     );
   }
 
   const rows = lines.map((line, index) => ({ line, index, stock: findStock(line, lines) }));
+  // A shortage that no event causes is explained by its line's pill alone.
   const shortagesByModel = new Map(
     rows.flatMap(({ line, stock }) =>
-      stock?.shortCount ? [[getLineTitle(line), stock] as const] : []
+      stock?.shortCount && stock.bookings.length > 0 ? [[getLineTitle(line), stock] as const] : []
     )
   );
 
@@ -132,7 +134,7 @@ export function QuoteLines({
         action={!isReadOnly && { label: t('addLine'), onPress: () => setIsPickingModel(true) }}>
         {renderRows(false)}
         {[...shortagesByModel].map(([model, stock]) => (
-          <Notice key={model} tone="warning" message={describeShortage(model, stock, formatter)} />
+          <StockNotice key={model} model={model} stock={stock} />
         ))}
         {availability.error && (
           <Notice
