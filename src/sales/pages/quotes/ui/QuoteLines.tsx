@@ -53,18 +53,20 @@ export function QuoteLines({
   const [isPickingModel, setIsPickingModel] = useState(false);
   const [openLine, setOpenLine] = useState<OpenLine | null>(null);
   const lines = field.value;
+  // The query re-renders only for the properties that a render has read.
+  const stockByModel = availability.data;
   const openIndex =
     openLine?.index === undefined ? -1 : locateLine(lines, openLine.line, openLine.index);
   const closedLines = lines.filter((_, index) => index !== openIndex);
 
   function findStock(line: DraftLine, allLines: DraftLine[]): LineStock | undefined {
-    return availability.data && !isServiceLine(line)
-      ? calculateLineStock(line, allLines, availability.data)
+    return stockByModel && !isServiceLine(line)
+      ? calculateLineStock(line, allLines, stockByModel)
       : undefined;
   }
 
   function findOpenLineStock(editedLine: DraftLine): LineStock | undefined {
-    const line = linkModelByName(editedLine, availability.data);
+    const line = linkModelByName(editedLine, stockByModel);
     return findStock(line, [...closedLines, line]);
   }
 
@@ -168,7 +170,7 @@ export function QuoteLines({
           line={openLine.line}
           isReadOnly={isReadOnly}
           findStock={findOpenLineStock}
-          onApply={line => applyLine(linkModelByName(line, availability.data))}
+          onApply={line => applyLine(linkModelByName(line, stockByModel))}
           onRemove={openLine.index === undefined ? undefined : () => storeLines(closedLines)}
           onClose={() => setOpenLine(null)}
         />
