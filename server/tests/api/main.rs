@@ -7,6 +7,7 @@ mod clients;
 mod companies;
 mod company_settings;
 mod events;
+mod every_route;
 mod exports;
 mod finance;
 mod folders;
