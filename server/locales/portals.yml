@@ -10,4 +10,4 @@ portal_revoked:
 portal_in_use:
   en: "This portal is attached to another check. Detach it first."
   pt-BR: "Este portal está ligado a outra conferência. Desligue-o primeiro."
-  es: "Este portal está conectado a otra verificación. Desconéctalo primero."
+  es: "Este portal está conectado a otra revisión. Desconéctalo primero."

@@ -3,6 +3,8 @@
 mod accounts;
 mod assets;
 mod availability;
+mod cases;
+mod checks;
 mod clients;
 mod companies;
 mod company_settings;
@@ -21,7 +23,9 @@ mod mail;
 mod media;
 mod members;
 mod models;
+mod moves;
 mod password_reset;
+mod portals;
 mod profile;
 mod quotes;
 mod reports;

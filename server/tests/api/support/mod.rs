@@ -2,6 +2,7 @@ mod accounts;
 mod app;
 mod builders;
 mod photos;
+pub mod scanning;
 mod smtp;
 mod user;
 
