@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '@/components/common/Icon';
+import { Pill } from '@/components/common/Pill';
+import { Row } from '@/components/common/Row';
+import { Tile } from '@/components/common/Tile';
+import { joinDetails } from '@/helpers/text';
+import { useFormatter } from '@/i18n/useFormatter';
+import type { Schema } from '@/lib/api/types';
+import { useAppNavigation } from '@/navigation/routes';
+
+import { getCheckSubject } from '../helpers/report';
+
+type Check = Schema<'Check'>;
+
+export const CHECK_ICONS: Record<Check['kind'], IconName> = {
+  dispatch: 'arrow-up-circle-outline',
+  return: 'arrow-down-circle-outline',
+  inventory: 'clipboard-outline',
+};
+
+/** Returns a function that opens an open check's session, or any other's report. */
+export function useOpenCheck(): (check: Check) => void {
+  const navigation = useAppNavigation();
+  return ({ id, status }) =>
+    navigation.navigate(status === 'open' ? 'CheckSession' : 'CheckReport', { id });
+}
+
+interface CheckRowProps {
+  check: Check;
+  /** For a list within the check's own event. */
+  isSubjectHidden?: boolean;
+}
+
+export function CheckRow({ check, isSubjectHidden }: CheckRowProps): ReactElement {
+  const { t } = useTranslation(['checkReports', 'checks']);
+  const { formatDateTime } = useFormatter();
+  const openCheck = useOpenCheck();
+  const kind = t(`checks:kinds.${check.kind}`);
+  return (
+    <Row
+      title={isSubjectHidden ? kind : getCheckSubject(check, t)}
+      subtitle={joinDetails(
+        !isSubjectHidden && kind,
+        formatDateTime(check.finished_at ?? check.started_at)
+      )}
+      leading={
+        <Tile
+          icon={CHECK_ICONS[check.kind]}
+          tone={check.status === 'cancelled' ? 'neutral' : 'accent'}
+        />
+      }
+      trailing={<CheckResultPill check={check} />}
+      onPress={() => openCheck(check)}
+    />
+  );
+}
+
+export function CheckResultPill({ check }: { check: Check }): ReactElement {
+  const { t } = useTranslation('checkReports');
+  const { checked_count: checked, expected_count: expected } = check;
+  const missingCount = expected - checked + check.missing_bulk_quantity;
+  if (check.status === 'cancelled') {
+    return <Pill label={t('result.cancelled')} />;
+  }
+  if (check.status === 'open') {
+    return <Pill tone="info" label={t('result.open', { checked, expected })} />;
+  }
+  return missingCount > 0 ? (
+    <Pill
+      tone={check.kind === 'dispatch' ? 'warning' : 'danger'}
+      label={t('result.missing', { total: missingCount })}
+    />
+  ) : (
+    <Pill tone="success" label={t('result.complete')} />
+  );
+}
