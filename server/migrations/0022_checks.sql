@@ -18,7 +18,7 @@ CREATE TABLE checks (
   final_checked_count bigint,
   revision bigint NOT NULL DEFAULT get_write_revision(),
   PRIMARY KEY (company_id, id),
-  CONSTRAINT checks_event_fkey FOREIGN KEY (company_id, event_id) REFERENCES events,
+  FOREIGN KEY (company_id, event_id) REFERENCES events ON DELETE CASCADE,
   CHECK ((kind = 'inventory') = (event_id IS NULL))
 );
 CREATE UNIQUE INDEX ON checks (company_id, kind, event_id, folder_id) NULLS NOT DISTINCT
@@ -33,13 +33,13 @@ CREATE TABLE check_aliases (
   id uuid NOT NULL,
   check_id uuid NOT NULL,
   PRIMARY KEY (company_id, id),
-  FOREIGN KEY (company_id, check_id) REFERENCES checks
+  FOREIGN KEY (company_id, check_id) REFERENCES checks ON DELETE CASCADE
 );
 CALL protect_tenant_table('check_aliases');
 
 -- The expected set. Triggers keep it current while the check is open, so it is frozen afterwards.
--- Like check_scans, it has no foreign keys: they would double the cost of a write, and rows of
--- checks and assets are never deleted.
+-- Like check_scans, it has no foreign keys: they would double the cost of a write, and asset rows
+-- are never deleted.
 CREATE TABLE check_items (
   company_id uuid NOT NULL,
   check_id uuid NOT NULL,
@@ -94,7 +94,7 @@ CREATE TABLE check_bulk_counts (
   applied_quantity integer NOT NULL DEFAULT 0,
   lost_quantity integer NOT NULL DEFAULT 0,
   PRIMARY KEY (company_id, check_id, model_id),
-  FOREIGN KEY (company_id, check_id) REFERENCES checks,
+  FOREIGN KEY (company_id, check_id) REFERENCES checks ON DELETE CASCADE,
   FOREIGN KEY (company_id, model_id) REFERENCES models ON DELETE CASCADE
 );
 CALL protect_tenant_table('check_bulk_counts');
@@ -107,7 +107,7 @@ CREATE TABLE check_damage_reports (
   photo_id uuid,
   revision bigint NOT NULL DEFAULT get_write_revision(),
   PRIMARY KEY (company_id, check_id, asset_id),
-  FOREIGN KEY (company_id, check_id) REFERENCES checks,
+  FOREIGN KEY (company_id, check_id) REFERENCES checks ON DELETE CASCADE,
   FOREIGN KEY (company_id, asset_id) REFERENCES assets,
   FOREIGN KEY (company_id, photo_id) REFERENCES media
 );
@@ -123,7 +123,7 @@ CREATE TABLE check_participants (
   pending_count integer NOT NULL DEFAULT 0,
   has_left boolean NOT NULL DEFAULT false,
   PRIMARY KEY (company_id, check_id, user_id, device_id),
-  FOREIGN KEY (company_id, check_id) REFERENCES checks
+  FOREIGN KEY (company_id, check_id) REFERENCES checks ON DELETE CASCADE
 );
 CALL protect_tenant_table('check_participants');
 
@@ -278,3 +278,12 @@ END $$;
 CREATE TRIGGER cancel_checks_after_close AFTER UPDATE OF status ON events
   FOR EACH ROW WHEN (NEW.status IN ('closed', 'cancelled'))
   EXECUTE FUNCTION cancel_checks_of_event();
+
+CREATE FUNCTION delete_rows_of_check() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM check_items WHERE company_id = OLD.company_id AND check_id = OLD.id;
+  DELETE FROM check_scans WHERE company_id = OLD.company_id AND check_id = OLD.id;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER delete_rows_after_delete AFTER DELETE ON checks
+  FOR EACH ROW EXECUTE FUNCTION delete_rows_of_check();

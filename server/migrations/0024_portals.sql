@@ -13,7 +13,7 @@ CREATE TABLE portals (
   ignored_read_count bigint NOT NULL DEFAULT 0,
   revision bigint NOT NULL DEFAULT get_write_revision(),
   PRIMARY KEY (company_id, id),
-  FOREIGN KEY (company_id, check_id) REFERENCES checks
+  FOREIGN KEY (company_id, check_id) REFERENCES checks ON DELETE SET NULL (check_id)
 );
 CALL protect_tenant_table('portals');
 CALL grant_system_access('portals');

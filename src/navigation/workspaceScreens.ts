@@ -3,6 +3,7 @@ import { AccountPage } from '@/company/pages/account/AccountPage';
 import { CompanySettingsPage } from '@/company/pages/CompanySettingsPage';
 import { ExportPage } from '@/company/pages/ExportPage';
 import { ImportPage } from '@/company/pages/import/ImportPage';
+import { PortalsPage } from '@/company/pages/portals/PortalsPage';
 import { UsersPage } from '@/company/pages/users/UsersPage';
 import { EventCrewPage } from '@/events/pages/crew/EventCrewPage';
 import { FleetPage } from '@/events/pages/crew/FleetPage';
@@ -12,6 +13,9 @@ import { EventPage } from '@/events/pages/event/EventPage';
 import { EventsPage } from '@/events/pages/events/EventsPage';
 import { PickListPage } from '@/events/pages/pickList/PickListPage';
 import { PickListScanPage } from '@/events/pages/pickList/PickListScanPage';
+import { StartInventoryPage } from '@/checks/pages/inventory/StartInventoryPage';
+import { ChecksPage } from '@/checks/pages/list/ChecksPage';
+import { CheckReportPage } from '@/checks/pages/report/CheckReportPage';
 import { CheckSessionPage } from '@/checks/pages/session/CheckSessionPage';
 import { FinanceEntryPage } from '@/finance/pages/FinanceEntryPage';
 import { FinancePage } from '@/finance/pages/FinancePage';
@@ -41,6 +45,8 @@ import type { Screens } from './Navigator';
 export const WORKSPACE_SCREENS: Screens = {
   AcceptInvite: AcceptInvitePage,
   Account: AccountPage,
+  CheckReport: CheckReportPage,
+  Checks: ChecksPage,
   CheckSession: CheckSessionPage,
   AssetForm: AssetFormPage,
   BatchRegister: BatchRegisterPage,
@@ -72,8 +78,10 @@ export const WORKSPACE_SCREENS: Screens = {
   Search: SearchPage,
   Staff: StaffPage,
   PendingOperations: PendingOperationsPage,
+  Portals: PortalsPage,
   Quote: QuotePage,
   Quotes: QuotesPage,
+  StartInventory: StartInventoryPage,
   Users: UsersPage,
   WriteTags: WriteTagsPage,
 };

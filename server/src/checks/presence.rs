@@ -11,7 +11,7 @@ use uuid::Uuid;
 
 use super::CheckContext;
 use crate::access::{Member, can};
-use crate::error::ApiResult;
+use crate::error::{ApiResult, ConstraintExt};
 use crate::http::{Json, Page, Path};
 use crate::state::AppState;
 use crate::{define_integer, define_text};
@@ -82,7 +82,8 @@ pub(super) async fn report_check_presence(
         input.is_leaving && pending_count == 0,
     )
     .execute(&mut *transaction)
-    .await?;
+    .await
+    .on_missing_reference("check_participants_company_id_check_id_fkey")?;
     let participants = list_participants(&mut transaction, &[check.id]).await?.remove(&check.id);
     transaction.commit().await?;
     Ok(Json(Page::complete(participants.unwrap_or_default())))

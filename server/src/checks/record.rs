@@ -41,6 +41,8 @@ pub struct Check {
     header: CheckHeader,
     expected_count: i64,
     checked_count: i64,
+    /// The bulk units that a finished check did not count. An inventory can skip a bulk model.
+    missing_bulk_quantity: i64,
     participants: Vec<Participant>,
 }
 
@@ -141,7 +143,11 @@ async fn fetch_checks(connection: &mut PgConnection, ids: &[Uuid]) -> ApiResult<
         r#"SELECT coalesce(final_expected_count,
                     (SELECT count(*) FROM check_items WHERE check_id = id AND is_expected)) AS "expected!",
                   coalesce(final_checked_count,
-                    (SELECT count(*) FROM check_scans WHERE check_id = id AND is_counted)) AS "checked!"
+                    (SELECT count(*) FROM check_scans WHERE check_id = id AND is_counted)) AS "checked!",
+                  (SELECT coalesce(sum(final_expected_quantity - counted_quantity), 0)
+                   FROM check_bulk_counts
+                   WHERE check_id = id AND counted_quantity < final_expected_quantity
+                     AND (kind <> 'inventory' OR counted_quantity > 0)) AS "missing_bulk!"
            FROM checks WHERE id = ANY ($1) ORDER BY started_at DESC, id DESC"#,
         ids,
     )
@@ -152,6 +158,7 @@ async fn fetch_checks(connection: &mut PgConnection, ids: &[Uuid]) -> ApiResult<
         header,
         expected_count: count.expected,
         checked_count: count.checked,
+        missing_bulk_quantity: count.missing_bulk,
     });
     Ok(checks.collect())
 }

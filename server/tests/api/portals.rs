@@ -164,3 +164,14 @@ async fn warehouse_operator_cannot_register_a_portal(pool: PgPool) {
 
     response.expect_error(StatusCode::FORBIDDEN, "forbidden");
 }
+
+#[sqlx::test]
+async fn deleting_the_event_of_the_open_check_detaches_the_portal(pool: PgPool) {
+    let dock = Dock::open(pool).await;
+    dock.attach(&dock.check_id).await.expect_ok();
+    dock.job.admin.scan(&dock.check_id, &dock.job.asset_ids).await;
+
+    dock.job.admin.delete(&format!("/events/{}", dock.job.event_id)).await.expect_ok();
+
+    assert_eq!(dock.get_portal().await["check_id"], Value::Null);
+}

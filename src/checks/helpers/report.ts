@@ -36,13 +36,14 @@ export function getReportTotals(report: CheckReport): {
   checkedCount: number;
   missingCount: number;
 } {
-  const { kind, checked_count, expected_count } = report.check;
-  const totals = { checkedCount: checked_count, missingCount: expected_count - checked_count };
-  for (const line of report.bulk_lines) {
-    totals.checkedCount += Math.min(line.counted_quantity, line.expected_quantity);
-    totals.missingCount += getBulkShortfall(kind, line);
-  }
-  return totals;
+  const { checked_count, expected_count, missing_bulk_quantity } = report.check;
+  return {
+    checkedCount: report.bulk_lines.reduce(
+      (sum, line) => sum + Math.min(line.counted_quantity, line.expected_quantity),
+      checked_count
+    ),
+    missingCount: expected_count - checked_count + missing_bulk_quantity,
+  };
 }
 
 /** Names the check's event or folder. */

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { IconName } from '@/components/common/Icon';
 import type { Outcome } from '@/sync/engine/model';
-import type { Tone } from '@/theme/palette';
+import type { Tone } from '@/theme/tones';
 
 const REASON_STYLES = {
   not_on_list: { icon: 'cube-outline', tone: 'accent' },

@@ -54,6 +54,7 @@ async fn counts_add_up_and_the_return_reports_the_shortfall(pool: PgPool) {
     let return_id = cables.run_check("return", &[20, 18, -1]).await;
 
     assert_eq!(cables.get_quantities(&return_id).await, [37, 40]);
+    assert_eq!(cables.job.admin.get_check(&return_id).await["missing_bulk_quantity"], 3);
     assert_eq!(cables.get_quantities(&cables.job.start("return").await).await, [0, 3]);
 }
 

@@ -95,6 +95,10 @@ function useColumns(): Column<Schema<'Check'>>[] {
     { title: t('list.kind'), weight: 1.5, render: check => t(`checks:kinds.${check.kind}`) },
     { title: t('document.started'), weight: 2, render: check => formatDateTime(check.started_at) },
     { title: t('list.operators'), weight: 3, render: check => listOperatorNames(check).join(', ') },
-    { title: t('document.result'), weight: 1.5, render: check => <CheckResultPill check={check} /> },
+    {
+      title: t('document.result'),
+      weight: 1.5,
+      render: check => <CheckResultPill check={check} />,
+    },
   ];
 }

@@ -76,7 +76,11 @@ export function CheckReportPage({ route, navigation }: ScreenProps<'CheckReport'
               className="flex-1"
             />
           )}
-          <Button label={t('report.share')} onPress={() => shareReport(report)} className="flex-1" />
+          <Button
+            label={t('report.share')}
+            onPress={() => shareReport(report)}
+            className="flex-1"
+          />
         </>
       }>
       <ReportList

@@ -7,6 +7,7 @@ import { askConfirmation } from '@/components/common/overlay.store';
 import { EmptyState } from '@/components/common/States';
 import { Page } from '@/components/layout/Page';
 import { QueryList } from '@/components/list/QueryList';
+import { AdminOnlyPage } from '@/company/components/AdminOnlyPage';
 import { PortalRow } from '@/company/components/PortalRow';
 import {
   type Portal,
@@ -28,7 +29,7 @@ type OpenSheet =
   | { type: 'credential'; credential: PortalCredential };
 
 export function PortalsPage(): ReactElement {
-  const { t } = useTranslation(['portals', 'common']);
+  const { t } = useTranslation('portals');
   const canEdit = usePermission('administer');
   const query = usePortals();
   const attachment = useAttachPortal();
@@ -82,22 +83,22 @@ export function PortalsPage(): ReactElement {
     ];
   }
 
+  if (!canEdit) {
+    return <AdminOnlyPage title={t('title')} />;
+  }
   return (
     <Page
       isNarrow
       title={t('title')}
-      actions={[canEdit && { icon: 'add', label: t('new'), isPrimary: true, onPress: openForm }]}>
+      actions={[{ icon: 'add', label: t('new'), isPrimary: true, onPress: openForm }]}>
       <QueryList
         query={query}
         renderRow={portal => (
-          <PortalRow
-            portal={portal}
-            onPress={canEdit ? () => setSheet({ type: 'actions', portal }) : undefined}
-          />
+          <PortalRow portal={portal} onPress={() => setSheet({ type: 'actions', portal })} />
         )}
         empty={
           <EmptyState icon="radio-outline" title={t('empty.title')} message={t('empty.message')}>
-            {canEdit && <Button label={t('empty.create')} onPress={openForm} />}
+            <Button label={t('empty.create')} onPress={openForm} />
           </EmptyState>
         }
       />

@@ -2089,6 +2089,11 @@ export interface components {
             checked_count: number;
             /** Format: int64 */
             expected_count: number;
+            /**
+             * Format: int64
+             * @description The bulk units that a finished check did not count. An inventory can skip a bulk model.
+             */
+            missing_bulk_quantity: number;
             participants: components["schemas"]["CheckParticipant"][];
         };
         CheckBulkLine: {
@@ -3056,6 +3061,11 @@ export interface components {
                 checked_count: number;
                 /** Format: int64 */
                 expected_count: number;
+                /**
+                 * Format: int64
+                 * @description The bulk units that a finished check did not count. An inventory can skip a bulk model.
+                 */
+                missing_bulk_quantity: number;
                 participants: components["schemas"]["CheckParticipant"][];
             })[];
             next_cursor: components["schemas"]["Cursor"] | null;

@@ -68,7 +68,11 @@ export function ReportList({ report, onRefresh, onMarkAsLost }: ReportListProps)
       );
       const canOpen = status !== null && !item.is_deleted;
       return (
-        <ReportRow item={item} action={action} onPress={canOpen ? () => openAsset(item) : undefined} />
+        <ReportRow
+          item={item}
+          action={action}
+          onPress={canOpen ? () => openAsset(item) : undefined}
+        />
       );
     }
     if (item.is_deleted) {

@@ -6,7 +6,7 @@ import { Row } from '@/components/common/Row';
 import { PhotoTile } from '@/components/photos/Photo';
 import { joinDetails } from '@/helpers/text';
 import { useFormatter } from '@/i18n/useFormatter';
-import type { Tone } from '@/theme/palette';
+import type { Tone } from '@/theme/tones';
 
 import { describeReportItem, type ReportItem, type ReportSection } from '../../../helpers/report';
 import { describeTag } from '../../../helpers/scanReasons';

@@ -7,7 +7,8 @@ import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { useFormatter } from '@/i18n/useFormatter';
-import { type ColorName, TONES } from '@/theme/palette';
+import type { ColorName } from '@/theme/palette';
+import { TONES } from '@/theme/tones';
 
 import { type CheckReport, getReportTotals, getSectionSize } from '../../../helpers/report';
 
