@@ -39,6 +39,10 @@ import { ModelFormPage } from '@/warehouse/pages/models/ModelFormPage';
 import { ModelPage } from '@/warehouse/pages/models/ModelPage';
 import { ModelsPage } from '@/warehouse/pages/models/ModelsPage';
 import { WriteTagsPage } from '@/warehouse/pages/tagWriting/WriteTagsPage';
+import { AssetPage } from '@/warehouse/pages/asset/AssetPage';
+import { AssetsPage } from '@/warehouse/pages/assets/AssetsPage';
+import { PackCasePage } from '@/warehouse/pages/cases/PackCasePage';
+import { ScanPage } from '@/warehouse/pages/scan/ScanPage';
 
 import type { Screens } from './Navigator';
 
@@ -48,8 +52,11 @@ export const WORKSPACE_SCREENS: Screens = {
   CheckReport: CheckReportPage,
   Checks: ChecksPage,
   CheckSession: CheckSessionPage,
+  Asset: AssetPage,
   AssetForm: AssetFormPage,
+  Assets: AssetsPage,
   BatchRegister: BatchRegisterPage,
+  CheckSession: CheckSessionPage,
   Client: ClientPage,
   ClientForm: ClientFormPage,
   Clients: ClientsPage,
@@ -58,6 +65,7 @@ export const WORKSPACE_SCREENS: Screens = {
   EventCrew: EventCrewPage,
   EventForm: EventFormPage,
   Events: EventsPage,
+  Export: ExportPage,
   Finance: FinancePage,
   FinanceEntry: FinanceEntryPage,
   Export: ExportPage,
@@ -70,6 +78,8 @@ export const WORKSPACE_SCREENS: Screens = {
   ModelForm: ModelFormPage,
   Models: ModelsPage,
   More: MorePage,
+  PackCase: PackCasePage,
+  PendingOperations: PendingOperationsPage,
   PickList: PickListPage,
   PickListScan: PickListScanPage,
   PrinterSettings: PrinterSettingsPage,
@@ -82,6 +92,12 @@ export const WORKSPACE_SCREENS: Screens = {
   Quote: QuotePage,
   Quotes: QuotesPage,
   StartInventory: StartInventoryPage,
+  Quote: QuotePage,
+  Quotes: QuotesPage,
+  Reports: ReportsPage,
+  Scan: ScanPage,
+  Search: SearchPage,
+  Staff: StaffPage,
   Users: UsersPage,
   WriteTags: WriteTagsPage,
 };

@@ -1,0 +1,154 @@
+import { addMember, createCompany } from './support/accounts';
+import { DESK_VIEWPORT } from './support/environment';
+import { expect, getField, getVisibleText, pressButton, test } from './support/fixtures';
+import { createAssets } from './support/records';
+
+const getAssetRow = (page, code: string) => page.getByRole('button', { name: new RegExp(code) });
+
+test('acceptance 2: a batch in a folder shows and saves its DMX addresses', async ({
+  admin,
+  openDevice,
+}) => {
+  const page = await openDevice(admin, 'assets/all');
+  await pressButton(page, 'Add');
+  await pressButton(page, 'New folder');
+  await getField(page, 'Name').fill('Lighting');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Lighting');
+  await pressButton(page, 'Register a batch');
+
+  await getField(page, 'Model').fill('Spot 700 Profile');
+  await getField(page, 'Quantity').fill('4');
+  await getField(page, 'Code prefix').fill('MH-');
+  await page.getByRole('switch', { name: 'DMX addresses' }).click();
+  await getField(page, 'Footprint').fill('200');
+
+  await expect(getVisibleText(page, /^\d+\/\d+$/)).toHaveText(['1/1', '1/201', '2/1', '2/201']);
+  await pressButton(page, 'Save 4 items');
+  await pressButton(page, 'Done');
+  await expect(getVisibleText(page, /^MH-/)).toHaveText([
+    'MH-0001 · DMX 1/1',
+    'MH-0002 · DMX 1/201',
+    'MH-0003 · DMX 2/1',
+    'MH-0004 · DMX 2/201',
+  ]);
+});
+
+test('acceptance 12: a search for an asset of another company returns nothing', async ({
+  admin,
+  openDevice,
+}) => {
+  await createAssets(admin, 1);
+  await createAssets(await createCompany(), 1, { model: 'Hazer 1500', codePrefix: 'HZ-' });
+  const page = await openDevice(admin, 'assets/all');
+  await expect(getAssetRow(page, 'MH-0001')).toBeVisible();
+
+  await page.getByRole('searchbox').fill('HZ-0001');
+
+  await expect(getVisibleText(page, 'Nothing matches “HZ-0001”.')).toBeVisible();
+});
+
+test('an edit appears in the history with its old and new values', async ({
+  admin,
+  openDevice,
+}) => {
+  const [asset] = await createAssets(admin, 1);
+  const page = await openDevice(admin, `assets/${asset.id}`);
+  await pressButton(page, 'Edit');
+
+  await getField(page, 'Code').fill('MH-0100');
+  await pressButton(page, 'Save');
+
+  await expect(getVisibleText(page, 'Code: MH-0001 → MH-0100')).toBeVisible();
+});
+
+test('a long press selects assets that then move to a folder', async ({ admin, openDevice }) => {
+  await createAssets(admin, 3);
+  await admin.api.post('/folders', { body: { name: 'Lighting' } });
+  const page = await openDevice(admin, 'assets/all');
+
+  await getAssetRow(page, 'MH-0001').click({ delay: 800 });
+  await getAssetRow(page, 'MH-0002').click();
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Move to folder');
+  await pressButton(page, 'Lighting');
+
+  await expect(page.getByRole('button', { name: 'Lighting 2' })).toBeVisible();
+});
+
+test('a swipe on a row offers to move its asset', async ({ admin, openDevice }) => {
+  await createAssets(admin, 1);
+  const page = await openDevice(admin, 'assets/all');
+  const row = await getAssetRow(page, 'MH-0001').boundingBox();
+
+  await page.mouse.move(row.x + 300, row.y + 20);
+  await page.mouse.down();
+  await page.mouse.move(row.x + 100, row.y + 20, { steps: 10 });
+  await page.mouse.up();
+  await page.getByText('Move', { exact: true }).click();
+
+  await expect(page.getByRole('heading', { name: 'Move 1 item to…' })).toBeVisible();
+});
+
+test('offline, an asset is found and sent to maintenance, which the server gets later', async ({
+  admin,
+  openDevice,
+}) => {
+  const [, asset] = await createAssets(admin, 3);
+  const page = await openDevice(admin, 'assets/all');
+  await page.reload({ waitUntil: 'networkidle' });
+  await page.context().setOffline(true);
+
+  await page.getByRole('searchbox').fill('0002');
+  await expect(getAssetRow(page, 'MH-0003')).toBeHidden();
+  await getAssetRow(page, 'MH-0002').click();
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Send to maintenance');
+  await getField(page, 'What is wrong?').fill('Fan noise');
+  await pressButton(page, 'Send to maintenance');
+  await expect(page.getByRole('button', { name: 'Repaired' })).toBeVisible();
+  await page.context().setOffline(false);
+
+  await expect
+    .poll(() => admin.api.get('/assets/{id}', { path: { id: asset.id } }))
+    .toMatchObject({ status: 'maintenance', status_note: 'Fan noise' });
+});
+
+test('a deleted asset leaves the list', async ({ admin, openDevice }) => {
+  await createAssets(admin, 1);
+  const page = await openDevice(admin, 'assets/all');
+  await getAssetRow(page, 'MH-0001').click();
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Delete');
+
+  await expect(getVisibleText(page, 'Your warehouse starts here')).toBeVisible();
+});
+
+test('the desk table sorts by a column', async ({ admin, openDevice }) => {
+  await createAssets(admin, 1, { model: 'Wash', codePrefix: 'A-' });
+  await createAssets(admin, 1, { model: 'Beam', codePrefix: 'B-' });
+  const page = await openDevice(admin, 'assets/all', { viewport: DESK_VIEWPORT });
+
+  await page.getByRole('button', { name: 'Name', exact: true }).click();
+
+  const getTop = async code => (await getAssetRow(page, code).boundingBox()).y;
+  await expect.poll(async () => (await getTop('B-0001')) < (await getTop('A-0001'))).toBe(true);
+});
+
+test('a warehouse operator creates bulk stock without setting a price', async ({
+  admin,
+  openDevice,
+}) => {
+  const page = await openDevice(await addMember(admin, 'warehouse'), 'assets/all');
+  await pressButton(page, 'Add');
+  await pressButton(page, 'Bulk stock');
+
+  await expect(getField(page, 'Day rate')).not.toBeEditable();
+  await getField(page, 'Name').fill('XLR 10 m');
+  await getField(page, 'Quantity owned').fill('600');
+  await pressButton(page, 'Save');
+
+  await expect(getVisibleText(page, '600 owned')).toBeVisible();
+});
