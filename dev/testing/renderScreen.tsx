@@ -8,6 +8,7 @@ import { ApiClient } from '@/lib/api/ApiClient';
 import { AdaptersContext } from '@/lib/ports/adapters';
 import { WorkspaceContext } from '@/lib/workspace';
 import { Navigator } from '@/navigation/Navigator';
+import { ReaderProvider } from '@/scanning/components/ReaderProvider';
 import { SyncProvider } from '@/sync/components/SyncProvider';
 
 import { createFakeAdapters } from '../fakes/fakeAdapters';
@@ -42,18 +43,24 @@ const COMPANY = {
 /**
  * Renders `screens` in a workspace with fake adapters, starting at the first. `routes` maps a
  * request such as `POST /clients` to a function from its body to `{status?, data}`. Any other
- * request fails as it does offline.
+ * request fails as it does offline. An in-memory `server` replaces `routes`.
  */
-export async function renderScreen(screens, { routes = {}, company = {} } = {}) {
+export async function renderScreen(
+  screens,
+  { routes = {}, company = {}, server = undefined } = {}
+) {
   const { adapters, controls } = createFakeAdapters();
-  const api = new ApiClient({
-    serverUrl: adapters.serverUrl,
-    adapter: async ({ method, url, data }) => ({
-      status: 200,
-      headers: { 'content-type': 'application/json' },
-      ...(await routes[`${method.toUpperCase()} ${url}`](data && JSON.parse(data))),
-    }),
-  });
+  adapters.openSocket = server?.openSocket ?? adapters.openSocket;
+  const api =
+    server?.api ??
+    new ApiClient({
+      serverUrl: adapters.serverUrl,
+      adapter: async ({ method, url, data }) => ({
+        status: 200,
+        headers: { 'content-type': 'application/json' },
+        ...(await routes[`${method.toUpperCase()} ${url}`](data && JSON.parse(data))),
+      }),
+    });
   // A finite `gcTime` leaves a timer that keeps Jest from exiting.
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -66,9 +73,11 @@ export async function renderScreen(screens, { routes = {}, company = {} } = {}) 
       <WorkspaceContext value={{ user: USER, company: { ...COMPANY, ...company }, api }}>
         <QueryClientProvider client={queryClient}>
           <SafeAreaProvider initialMetrics={PHONE_METRICS}>
-            <SyncProvider>
-              <Navigator screens={screens} initialRouteName={Object.keys(screens)[0]} />
-            </SyncProvider>
+            <ReaderProvider>
+              <SyncProvider>
+                <Navigator screens={screens} initialRouteName={Object.keys(screens)[0]} />
+              </SyncProvider>
+            </ReaderProvider>
             <OverlayHost />
           </SafeAreaProvider>
         </QueryClientProvider>

@@ -168,7 +168,10 @@ export class SyncEngine {
   /** Emits once, as soon as an unknown tag can no longer be one that is still loading. */
   waitUntilReady(): Observable<unknown> {
     return combineLatest([this.isLoaded$, this.downloader.isComplete$, this.isOnline$]).pipe(
-      first(([isLoaded, isComplete, isOnline]) => isLoaded && (isComplete || !isOnline || this.hasCacheFailed))
+      first(
+        ([isLoaded, isComplete, isOnline]) =>
+          isLoaded && (isComplete || !isOnline || this.hasCacheFailed)
+      )
     );
   }
 
