@@ -21,6 +21,8 @@ import type { CheckKind } from '@/sync/engine/model';
 import { useOpenChecks } from '@/sync/hooks/useChecks';
 import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
 
+import { getRequiredPermission } from '../helpers/getRequiredPermission';
+
 /** Joining and leaving send no socket message, so the participants are fetched again. */
 const REFRESH_INTERVAL_MS = 30_000;
 
@@ -69,7 +71,7 @@ function OpenCheckCard({
   const { t } = useTranslation('checks');
   const { formatNumber } = useFormatter();
   const navigation = useAppNavigation();
-  const canJoin = usePermission(header.kind === 'inventory' ? 'manage_assets' : 'scan');
+  const canJoin = usePermission(getRequiredPermission(header.kind));
   const { checkedCount, expectedCount } = check.getProgress();
   const title = header.event_name ?? header.folder_name ?? t('wholeWarehouse');
   const scanningCount = check.participants.filter(({ state }) => state === 'connected').length;

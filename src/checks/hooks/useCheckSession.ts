@@ -12,6 +12,8 @@ import type { IndexedAsset, Scan, ScanSource } from '@/sync/engine/model';
 import { useRenderOnChange } from '@/sync/hooks/useRenderOnChange';
 import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
 
+import { getRequiredPermission } from '../helpers/getRequiredPermission';
+
 export interface LastScan extends Scan {
   key: string;
   isDuplicate: boolean;
@@ -45,8 +47,7 @@ export function useCheckSession(checkId: string): CheckSession {
 
   const check = checks.find(checkId);
   const kind = check?.header?.kind;
-  const canOperate =
-    kind !== undefined && permissions.includes(kind === 'inventory' ? 'manage_assets' : 'scan');
+  const canOperate = kind !== undefined && permissions.includes(getRequiredPermission(kind));
   useEffect(
     () => checkActions.watchCheck(checkId, canOperate),
     [checkActions, checkId, canOperate]

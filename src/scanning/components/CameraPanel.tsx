@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,9 +20,11 @@ const FRAME_CORNER_CLASS_NAMES = [
 interface CameraPanelProps {
   scanner: Scanner;
   fallback: LabeledAction;
+  /** Lies over the preview, and stands below a message. */
+  footer: ReactNode;
 }
 
-export function CameraPanel({ scanner, fallback }: CameraPanelProps): ReactElement | null {
+export function CameraPanel({ scanner, fallback, footer }: CameraPanelProps): ReactElement | null {
   const { t } = useTranslation('scanning');
   const { camera, device } = useAdapters();
   const access = useCameraAccess();
@@ -53,12 +55,15 @@ export function CameraPanel({ scanner, fallback }: CameraPanelProps): ReactEleme
             },
           };
     return (
-      <PanelMessage
-        icon="videocam-off-outline"
-        title={t(`camera.${problem}.title`)}
-        message={t(`camera.${problem}.message`)}
-        actions={[problem !== 'unavailable' && remedy, fallback]}
-      />
+      <>
+        <PanelMessage
+          icon="videocam-off-outline"
+          title={t(`camera.${problem}.title`)}
+          message={t(`camera.${problem}.message`)}
+          actions={[problem !== 'unavailable' && remedy, fallback]}
+        />
+        {footer}
+      </>
     );
   }
   return (
@@ -89,6 +94,7 @@ export function CameraPanel({ scanner, fallback }: CameraPanelProps): ReactEleme
           </View>
         </View>
       )}
+      <View className="absolute inset-x-0 bottom-0">{footer}</View>
       <View className="absolute right-4 top-4 gap-2">
         {hasTorch && (
           <View className="rounded-xl bg-header/70">

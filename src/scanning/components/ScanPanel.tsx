@@ -29,15 +29,18 @@ export function ScanPanel({ scanner, children }: ScanPanelProps): ReactElement {
   const [isTyping, setIsTyping] = useState(false);
   const height = Math.min(useWindowDimensions().height * HEIGHT_FRACTION, MAX_HEIGHT);
   const fallback = { label: t('typed.title'), onPress: () => setIsTyping(true) };
+  const footer = children ? <View className="px-4 pb-3">{children}</View> : null;
   return (
     <>
       {scanner.isActive && <keyboard.Capture onText={text => scanner.keyboardText$.next(text)} />}
       {scanner.source !== null && (
         <View className="overflow-hidden bg-header" style={{ height }}>
-          {scanner.source === 'camera' && <CameraPanel scanner={scanner} fallback={fallback} />}
+          {scanner.source === 'camera' && (
+            <CameraPanel scanner={scanner} fallback={fallback} footer={footer} />
+          )}
           {scanner.source === 'nfc' && <NfcPanel scanner={scanner} fallback={fallback} />}
           {scanner.source === 'reader' && <ReaderPanel fallback={fallback} />}
-          {children ? <View className="absolute inset-x-4 bottom-3">{children}</View> : null}
+          {scanner.source !== 'camera' && footer}
         </View>
       )}
       {isTyping && <TypedCodeSheet scanner={scanner} onClose={() => setIsTyping(false)} />}

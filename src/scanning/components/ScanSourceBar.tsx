@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/common/Button';
 
@@ -9,6 +9,9 @@ import { useReaderState, useReaderSupervisor } from '../hooks/useReader';
 import type { Scanner } from '../hooks/useScanner';
 import { ReaderStatusLine } from './ReaderStatusLine';
 import { TypedCodeSheet } from './TypedCodeSheet';
+
+/** Below this width the main button has room for its label only. */
+const MIN_WIDTH_FOR_ICON = 380;
 
 interface ScanSourceBarProps {
   scanner: Scanner;
@@ -23,6 +26,7 @@ export function ScanSourceBar({ scanner, children }: ScanSourceBarProps): ReactE
   const reader = useReaderState();
   const hasNfc = (useNfcAvailability().value ?? 'unsupported') !== 'unsupported';
   const [isTyping, setIsTyping] = useState(false);
+  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
   const isCameraOpen = scanner.source === 'camera';
   const isNfcOpen = scanner.source === 'nfc';
   const isReading = reader.status === 'connected' && reader.isReading;
@@ -62,7 +66,7 @@ export function ScanSourceBar({ scanner, children }: ScanSourceBarProps): ReactE
           <Button
             className="flex-1"
             variant={isReading ? 'accent' : 'primary'}
-            icon={isReading ? 'stop' : 'radio-outline'}
+            icon={hasIcon ? 'radio-outline' : undefined}
             label={t(isReading ? 'reader.stop' : 'reader.start')}
             isDisabled={reader.status !== 'connected'}
             onPress={() => supervisor.setReadingRequested(!isReading)}
@@ -72,7 +76,7 @@ export function ScanSourceBar({ scanner, children }: ScanSourceBarProps): ReactE
             {...cameraAction}
             className="flex-1"
             variant={isCameraOpen ? 'outline' : 'primary'}
-            icon={isCameraOpen ? undefined : 'qr-code-outline'}
+            icon={hasIcon && !isCameraOpen ? 'qr-code-outline' : undefined}
           />
         )}
         {children}

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import clsx from 'clsx';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
@@ -32,6 +33,7 @@ interface Banner {
 export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation('sync');
   const navigation = useAppNavigation();
+  const isListOpen = useRoute().name === 'PendingOperations';
   const status = useSyncStatus();
   const banner = chooseBanner(status, t);
   if (banner === null) {
@@ -42,13 +44,14 @@ export function SyncBanner(): ReactElement | null {
     <>
       <Pressable
         role="button"
+        disabled={isListOpen}
         onPress={() => navigation.navigate('PendingOperations')}
         className={clsx('min-h-11 flex-row items-center gap-2 px-4 active:opacity-70', className)}>
         <Icon name={banner.icon} color={color} />
         <Text variant="row" color={color} className="flex-1 py-2">
           {banner.message}
         </Text>
-        <Icon name="chevron-forward" size={18} color={color} />
+        {!isListOpen && <Icon name="chevron-forward" size={18} color={color} />}
       </Pressable>
       {isDownloading(status) && (
         <ProgressBar

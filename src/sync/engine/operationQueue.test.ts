@@ -58,6 +58,19 @@ test('append to a long queue writes one record', async () => {
   expect(setMany.mock.calls.flatMap(([entries]) => Object.keys(entries))).toEqual(['queue/last']);
 });
 
+test('append does not wait for a slow earlier write', async () => {
+  const storage = createFakeStorage();
+  const queue = await openQueue(storage);
+  jest.spyOn(storage, 'setMany').mockReturnValueOnce(new Promise(() => undefined));
+  queue.append(createMove('slow'));
+  await Promise.resolve();
+
+  queue.append(createMove('next'));
+  await Promise.resolve();
+
+  expect(await storage.getAllKeys()).toEqual(['queue/next']);
+});
+
 test('two windows on one storage keep the operations of both', async () => {
   const storage = createFakeStorage();
   const [first, second] = [await openQueue(storage), await openQueue(storage)];
@@ -107,12 +120,13 @@ test('a failed write is reported and retried', async () => {
   jest.useFakeTimers();
   const storage = createFakeStorage();
   const queue = await openQueue(storage);
-  jest.spyOn(storage, 'setMany').mockRejectedValueOnce(new Error('disk full'));
+  const setMany = jest.spyOn(storage, 'setMany').mockRejectedValue(new Error('disk full'));
 
   queue.append(createMove('a'));
   await queue.flush();
   expect(queue.isStorageFailing).toBe(true);
 
+  setMany.mockRestore();
   await jest.runAllTimersAsync();
   expect(await storage.getAllKeys()).toEqual(['queue/a']);
   jest.useRealTimers();

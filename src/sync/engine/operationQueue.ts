@@ -2,7 +2,7 @@ import { Subject } from 'rxjs';
 
 import type { Operation } from './operations';
 import type { RecordStore } from './recordStore';
-import { RetryingTask } from './retryingTask';
+import { RecordWriter } from './recordWriter';
 import { forEachSlice } from './timeSlicing';
 
 const STORAGE_BATCH_SIZE = 500;
@@ -33,11 +33,8 @@ export class OperationQueue {
   private readonly pending = new Map<string, QueueRecord>();
   private readonly acknowledgedRevisions = new Map<string, number>();
   private readonly rejected = new Map<string, QueueRecord>();
-  /** `null` marks a record to remove. */
-  private readonly unsavedRecords = new Map<string, QueueRecord | null>();
-  private readonly saveTask: RetryingTask;
+  private readonly writer: RecordWriter<QueueRecord>;
   private lastSequence = 0;
-  private hasSaveFailed = false;
 
   readonly added$ = new Subject<Operation>();
   /** Operations that are no longer overlaid. */
@@ -45,11 +42,8 @@ export class OperationQueue {
   readonly changed$ = new Subject<void>();
 
   constructor(private readonly store: RecordStore<QueueRecord>) {
-    this.saveTask = new RetryingTask(
-      () => this.saveRecords(),
-      () => this.setSaveFailed(true)
-    );
-    this.saveTask.resume();
+    this.writer = new RecordWriter(store);
+    this.writer.isFailing$.subscribe(() => this.changed$.next());
   }
 
   get pendingCount(): number {
@@ -62,31 +56,33 @@ export class OperationQueue {
 
   /** The storage refused a write, so some operations exist only in memory. */
   get isStorageFailing(): boolean {
-    return this.hasSaveFailed;
+    return this.writer.isFailing$.value;
   }
 
   /** Adds the stored operations that are not in memory, including those of another window. */
   async load(): Promise<void> {
-    await this.saveTask.waitUntilIdle();
+    await this.writer.flush();
     const knownIds = new Set([
       ...this.active.keys(),
       ...this.rejected.keys(),
-      ...this.unsavedRecords.keys(),
+      ...this.writer.listUnwrittenIds(),
     ]);
-    const ids = (await this.store.listIds()).filter(
-      id => !knownIds.has(id) && !this.active.has(id)
-    );
+    const ids = (await this.store.listIds()).filter(id => !knownIds.has(id));
     const records: QueueRecord[] = [];
     for (let start = 0; start < ids.length; start += STORAGE_BATCH_SIZE) {
       records.push(...(await this.store.readMany(ids.slice(start, start + STORAGE_BATCH_SIZE))));
     }
     records.sort((a, b) => a.sequence - b.sequence);
-    await forEachSlice(records, record => this.addRecord(record));
+    await forEachSlice(records, record => {
+      if (!this.active.has(record.operation.id)) {
+        this.addRecord(record);
+      }
+    });
   }
 
   append(operation: Operation): void {
     const record = { sequence: this.lastSequence + 1, operation };
-    this.save(operation.id, record);
+    this.writer.insert(operation.id, record);
     this.addRecord(record);
   }
 
@@ -132,7 +128,7 @@ export class OperationQueue {
     });
     this.remove(records.map(record => record.operation.id));
     for (const record of records) {
-      this.save(record.operation.id, record);
+      this.writer.update(record.operation.id, record);
       this.addRecord(record);
     }
   }
@@ -141,8 +137,10 @@ export class OperationQueue {
   retry(id: string): void {
     const record = this.rejected.get(id);
     if (record) {
+      const pendingRecord = { sequence: this.lastSequence + 1, operation: record.operation };
       this.rejected.delete(id);
-      this.append(record.operation);
+      this.writer.update(id, pendingRecord);
+      this.addRecord(pendingRecord);
     }
   }
 
@@ -170,7 +168,7 @@ export class OperationQueue {
       this.pending.delete(id);
       this.acknowledgedRevisions.delete(id);
       this.rejected.delete(id);
-      this.save(id, null);
+      this.writer.update(id, null);
     }
     if (ids.length > 0) {
       this.removed$.next(operations);
@@ -180,7 +178,7 @@ export class OperationQueue {
 
   /** Resolves when every change is stored, or a write has failed. */
   flush(): Promise<void> {
-    return this.saveTask.waitUntilIdle();
+    return this.writer.flush();
   }
 
   private addRecord(record: QueueRecord): void {
@@ -194,33 +192,5 @@ export class OperationQueue {
       this.added$.next(operation);
     }
     this.changed$.next();
-  }
-
-  private save(id: string, record: QueueRecord | null): void {
-    this.unsavedRecords.set(id, record);
-    this.saveTask.request();
-  }
-
-  /** Writes precede removals, so a crash never loses both an operation and its replacement. */
-  private async saveRecords(): Promise<void> {
-    const changes = [...this.unsavedRecords];
-    const writes = changes.filter((change): change is [string, QueueRecord] => change[1] !== null);
-    for (let start = 0; start < writes.length; start += STORAGE_BATCH_SIZE) {
-      await this.store.writeMany(writes.slice(start, start + STORAGE_BATCH_SIZE));
-    }
-    await this.store.removeMany(changes.flatMap(([id, record]) => (record === null ? [id] : [])));
-    for (const [id, record] of changes) {
-      if (this.unsavedRecords.get(id) === record) {
-        this.unsavedRecords.delete(id);
-      }
-    }
-    this.setSaveFailed(false);
-  }
-
-  private setSaveFailed(hasSaveFailed: boolean): void {
-    if (this.hasSaveFailed !== hasSaveFailed) {
-      this.hasSaveFailed = hasSaveFailed;
-      this.changed$.next();
-    }
   }
 }

@@ -287,7 +287,7 @@ export class SyncEngine {
       this.downloader.invalidateAssets();
       this.downloadTask.request();
     } else {
-      this.checkActions.markJoined(operation.check_id);
+      this.checkActions.handleAnswer(operation);
       this.refreshCheck(operation.check_id);
     }
   }

@@ -6,7 +6,7 @@ import { LIMITS } from '@/lib/api/generated/limits';
 import type { Schema } from '@/lib/api/types';
 
 import type { Scan } from '../model';
-import type { CheckTarget, DamageOperation, Unstamped } from '../operations';
+import type { CheckOperation, CheckTarget, DamageOperation, Unstamped } from '../operations';
 import type { SyncEngine } from '../syncEngine';
 import { getItemKey } from './checkReplica';
 import type { CheckState } from './checkState';
@@ -123,8 +123,11 @@ export class CheckActions {
   }
 
   /** The server lists a device as a participant when it receives its operations. */
-  markJoined(id: string): void {
+  handleAnswer({ type, check_id: id }: CheckOperation): void {
     this.joinedIds.add(id);
+    if (type === 'start' && this.watchedIds.includes(id)) {
+      void this.reportPresence(id, false);
+    }
   }
 
   /** Leaves the checks that no screen shows and that have nothing queued, and drops the ended ones. */
@@ -172,7 +175,7 @@ export class CheckActions {
     if (!isOnline || check.hasPending('start')) {
       return false;
     }
-    this.markJoined(id);
+    this.joinedIds.add(id);
     const body = {
       device_id: await this.getDeviceId(),
       pending_count: isLeaving ? 0 : pendingCount,

@@ -13,6 +13,7 @@ import { useAppNavigation } from '@/navigation/routes';
 import type { CheckEntry } from '@/sync/engine/checks/checkTally';
 import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
 
+import { DamageSheet } from '../../../components/DamageSheet';
 import { BulkRow } from './BulkRow';
 import type { OpenCheckProps } from './OpenCheck';
 
@@ -87,7 +88,7 @@ export function CheckedList({ session, check, header }: OpenCheckProps): ReactEl
               onPress: () => navigation.navigate('Asset', { id: selected.key }),
             },
             session.canOperate &&
-              header.kind === 'return' && {
+              header.kind !== 'dispatch' && {
                 icon: 'construct-outline',
                 label: t('checked.reportDamage'),
                 onPress: () => setDamagedId(selected.key),
@@ -99,6 +100,9 @@ export function CheckedList({ session, check, header }: OpenCheckProps): ReactEl
             },
           ]}
         />
+      )}
+      {damagedId !== null && (
+        <DamageSheet checkId={check.id} assetId={damagedId} onClose={() => setDamagedId(null)} />
       )}
     </>
   );

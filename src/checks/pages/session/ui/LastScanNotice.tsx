@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { joinDetails } from '@/helpers/text';
 
-import { describeOutcome } from './describeOutcome';
+import { describeReason } from '../../../helpers/scanReasons';
 import type { OpenCheckProps } from './OpenCheck';
 
 /** Always takes its space, so that the list below does not jump under a finger at the first scan. */
@@ -13,6 +13,7 @@ export function LastScanNotice(
 ): ReactElement {
   const { session, check, onShowUncounted } = props;
   const { t } = useTranslation('checks');
+  const { t: translateReason } = useTranslation('checkReports');
   const { lastScan } = session;
   if (lastScan === null) {
     return <Notice tone="neutral" icon="scan-outline" message={t('lastScan.none')} />;
@@ -35,7 +36,7 @@ export function LastScanNotice(
     return (
       <Notice
         tone="warning"
-        message={joinDetails(describeOutcome(uncounted.outcome, t), subject)}
+        message={joinDetails(describeReason(uncounted.outcome, translateReason), subject)}
         action={{ label: t('lastScan.review'), onPress: onShowUncounted }}
       />
     );

@@ -110,8 +110,8 @@ function UnitRow({ asset, onCheck }: UnitRowProps): ReactElement {
   const navigation = useAppNavigation();
   const parentCase = useSyncEngine().assets.getAsset(asset.parent_case_id ?? '');
   const whereabouts = joinDetails(
-    asset.status === 'maintenance' && t('outcomes.in_maintenance'),
-    asset.status === 'lost' && t('outcomes.lost'),
+    asset.status === 'maintenance' && t('missing.inMaintenance'),
+    asset.status === 'lost' && t('missing.lost'),
     parentCase ? t('missing.inCase', { code: parentCase.code }) : asset.shelf_location
   );
   return (

@@ -12,13 +12,14 @@ import { useScanner } from '@/scanning/hooks/useScanner';
 import type { CheckState } from '@/sync/engine/checks/checkState';
 import type { CheckHeader } from '@/sync/engine/checks/provisionalCheck';
 
+import { PortalSheet } from '../../../components/PortalSheet';
+import { ResolutionList } from '../../../components/ResolutionList';
 import type { CheckSession } from '../../../hooks/useCheckSession';
 import { useEndCheck } from '../../../hooks/useEndCheck';
 import { CaseOffer } from './CaseOffer';
 import { CheckedList } from './CheckedList';
 import { LastScanNotice } from './LastScanNotice';
 import { MissingList } from './MissingList';
-import { NotOnList } from './NotOnList';
 import { ParticipantAvatars, ParticipantsSheet } from './Participants';
 import { SessionCount, SessionProgress } from './SessionProgress';
 
@@ -67,6 +68,11 @@ export function OpenCheck(props: OpenCheckProps): ReactElement {
                 onPress: () => setOpenSheet('participants'),
               },
               {
+                icon: 'radio-outline',
+                label: t('portals.action'),
+                onPress: () => setOpenSheet('portals'),
+              },
+              {
                 icon: 'close-circle-outline',
                 label: t('cancel.action'),
                 isDestructive: true,
@@ -79,6 +85,7 @@ export function OpenCheck(props: OpenCheckProps): ReactElement {
           <ScanSourceBar scanner={scanner}>
             <Button
               label={t('finish.action')}
+              className={scanner.source === 'camera' ? 'grow' : undefined}
               variant={missingCount === 0 || scanner.source === 'camera' ? 'primary' : 'outline'}
               isBusy={isFinishing}
               onPress={finish}
@@ -107,8 +114,15 @@ export function OpenCheck(props: OpenCheckProps): ReactElement {
       </View>
       {tab === 'missing' && <MissingList {...props} scanner={scanner} />}
       {tab === 'checked' && <CheckedList {...props} />}
-      {tab === 'notOnList' && <NotOnList {...props} />}
+      {tab === 'notOnList' && (
+        <ResolutionList
+          checkId={check.id}
+          entries={[...check.tally.uncounted.values()].reverse()}
+          onUndo={session.canOperate ? session.undoScan : undefined}
+        />
+      )}
       {openSheet === 'participants' && <ParticipantsSheet check={check} onClose={closeSheet} />}
+      {openSheet === 'portals' && <PortalSheet checkId={check.id} onClose={closeSheet} />}
     </Page>
   );
 }
