@@ -37,7 +37,7 @@ module.exports = [
     },
   },
   {
-    files: ['{src,web,dev,scripts}/**/*.{ts,tsx}'],
+    files: ['{src,web,dev,scripts,bench}/**/*.{ts,tsx}'],
     ignores: [TEST_FILES, 'dev/testing/**'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
