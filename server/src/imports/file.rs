@@ -94,6 +94,10 @@ pub fn parse_file<R: Records>(
 ) -> ApiResult<ParsedFile<R>> {
     let mut spreadsheet = Spreadsheet::open(bytes)?;
     let header = Header::find(&mut spreadsheet, R::FIELDS, options.sheet.as_deref())?;
+    if spreadsheet.estimate_row_count(&header.source) > MAX_ROWS {
+        // Counting alone refuses an oversized file sooner, and without holding its records.
+        read_data_rows(&mut spreadsheet, &header, drop)?;
+    }
     let mapping = options.mapping.as_ref().unwrap_or(&header.suggested_mapping);
     let mut parse_with =
         |separator| parse_rows::<R>(&mut spreadsheet, &header, mapping, currency, separator);
@@ -128,20 +132,12 @@ fn parse_rows<R: Records>(
 
     let mut records = R::default();
     let mut evidence = SeparatorEvidence::default();
-    let mut row_count = 0;
-    spreadsheet.read_rows(&header.source, |row| {
-        if row.number <= header.row.number || is_repeated_header(&row, header) || is_total(&row) {
-            return Ok(ControlFlow::Continue(()));
-        }
-        row_count += 1;
-        if row_count > MAX_ROWS {
-            return Err(ApiError::TooLarge(problem!("import_too_many_rows", limit = MAX_ROWS)));
-        }
+    let row_count = read_data_rows(spreadsheet, header, |row| {
         let is_csv = matches!(header.source, Source::Delimiter(_));
         if is_csv && row.cells.len() > header.row.cells.len() {
             // An unquoted delimiter has moved the row's values into other columns.
             errors.add(Some(row.number), None, translate!("import_extra_cells"));
-            return Ok(ControlFlow::Continue(()));
+            return;
         }
         add_columns(&mut columns, row.cells.len(), header, mapping);
         for (column, cell) in columns.iter_mut().zip(&row.cells) {
@@ -155,7 +151,6 @@ fn parse_rows<R: Records>(
                 RowReader { row: &row, mapping, currency, decimal_separator, evidence, errors };
             records.add_row(&mut reader);
         }
-        Ok(ControlFlow::Continue(()))
     })?;
 
     let build_option = |field: ImportField| ImportFieldOption { field, label: field.label() };
@@ -170,6 +165,30 @@ fn parse_rows<R: Records>(
         decimal_separator,
     };
     Ok((ParsedFile { layout, records, errors }, evidence))
+}
+
+/// Passes each row that holds a record to `visit`, and returns their number.
+fn read_data_rows(
+    spreadsheet: &mut Spreadsheet,
+    header: &Header,
+    mut visit: impl FnMut(Row),
+) -> ApiResult<usize> {
+    let mut row_count = 0;
+    spreadsheet.read_rows(&header.source, |row| {
+        let is_skipped = row.number <= header.row.number
+            || is_repeated_header(&row, header)
+            || is_divider(&row)
+            || is_total(&row);
+        if !is_skipped {
+            row_count += 1;
+            if row_count > MAX_ROWS {
+                return Err(ApiError::TooLarge(problem!("import_too_many_rows", limit = MAX_ROWS)));
+            }
+            visit(row);
+        }
+        Ok(ControlFlow::Continue(()))
+    })?;
+    Ok(row_count)
 }
 
 /// Extends `columns` to `column_count` columns.
@@ -199,6 +218,11 @@ fn get_sheet_name(source: &Source) -> Option<String> {
 
 fn is_repeated_header(row: &Row, header: &Header) -> bool {
     row.cells.iter().map(|cell| &cell.text).eq(header.row.cells.iter().map(|cell| &cell.text))
+}
+
+/// Recognises a row of punctuation, such as `-----`.
+fn is_divider(row: &Row) -> bool {
+    row.cells.iter().all(|cell| cell.text.bytes().all(|byte| byte.is_ascii_punctuation()))
 }
 
 /// Recognises a row that has the word "Total" and otherwise only amounts.

@@ -10,6 +10,8 @@ mod number;
 mod progress;
 mod row;
 
+use std::time::Duration;
+
 use axum::body::Body;
 use axum::extract::{FromRequest, FromRequestParts, Request};
 use axum::http::{HeaderMap, header::CONTENT_LENGTH};
@@ -17,6 +19,7 @@ use futures_util::TryStreamExt;
 use serde::Serialize;
 use serde_json::json;
 use sqlx::PgConnection;
+use tokio::sync::OwnedSemaphorePermit;
 use utoipa::ToSchema;
 use utoipa_axum::routes;
 
@@ -35,6 +38,7 @@ use crate::spreadsheet::FileContent;
 use crate::state::AppState;
 
 const MAX_FILE_BYTES: usize = 32 << 20;
+const UPLOAD_TIMEOUT: Duration = Duration::from_secs(240);
 const PREVIEW_ROW_COUNT: usize = 20;
 /// The number of records in one `INSERT`, which is also the step of the progress.
 const CHUNK_SIZE: usize = 2_000;
@@ -152,6 +156,7 @@ struct Upload {
     member: Member<can::Administer>,
     options: ImportOptions,
     bytes: Vec<u8>,
+    _permit: OwnedSemaphorePermit,
 }
 
 impl FromRequest<AppState> for Upload {
@@ -161,14 +166,17 @@ impl FromRequest<AppState> for Upload {
         let (mut parts, body) = request.into_parts();
         let member = Member::from_request_parts(&mut parts, state).await?;
         let Query(options) = Query::from_request_parts(&mut parts, state).await?;
-        let bytes = read_body(&parts.headers, body).await?;
-        Ok(Self { state: state.clone(), member, options, bytes })
+        let permit = state.file_task_limit.start_upload().await?;
+        let bytes = tokio::time::timeout(UPLOAD_TIMEOUT, read_body(&parts.headers, body))
+            .await
+            .map_err(|_| ApiError::Unavailable)??;
+        Ok(Self { state: state.clone(), member, options, bytes, _permit: permit })
     }
 }
 
 impl Upload {
     async fn preview<I: Import>(self) -> ApiResult<Json<ImportPreview<I::PreviewRow>>> {
-        let Self { state, member, options, bytes } = self;
+        let Self { state, member, options, bytes, _permit } = self;
         let task = state.file_task_limit.start_task().await?;
         let currency = member.currency;
         let ParsedFile { layout, mut records, mut errors } =
@@ -185,7 +193,7 @@ impl Upload {
     }
 
     async fn import<I: Import>(self) -> ApiResult<Json<ImportResult>> {
-        let Self { state, member, options, bytes } = self;
+        let Self { state, member, options, bytes, _permit } = self;
         let task = state.file_task_limit.start_task().await?;
         let (currency, import_id) = (member.currency, options.import_id);
         let ParsedFile { mut records, mut errors, .. } =

@@ -1,7 +1,7 @@
 use std::io::Read;
 use std::ops::ControlFlow;
 
-use super::{Cell, CellKind, Row, check_column_count, unescape_formula};
+use super::{Cell, Row, check_column_count, unescape_formula};
 use crate::error::{ApiError, ApiResult};
 use crate::problem;
 
@@ -20,6 +20,10 @@ impl<'a> CsvFile<'a> {
             Ok(text) if !text.contains('\0') => Ok(Self(text.trim_start_matches('\u{feff}'))),
             _ => Err(ApiError::Invalid(problem!("import_not_utf8"))),
         }
+    }
+
+    pub fn count_lines(&self) -> usize {
+        self.0.lines().count()
     }
 
     pub fn read_rows(
@@ -68,6 +72,5 @@ fn parse_cell(field: &str) -> Cell {
     let text = field.trim();
     // Programs write ="00123" to make Excel keep the zeros.
     let literal = text.strip_prefix("=\"").and_then(|rest| rest.strip_suffix('"'));
-    let text = literal.unwrap_or_else(|| unescape_formula(text));
-    Cell { text: text.to_owned(), kind: CellKind::Text }
+    Cell::from_text(literal.unwrap_or_else(|| unescape_formula(text)))
 }

@@ -42,6 +42,13 @@ pub struct Cell {
     pub kind: CellKind,
 }
 
+impl Cell {
+    /// Text that was copied from a web page has no-break spaces, which a search would not match.
+    fn from_text(text: &str) -> Self {
+        Self { text: text.trim().replace('\u{a0}', " "), kind: CellKind::Text }
+    }
+}
+
 /// A row with at least one filled cell. The last of `cells` is filled.
 #[derive(Clone, Debug)]
 pub struct Row {
@@ -92,6 +99,15 @@ impl<'a> Spreadsheet<'a> {
         match self {
             Self::Csv(_) => csv_reader::DELIMITERS.map(Source::Delimiter).into(),
             Self::Xlsx(file) => file.list_sheet_names().map(Source::Sheet).collect(),
+        }
+    }
+
+    /// Returns the number of lines, or of rows that a sheet declares, without reading the cells.
+    pub fn estimate_row_count(&mut self, source: &Source) -> usize {
+        match (self, source) {
+            (Self::Xlsx(file), Source::Sheet(name)) => file.get_declared_row_count(name),
+            (Self::Csv(file), _) => file.count_lines(),
+            _ => 0,
         }
     }
 

@@ -9,23 +9,39 @@ use crate::error::{ApiError, ApiResult};
 use crate::language::Language;
 
 const MAX_CONCURRENT_TASKS: usize = 2;
+/// An upload holds its file in memory from its first byte, long before it needs a thread.
+const MAX_CONCURRENT_UPLOADS: usize = 8;
 const START_TIMEOUT: Duration = Duration::from_secs(30);
 
 #[derive(Clone)]
-pub struct FileTaskLimit(Arc<Semaphore>);
+pub struct FileTaskLimit {
+    tasks: Arc<Semaphore>,
+    uploads: Arc<Semaphore>,
+}
 
 impl Default for FileTaskLimit {
     fn default() -> Self {
-        Self(Arc::new(Semaphore::new(MAX_CONCURRENT_TASKS)))
+        Self {
+            tasks: Arc::new(Semaphore::new(MAX_CONCURRENT_TASKS)),
+            uploads: Arc::new(Semaphore::new(MAX_CONCURRENT_UPLOADS)),
+        }
     }
 }
 
 impl FileTaskLimit {
     pub async fn start_task(&self) -> ApiResult<FileTask> {
-        match tokio::time::timeout(START_TIMEOUT, Arc::clone(&self.0).acquire_owned()).await {
-            Ok(Ok(permit)) => Ok(FileTask(Arc::new(permit))),
-            _ => Err(ApiError::Unavailable),
-        }
+        Ok(FileTask(Arc::new(acquire_permit(&self.tasks).await?)))
+    }
+
+    pub async fn start_upload(&self) -> ApiResult<OwnedSemaphorePermit> {
+        acquire_permit(&self.uploads).await
+    }
+}
+
+async fn acquire_permit(semaphore: &Arc<Semaphore>) -> ApiResult<OwnedSemaphorePermit> {
+    match tokio::time::timeout(START_TIMEOUT, Arc::clone(semaphore).acquire_owned()).await {
+        Ok(Ok(permit)) => Ok(permit),
+        _ => Err(ApiError::Unavailable),
     }
 }
 

@@ -34,6 +34,11 @@ impl<'a> XlsxFile<'a> {
             .take(MAX_SHEETS)
     }
 
+    pub fn get_declared_row_count(&mut self, sheet_name: &str) -> usize {
+        let reader = self.0.worksheet_cells_reader(sheet_name);
+        reader.map_or(0, |reader| reader.dimensions().end.0 as usize + 1)
+    }
+
     pub fn read_rows(
         &mut self,
         sheet_name: &str,
@@ -113,8 +118,8 @@ fn check_expanded_size(bytes: &[u8]) -> ApiResult<()> {
 fn convert_cell(value: &DataRef, format_code: &str) -> Cell {
     let (text, kind) = match value {
         DataRef::Empty => (String::new(), CellKind::Text),
-        DataRef::String(text) => (text.trim().to_owned(), CellKind::Text),
-        DataRef::SharedString(text) => (text.trim().to_owned(), CellKind::Text),
+        DataRef::String(text) => return Cell::from_text(text),
+        DataRef::SharedString(text) => return Cell::from_text(text),
         DataRef::Bool(flag) => (flag.to_string(), CellKind::Text),
         DataRef::Int(number) => return convert_number(Decimal::from(*number), format_code),
         DataRef::Float(number) => match Decimal::from_f64(*number) {

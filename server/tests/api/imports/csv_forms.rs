@@ -79,6 +79,16 @@ async fn preview_skips_a_repeated_header_and_a_total(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn preview_skips_a_divider(pool: PgPool) {
+    assert_reads_truss(pool, "name,code,price\n----,----\nTruss; 3 m,00123,1250.5\n").await;
+}
+
+#[sqlx::test]
+async fn preview_reads_a_no_break_space_as_a_space(pool: PgPool) {
+    assert_reads_truss(pool, "code,name,price\n00123,Truss; 3\u{a0}m,1\u{a0}250.5\n").await;
+}
+
+#[sqlx::test]
 async fn preview_rejects_an_ambiguous_number_and_names_the_fix(pool: PgPool) {
     let preview = preview(pool, "name;price\nTruss;1.250\n").await;
 
