@@ -64,6 +64,20 @@ test('adding by model takes the free units and reports the shortage', async ({
   await expect(getVisibleText(page, '3 to leave')).toBeVisible();
 });
 
+test('adding by search keeps the list open for the next item', async ({ admin, openDevice }) => {
+  await createAssets(admin, 3);
+  const event = await createEvent(admin);
+  const page = await openDevice(admin, `events/${event.id}/pick-list`);
+
+  await pressButton(page, 'Add your first items');
+  await pressButton(page, /By search/);
+  await pressButton(page, /MH-0001/);
+  await pressButton(page, /MH-0003/);
+  await pressButton(page, 'Close');
+
+  await expect(getVisibleText(page, '2 to leave')).toBeVisible();
+});
+
 test('adding by scanning explains an item that another event has reserved', async ({
   admin,
   openDevice,
@@ -193,7 +207,22 @@ test('the delivery note lists the codes and no price', async ({ admin, openDevic
 
   const pdf = await page.waitForFunction(() => window.gearcallDev.documents.sharedPdfs.at(-1));
   await page.setContent((await pdf.jsonValue()).html);
-  await expect(page.locator('tbody')).toContainText(/MH-.?0007/);
+  await expect(page.locator('tbody')).toContainText('MH-0007');
   await expect(page.getByText('<b>Gala</b>')).toBeVisible();
   await expect(page.locator('body')).not.toContainText(/19\.99|444\.46|\$/);
+});
+
+test('a listed event opens offline and starts its dispatch check', async ({
+  admin,
+  openDevice,
+}) => {
+  await createEvent(admin, await createAssets(admin, 3));
+  const page = await openDevice(admin, 'events');
+  await expect(getVisibleText(page, 'Harbour Jazz Festival')).toBeVisible();
+  await page.context().setOffline(true);
+
+  await pressButton(page, /Harbour Jazz Festival/);
+  await pressButton(page, 'Start dispatch check');
+
+  await expect(page).toHaveURL(/\/checks\//);
 });

@@ -148,8 +148,9 @@ async fn list_candidates(
              SELECT id, parent_case_id, is_case FROM assets
              WHERE model_id = ANY ($2) AND deleted_at IS NULL
              UNION
-             SELECT assets.id, assets.parent_case_id, assets.is_case
-             FROM units_and_cases JOIN assets ON assets.id = units_and_cases.parent_case_id),
+             -- The planner overestimates a recursive query. OFFSET 0 keeps it from scanning all assets.
+             SELECT parent.* FROM units_and_cases AS child, LATERAL (
+               SELECT id, parent_case_id, is_case FROM assets WHERE id = child.parent_case_id OFFSET 0) AS parent),
            related AS (
              SELECT id FROM units_and_cases
              UNION
@@ -161,7 +162,7 @@ async fn list_candidates(
                        WHERE asset_id = assets.id AND (event_id = $1 OR (start_at < $4 AND end_at > $3))
                        LIMIT 1) IS NULL AS "is_free!"
            FROM related
-           JOIN assets ON assets.id = related.id
+           CROSS JOIN LATERAL (SELECT * FROM assets WHERE id = related.id OFFSET 0) AS assets
            LEFT JOIN events AS holder ON holder.id = assets.current_event_id
            WHERE assets.status IN ('warehouse', 'event') AND deleted_at IS NULL
            ORDER BY assets.status = 'event', parent_case_id NULLS FIRST, code_key"#,

@@ -34,10 +34,10 @@ struct PickListModel {
     quoted_count: Option<i32>,
     /// Includes what has come back.
     picked_count: i64,
-    /// Still to leave, including `unavailable_count`.
+    /// Still to leave, including `maintenance_count` and `at_other_event_count`.
     to_dispatch_count: i64,
-    /// Picked, but in maintenance or at another event now.
-    unavailable_count: i64,
+    maintenance_count: i64,
+    at_other_event_count: i64,
     out_count: i64,
     returned_count: i64,
     lost_count: i64,
@@ -72,7 +72,8 @@ pub async fn fetch_pick_list(connection: &mut PgConnection, event_id: Uuid) -> A
                     count(*) FILTER (WHERE is_listed) AS picked_count,
                     count(*) FILTER (WHERE state IN ('to_dispatch', 'maintenance', 'at_other_event'))
                       AS to_dispatch_count,
-                    count(*) FILTER (WHERE state IN ('maintenance', 'at_other_event')) AS unavailable_count,
+                    count(*) FILTER (WHERE state = 'maintenance') AS maintenance_count,
+                    count(*) FILTER (WHERE state = 'at_other_event') AS at_other_event_count,
                     count(*) FILTER (WHERE state = 'out') AS out_count,
                     count(*) FILTER (WHERE state = 'returned') AS returned_count,
                     count(*) FILTER (WHERE state = 'lost') AS lost_count,
@@ -81,13 +82,14 @@ pub async fn fetch_pick_list(connection: &mut PgConnection, event_id: Uuid) -> A
              UNION ALL
              SELECT model_id, picked_quantity,
                     CASE WHEN $3 THEN greatest(picked_quantity - dispatched_quantity, 0) ELSE 0 END,
-                    0, greatest(out_quantity, 0), returned_quantity, lost_quantity, 0
+                    0, 0, greatest(out_quantity, 0), returned_quantity, lost_quantity, 0
              FROM pick_quantities WHERE event_id = $1)
            SELECT models.id AS "model_id!", name AS "name!", photo_id AS "photo_url?: _",
                   bulk_quantity IS NOT NULL AS "is_bulk!", demand.quantity AS "quoted_count?",
                   coalesce(picked_count, 0) AS "picked_count!",
                   coalesce(to_dispatch_count, 0) AS "to_dispatch_count!",
-                  coalesce(unavailable_count, 0) AS "unavailable_count!",
+                  coalesce(maintenance_count, 0) AS "maintenance_count!",
+                  coalesce(at_other_event_count, 0) AS "at_other_event_count!",
                   coalesce(out_count, 0) AS "out_count!",
                   coalesce(returned_count, 0) AS "returned_count!",
                   coalesce(lost_count, 0) AS "lost_count!",

@@ -10,11 +10,7 @@ import { CardList } from '@/components/list/CardList';
 import { joinDetails } from '@/helpers/text';
 import type { Schema } from '@/lib/api/types';
 
-export function PickRejectionRow({
-  rejection,
-}: {
-  rejection: Schema<'PickRejection'>;
-}): ReactElement {
+function PickRejectionRow({ rejection }: { rejection: Schema<'PickRejection'> }): ReactElement {
   const { t } = useTranslation('events');
   return (
     <Row

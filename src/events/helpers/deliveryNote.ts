@@ -66,8 +66,7 @@ export function buildDeliveryNote(
     {
       title: t('deliveryNote.equipment'),
       render: line => line.model,
-      // A word joiner after each hyphen keeps a code on one line.
-      renderDetail: line => line.codes.join(', ').replace(/-/g, '-\u2060'),
+      renderDetail: line => line.codes.join(', '),
     },
     {
       title: t('deliveryNote.quantity'),

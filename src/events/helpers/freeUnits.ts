@@ -5,6 +5,6 @@ export function countFreeUnits(
   availableCount: number | undefined,
   line: Schema<'PickListModel'> | undefined
 ): number | undefined {
-  const reservedCount = line ? line.to_dispatch_count + line.out_count : 0;
+  const reservedCount = line ? line.to_dispatch_count - line.maintenance_count + line.out_count : 0;
   return availableCount === undefined ? undefined : Math.max(availableCount - reservedCount, 0);
 }

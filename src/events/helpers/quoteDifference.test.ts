@@ -7,6 +7,7 @@ function createModel(fields: Partial<Schema<'PickListModel'>>) {
     model_id: 'model',
     is_bulk: false,
     case_count: 0,
+    maintenance_count: 0,
     quoted_count: null,
     ...fields,
   } as Schema<'PickListModel'>;
@@ -35,4 +36,10 @@ test('listMissingQuantities requests the total of a bulk model', () => {
   expect(
     listMissingQuantities([createModel({ picked_count: 30, quoted_count: 40, is_bulk: true })])
   ).toEqual([{ model_id: 'model', quantity: 40 }]);
+});
+
+test('listMissingQuantities requests a replacement for a unit in maintenance', () => {
+  expect(
+    listMissingQuantities([createModel({ picked_count: 6, quoted_count: 6, maintenance_count: 1 })])
+  ).toEqual([{ model_id: 'model', quantity: 1 }]);
 });

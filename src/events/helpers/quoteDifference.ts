@@ -2,11 +2,14 @@ import type { Schema } from '@/lib/api/types';
 
 type PickListModel = Schema<'PickListModel'>;
 
-/** Picked minus quoted, for an event that has a quote. A case that the quote omits is packaging. */
+/**
+ * Picked minus quoted, for an event that has a quote. A unit in maintenance cannot meet the quote,
+ * and a case that the quote omits is packaging.
+ */
 export function getQuoteDifference(model: PickListModel): number {
   return model.quoted_count === null
     ? model.picked_count - model.case_count
-    : model.picked_count - model.quoted_count;
+    : model.picked_count - model.maintenance_count - model.quoted_count;
 }
 
 export function sumQuoteDifferences(models: PickListModel[]): {

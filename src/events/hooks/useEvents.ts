@@ -51,7 +51,7 @@ export function useAgenda(): PagedQuery<Event> {
   const api = useApi();
   const timeZone = useWorkspace().company.time_zone;
   const getTodayStart = (): string => getDayStart(getToday(timeZone), timeZone);
-  const overdueEvents = useEvents({ overdue: true }).data ?? [];
+  const overdueQuery = useEvents({ overdue: true });
   const query = usePagedQuery({
     // The key has no date, so that a device that is offline overnight still finds its copy.
     queryKey: ['events', 'agenda'],
@@ -62,11 +62,16 @@ export function useAgenda(): PagedQuery<Event> {
     return query;
   }
   const todayStart = Date.parse(getTodayStart());
+  const overdueEvents = overdueQuery.data ?? [];
   const overdueIds = new Set(overdueEvents.map(event => event.id));
   const currentEvents = query.data.filter(
     event => !overdueIds.has(event.id) && Date.parse(event.end_at) > todayStart
   );
-  return { ...query, data: [...overdueEvents, ...currentEvents] };
+  return {
+    ...query,
+    data: [...overdueEvents, ...currentEvents],
+    refetch: async () => (await Promise.all([query.refetch(), overdueQuery.refetch()]))[0],
+  };
 }
 
 export function useEvent(id: string | undefined): UseQueryResult<Event> {

@@ -54,14 +54,14 @@ export function useAvailableCounts(event: Schema<'Event'>): UseQueryResult<Map<s
   });
 }
 
-export function useAddPickItems(): UseMutationResult<
-  Schema<'PickAddition'>,
-  Error,
-  { eventId: string; assetIds: string[] }
-> {
+/** `onAdded` runs for every request, also when several overlap. */
+export function useAddPickItems(
+  onAdded?: (addition: Schema<'PickAddition'>) => void
+): UseMutationResult<Schema<'PickAddition'>, Error, { eventId: string; assetIds: string[] }> {
   const api = useApi();
   return useMutation({
     mutationFn: ({ eventId, assetIds }) => addPickItems(api, eventId, assetIds),
+    onSuccess: onAdded,
   });
 }
 

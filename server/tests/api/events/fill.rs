@@ -93,3 +93,19 @@ async fn fill_with_zero_removes_a_bulk_model(pool: PgPool) {
 
     assert_eq!(fixture.get_pick_list(&event_id).await["models"], json!([]));
 }
+
+#[sqlx::test]
+async fn fill_keeps_a_bulk_quantity_that_has_already_left(pool: PgPool) {
+    let fixture = Fixture::start(pool).await;
+    let cable_id = fixture.create_model(json!({ "name": "Cable", "bulk_quantity": 100 })).await;
+    let event_id = fixture.create_future_event(1, 2).await;
+    fixture.pick_model(&event_id, &cable_id, 40).await;
+    sqlx::query("UPDATE pick_quantities SET dispatched_quantity = 30")
+        .execute(&fixture.app.owner_pool)
+        .await
+        .unwrap();
+
+    fixture.pick_model(&event_id, &cable_id, 10).await;
+
+    assert_eq!(fixture.get_pick_list(&event_id).await["models"][0]["picked_count"], 30);
+}

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EventChecksSection } from '@/checks/components/EventChecksSection';
 import { RowGroup } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { QueryContent } from '@/components/common/QueryContent';
@@ -17,6 +18,7 @@ import { usePickList } from '@/events/hooks/usePickList';
 import { EventFinanceSection } from '@/finance/components/EventFinanceSection';
 import { joinDetails } from '@/helpers/text';
 import { useFormatter } from '@/i18n/useFormatter';
+import { hasErrorCode } from '@/lib/api/ApiError';
 import type { Schema } from '@/lib/api/types';
 import { invalidateAllQueries } from '@/lib/query/invalidation';
 import { usePermission } from '@/lib/workspace';
@@ -35,7 +37,7 @@ export function EventPage({ route, navigation }: ScreenProps<'Event'>): ReactEle
   const { formatDates } = useEventFormatter();
   const queryClient = useQueryClient();
   const query = useEvent(id);
-  const event = query.data;
+  const event = hasErrorCode(query.error, 'not_found') ? undefined : query.data;
   const canEdit = usePermission('edit_sales');
   const shareDeliveryNote = useShareDeliveryNote();
   const endingActions = useEndingActions(id, event);
@@ -99,6 +101,7 @@ function EventDetails({ event }: { event: Schema<'Event'> }): ReactElement {
           onPress={() => navigation.navigate('Client', { id: event.client_id })}
         />
       </RowGroup>
+      <EventChecksSection eventId={event.id} />
       <CrewSection event={event} />
       <EventFinanceSection event={event} />
       <Section title={t('detail.details')}>

@@ -3505,10 +3505,14 @@ export interface components {
         };
         PickListModel: {
             /** Format: int64 */
+            at_other_event_count: number;
+            /** Format: int64 */
             case_count: number;
             is_bulk: boolean;
             /** Format: int64 */
             lost_count: number;
+            /** Format: int64 */
+            maintenance_count: number;
             /** Format: uuid */
             model_id: string;
             name: string;
@@ -3529,14 +3533,9 @@ export interface components {
             returned_count: number;
             /**
              * Format: int64
-             * @description Still to leave, including `unavailable_count`.
+             * @description Still to leave, including `maintenance_count` and `at_other_event_count`.
              */
             to_dispatch_count: number;
-            /**
-             * Format: int64
-             * @description Picked, but in maintenance or at another event now.
-             */
-            unavailable_count: number;
             /** Format: int32 */
             unit_watts: number | null;
             unit_weight_kg: string | null;

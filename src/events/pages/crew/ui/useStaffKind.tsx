@@ -11,7 +11,6 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
 import { useSaveForm } from '@/components/form/useSaveForm';
 import { useSaveStaffMember, useStaff } from '@/events/hooks/useCrew';
-import { joinDetails } from '@/helpers/text';
 import { LIMITS } from '@/lib/api/generated/limits';
 import type { Schema } from '@/lib/api/types';
 
@@ -35,7 +34,7 @@ export function useStaffKind(): RosterKind<StaffMember> {
     useList: useStaff,
     describe: ({ name, role, phone }) => ({
       title: name,
-      subtitle: joinDetails(role, phone),
+      subtitle: role || phone,
       leading: <Avatar name={name} />,
       action: phone ? (
         <IconButton

@@ -51,11 +51,7 @@ export function useVehicleKind(): RosterKind<Vehicle> {
   };
 }
 
-export function VehicleFormSheet({
-  record,
-  onSaved,
-  onClose,
-}: RosterFormProps<Vehicle>): ReactElement {
+function VehicleFormSheet({ record, onSaved, onClose }: RosterFormProps<Vehicle>): ReactElement {
   const { t } = useTranslation('events');
   const form = useSaveForm({
     schema,

@@ -1,14 +1,17 @@
 import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 
 const STEPS = ['planned', 'dispatched', 'live', 'returned', 'closed'] as const;
+const MIN_WIDTH_FOR_ALL_LABELS = 360;
 
 export function StatusSteps({ status }: { status: (typeof STEPS)[number] }): ReactElement {
   const { t } = useTranslation('events');
+  const { width, fontScale } = useWindowDimensions();
+  const showsAllLabels = width / fontScale >= MIN_WIDTH_FOR_ALL_LABELS;
   const currentIndex = STEPS.indexOf(status);
   return (
     <View
@@ -17,7 +20,7 @@ export function StatusSteps({ status }: { status: (typeof STEPS)[number] }): Rea
       aria-label={`${t('fields.status')}: ${t(`statuses.${status}`)}`}
       className="flex-row gap-1">
       {STEPS.map((step, index) => (
-        <View key={step} className={clsx('grow gap-1.5', step !== status && 'shrink')}>
+        <View key={step} className={clsx('gap-1.5', step === status ? 'min-w-[19%]' : 'flex-1')}>
           <View
             className={clsx(
               'h-1 rounded-full',
@@ -28,7 +31,7 @@ export function StatusSteps({ status }: { status: (typeof STEPS)[number] }): Rea
             variant={step === status ? 'pill' : 'caption'}
             color={step === status ? 'on-header' : 'on-header-muted'}
             numberOfLines={1}>
-            {t(`statuses.${step}`)}
+            {(showsAllLabels || step === status) && t(`statuses.${step}`)}
           </Text>
         </View>
       ))}

@@ -45,10 +45,13 @@ export function useEventFooter(
   }
 
   const isOver = event.status === 'returned' && event.out_count === 0;
+  const dispatchButton = createCheckButton('dispatch', event.to_dispatch_count);
+  const returnButton = createCheckButton('return', event.out_count);
+  const isOutbound =
+    (event.status === 'planned' || event.status === 'dispatched') && !event.is_overdue;
   const buttons = [
     isOver && closeAction,
-    createCheckButton('return', event.out_count),
-    createCheckButton('dispatch', event.to_dispatch_count),
+    ...(isOutbound ? [dispatchButton, returnButton] : [returnButton, dispatchButton]),
     canPick &&
       event.picked_count + event.out_count === 0 && {
         icon: 'list-outline' as const,

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '@/components/common/Chips';
 import { OptionSheet } from '@/components/list/OptionSheet';
+import { PickerSheet } from '@/components/list/PickerSheet';
 import type { EventFilter } from '@/events/hooks/useEvents';
-import { ClientPickerSheet } from '@/sales/components/ClientField';
-import { useClient } from '@/sales/hooks/useClients';
+import { useDebouncedValue } from '@/helpers/useDebouncedValue';
+import { ClientRow } from '@/sales/components/ClientRow';
+import { useClient, useClients } from '@/sales/hooks/useClients';
 
 const STATUSES = ['planned', 'dispatched', 'live', 'returned', 'closed', 'cancelled'] as const;
 
@@ -51,8 +53,39 @@ export function EventFilterChips({ filter, onChange }: EventFilterChipsProps): R
         />
       )}
       {openSheet === 'client' && (
-        <ClientPickerSheet onSelect={({ id }) => change({ client_id: id })} onClose={closeSheet} />
+        <ClientFilterSheet onSelect={id => change({ client_id: id })} onClose={closeSheet} />
       )}
     </ChipRow>
+  );
+}
+
+/** Unlike a form's client picker, it includes inactive clients and creates none. */
+function ClientFilterSheet({
+  onSelect,
+  onClose,
+}: {
+  onSelect: (clientId: string) => void;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation('events');
+  const [search, setSearch] = useState('');
+  return (
+    <PickerSheet
+      title={t('fields.client')}
+      search={search}
+      onSearchChange={setSearch}
+      query={useClients({ search: useDebouncedValue(search) })}
+      renderRow={client => (
+        <ClientRow
+          client={client}
+          onPress={() => {
+            onClose();
+            onSelect(client.id);
+          }}
+        />
+      )}
+      empty={null}
+      onClose={onClose}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Button, IconButton } from '@/components/common/Button';
+import { IconButton } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
 import { QueryList } from '@/components/list/QueryList';
 import { EventStatusPill, getEventTone } from '@/events/components/EventStatusPill';
@@ -47,9 +47,8 @@ export function WeekList({ header, empty }: EventViewProps): ReactElement {
               {formatDateRange(weekStart, addDays(weekStart, DAYS_PER_WEEK - 1))}
             </Text>
             {weekStart !== currentWeekStart && (
-              <Button
-                variant="link"
-                size="small"
+              <IconButton
+                icon="today-outline"
                 label={t('week.current')}
                 onPress={() => setWeekStart(currentWeekStart)}
               />

@@ -4,15 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '@/components/common/ActionSheet';
 import { Pill } from '@/components/common/Pill';
 import { PickRejectionSheet } from '@/events/components/PickRejectionSheet';
+import { announceAddition } from '@/events/helpers/announcements';
 import { countFreeUnits } from '@/events/helpers/freeUnits';
-import { useAvailableCounts } from '@/events/hooks/usePickList';
+import { useAddPickItems, useAvailableCounts } from '@/events/hooks/usePickList';
 import type { Schema } from '@/lib/api/types';
+import { AssetPickerSheet } from '@/warehouse/components/AssetPickerSheet';
 import { ModelPickerSheet } from '@/warehouse/components/ModelPickerSheet';
 
 import { QuantitySheet } from './QuantitySheet';
 
 export type AddGearStep =
-  | { name: 'method' | 'model' }
+  | { name: 'method' | 'model' | 'search' }
   | { name: 'quantity'; model: Schema<'Model'> }
   | { name: 'rejections'; addition: Schema<'PickAddition'> };
 
@@ -28,6 +30,11 @@ interface AddGearSheetsProps {
 export function AddGearSheets(props: AddGearSheetsProps): ReactElement | null {
   const { event, lines, step, onStepChange, onScan } = props;
   const { t } = useTranslation('events');
+  const addItems = useAddPickItems(addition =>
+    addition.rejected.length > 0
+      ? onStepChange({ name: 'rejections', addition })
+      : announceAddition(addition)
+  );
   const close = (): void => onStepChange(null);
 
   switch (step?.name) {
@@ -45,6 +52,12 @@ export function AddGearSheets(props: AddGearSheetsProps): ReactElement | null {
               onPress: () => onStepChange({ name: 'model' }),
             },
             {
+              icon: 'search-outline',
+              label: t('pickList.bySearch'),
+              description: t('pickList.bySearchHint'),
+              onPress: () => onStepChange({ name: 'search' }),
+            },
+            {
               icon: 'scan-outline',
               label: t('pickList.byScan'),
               description: t('pickList.byScanHint'),
@@ -56,6 +69,15 @@ export function AddGearSheets(props: AddGearSheetsProps): ReactElement | null {
       );
     case 'model':
       return <FreeModelPickerSheet {...props} />;
+    case 'search':
+      return (
+        <AssetPickerSheet
+          title={t('pickList.add')}
+          staysOpen
+          onSelect={({ id }) => addItems.mutate({ eventId: event.id, assetIds: [id] })}
+          onClose={close}
+        />
+      );
     case 'quantity': {
       const { id, name, bulk_quantity: bulkQuantity } = step.model;
       return (

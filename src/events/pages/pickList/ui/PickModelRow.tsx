@@ -13,7 +13,8 @@ import type { Schema } from '@/lib/api/types';
 
 const COUNT_FIELDS = [
   'to_dispatch_count',
-  'unavailable_count',
+  'maintenance_count',
+  'at_other_event_count',
   'out_count',
   'returned_count',
   'lost_count',
@@ -45,7 +46,7 @@ export function PickModelRow({ model, isQuoted, onPress }: PickModelRowProps): R
         <PhotoTile
           photoUrl={model.photo_url}
           icon={model.is_bulk ? 'layers-outline' : tagIcon}
-          tone={model.unavailable_count > 0 ? 'warning' : 'accent'}
+          tone={model.maintenance_count + model.at_other_event_count > 0 ? 'warning' : 'accent'}
         />
       }
       trailing={
