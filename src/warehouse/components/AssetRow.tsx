@@ -49,8 +49,8 @@ export function AssetRow({
   const patch = getDmxPatch(asset);
 
   function describeAsset(): string {
-    if (asset.is_case) {
-      return contentCount > 0 ? t('row.contents', { count: contentCount }) : t('row.emptyCase');
+    if (contentCount > 0) {
+      return t('row.contents', { count: contentCount });
     }
     return patch && asset.status === 'warehouse'
       ? t('row.dmx', { address: formatDmxAddress(patch) })

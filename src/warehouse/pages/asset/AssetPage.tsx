@@ -10,10 +10,10 @@ import { hasErrorCode } from '@/lib/api/ApiError';
 import { invalidateTopics } from '@/lib/query/invalidation';
 import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
-import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
 import { MoveSheet } from '@/warehouse/components/MoveSheet';
 import { useDeleteAsset } from '@/warehouse/hooks/useAssets';
 import { useDeleteAction } from '@/warehouse/hooks/useDeleteAction';
+import { useFolderPath } from '@/warehouse/hooks/useFolderPath';
 import { useLiveAsset } from '@/warehouse/hooks/useLiveAsset';
 
 import { AssetFields } from './ui/AssetFields';
@@ -30,7 +30,7 @@ export function AssetPage({ route, navigation }: ScreenProps<'Asset'>): ReactEle
   const query = useLiveAsset(id);
   const asset = hasErrorCode(query.error, 'not_found') ? undefined : query.data;
   const isAvailable = asset?.status === 'warehouse' || asset?.status === 'event';
-  const folder = useSyncEngine().catalog.getFolderPath(asset?.folder_id).pop();
+  const folder = useFolderPath(asset?.folder_id).pop();
   const canMove = usePermission('scan');
   const canPick = usePermission('edit_pick_lists');
   const canEdit = usePermission('manage_assets');

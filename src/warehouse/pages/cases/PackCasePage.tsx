@@ -8,7 +8,7 @@ import { showToast } from '@/components/common/overlay.store';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Section } from '@/components/common/Section';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { EmptyState } from '@/components/common/States';
+import { EmptyState, Skeleton } from '@/components/common/States';
 import { Page } from '@/components/layout/Page';
 import { CardList } from '@/components/list/CardList';
 import { joinDetails } from '@/helpers/text';
@@ -18,6 +18,7 @@ import { ScanPanel } from '@/scanning/components/ScanPanel';
 import { ScanSourceBar } from '@/scanning/components/ScanSourceBar';
 import { useScanner } from '@/scanning/hooks/useScanner';
 import { useCaseContents } from '@/sync/hooks/useAssetIndex';
+import { useSyncStatus } from '@/sync/hooks/useSyncEngine';
 import { AssetPickerSheet } from '@/warehouse/components/AssetPickerSheet';
 import { CaseContentRow } from '@/warehouse/components/CaseContentRow';
 import { flattenCaseTree } from '@/warehouse/helpers/caseTree';
@@ -34,6 +35,7 @@ export function PackCasePage({ route }: ScreenProps<'PackCase'>): ReactElement {
   const canPack = usePermission('scan');
   const query = useLiveAsset(id);
   const contents = flattenCaseTree(id, useCaseContents(id));
+  const isIndexReady = useSyncStatus().phase === 'ready';
   const packing = usePacking(id);
   const unpackAssets = useUnpackAssets(id);
   const scanner = useScanner({ onScan: packing.addScan, isEnabled: canPack });
@@ -133,13 +135,17 @@ export function PackCasePage({ route }: ScreenProps<'PackCase'>): ReactElement {
         renderRow={item => <CaseContentRow asset={item} action={canPack && renderAction(item)} />}
         placeholder={
           <QueryContent query={query}>
-            {() => (
-              <EmptyState
-                icon="briefcase-outline"
-                title={t('cases.emptyTitle')}
-                message={t('cases.emptyMessage')}
-              />
-            )}
+            {() =>
+              !isIndexReady ? (
+                <Skeleton />
+              ) : (
+                <EmptyState
+                  icon="briefcase-outline"
+                  title={t('cases.emptyTitle')}
+                  message={t('cases.emptyMessage')}
+                />
+              )
+            }
           </QueryContent>
         }
       />

@@ -9,7 +9,6 @@ import { Page } from '@/components/layout/Page';
 import { CardList } from '@/components/list/CardList';
 import type { Tone } from '@/lib/ports/feedback.port';
 import { usePermission } from '@/lib/workspace';
-import type { ScreenProps } from '@/navigation/routes';
 import { ScanPanel } from '@/scanning/components/ScanPanel';
 import { ScanSourceTabs } from '@/scanning/components/ScanSourceTabs';
 import { TypedCodeSheet } from '@/scanning/components/TypedCodeSheet';
@@ -23,12 +22,14 @@ import type { AssignableTag } from '@/warehouse/hooks/useAssignTag';
 import { getScanKey, useScanList } from '@/warehouse/hooks/useScanList';
 
 import { ScanRow } from './ui/ScanRow';
+import { useOpenScannedAsset } from './ui/useOpenScannedAsset';
 
-export function ScanPage({ navigation }: ScreenProps<'Scan'>): ReactElement {
+export function ScanPage(): ReactElement {
   const { t } = useTranslation(['assets', 'common', 'scanning']);
   const canMove = usePermission('scan');
   const index = useAssetIndex();
   const list = useScanList();
+  const openAsset = useOpenScannedAsset();
   const [isCollecting, setIsCollecting] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
   const [isMoving, setIsMoving] = useState(false);
@@ -44,13 +45,12 @@ export function ScanPage({ navigation }: ScreenProps<'Scan'>): ReactElement {
     isEnabled: !isMoving && !assigningTag,
   });
 
-  function handleScan(scan: Scan): Tone {
+  function handleScan(scan: Scan): Tone | null {
     // One pull of a reader's trigger reads many tags, so no single one of them is meant.
     if (scan.asset === undefined || isCollecting || count > 0 || scan.source === 'rfid') {
       return list.add(scan);
     }
-    navigation.navigate('Asset', { id: scan.asset.id });
-    return 'counted';
+    return openAsset(scan.asset.id, scan.source);
   }
 
   function removeScan(scan: Scan): void {

@@ -7,17 +7,17 @@ import { ValueRow } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
 import { usePermission } from '@/lib/workspace';
 import { useAppNavigation } from '@/navigation/routes';
-import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
 import type { AssetSummary } from '@/warehouse/helpers/assetSummary';
 import { formatChannelRange, getDmxPatch } from '@/warehouse/helpers/dmx';
 import { formatFolderPath } from '@/warehouse/helpers/folderTree';
 import { useAssetView } from '@/warehouse/hooks/useAssetView';
+import { useFolderPath } from '@/warehouse/hooks/useFolderPath';
 
 export function AssetFields({ asset }: { asset: AssetSummary }): ReactElement {
   const { t } = useTranslation('assets');
   const navigation = useAppNavigation();
   const { parentCase } = useAssetView(asset);
-  const folderPath = formatFolderPath(useSyncEngine().catalog.getFolderPath(asset.folder_id));
+  const folderPath = formatFolderPath(useFolderPath(asset.folder_id));
   const patch = getDmxPatch(asset);
   const textFields = [
     { label: t('fields.folder'), value: folderPath },
@@ -50,11 +50,9 @@ export function AssetFields({ asset }: { asset: AssetSummary }): ReactElement {
           </ValueRow>
         ) : null
       )}
-      <TagRow label={t('history.sources.rfid')} value={asset.rfid_epc} assetId={asset.id} />
-      {asset.rfid_tid ? (
-        <TagRow label={t('fields.rfid_tid')} value={asset.rfid_tid} assetId={asset.id} />
-      ) : null}
-      <TagRow label={t('history.sources.nfc')} value={asset.nfc_uid} assetId={asset.id} />
+      <TagRow method="rfid" value={asset.rfid_epc} assetId={asset.id} />
+      {asset.rfid_tid ? <TagValueRow label={t('fields.rfid_tid')} value={asset.rfid_tid} /> : null}
+      <TagRow method="nfc" value={asset.nfc_uid} assetId={asset.id} />
     </RowGroup>
   );
 }
@@ -83,24 +81,33 @@ function LinkRow({
 }
 
 interface TagRowProps {
-  label: string;
+  method: 'rfid' | 'nfc';
   value: string | null | undefined;
   assetId: string;
 }
 
-function TagRow({ label, value, assetId }: TagRowProps): ReactElement {
+function TagRow({ method, value, assetId }: TagRowProps): ReactElement {
   const { t } = useTranslation('assets');
   const navigation = useAppNavigation();
   const canWrite = usePermission('manage_assets');
+  const label = t(`history.sources.${method}`);
   if (!value && canWrite) {
     return (
       <LinkRow
         label={label}
         value={t('detail.writeTag')}
-        onPress={() => navigation.navigate('WriteTags', { assetIds: [assetId] })}
+        onPress={() => navigation.navigate('WriteTags', { assetIds: [assetId], method })}
       />
     );
   }
+  return <TagValueRow label={label} value={value} />;
+}
+
+function TagValueRow({
+  label,
+  value,
+}: { label: string } & Pick<TagRowProps, 'value'>): ReactElement {
+  const { t } = useTranslation('assets');
   return (
     <ValueRow label={label}>
       <Text

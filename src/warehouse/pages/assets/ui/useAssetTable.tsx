@@ -15,6 +15,7 @@ import type { AssetFilter } from '@/warehouse/hooks/useAssetList';
 import { useAssetView } from '@/warehouse/hooks/useAssetView';
 
 import { useCanSelect } from './SelectionBar';
+import { useIsWideDesk } from './useIsWideDesk';
 import type { Selection } from './useSelection';
 
 export type AssetOrder = Required<Pick<AssetFilter, 'sort' | 'descending'>>;
@@ -27,6 +28,7 @@ export function useAssetTable(
   const { t } = useTranslation('assets');
   const navigation = useAppNavigation();
   const canSelect = useCanSelect();
+  const isWide = useIsWideDesk();
   const { isOnline } = useSyncStatus();
 
   function createSort(field: AssetOrder['sort']): Column<AssetSummary>['sort'] {
@@ -55,6 +57,11 @@ export function useAssetTable(
     );
   }
 
+  const detailColumns = [
+    { title: t('fields.where'), weight: 2.8, render: renderLocation },
+    { title: t('fields.dmx'), weight: 1.1, render: renderDmxAddress },
+    { title: t('fields.tags'), weight: 2.2, render: renderTags },
+  ];
   return {
     columns: [
       {
@@ -70,9 +77,7 @@ export function useAssetTable(
         render: asset => asset.name,
       },
       { title: t('fields.status'), weight: 2.3, sort: createSort('status'), render: renderStatus },
-      { title: t('fields.where'), weight: 2.8, render: renderLocation },
-      { title: t('fields.dmx'), weight: 1.1, render: renderDmxAddress },
-      { title: t('fields.tags'), weight: 2.2, render: renderTags },
+      ...(isWide ? detailColumns : []),
     ],
     onPressRow: ({ id }) => navigation.navigate('Asset', { id }),
     renderRowControl: canSelect ? renderCheckbox : undefined,

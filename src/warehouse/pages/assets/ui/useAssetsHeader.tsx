@@ -11,6 +11,7 @@ import { useDeleteAction } from '@/warehouse/hooks/useDeleteAction';
 import { useDeleteFolder } from '@/warehouse/hooks/useFolders';
 
 import { FolderFormSheet } from './FolderFormSheet';
+import { useIsWideDesk } from './useIsWideDesk';
 
 interface AssetsHeaderOptions {
   folder: Folder | undefined;
@@ -34,6 +35,7 @@ export function useAssetsHeader({
   const { t } = useTranslation('assets');
   const navigation = useAppNavigation();
   const isDesk = useIsDesk();
+  const isWide = useIsWideDesk();
   const canManage = usePermission('manage_assets');
   const canAdminister = usePermission('administer');
   const [sheetName, setSheetName] = useState<'add' | 'newFolder' | 'editFolder'>();
@@ -99,11 +101,11 @@ export function useAssetsHeader({
 
   const deskHeader: Pick<HeaderProps, 'actions' | 'menu'> = {
     actions: [
-      ...transfers,
+      ...(isWide ? transfers : []),
       canManage && newBatch,
       canManage && { ...newAsset, icon: 'add', isPrimary: true },
     ],
-    menu: [models, canManage && newBulkStock, ...folderActions],
+    menu: [models, canManage && newBulkStock, ...folderActions, ...(isWide ? [] : transfers)],
   };
   const phoneHeader: Pick<HeaderProps, 'actions' | 'menu'> = {
     actions: [
