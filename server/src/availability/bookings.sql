@@ -1,8 +1,8 @@
 -- $1: one model, or NULL for all. $2, $3: the half-open window. $4: the event to exclude, or NULL.
 -- Each OFFSET 0 forces index lookups, where the planner would read the whole table.
 WITH open_events AS MATERIALIZED (
-  SELECT id, quote_id, name, start_at, end_at FROM events
-  WHERE status IN ('planned', 'dispatched') AND start_at < $3 AND end_at > $2
+  SELECT id, quote_id, name, status, start_at, end_at FROM events
+  WHERE status NOT IN ('closed', 'cancelled') AND start_at < $3 AND end_at > $2
     AND id IS DISTINCT FROM $4
 ),
 -- An asset can be moved to an event without being on its pick list.
@@ -25,6 +25,8 @@ demands AS (
   SELECT open_events.id, quoted.model_id, quoted.quantity
   FROM open_events,
     LATERAL (SELECT * FROM quote_demand WHERE quote_id = open_events.quote_id OFFSET 0) AS quoted
+  -- Once the gear is back, only what is picked to go out again stays booked.
+  WHERE status <> 'returned'
 ),
 ended_events AS MATERIALIZED (
   SELECT id, name, end_at FROM events

@@ -109,11 +109,24 @@ async fn an_unapproved_quote_takes_no_stock(pool: PgPool) {
 
 #[sqlx::test]
 async fn a_cancelled_event_takes_no_stock(pool: PgPool) {
-    let (app, admin, _) = start_with_stock(pool).await;
-    book_units(&admin, 6, "2100-06-01", "2100-06-02").await;
-    execute_sql(&app, "UPDATE events SET status = 'cancelled'").await;
+    let (_app, admin, _) = start_with_stock(pool).await;
+    let event_id = book_units(&admin, 6, "2100-06-01", "2100-06-02").await;
+
+    admin.post(&format!("/events/{event_id}/cancel"), json!({})).await.expect_ok();
 
     assert_eq!(get_available_count(&admin, JUNE_1_TO_5).await, 10);
+}
+
+#[sqlx::test]
+async fn an_event_that_returned_early_takes_only_what_is_picked_again(pool: PgPool) {
+    let (app, admin, asset_ids) = start_with_stock(pool).await;
+    let event_id = book_units(&admin, 6, "2100-06-01", "2100-06-02").await;
+    execute_sql(&app, "UPDATE pick_items SET released_at = now()").await;
+    execute_sql(&app, "UPDATE events SET status = 'returned'").await;
+
+    admin.add_pick_items(&event_id, &asset_ids[..2]).await;
+
+    assert_eq!(get_available_count(&admin, JUNE_1_TO_5).await, 8);
 }
 
 #[sqlx::test]

@@ -132,3 +132,16 @@ async fn a_quote_with_an_event_cannot_be_deleted(pool: PgPool) {
 
     response.expect_error(StatusCode::CONFLICT, "quote_has_event");
 }
+
+#[sqlx::test]
+async fn a_quote_whose_event_was_cancelled_cannot_be_approved_again(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let admin = app.create_company().await;
+    let quote = admin.create_quote(json!({})).await;
+    let event_id = get_id(&admin.approve_quote(&quote).await);
+    admin.post(&format!("/events/{event_id}/cancel"), json!({})).await.expect_ok();
+
+    let response = admin.post(&format!("/quotes/{}/approve", get_id(&quote)), json!({})).await;
+
+    response.expect_error(StatusCode::CONFLICT, "quote_event_cancelled");
+}
