@@ -129,7 +129,13 @@ function TagSearch({ asset, epc }: { asset: IndexedAsset; epc: string }): ReactE
       <SignalGauge signal={signal} isReading={isReading} />
       <LastKnownLocation asset={asset} />
       {reader.status === 'connected' && (
-        <PowerPresets reader={reader} onChange={powerDbm => supervisor.setPower(powerDbm)} />
+        <PaletteScope palette={PALETTES.light}>
+          <PowerPresets
+            isOnHeader
+            reader={reader}
+            onChange={powerDbm => supervisor.setPower(powerDbm)}
+          />
+        </PaletteScope>
       )}
     </ScrollPage>
   );

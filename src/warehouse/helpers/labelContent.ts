@@ -26,7 +26,10 @@ function summarizeContents(assets: IndexedAsset[], t: TFunction<'labels'>): Case
     heading: t('content.contents', { count: assets.length }),
     rows: [...quantities]
       .map(([name, quantity]) => ({ name, quantity }))
-      .sort((a, b) => b.quantity - a.quantity || a.name.localeCompare(b.name)),
+      .sort(
+        (a, b) =>
+          b.quantity - a.quantity || a.name.localeCompare(b.name, undefined, { numeric: true })
+      ),
     describeOverflow: count => t('content.more', { count }),
   };
 }

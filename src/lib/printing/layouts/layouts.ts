@@ -44,8 +44,8 @@ function drawDetails(canvas: LabelCanvas, details: string[], sizeMm: number, box
 }
 
 function drawSmallLabel(canvas: LabelCanvas, { link, code, name }: LabelContent): void {
-  canvas.drawQrCode(link, 2, 2.5, 15);
-  const column = { left: 18.5, top: 2.5, right: 38.5, bottom: 18.5 };
+  canvas.drawQrCode(link, 1.75, 2.25, 15.5);
+  const column = { left: 18.8, top: 2.5, right: 38.5, bottom: 18.5 };
   const belowCode = canvas.drawWholeText(code, { sizeMm: 4.2, isBold: true }, column);
   canvas.drawText(name, { sizeMm: 2.4 }, addGap(belowCode, 0.4));
 }

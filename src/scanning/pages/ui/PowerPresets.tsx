@@ -9,9 +9,10 @@ interface PowerPresetsProps {
   reader: ConnectedReaderState;
   /** `null` is the maximum of whichever model is connected. */
   onChange: (powerDbm: number | null) => void;
+  isOnHeader?: boolean;
 }
 
-export function PowerPresets({ reader, onChange }: PowerPresetsProps): ReactElement {
+export function PowerPresets({ reader, onChange, isOnHeader }: PowerPresetsProps): ReactElement {
   const { t } = useTranslation('hardware');
   const { powerDbm, powerRange } = reader;
   return (
@@ -20,6 +21,7 @@ export function PowerPresets({ reader, onChange }: PowerPresetsProps): ReactElem
         value: String(getPresetPower(preset, powerRange)),
         label: t(`power.presets.${preset}`),
       }))}
+      isOnHeader={isOnHeader}
       value={String(powerDbm)}
       onChange={value => onChange(Number(value) === powerRange.maxDbm ? null : Number(value))}
     />

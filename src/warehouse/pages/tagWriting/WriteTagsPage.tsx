@@ -36,9 +36,10 @@ export function WriteTagsPage({ route }: ScreenProps<'WriteTags'>): ReactElement
   const { t } = useTranslation('hardware');
   const nfc = useNfcAvailability();
   const hasReader = useReaderConfig().deviceId !== null;
-  const [preferredMethod, setMethod] = useState(
-    METHODS.find(method => method === route.params.method) ?? (hasReader ? 'rfid' : 'nfc')
+  const [chosenMethod, setMethod] = useState(
+    METHODS.find(method => method === route.params.method)
   );
+  const preferredMethod = chosenMethod ?? (hasReader ? 'rfid' : 'nfc');
   const method = nfc.value === 'unsupported' ? 'rfid' : preferredMethod;
   return (
     <AssetSelectionGate
