@@ -76,6 +76,8 @@ function BatchView({ assets, method, nfc, notice, onMethodChange }: BatchViewPro
   const reader = useReaderState();
   const batch = useTagBatch(assets, method);
   const writer = useTagWriter(batch, method);
+  // A new key returns the list to its top, where the selected asset appears.
+  const [listKey, setListKey] = useState(0);
   const { steps, current, result } = batch;
   const taggedCount = steps.filter(hasTag).length;
   const pendingCount = steps.filter(step => step.status === 'pending').length;
@@ -92,6 +94,7 @@ function BatchView({ assets, method, nfc, notice, onMethodChange }: BatchViewPro
     if (writer.activity !== 'working') {
       writer.stop();
       batch.selectAsset(asset.id);
+      setListKey(listKey + 1);
     }
   }
 
@@ -165,6 +168,7 @@ function BatchView({ assets, method, nfc, notice, onMethodChange }: BatchViewPro
       }
       footer={<BatchActions batch={batch} writer={writer} isReady={isReady} />}>
       <CardList
+        key={listKey}
         header={header}
         items={[
           ...otherSteps.filter(step => getGroup(step) === 'done').reverse(),
