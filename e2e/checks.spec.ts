@@ -139,3 +139,37 @@ test('finishing warns about a participant who is disconnected', async ({ admin, 
     getVisibleText(page, 'Field operator may have scans that have not arrived')
   ).toBeVisible();
 });
+
+test('a reader that drops shows Reconnecting, and the session counts on afterwards', async ({
+  admin,
+  openDevice,
+}) => {
+  const { assets, check } = await startDispatch(admin, 2);
+  const tags = assets.map((asset, index) => ({
+    id: asset.id,
+    epc: `3074257BF7194E400000000${index}`,
+  }));
+  for (const { id, epc } of tags) {
+    await queryDatabase('UPDATE assets SET rfid_epc = $2 WHERE id = $1', [id, epc]);
+  }
+  const page = await openDevice(admin, `checks/${check.id}`);
+  await pressButton(page, 'No reader connected');
+  await pressButton(page, 'Pair a reader');
+  await pressButton(page, 'Simulated handheld');
+  await pressButton(page, 'Back');
+  await page.evaluate(tag => window.gearcallDev.reader.setTags([tag]), tags[0]);
+  await pressButton(page, 'Read tags');
+  await expectProgress(page, 1, 2);
+
+  await page.evaluate(() => {
+    window.gearcallDev.reader.setReachable(false);
+    window.gearcallDev.reader.dropLink();
+  });
+  await expect(getVisibleText(page, /Reconnecting… try \d of 3/)).toBeVisible();
+  await page.evaluate(value => {
+    window.gearcallDev.reader.setTags(value);
+    window.gearcallDev.reader.setReachable(true);
+  }, tags);
+
+  await expectProgress(page, 2, 2);
+});

@@ -73,8 +73,8 @@ export function useEndCheck(check: CheckState, kind: CheckKind): EndCheckActions
   });
 
   return {
-    finish: () => finishing.mutate(),
-    cancel: () => cancelling.mutate(),
+    finish: finishing.mutate,
+    cancel: cancelling.mutate,
     isFinishing: finishing.isPending,
   };
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { delayWhen, groupBy, map, mergeMap, type Observable, Subject, throttleTime } from 'rxjs';
 
 import { useAdapters } from '@/lib/ports/adapters';
@@ -89,5 +89,5 @@ export function useScanner(options: ScannerOptions): Scanner {
     return () => subscription.unsubscribe();
   }, [isActive, inputs, engine, supervisor, device, feedback]);
 
-  return { ...inputs, isActive, source, setSource };
+  return useMemo(() => ({ ...inputs, isActive, source, setSource }), [inputs, isActive, source]);
 }

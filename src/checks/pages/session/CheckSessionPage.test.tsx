@@ -20,7 +20,8 @@ async function renderDispatch(options = {}) {
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }, FIND_OPTIONS));
+  const button = await screen.findByRole('button', { name }, FIND_OPTIONS);
+  await act(async () => fireEvent.press(button));
 }
 
 async function typeCode(code) {

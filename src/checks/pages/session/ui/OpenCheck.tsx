@@ -2,12 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Page } from '@/components/layout/Page';
 import { ScanPanel } from '@/scanning/components/ScanPanel';
-import { ScanSourceBar } from '@/scanning/components/ScanSourceBar';
 import { useScanner } from '@/scanning/hooks/useScanner';
 import type { CheckState } from '@/sync/engine/checks/checkState';
 import type { CheckHeader } from '@/sync/engine/checks/provisionalCheck';
@@ -21,6 +19,7 @@ import { CheckedList } from './CheckedList';
 import { LastScanNotice } from './LastScanNotice';
 import { MissingList } from './MissingList';
 import { ParticipantAvatars, ParticipantsSheet } from './Participants';
+import { SessionFooter } from './SessionFooter';
 import { SessionCount, SessionProgress } from './SessionProgress';
 
 type Tab = 'missing' | 'checked' | 'notOnList';
@@ -82,15 +81,12 @@ export function OpenCheck(props: OpenCheckProps): ReactElement {
       }
       footer={
         session.canOperate && (
-          <ScanSourceBar scanner={scanner}>
-            <Button
-              label={t('finish.action')}
-              className={scanner.source === 'camera' ? 'grow' : undefined}
-              variant={missingCount === 0 || scanner.source === 'camera' ? 'primary' : 'outline'}
-              isBusy={isFinishing}
-              onPress={finish}
-            />
-          </ScanSourceBar>
+          <SessionFooter
+            scanner={scanner}
+            isComplete={missingCount === 0}
+            isFinishing={isFinishing}
+            onFinish={finish}
+          />
         )
       }>
       <ScanPanel scanner={scanner}>{scanner.source === 'camera' && lastScanNotice}</ScanPanel>
