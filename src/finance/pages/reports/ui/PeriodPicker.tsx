@@ -28,7 +28,7 @@ interface PeriodPickerProps {
 
 export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElement {
   const { t } = useTranslation('reports');
-  const { formatDateRange, getToday } = useFormatter();
+  const { formatDate, getToday } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
   const preset = PERIOD_PRESETS.find(name => {
     const { start_date, end_date } = getPresetPeriod(name, getToday());
@@ -43,7 +43,9 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
         onPress={() => setIsOpen(true)}
       />
       <Text variant="detail" color="muted">
-        {formatDateRange(period.start_date, period.end_date)}
+        {[period.start_date, period.end_date]
+          .map(date => formatDate(date, { dateStyle: 'medium' }))
+          .join(' – ')}
       </Text>
       {isOpen && (
         <PeriodSheet

@@ -15,7 +15,7 @@ const HEIGHT = 220;
 const INSETS = { top: 10, bottom: 24, left: 48 };
 const MAX_BAR_WIDTH = 22;
 const MIN_LABEL_SPACING = 40;
-const COLORS = { revenue: 'accent', cost: 'input-border', margin: 'foreground' } as const;
+const COLORS = { revenue: 'accent', cost: 'muted', margin: 'foreground' } as const;
 
 /** Revenue and cost as pairs of bars, and margin as a line. The list below it has the values. */
 export function RevenueChart({ months }: { months: Schema<'RevenueMonth'>[] }): ReactElement {
