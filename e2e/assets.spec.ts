@@ -95,9 +95,14 @@ test('offline, an asset is found and sent to maintenance, which the server gets 
   openDevice,
 }) => {
   const [, asset] = await createAssets(admin, 3);
-  const page = await openDevice(admin, 'assets/all');
-  await page.reload({ waitUntil: 'networkidle' });
+  const body = { model: 'Spot case', code: 'CASE-1', is_case: true };
+  const page = await openDevice(admin, `assets/${(await admin.api.post('/assets', { body })).id}`);
+  // A case reads as empty only once the device has its whole index.
+  await expect(getVisibleText(page, 'This case is empty')).toBeVisible();
   await page.context().setOffline(true);
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Assets' }).click();
+  await expect(getAssetRow(page, 'MH-0003')).toBeVisible();
 
   await page.getByRole('searchbox').fill('0002');
   await expect(getAssetRow(page, 'MH-0003')).toBeHidden();

@@ -24,14 +24,17 @@ interface SwipeRowProps {
   recordId: string;
   /** Shortcuts only: offer each one in another way too, for users who cannot swipe. */
   actions: (SwipeAction | false)[];
-  children: ReactNode;
+  /** Not called while the actions show. */
+  onPress?: () => void;
+  /** Renders the row, which passes its presses to `handlePress`. */
+  children: (handlePress: () => void) => ReactNode;
 }
 
 /**
  * A row that reveals actions when it is swiped to the left. It does not use the library's
  * `ReanimatedSwipeable`, which needs a Babel plugin that the web build does not run.
  */
-export function SwipeRow({ recordId, actions, children }: SwipeRowProps): ReactElement {
+export function SwipeRow({ recordId, actions, onPress, children }: SwipeRowProps): ReactElement {
   const availableActions = actions.filter(action => action !== false);
   const openOffset = -ACTION_WIDTH * availableActions.length;
   const [offset] = useState(() => new Animated.Value(0));
@@ -51,6 +54,13 @@ export function SwipeRow({ recordId, actions, children }: SwipeRowProps): ReactE
       duration: SETTLE_DURATION_MS,
       useNativeDriver: Platform.OS !== 'web',
     }).start(({ finished }) => finished && setAreActionsMounted(shouldOpen));
+  }
+
+  function handlePress(): void {
+    // A browser ends a mouse drag with a click on the row.
+    if (!areActionsMounted) {
+      onPress?.();
+    }
   }
 
   const getOffset = (translationX: number): number =>
@@ -77,8 +87,7 @@ export function SwipeRow({ recordId, actions, children }: SwipeRowProps): ReactE
       )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={{ transform: [{ translateX: offset }] }}>
-          <View className="bg-card">{children}</View>
-          {/* Takes the click that ends a mouse drag, and a tap on the open row. */}
+          <View className="bg-card">{children(handlePress)}</View>
           {areActionsMounted && (
             <Pressable
               aria-hidden

@@ -43,6 +43,7 @@ export function AssetListRow({ asset, selection, onMove }: AssetListRowProps): R
   return (
     <SwipeRow
       recordId={id}
+      onPress={selection.isActive ? toggle : () => navigation.navigate('Asset', { id })}
       actions={[
         canMove && {
           icon: 'swap-horizontal-outline',
@@ -57,12 +58,14 @@ export function AssetListRow({ asset, selection, onMove }: AssetListRowProps): R
           onPress: () => navigation.navigate('Labels', { assetIds: [id] }),
         },
       ]}>
-      <AssetRow
-        asset={asset}
-        leading={selection.isActive ? selectionMark : undefined}
-        onPress={selection.isActive ? toggle : () => navigation.navigate('Asset', { id })}
-        onLongPress={canSelect ? toggle : undefined}
-      />
+      {handlePress => (
+        <AssetRow
+          asset={asset}
+          leading={selection.isActive ? selectionMark : undefined}
+          onPress={handlePress}
+          onLongPress={canSelect ? toggle : undefined}
+        />
+      )}
     </SwipeRow>
   );
 }

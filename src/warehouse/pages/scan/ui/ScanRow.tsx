@@ -40,19 +40,22 @@ export function ScanRow({ scan, onAssign, onRemove }: ScanRowProps): ReactElemen
   return (
     <SwipeRow
       recordId={getScanKey(scan)}
+      onPress={asset && (() => navigation.navigate('Asset', { id: asset.id }))}
       actions={[
         { icon: 'close', label: t('common:actions.remove'), tone: 'danger', onPress: onRemove },
       ]}>
-      {asset ? (
-        <AssetRow
-          asset={asset}
-          action={foundButton}
-          trailing={foundButton ? null : undefined}
-          onPress={() => navigation.navigate('Asset', { id: asset.id })}
-        />
-      ) : (
-        <UnknownTagRow scan={scan} onAssign={onAssign} />
-      )}
+      {handlePress =>
+        asset ? (
+          <AssetRow
+            asset={asset}
+            action={foundButton}
+            trailing={foundButton ? null : undefined}
+            onPress={handlePress}
+          />
+        ) : (
+          <UnknownTagRow scan={scan} onAssign={onAssign} />
+        )
+      }
     </SwipeRow>
   );
 }
