@@ -10,6 +10,7 @@ import {
   restartWithReader,
   setAssetEpc,
   setTriggerPressed,
+  waitForStorageWrites,
 } from './support/hardware';
 import { createAssets } from './support/records';
 
@@ -136,6 +137,7 @@ test('after a restart, a batch resumes and an unsaved write reaches the server',
   await presentNfcTag(page, UID);
   await expect(getVisibleText(page, 'Waiting to sync')).toBeVisible();
 
+  await waitForStorageWrites(page);
   await page.reload();
   await expectCurrentAsset(page, 'MH-0002');
   await page.unroute('**/nfc-tag');

@@ -11,8 +11,20 @@ export async function pairReader(page: Page) {
   await expect(getVisibleText(page, 'Reader connected')).toBeVisible();
 }
 
+/** A read waits for the writes before it, which a page load would otherwise abort. */
+export function waitForStorageWrites(page: Page) {
+  return page.evaluate(async () => {
+    const waitForResult = request =>
+      new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
+    const database = await waitForResult(indexedDB.open('gearcall'));
+    const [storeName] = database.objectStoreNames;
+    await waitForResult(database.transaction(storeName).objectStore(storeName).count());
+  });
+}
+
 /** Restarts the app at `path`, and waits until it has reconnected to the paired reader. */
 export async function restartWithReader(page: Page, path: string) {
+  await waitForStorageWrites(page);
   await page.goto(path);
   await page.waitForFunction(() => window.gearcallDev?.reader.isConnected());
 }
