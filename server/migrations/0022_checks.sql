@@ -51,7 +51,9 @@ CREATE TABLE check_items (
   revision bigint NOT NULL DEFAULT get_write_revision(),
   PRIMARY KEY (company_id, check_id, asset_id)
 );
-CREATE INDEX ON check_items (company_id, check_id, revision, asset_id);
+-- The predicate holds for every row. It reserves the index for the changes feed: for a new check,
+-- which has no statistics, the planner would also use it to look up one asset.
+CREATE INDEX ON check_items (company_id, check_id, revision, asset_id) WHERE revision > 0;
 CALL protect_tenant_table('check_items');
 
 -- One row for each asset or unknown tag that a check has read.
@@ -80,7 +82,8 @@ CREATE TABLE check_scans (
   revision bigint NOT NULL,
   PRIMARY KEY (company_id, check_id, item_id)
 );
-CREATE INDEX ON check_scans (company_id, check_id, revision, item_id);
+-- Reserved for the changes feed, like the index of check_items.
+CREATE INDEX ON check_scans (company_id, check_id, revision, item_id) WHERE revision > 0;
 CALL protect_tenant_table('check_scans');
 
 CREATE TABLE check_bulk_counts (

@@ -137,7 +137,7 @@ async fn list_items_after(
     let items = sqlx::query_as!(
         CheckItem,
         "SELECT asset_id, is_expected, revision FROM check_items
-         WHERE check_id = $1 AND (revision, asset_id) > ($2, $3)
+         WHERE check_id = $1 AND revision > 0 AND (revision, asset_id) > ($2, $3)
          ORDER BY revision, asset_id LIMIT $4",
         check_id,
         revision,
@@ -158,7 +158,7 @@ async fn list_scans_after(
         CheckScan,
         r#"SELECT item_id, asset_id, tag_value, outcome AS "outcome: _", resolution AS "resolution: _",
                   user_id, device_id, source AS "source: _", via_case_id, at, revision
-           FROM check_scans WHERE check_id = $1 AND (revision, item_id) > ($2, $3)
+           FROM check_scans WHERE check_id = $1 AND revision > 0 AND (revision, item_id) > ($2, $3)
            ORDER BY revision, item_id LIMIT $4"#,
         check_id,
         revision,

@@ -1,7 +1,8 @@
 //! Starts, finishes and cancels checks.
 
+use axum::extract::State;
 use serde::Deserialize;
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -15,6 +16,7 @@ use crate::events::fetch_open_event_window;
 use crate::http::{Json, Path};
 use crate::live::Topic;
 use crate::problem;
+use crate::state::AppState;
 use crate::values::Timestamp;
 
 #[derive(Deserialize, ToSchema)]
@@ -35,6 +37,7 @@ pub(super) struct CheckStartInput {
 #[utoipa::path(post, path = "/checks", responses((status = OK, body = CheckDetail)))]
 pub(super) async fn start_check(
     member: Member<can::Scan>,
+    State(state): State<AppState>,
     Json(mut input): Json<CheckStartInput>,
 ) -> ApiResult<Json<CheckDetail>> {
     member.require_permission(input.kind.required_permission())?;
@@ -45,6 +48,7 @@ pub(super) async fn start_check(
             return Err(ApiError::Invalid(problem!("check_event_required").on_field("event_id")));
         }
     }
+    refresh_scan_statistics(&state.pool).await?;
     let requested_id = input.id.unwrap_or_else(Uuid::now_v7);
     let mut transaction = member.begin_write().await?;
     let check_id = match CheckContext::find(&mut transaction, requested_id).await? {
@@ -53,6 +57,15 @@ pub(super) async fn start_check(
     };
     let check = fetch_check_detail(&mut transaction, check_id).await?;
     transaction.commit(check).await
+}
+
+/// Without statistics on `assets`, as before autovacuum's first run, each tag lookup reads the
+/// whole company. This analyses a table once each time that it doubles.
+async fn refresh_scan_statistics(pool: &PgPool) -> ApiResult<()> {
+    sqlx::query!("SELECT FROM refresh_planner_statistics(list_outgrown_scan_tables())")
+        .execute(pool)
+        .await?;
+    Ok(())
 }
 
 async fn join_or_create_check(
@@ -170,14 +183,15 @@ async fn end_check(connection: &mut PgConnection, id: Uuid, status: CheckStatus)
 
 /// Flags the assets that may have been absent when the operators passed their shelf.
 async fn flag_moved_assets(connection: &mut PgConnection, check_id: Uuid) -> ApiResult<()> {
+    // `IS TRUE` makes the test a hashed subplan instead of a join.
     sqlx::query!(
         "UPDATE check_items SET is_moved = true
-         WHERE check_id = $1 AND asset_id = ANY (ARRAY(
+         WHERE check_id = $1 AND (asset_id IN (
            SELECT id FROM assets
            WHERE revision > (SELECT start_revision FROM checks WHERE id = $1)
              AND status_revision > (SELECT start_revision FROM checks WHERE id = $1)
            UNION
-           SELECT asset_id FROM dock_assets))",
+           SELECT asset_id FROM dock_assets)) IS TRUE",
         check_id,
     )
     .execute(connection)

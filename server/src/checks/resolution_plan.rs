@@ -200,9 +200,9 @@ async fn fetch_missing_units(
                           ON held.start_at < events.end_at AND held.end_at > events.start_at
                         WHERE events.id = ANY ($4) AND held.asset_id = assets.id
                           AND held.event_id <> $2) AS "blocked_event_ids!"
-           FROM assets
-           WHERE id = ANY (ARRAY(SELECT asset_id FROM missing_check_items WHERE check_id = $1))
-             AND model_id = ANY ($3) AND (status = 'maintenance' OR id <> ALL ($5))
+           FROM missing_check_items AS missing,
+                LATERAL (SELECT * FROM assets WHERE id = missing.asset_id LIMIT 1) AS assets
+           WHERE check_id = $1 AND model_id = ANY ($3) AND (status = 'maintenance' OR id <> ALL ($5))
            ORDER BY status = 'warehouse', parent_case_id IS NOT NULL, code_key"#,
         check.id,
         check.event_id,
