@@ -68,7 +68,7 @@ export function useScanResolver(checkId: string, isEnabled = true): ScanResolver
       setAssigningScan(null);
       showToast(t(`resolutions.${resolution}.done`, { count: resolved_item_ids.length }));
     },
-    onError: () => void query.refetch(),
+    onError: () => query.refetch(),
   });
 
   async function assign(asset: IndexedAsset): Promise<void> {

@@ -17,7 +17,7 @@ const HIGHLIGHTED_SECTIONS = { dispatch: 'late', return: 'damaged', inventory: '
 
 export function ReportSummary({ report }: { report: CheckReport }): ReactElement {
   const { t } = useTranslation('checkReports');
-  const { kind } = report.check;
+  const { kind, missing_bulk_quantity: missingBulkQuantity } = report.check;
   const { checkedCount, missingCount } = getReportTotals(report);
   const result = missingCount > 0 ? 'missing' : 'complete';
   const missingTone = kind === 'dispatch' ? 'warning' : 'danger';
@@ -34,6 +34,11 @@ export function ReportSummary({ report }: { report: CheckReport }): ReactElement
       <Text color="muted" className="text-center">
         {t(`summary.${kind}.${result}Hint`)}
       </Text>
+      {missingBulkQuantity > 0 && (
+        <Text variant="label" color="muted" className="mt-1 text-center">
+          {t('summary.bulkShare', { total: missingBulkQuantity })}
+        </Text>
+      )}
       <View className="mt-3 flex-row self-stretch border-t border-border pt-3">
         <Figure value={checkedCount} label={t(`summary.${kind}.checked`)} color="success" />
         <Figure
