@@ -10,7 +10,8 @@ LANGUAGE sql STABLE AS $$
               WHEN status = 'maintenance' THEN 'maintenance'
               WHEN status = 'event' THEN 'at_other_event'
               ELSE 'to_dispatch' END
-  FROM pick_items JOIN assets ON assets.id = pick_items.asset_id
+  -- OFFSET 0 forces a lookup by id. Without statistics, a join compares every pair of rows.
+  FROM pick_items, LATERAL (SELECT * FROM assets WHERE id = pick_items.asset_id OFFSET 0) AS assets
   WHERE event_id = target_event_id
   UNION ALL
   SELECT id, model_id, is_case, false, 'out'

@@ -147,9 +147,10 @@ pub async fn reschedule_event(
         PickListClash,
         r#"SELECT assets.id AS asset_id, assets.code AS asset_code, assets.name AS asset_name,
                   other.event_id AS "event_id!", other.event_name AS "event_name!"
-           FROM pick_items
-           JOIN reservations AS other ON other.asset_id = pick_items.asset_id
-           JOIN assets ON assets.id = pick_items.asset_id
+           -- OFFSET 0 forces lookups by id, also without statistics.
+           FROM pick_items,
+             LATERAL (SELECT * FROM reservations WHERE asset_id = pick_items.asset_id OFFSET 0) AS other,
+             LATERAL (SELECT * FROM assets WHERE id = other.asset_id OFFSET 0) AS assets
            WHERE pick_items.event_id = $1 AND pick_items.released_at IS NULL
              AND other.event_id <> $1 AND other.start_at < $3 AND other.end_at > $2
            ORDER BY other.start_at, other.event_id, assets.code_key"#,

@@ -96,7 +96,9 @@ pub(super) async fn remove_pick_items(
     fetch_open_event_window(&mut transaction, event_id).await?;
     let removed_asset_ids = sqlx::query_scalar!(
         "WITH removable AS (
-           SELECT assets.id, model_id FROM pick_items JOIN assets ON assets.id = asset_id
+           -- OFFSET 0 forces a lookup by id, also without statistics.
+           SELECT assets.id, model_id
+           FROM pick_items, LATERAL (SELECT * FROM assets WHERE id = asset_id OFFSET 0) AS assets
            WHERE event_id = $1 AND released_at IS NULL AND current_event_id IS DISTINCT FROM $1),
          named AS (
            SELECT ARRAY(SELECT id FROM removable WHERE id = ANY ($2) OR model_id = $3) AS ids)

@@ -188,7 +188,9 @@ pub(super) async fn list_pick_items(
         r#"SELECT assets.id AS asset_id, assets.model_id, code, name, shelf_location, assets.is_case,
                   (SELECT code FROM assets AS cases WHERE cases.id = assets.parent_case_id) AS case_code,
                   state AS "state!: _", is_listed AS "is_listed!"
-           FROM list_pick_item_states($1) AS items JOIN assets ON assets.id = items.asset_id
+           FROM list_pick_item_states($1) AS items,
+             -- OFFSET 0 forces a lookup by id, also without statistics.
+             LATERAL (SELECT * FROM assets WHERE id = items.asset_id OFFSET 0) AS assets
            WHERE ($2::uuid IS NULL OR items.model_id = $2) AND (code COLLATE "C", assets.id) > ($3, $4)
            ORDER BY code COLLATE "C", assets.id
            LIMIT $5"#,
