@@ -21,9 +21,17 @@ export default defineConfig(({ mode }) => ({
   },
   css: { postcss: { plugins: [tailwindcss()] } },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
-  build: { emptyOutDir: true, chunkSizeWarningLimit: 4000, rolldownOptions: { moduleTypes } },
+  // The default directory, `assets`, would shadow the URL of the Assets screen.
+  build: {
+    assetsDir: 'static',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 4000,
+    rolldownOptions: { moduleTypes },
+  },
   server: {
     // The preview reaches the API on its own origin, as the deployed web version does.
-    proxy: { '^/(?!app(/|$))': { target: `http://127.0.0.1:${process.env.PORT ?? 8080}`, ws: true } },
+    proxy: {
+      '^/(?!app(/|$))': { target: `http://127.0.0.1:${process.env.PORT ?? 8080}`, ws: true },
+    },
   },
 }));

@@ -9,7 +9,7 @@ test('acceptance 2: a batch in a folder shows and saves its DMX addresses', asyn
   admin,
   openDevice,
 }) => {
-  const page = await openDevice(admin, 'assets/all');
+  const page = await openDevice(admin, 'assets');
   await pressButton(page, 'Add');
   await pressButton(page, 'New folder');
   await getField(page, 'Name').fill('Lighting');
@@ -40,7 +40,7 @@ test('acceptance 12: a search for an asset of another company returns nothing', 
 }) => {
   await createAssets(admin, 1);
   await createAssets(await createCompany(), 1, { model: 'Hazer 1500', codePrefix: 'HZ-' });
-  const page = await openDevice(admin, 'assets/all');
+  const page = await openDevice(admin, 'assets');
   await expect(getAssetRow(page, 'MH-0001')).toBeVisible();
 
   await page.getByRole('searchbox').fill('HZ-0001');
@@ -65,7 +65,7 @@ test('an edit appears in the history with its old and new values', async ({
 test('a long press selects assets that then move to a folder', async ({ admin, openDevice }) => {
   await createAssets(admin, 3);
   await admin.api.post('/folders', { body: { name: 'Lighting' } });
-  const page = await openDevice(admin, 'assets/all');
+  const page = await openDevice(admin, 'assets');
 
   await getAssetRow(page, 'MH-0001').click({ delay: 800 });
   await getAssetRow(page, 'MH-0002').click();
@@ -78,7 +78,7 @@ test('a long press selects assets that then move to a folder', async ({ admin, o
 
 test('a swipe on a row offers to move its asset', async ({ admin, openDevice }) => {
   await createAssets(admin, 1);
-  const page = await openDevice(admin, 'assets/all');
+  const page = await openDevice(admin, 'assets');
   const row = await getAssetRow(page, 'MH-0001').boundingBox();
 
   await page.mouse.move(row.x + 300, row.y + 20);
@@ -121,7 +121,7 @@ test('offline, an asset is found and sent to maintenance, which the server gets 
 
 test('a deleted asset leaves the list', async ({ admin, openDevice }) => {
   await createAssets(admin, 1);
-  const page = await openDevice(admin, 'assets/all');
+  const page = await openDevice(admin, 'assets');
   await getAssetRow(page, 'MH-0001').click();
 
   await pressButton(page, 'More actions');
@@ -134,7 +134,7 @@ test('a deleted asset leaves the list', async ({ admin, openDevice }) => {
 test('the desk table sorts by a column', async ({ admin, openDevice }) => {
   await createAssets(admin, 1, { model: 'Wash', codePrefix: 'A-' });
   await createAssets(admin, 1, { model: 'Beam', codePrefix: 'B-' });
-  const page = await openDevice(admin, 'assets/all', { viewport: DESK_VIEWPORT });
+  const page = await openDevice(admin, 'assets', { viewport: DESK_VIEWPORT });
 
   await page.getByRole('button', { name: 'Name', exact: true }).click();
 
@@ -146,7 +146,7 @@ test('a warehouse operator creates bulk stock without setting a price', async ({
   admin,
   openDevice,
 }) => {
-  const page = await openDevice(await addMember(admin, 'warehouse'), 'assets/all');
+  const page = await openDevice(await addMember(admin, 'warehouse'), 'assets');
   await pressButton(page, 'Add');
   await pressButton(page, 'Bulk stock');
 

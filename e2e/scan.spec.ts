@@ -73,7 +73,7 @@ test('an unknown RFID tag is assigned to an asset', async ({ admin, openDevice }
 
 test('scan to find opens the asset from the list', async ({ admin, openDevice }) => {
   await createAssets(admin, 2);
-  const page = await openDevice(admin, 'assets/all');
+  const page = await openDevice(admin, 'assets');
   await pressButton(page, 'Scan to find');
 
   await showCodes(page, 'MH-0002');

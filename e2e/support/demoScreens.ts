@@ -21,7 +21,7 @@ export const STATIC_PATHS = {
   more: 'more',
   search: 'search',
   sync: 'pending',
-  assets: 'assets/all',
+  assets: 'assets',
   'asset-new': 'assets/edit',
   'batch-register': 'assets/batch',
   models: 'models',

@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { resolve } from 'node:path';
 
 import { recreateDatabase } from '../../dev/database';
@@ -7,18 +6,14 @@ import { startServer } from '../../dev/server';
 import { runCargo } from '../../scripts/command';
 import { DATABASE_URL, SERVER_PORT } from './environment';
 import { clearMail, storeMail } from './mail';
+import { buildWebEntry } from './webBuild';
 
 const PREVIEW_DIRECTORY = resolve('build/preview');
 
 /** Serves the browser preview, which has fake scanning hardware, from the real server. */
 export default async function startTestServer() {
   runCargo(['build', '--quiet']);
-  const buildArguments = ['--config', 'vite.config.mts', '--logLevel', 'error'];
-  execFileSync(
-    'npx',
-    ['vite', 'build', 'dev/web', '--outDir', PREVIEW_DIRECTORY, ...buildArguments],
-    { stdio: 'inherit' }
-  );
+  buildWebEntry('dev/web', PREVIEW_DIRECTORY);
   await recreateDatabase(DATABASE_URL);
   await clearMail();
   const mailServer = await startMailServer(storeMail);

@@ -53,6 +53,16 @@ export function createFormatter(locale: string, company: CompanyFormats): Format
     return names[date] ?? formatDate(date);
   }
 
+  function formatDateRange(startDate: string, endDate: string): string {
+    if (startDate === endDate) {
+      return formatDate(startDate);
+    }
+    // Hermes has no `formatRange`. In every supported language, the day is a date's first number.
+    return startDate.slice(0, 7) === endDate.slice(0, 7)
+      ? formatDate(endDate).replace(/\d+/, endDay => `${Number(startDate.slice(8))} – ${endDay}`)
+      : `${formatDate(startDate)} – ${formatDate(endDate)}`;
+  }
+
   function formatTime(instant: string): string {
     return getDateFormat(locale, { timeStyle: 'short', timeZone }).format(new Date(instant));
   }
@@ -70,10 +80,7 @@ export function createFormatter(locale: string, company: CompanyFormats): Format
       }).format(Number(amount)),
     formatDate,
     formatRelativeDate,
-    formatDateRange: (startDate, endDate) =>
-      startDate === endDate
-        ? formatDate(startDate)
-        : `${formatDate(startDate)} – ${formatDate(endDate)}`,
+    formatDateRange,
     formatTime,
     formatDateTime: instant => `${formatRelativeDate(toDate(instant))}, ${formatTime(instant)}`,
     toDate,

@@ -30,8 +30,7 @@ const PATHS: Record<RouteName, string | PathConfig<object>> = {
   Search: 'search',
   PendingOperations: 'pending',
 
-  // The web build has a directory named `assets`, so that path alone does not load the app.
-  Assets: { path: 'assets/all', alias: ['assets'] },
+  Assets: 'assets',
   Asset: { path: 'assets/:id', alias: ['a/:id'] },
   AssetForm: 'assets/edit',
   BatchRegister: 'assets/batch',

@@ -169,11 +169,14 @@ impl Plan {
         let is_superseded = asset.observed_at > Some(at);
         let has_effect = target != origin || cause.note.is_some();
         if has_effect {
+            let entry_type = get_history_type(origin.status, target.status, cause);
+            // A move names only its destination. The other types can name the event that was left.
+            let origin_event_id = origin.event_id.filter(|_| entry_type != "moved");
             self.history.push(HistoryEntry {
                 asset_id,
-                entry_type: get_history_type(origin.status, target.status, cause),
+                entry_type,
                 at,
-                event_id: target.event_id.or(origin.event_id),
+                event_id: target.event_id.or(origin_event_id),
                 is_superseded,
                 cause: cause.clone(),
             });

@@ -45,3 +45,10 @@ test('an edit lists old and new values under the names that users know', () => {
     'Shelf: A1 → B2',
   ]);
 });
+
+test.each([
+  ['Winter Gala', 'Moved to Winter Gala'],
+  [null, 'Moved to the warehouse'],
+])('the title of a move with event %p is %p', (event_name, expected) => {
+  expect(getHistoryTitle(t, createEntry({ type: 'moved', event_name }))).toBe(expected);
+});

@@ -16,6 +16,9 @@ export function getHistoryTitle(t: Translate, entry: HistoryEntry): string {
   if (type === 'returned' && event) {
     return t('history.returnedFrom', { event });
   }
+  if (type === 'moved') {
+    return event ? t('history.movedTo', { event }) : t('history.movedToWarehouse');
+  }
   const isTagRemoved = changes.some(
     ({ field, new_value }) => field !== 'rfid_tid' && new_value === null
   );
@@ -27,7 +30,7 @@ export function getHistoryTitle(t: Translate, entry: HistoryEntry): string {
 
 /** Returns the lines below an entry's title and time. */
 export function listHistoryDetails(t: Translate, entry: HistoryEntry): string[] {
-  const isEventInTitle = entry.type === 'dispatched' || entry.type === 'returned';
+  const isEventInTitle = ['dispatched', 'returned', 'moved'].includes(entry.type);
   const lines = [
     !isEventInTitle && entry.event_name,
     entry.note,
