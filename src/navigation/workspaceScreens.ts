@@ -5,6 +5,7 @@ import { ExportPage } from '@/company/pages/ExportPage';
 import { ImportPage } from '@/company/pages/import/ImportPage';
 import { PortalsPage } from '@/company/pages/portals/PortalsPage';
 import { UsersPage } from '@/company/pages/users/UsersPage';
+import { requirePermission } from '@/components/layout/requirePermission';
 import { EventCrewPage } from '@/events/pages/crew/EventCrewPage';
 import { FleetPage } from '@/events/pages/crew/FleetPage';
 import { StaffPage } from '@/events/pages/crew/StaffPage';
@@ -57,20 +58,20 @@ export const WORKSPACE_SCREENS: Screens = {
   Assets: AssetsPage,
   BatchRegister: BatchRegisterPage,
   Client: ClientPage,
-  ClientForm: ClientFormPage,
+  ClientForm: requirePermission('edit_sales', ClientFormPage),
   Clients: ClientsPage,
-  CompanySettings: CompanySettingsPage,
+  CompanySettings: requirePermission('administer', CompanySettingsPage),
   Event: EventPage,
   EventCrew: EventCrewPage,
   EventForm: EventFormPage,
   Events: EventsPage,
-  Export: ExportPage,
-  Finance: FinancePage,
-  FinanceEntry: FinanceEntryPage,
+  Export: requirePermission('read_finance', ExportPage),
+  Finance: requirePermission('read_finance', FinancePage),
+  FinanceEntry: requirePermission('read_finance', FinanceEntryPage),
   FindItem: FindItemPage,
   Fleet: FleetPage,
   Home: HomePage,
-  Import: ImportPage,
+  Import: requirePermission('administer', ImportPage),
   Labels: LabelsPage,
   Model: ModelPage,
   ModelForm: ModelFormPage,
@@ -82,14 +83,14 @@ export const WORKSPACE_SCREENS: Screens = {
   PickListScan: PickListScanPage,
   PrinterSettings: PrinterSettingsPage,
   ReaderSettings: ReaderSettingsPage,
-  Reports: ReportsPage,
+  Reports: requirePermission('read_finance', ReportsPage),
   Search: SearchPage,
   Staff: StaffPage,
-  Portals: PortalsPage,
+  Portals: requirePermission('administer', PortalsPage),
   Quote: QuotePage,
   Quotes: QuotesPage,
   StartInventory: StartInventoryPage,
   Scan: ScanPage,
-  Users: UsersPage,
+  Users: requirePermission('administer', UsersPage),
   WriteTags: WriteTagsPage,
 };

@@ -28,6 +28,8 @@ const light = {
   border: '#E5E7EB',
   'input-border': '#C5CCD6',
   track: '#E9EDF2',
+  /** The selected part of a `track`. */
+  thumb: '#FFFFFF',
   foreground: '#0F172A',
   muted: '#5B6A80',
   success: '#047857',
@@ -54,6 +56,7 @@ const dark: Palette = {
   border: '#223450',
   'input-border': '#3A4F70',
   track: '#1B2B44',
+  thumb: '#43597D',
   foreground: '#F1F5F9',
   muted: '#94A3B8',
   success: '#34D399',

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { AdminOnlyPage } from '@/company/components/AdminOnlyPage';
 import { useCompanySettings, useSaveCompanySettings } from '@/company/hooks/useCompanySettings';
 import { showToast } from '@/components/common/overlay.store';
 import { Section } from '@/components/common/Section';
@@ -21,7 +20,6 @@ import { useSaveForm } from '@/components/form/useSaveForm';
 import { formatDecimalInput } from '@/helpers/decimalInput';
 import { LIMITS } from '@/lib/api/generated/limits';
 import type { Schema } from '@/lib/api/types';
-import { usePermission } from '@/lib/workspace';
 import { useAppNavigation } from '@/navigation/routes';
 
 const PERCENT_FRACTION_DIGITS = 4;
@@ -44,9 +42,6 @@ const schema = z.object({
 export function CompanySettingsPage(): ReactElement {
   const { t } = useTranslation('company');
   const query = useCompanySettings();
-  if (!usePermission('administer')) {
-    return <AdminOnlyPage title={t('settings.title')} />;
-  }
   return (
     <RecordLoader title={t('settings.title')} query={query}>
       {settings => <SettingsForm settings={settings} />}

@@ -6,7 +6,6 @@ import { type RecordDataset, useCanExport } from '@/company/hooks/useExport';
 import { RowGroup } from '@/components/common/Card';
 import type { IconName } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
-import { EmptyState } from '@/components/common/States';
 import { Tile } from '@/components/common/Tile';
 import { ScrollPage } from '@/components/layout/Page';
 
@@ -26,25 +25,17 @@ export function ExportPage(): ReactElement {
   const datasets = DATASETS.filter(({ dataset }) => canExport(dataset));
   return (
     <ScrollPage title={t('export.title')} subtitle={t('export.subtitle')}>
-      {datasets.length === 0 ? (
-        <EmptyState
-          icon="lock-closed-outline"
-          title={t('forbidden.title')}
-          message={t('forbidden.message')}
-        />
-      ) : (
-        <RowGroup>
-          {datasets.map(({ dataset, icon }) => (
-            <Row
-              key={dataset}
-              title={t(`datasets.${dataset}.title`)}
-              subtitle={t(`datasets.${dataset}.description`)}
-              leading={<Tile icon={icon} />}
-              onPress={() => setOpenDataset(dataset)}
-            />
-          ))}
-        </RowGroup>
-      )}
+      <RowGroup>
+        {datasets.map(({ dataset, icon }) => (
+          <Row
+            key={dataset}
+            title={t(`datasets.${dataset}.title`)}
+            subtitle={t(`datasets.${dataset}.description`)}
+            leading={<Tile icon={icon} />}
+            onPress={() => setOpenDataset(dataset)}
+          />
+        ))}
+      </RowGroup>
       {openDataset && <ExportSheet dataset={openDataset} onClose={() => setOpenDataset(null)} />}
     </ScrollPage>
   );

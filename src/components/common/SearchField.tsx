@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { clsx } from 'clsx';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -27,14 +28,21 @@ export function SearchField({
   action,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <View className="min-h-[46px] flex-row items-center gap-2 rounded-xl border border-input-border bg-card pl-3">
+    <View
+      className={clsx(
+        'min-h-[46px] flex-row items-center gap-2 rounded-xl border bg-card pl-3',
+        isFocused ? 'border-accent' : 'border-input-border'
+      )}>
       <Icon name="search-outline" size={18} color="muted" />
       <TextInput
         role="searchbox"
         aria-label={placeholder}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         onSubmitEditing={event => onSubmit?.(event.nativeEvent.text)}
         placeholder={placeholder}
         placeholderTextColor={usePalette().muted}

@@ -39,7 +39,7 @@ export function SegmentedControl<Value extends string>(
             onPress={() => onChange(segment.value)}
             className="min-h-11 flex-1 p-[3px] active:opacity-70">
             <View
-              className={clsx('grow justify-center rounded-[9px] px-1', isSelected && 'bg-card')}>
+              className={clsx('grow justify-center rounded-[9px] px-1', isSelected && 'bg-thumb')}>
               <Text
                 variant="label"
                 color={isSelected ? 'foreground' : (segment.color ?? idleColor)}

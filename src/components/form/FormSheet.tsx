@@ -1,18 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
 
 import { confirmDiscard } from './discardGuard';
-import { SaveError } from './SaveError';
-import type { SaveState } from './useSaveForm';
+import { SaveFooter, type SaveFooterProps } from './SaveFooter';
 
-interface FormSheetProps {
+interface FormSheetProps extends SaveFooterProps {
   title: string;
-  form: SaveState;
-  submitLabel?: string;
   onClose: () => void;
   children: ReactNode;
 }
@@ -25,8 +19,6 @@ export function FormSheet({
   onClose,
   children,
 }: FormSheetProps): ReactElement {
-  const { t } = useTranslation();
-
   async function requestClose(): Promise<void> {
     if (!form.isDirty || (await confirmDiscard())) {
       onClose();
@@ -37,16 +29,7 @@ export function FormSheet({
     <Sheet
       title={title}
       onClose={requestClose}
-      footer={
-        <View className="flex-1 gap-3">
-          <SaveError form={form} />
-          <Button
-            label={submitLabel ?? t('actions.save')}
-            isBusy={form.isSaving}
-            onPress={form.submit}
-          />
-        </View>
-      }>
+      footer={<SaveFooter form={form} submitLabel={submitLabel} />}>
       {children}
     </Sheet>
   );

@@ -46,13 +46,13 @@ export function useSaveForm<Values extends FieldValues, Input, Result>(
   const { isDirty, isSubmitting, dirtyFields: _subscribed } = form.formState;
   const [baseRevision, setBaseRevision] = useState(revision);
   const [saveError, setSaveError] = useState<unknown>(null);
-  const [conflictRevision, setConflictRevision] = useState<number | null>(null);
+  const [supersededRevision, setSupersededRevision] = useState<number | null>(null);
   const [saved, setSaved] = useState<{ result: Result } | null>(null);
   const isSaveRunning = useRef(false);
 
-  // An untouched form follows the record. An edited one does so only after the user has been told
-  // of the conflict, and keeps the fields that they changed.
-  const canRebase = !isDirty || conflictRevision === baseRevision;
+  // An untouched form follows the record. An edited one does so only after its own save, or after
+  // the user has been told of a conflict, and keeps the fields that they changed.
+  const canRebase = !isDirty || supersededRevision === baseRevision;
   const rebase = useEffectEvent(() => {
     form.reset(initialValues, { keepDirtyValues: true });
     setBaseRevision(revision);
@@ -78,14 +78,21 @@ export function useSaveForm<Values extends FieldValues, Input, Result>(
       form.setError(name as Path<Values>, { message }, { shouldFocus: true });
     }
     setSaveError(fieldMessages.length === 0 ? error : null);
-    setConflictRevision(hasErrorCode(error, 'edit_conflict') ? baseRevision : null);
+    setSupersededRevision(hasErrorCode(error, 'edit_conflict') ? baseRevision : null);
   }
 
   async function saveInput(input: Input): Promise<void> {
     setSaveError(null);
+    const submittedValues = form.getValues();
     try {
       const result = await save(input, baseRevision);
-      form.reset(form.getValues());
+      // Input that arrived during the request stays unsaved. A new record's form closes instead,
+      // because saving it again would create a second record.
+      const hasNewInput =
+        options.revision !== undefined &&
+        JSON.stringify(form.getValues()) !== JSON.stringify(submittedValues);
+      form.reset(submittedValues, { keepValues: hasNewInput });
+      setSupersededRevision(hasNewInput ? baseRevision : null);
       setSaved({ result });
     } catch (error) {
       showError(error);

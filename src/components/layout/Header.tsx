@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionSheet, type MenuAction } from '@/components/common/ActionSheet';
@@ -16,6 +16,9 @@ import { useIsDesk } from '@/theme/useIsDesk';
 
 import { isDestination, isTab } from './destinations';
 import { useOpenDestination } from './useOpenDestination';
+
+/** Below this width in points, divided by the font scale, two buttons leave no room for a title. */
+const COMPACT_WIDTH = 360;
 
 export interface HeaderAction {
   icon: IconName;
@@ -53,6 +56,13 @@ export function Header(props: HeaderProps): ReactElement {
   const isDesk = useIsDesk();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = !isDesk && width / fontScale < COMPACT_WIDTH;
+  const availableActions = actions.filter(action => action !== false);
+  const overflowActions =
+    isCompact && menu.some(Boolean) ? availableActions.filter(action => !action.isPrimary) : [];
+  const buttonActions = availableActions.filter(action => !overflowActions.includes(action));
+  const phoneTitleVariant = isCompact ? 'section' : 'title';
   return (
     <PaletteScope
       palette={useHeaderPalette(isDesk)}
@@ -65,9 +75,9 @@ export function Header(props: HeaderProps): ReactElement {
             <Text
               role="heading"
               aria-level={1}
-              variant={isDesk ? 'figure' : 'title'}
+              variant={isDesk ? 'figure' : phoneTitleVariant}
               color="on-header"
-              numberOfLines={1}>
+              numberOfLines={isDesk ? 1 : 2}>
               {title}
             </Text>
             {subtitle ? (
@@ -77,9 +87,9 @@ export function Header(props: HeaderProps): ReactElement {
             ) : null}
           </View>
           {headerAside}
-          {actions.map(
-            action => action && <ActionButton key={action.label} action={action} isDesk={isDesk} />
-          )}
+          {buttonActions.map(action => (
+            <ActionButton key={action.label} action={action} isDesk={isDesk} />
+          ))}
           {menu.some(Boolean) && (
             <IconButton
               icon="ellipsis-horizontal"
@@ -92,7 +102,11 @@ export function Header(props: HeaderProps): ReactElement {
         {headerContent}
       </View>
       {isMenuOpen && (
-        <ActionSheet title={title} actions={menu} onClose={() => setIsMenuOpen(false)} />
+        <ActionSheet
+          title={title}
+          actions={[...overflowActions, ...menu]}
+          onClose={() => setIsMenuOpen(false)}
+        />
       )}
     </PaletteScope>
   );

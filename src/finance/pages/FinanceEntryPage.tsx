@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecordLoader } from '@/components/form/RecordLoader';
+import { ForbiddenPage } from '@/components/layout/requirePermission';
 import { useEntry } from '@/finance/hooks/useFinance';
 import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
@@ -15,7 +16,7 @@ export function FinanceEntryPage({ route }: ScreenProps<'FinanceEntry'>): ReactE
   const canEdit = usePermission('edit_finance');
   const query = useEntry(id);
   if (id === undefined) {
-    return <EntryForm eventId={eventId} />;
+    return canEdit ? <EntryForm eventId={eventId} /> : <ForbiddenPage />;
   }
   return (
     <RecordLoader title={t('entry')} query={query}>

@@ -1,16 +1,17 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useExportAction } from '@/company/hooks/useExportAction';
 import { Button } from '@/components/common/Button';
 import { Chip, ChipRow } from '@/components/common/Chips';
 import { SearchField } from '@/components/common/SearchField';
 import { EmptyState, NoMatchState } from '@/components/common/States';
 import { Page } from '@/components/layout/Page';
 import { QueryList } from '@/components/list/QueryList';
+import { useListFilter } from '@/components/list/useListFilter';
 import { EntryRow } from '@/finance/components/EntryRow';
 import { ENTRY_KINDS, type EntryState } from '@/finance/entries';
 import { type EntryFilter, useEntries, useFinanceSummary } from '@/finance/hooks/useFinance';
-import { useDebouncedValue } from '@/helpers/useDebouncedValue';
 import type { Schema } from '@/lib/api/types';
 import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
@@ -29,23 +30,16 @@ export function FinancePage({ navigation }: ScreenProps<'Finance'>): ReactElemen
   const { t } = useTranslation('finance');
   const canEdit = usePermission('edit_finance');
   const table = useEntryTable();
-  const [search, setSearch] = useState('');
-  const [state, setState] = useState<EntryState | undefined>('open');
-  const [kind, setKind] = useState<Schema<'FinanceEntryKind'>>();
-  const query = useEntries({
-    ...(state && STATE_FILTERS[state]),
-    kind,
-    search: useDebouncedValue(search),
-  });
+  const { exportAction, exportSheet } = useExportAction('finance');
+  const { search, setSearch, filter, setFilter, parameters, clearFilters } = useListFilter<{
+    state: EntryState;
+    kind: Schema<'FinanceEntryKind'>;
+  }>({ state: 'open' });
+  const { state, kind } = filter;
+  const query = useEntries({ ...(state && STATE_FILTERS[state]), kind, search: parameters.search });
   const summary = useFinanceSummary();
   const hasNoEntries = useEntries({ limit: 1 }).data?.length === 0;
   const openNewEntry = (): void => navigation.push('FinanceEntry');
-
-  function clearFilters(): void {
-    setSearch('');
-    setState(undefined);
-    setKind(undefined);
-  }
 
   const header = (
     <>
@@ -56,7 +50,7 @@ export function FinancePage({ navigation }: ScreenProps<'Finance'>): ReactElemen
             key={value}
             label={t(`state.${value}`)}
             isSelected={value === state}
-            onPress={() => setState(value === state ? undefined : value)}
+            onPress={() => setFilter({ kind, state: value === state ? undefined : value })}
           />
         ))}
         {ENTRY_KINDS.map(value => (
@@ -64,7 +58,7 @@ export function FinancePage({ navigation }: ScreenProps<'Finance'>): ReactElemen
             key={value}
             label={t(`kind.${value}`)}
             isSelected={value === kind}
-            onPress={() => setKind(value === kind ? undefined : value)}
+            onPress={() => setFilter({ state, kind: value === kind ? undefined : value })}
           />
         ))}
       </ChipRow>
@@ -81,6 +75,7 @@ export function FinancePage({ navigation }: ScreenProps<'Finance'>): ReactElemen
       actions={[
         canEdit && { icon: 'add', label: t('new'), isPrimary: true, onPress: openNewEntry },
       ]}
+      menu={[exportAction]}
       headerContent={
         !hasNoEntries && (
           <SearchField value={search} onChange={setSearch} placeholder={t('search')} />
@@ -93,6 +88,7 @@ export function FinancePage({ navigation }: ScreenProps<'Finance'>): ReactElemen
         table={table}
         empty={hasNoEntries ? emptyState : <NoMatchState search={search} onClear={clearFilters} />}
       />
+      {exportSheet}
     </Page>
   );
 }

@@ -7,7 +7,6 @@ import { askConfirmation } from '@/components/common/overlay.store';
 import { EmptyState } from '@/components/common/States';
 import { Page } from '@/components/layout/Page';
 import { QueryList } from '@/components/list/QueryList';
-import { AdminOnlyPage } from '@/company/components/AdminOnlyPage';
 import { PortalRow } from '@/company/components/PortalRow';
 import {
   type Portal,
@@ -18,7 +17,6 @@ import {
   useReplaceCredential,
   useRevokeCredential,
 } from '@/company/hooks/usePortals';
-import { usePermission } from '@/lib/workspace';
 
 import { CredentialSheet } from './ui/CredentialSheet';
 import { PortalFormSheet } from './ui/PortalFormSheet';
@@ -30,7 +28,6 @@ type OpenSheet =
 
 export function PortalsPage(): ReactElement {
   const { t } = useTranslation('portals');
-  const canEdit = usePermission('administer');
   const query = usePortals();
   const attachment = useAttachPortal();
   const replacement = useReplaceCredential();
@@ -83,9 +80,6 @@ export function PortalsPage(): ReactElement {
     ];
   }
 
-  if (!canEdit) {
-    return <AdminOnlyPage title={t('title')} />;
-  }
   return (
     <Page
       isNarrow

@@ -8,14 +8,12 @@ import {
   type Users,
   useUsers,
 } from '@/company/hooks/useUsers';
-import { AdminOnlyPage } from '@/company/components/AdminOnlyPage';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Section } from '@/components/common/Section';
 import { Page } from '@/components/layout/Page';
 import { CardList } from '@/components/list/CardList';
-import { usePermission } from '@/lib/workspace';
 
 import { InviteCodeSheet } from './ui/InviteCodeSheet';
 import { InviteRow } from './ui/InviteRow';
@@ -37,11 +35,6 @@ function buildListItems({ members, invites }: Users): ListItem[] {
 }
 
 export function UsersPage(): ReactElement {
-  const { t } = useTranslation('company');
-  return usePermission('administer') ? <UserList /> : <AdminOnlyPage title={t('users.title')} />;
-}
-
-function UserList(): ReactElement {
   const { t } = useTranslation('company');
   const query = useUsers();
   const [isInviting, setIsInviting] = useState(false);

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { Card } from '@/components/common/Card';
-import { askConfirmation, showToast } from '@/components/common/overlay.store';
+import { showToast } from '@/components/common/overlay.store';
+import { useDeleteAction } from '@/components/common/useDeleteAction';
 import { DateField } from '@/components/form/DateField';
 import { choiceSchema, decimalSchema, textSchema } from '@/components/form/fieldSchemas';
 import { FormPage } from '@/components/form/FormPage';
@@ -18,7 +19,7 @@ import { formatDecimalInput } from '@/helpers/decimalInput';
 import { useFormatter } from '@/i18n/useFormatter';
 import { LIMITS } from '@/lib/api/generated/limits';
 import type { Schema } from '@/lib/api/types';
-import { usePermission, useWorkspace } from '@/lib/workspace';
+import { useWorkspace } from '@/lib/workspace';
 import { useAppNavigation } from '@/navigation/routes';
 
 import { EventField } from './EventField';
@@ -40,12 +41,10 @@ interface EntryFormProps {
 }
 
 export function EntryForm({ entry, eventId }: EntryFormProps): ReactElement {
-  const { t } = useTranslation(['finance', 'common']);
+  const { t } = useTranslation('finance');
   const navigation = useAppNavigation();
   const { formatDate, formatMoney, getToday, locale } = useFormatter();
   const { company } = useWorkspace();
-  const canDelete = usePermission('administer');
-  const deleteEntry = useDeleteEntry();
   const form = useSaveForm({
     schema: schemaWithoutAmount.extend({ amount: decimalSchema(company.minor_unit_digits) }),
     initialValues: {
@@ -65,33 +64,13 @@ export function EntryForm({ entry, eventId }: EntryFormProps): ReactElement {
   });
   const { control } = form;
 
-  async function confirmDeletion({ id, amount }: Entry): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('deletion.title'),
-      message: t('deletion.message', { amount: formatMoney(amount) }),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      form.reset();
-      deleteEntry.mutate(id, {
-        onSuccess: () => {
-          showToast(t('deletion.done'));
-          navigation.goBack();
-        },
-      });
-    }
-  }
-
-  const deleteAction =
-    entry !== undefined &&
-    canDelete &&
-    ({
-      icon: 'trash-outline',
-      label: t('deletion.action'),
-      isDestructive: true,
-      onPress: () => confirmDeletion(entry),
-    } as const);
+  const deleteAction = useDeleteAction(useDeleteEntry(), {
+    record: entry && { id: entry.id, name: entry.description || t(`kind.${entry.kind}`) },
+    label: t('deletion.action'),
+    message: t('deletion.message', { amount: entry && formatMoney(entry.amount) }),
+    onConfirmed: () => form.reset(),
+    onDeleted: navigation.goBack,
+  });
   const segments = ENTRY_KINDS.map(value => ({ value, label: t(`kind.${value}`) }));
   return (
     <FormPage title={t(entry ? 'entry' : 'new')} menu={[deleteAction]} form={form}>

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { Card, RowGroup } from '@/components/common/Card';
 import { ContactButtons } from '@/components/common/ContactButtons';
-import { askConfirmation, showToast } from '@/components/common/overlay.store';
 import { Pill } from '@/components/common/Pill';
 import { QueryContent } from '@/components/common/QueryContent';
 import { ValueRow } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
+import { useDeleteAction } from '@/components/common/useDeleteAction';
 import { ScrollPage } from '@/components/layout/Page';
 import { ClientEventsSection } from '@/events/components/ClientEventsSection';
 import type { Schema } from '@/lib/api/types';
@@ -24,27 +24,12 @@ export function ClientPage({ route, navigation }: ScreenProps<'Client'>): ReactE
   const { id } = route.params;
   const { t } = useTranslation(['clients', 'common']);
   const query = useClient(id);
-  const deleteClient = useDeleteClient();
   const canEdit = usePermission('edit_sales');
-  const canDelete = usePermission('administer');
-
-  async function confirmDelete(): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('delete.title', { name: query.data?.name }),
-      message: t('delete.message'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      deleteClient.mutate(id, {
-        onSuccess: () => {
-          showToast(t('delete.done'));
-          navigation.goBack();
-        },
-      });
-    }
-  }
-
+  const deleteAction = useDeleteAction(useDeleteClient(), {
+    record: query.data,
+    message: t('delete.message'),
+    onDeleted: navigation.goBack,
+  });
   return (
     <ScrollPage
       title={query.data?.name ?? t('title')}
@@ -56,14 +41,7 @@ export function ClientPage({ route, navigation }: ScreenProps<'Client'>): ReactE
           onPress: () => navigation.navigate('ClientForm', { id }),
         },
       ]}
-      menu={[
-        canDelete && {
-          icon: 'trash-outline',
-          label: t('common:actions.delete'),
-          isDestructive: true,
-          onPress: confirmDelete,
-        },
-      ]}
+      menu={[deleteAction]}
       onRefresh={query.refetch}>
       <QueryContent query={query}>{client => <ClientDetails client={client} />}</QueryContent>
     </ScrollPage>

@@ -1,6 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useExportAction } from '@/company/hooks/useExportAction';
+import type { MenuAction } from '@/components/common/ActionSheet';
 import { Button } from '@/components/common/Button';
 import { Pill } from '@/components/common/Pill';
 import { SearchField } from '@/components/common/SearchField';
@@ -8,7 +10,7 @@ import { EmptyState, NoMatchState } from '@/components/common/States';
 import { Page } from '@/components/layout/Page';
 import { QueryList } from '@/components/list/QueryList';
 import type { Column } from '@/components/list/Table';
-import { useDebouncedValue } from '@/helpers/useDebouncedValue';
+import { isEmptyResult, useListFilter } from '@/components/list/useListFilter';
 import type { Schema } from '@/lib/api/types';
 import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
@@ -24,31 +26,25 @@ export function ClientsPage({ navigation }: ScreenProps<'Clients'>): ReactElemen
   const canEdit = usePermission('edit_sales');
   const canImport = usePermission('administer');
   const columns = useColumns();
-  const [search, setSearch] = useState('');
-  const [filter, setFilter] = useState<ClientFilter>({});
-  const debouncedSearch = useDebouncedValue(search);
-  const query = useClients({ ...filter, search: debouncedSearch });
-  const isFiltered =
-    Boolean(search || debouncedSearch) || Object.values(filter).some(value => value !== undefined);
-  const hasNoClients = !isFiltered && query.data?.length === 0 && !query.isPlaceholderData;
+  const { exportAction, exportSheet } = useExportAction('clients');
+  const { search, setSearch, filter, setFilter, parameters, isFiltered, clearFilters } =
+    useListFilter<ClientFilter>();
+  const query = useClients(parameters);
+  const hasNoClients = !isFiltered && isEmptyResult(query);
 
   const openClient = ({ id }: Client): void => navigation.navigate('Client', { id });
   const openForm = (): void => navigation.navigate('ClientForm');
 
-  function clearFilters(): void {
-    setSearch('');
-    setFilter({});
-  }
-
+  const importAction: MenuAction | false = canImport && {
+    icon: 'cloud-upload-outline',
+    label: t('common:actions.importSpreadsheet'),
+    onPress: () => navigation.navigate('Import', { kind: 'clients' }),
+  };
   const emptyState = (
     <EmptyState icon="people-outline" title={t('empty.title')} message={t('empty.message')}>
       {canEdit && <Button label={t('empty.create')} onPress={openForm} />}
-      {canImport && (
-        <Button
-          variant="link"
-          label={t('common:actions.importSpreadsheet')}
-          onPress={() => navigation.navigate('Import', { kind: 'clients' })}
-        />
+      {importAction && (
+        <Button variant="link" label={importAction.label} onPress={importAction.onPress} />
       )}
     </EmptyState>
   );
@@ -56,6 +52,7 @@ export function ClientsPage({ navigation }: ScreenProps<'Clients'>): ReactElemen
     <Page
       title={t('common:destinations.Clients')}
       actions={[canEdit && { icon: 'add', label: t('new'), isPrimary: true, onPress: openForm }]}
+      menu={[importAction, exportAction]}
       headerContent={
         !hasNoClients && (
           <SearchField value={search} onChange={setSearch} placeholder={t('searchPlaceholder')} />
@@ -68,6 +65,7 @@ export function ClientsPage({ navigation }: ScreenProps<'Clients'>): ReactElemen
         table={{ columns, onPressRow: openClient }}
         empty={hasNoClients ? emptyState : <NoMatchState search={search} onClear={clearFilters} />}
       />
+      {exportSheet}
     </Page>
   );
 }

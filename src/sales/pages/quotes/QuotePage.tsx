@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useCompanySettings } from '@/company/hooks/useCompanySettings';
 import { RecordLoader } from '@/components/form/RecordLoader';
+import { ForbiddenPage } from '@/components/layout/requirePermission';
 import { useFormatter } from '@/i18n/useFormatter';
+import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
 import { useQuote } from '@/sales/hooks/useQuotes';
 import { createQuoteValues, toQuoteValues } from '@/sales/quotes/quoteForm';
@@ -12,7 +14,11 @@ import { QuoteEditor } from './ui/QuoteEditor';
 
 export function QuotePage({ route }: ScreenProps<'Quote'>): ReactElement {
   const { id, clientId = '' } = route.params ?? {};
-  return id ? <SavedQuote key={id} id={id} /> : <NewQuote clientId={clientId} />;
+  const canEdit = usePermission('edit_sales');
+  if (id) {
+    return <SavedQuote key={id} id={id} />;
+  }
+  return canEdit ? <NewQuote clientId={clientId} /> : <ForbiddenPage />;
 }
 
 function SavedQuote({ id }: { id: string }): ReactElement {

@@ -1,6 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useExportAction } from '@/company/hooks/useExportAction';
 import { Button } from '@/components/common/Button';
 import { Chip, ChipRow } from '@/components/common/Chips';
 import { SearchField } from '@/components/common/SearchField';
@@ -8,8 +9,8 @@ import { EmptyState, NoMatchState } from '@/components/common/States';
 import { Page } from '@/components/layout/Page';
 import { QueryList } from '@/components/list/QueryList';
 import type { Column } from '@/components/list/Table';
+import { isEmptyResult, useListFilter } from '@/components/list/useListFilter';
 import { joinDetails } from '@/helpers/text';
-import { useDebouncedValue } from '@/helpers/useDebouncedValue';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
 import { usePermission } from '@/lib/workspace';
@@ -24,27 +25,21 @@ export function QuotesPage({ navigation }: ScreenProps<'Quotes'>): ReactElement 
   const { t } = useTranslation('quotes');
   const canEdit = usePermission('edit_sales');
   const columns = useColumns();
-  const [search, setSearch] = useState('');
-  const [status, setStatus] = useState<Schema<'QuoteStatus'>>();
-  const debouncedSearch = useDebouncedValue(search);
-  const query = useQuotes({ status, search: debouncedSearch });
-  const isFiltered = Boolean(search || debouncedSearch || status);
-  const hasNoQuotes = !isFiltered && query.data?.length === 0 && !query.isPlaceholderData;
+  const { exportAction, exportSheet } = useExportAction('quotes');
+  const { search, setSearch, filter, setFilter, parameters, isFiltered, clearFilters } =
+    useListFilter<{ status: Schema<'QuoteStatus'> }>();
+  const query = useQuotes(parameters);
+  const hasNoQuotes = !isFiltered && isEmptyResult(query);
   const openNewQuote = (): void => navigation.push('Quote');
-
-  function clearFilters(): void {
-    setSearch('');
-    setStatus(undefined);
-  }
 
   const chips = (
     <ChipRow>
-      {STATUS_FILTERS.map(filter => (
+      {STATUS_FILTERS.map(status => (
         <Chip
-          key={filter ?? 'all'}
-          label={filter ? t(`status.${filter}`) : t('all')}
-          isSelected={filter === status}
-          onPress={() => setStatus(filter)}
+          key={status ?? 'all'}
+          label={status ? t(`status.${status}`) : t('all')}
+          isSelected={status === filter.status}
+          onPress={() => setFilter({ status })}
         />
       ))}
     </ChipRow>
@@ -60,6 +55,7 @@ export function QuotesPage({ navigation }: ScreenProps<'Quotes'>): ReactElement 
       actions={[
         canEdit && { icon: 'add', label: t('new'), isPrimary: true, onPress: openNewQuote },
       ]}
+      menu={[exportAction]}
       headerContent={
         !hasNoQuotes && (
           <SearchField value={search} onChange={setSearch} placeholder={t('search')} />
@@ -72,6 +68,7 @@ export function QuotesPage({ navigation }: ScreenProps<'Quotes'>): ReactElement 
         table={{ columns, onPressRow: ({ id }) => navigation.push('Quote', { id }) }}
         empty={hasNoQuotes ? emptyState : <NoMatchState search={search} onClear={clearFilters} />}
       />
+      {exportSheet}
     </Page>
   );
 }

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/components/common/QueryContent';
+import { useDeleteAction } from '@/components/common/useDeleteAction';
 import { ScrollPage } from '@/components/layout/Page';
 import { AddToPickListSheet } from '@/events/components/AddToPickListSheet';
 import { joinDetails } from '@/helpers/text';
@@ -12,7 +13,6 @@ import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
 import { MoveSheet } from '@/warehouse/components/MoveSheet';
 import { useDeleteAsset } from '@/warehouse/hooks/useAssets';
-import { useDeleteAction } from '@/warehouse/hooks/useDeleteAction';
 import { useFolderPath } from '@/warehouse/hooks/useFolderPath';
 import { useLiveAsset } from '@/warehouse/hooks/useLiveAsset';
 

@@ -9,6 +9,7 @@ import { Row, ValueRow } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
 import { Tile } from '@/components/common/Tile';
+import { useDeleteAction } from '@/components/common/useDeleteAction';
 import { ScrollPage } from '@/components/layout/Page';
 import { Photo } from '@/components/photos/Photo';
 import { useFormatter } from '@/i18n/useFormatter';
@@ -17,7 +18,6 @@ import { usePermission } from '@/lib/workspace';
 import { type ScreenProps, useAppNavigation } from '@/navigation/routes';
 import { ModelAvailabilityChart } from '@/sales/components/ModelAvailabilityChart';
 import { ASSET_STATUSES, STATUS_STYLES } from '@/warehouse/helpers/assetSummary';
-import { useDeleteAction } from '@/warehouse/hooks/useDeleteAction';
 import { useDeleteModel, useModel } from '@/warehouse/hooks/useModels';
 
 type Model = Schema<'Model'>;

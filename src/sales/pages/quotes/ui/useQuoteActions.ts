@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '@/components/common/ActionSheet';
 import type { ButtonProps } from '@/components/common/Button';
 import { askConfirmation, showToast } from '@/components/common/overlay.store';
+import { useDeleteAction } from '@/components/common/useDeleteAction';
 import type { HeaderAction } from '@/components/layout/Header';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
@@ -41,16 +42,20 @@ export function useQuoteActions(
   quote: Schema<'Quote'> | undefined,
   isDirty: boolean
 ): QuoteActions {
-  const { t } = useTranslation(['quotes', 'common']);
+  const { t } = useTranslation('quotes');
   const navigation = useAppNavigation();
   const formatter = useFormatter();
   const canEdit = usePermission('edit_sales');
-  const canDelete = usePermission('administer');
   const shareDocument = useShareDocument();
   const statusChange = useSetQuoteStatus();
   const approval = useApproveQuote();
   const duplication = useDuplicateQuote();
-  const deletion = useDeleteQuote();
+  const deleteAction = useDeleteAction(useDeleteQuote(), {
+    record: quote && { id: quote.id, name: formatQuoteTitle(quote.number) },
+    label: t('actions.delete'),
+    message: t('deletion.message'),
+    onDeleted: navigation.goBack,
+  });
   if (quote === undefined) {
     return { headerActions: [], menu: [], footerButtons: [] };
   }
@@ -78,18 +83,6 @@ export function useQuoteActions(
     });
     if (isConfirmed) {
       approval.mutate(id, { onSuccess: event => navigation.push('Event', { id: event.id }) });
-    }
-  };
-
-  const confirmDeletion = async (): Promise<void> => {
-    const isConfirmed = await askConfirmation({
-      title: t('deletion.title', { title: formatQuoteTitle(quote.number) }),
-      message: t('deletion.message'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      deletion.mutate(id, { onSuccess: () => navigation.goBack() });
     }
   };
 
@@ -131,13 +124,8 @@ export function useQuoteActions(
             onPress: requireSaved(() => setStatus(status)),
           }
       ),
-      canDelete &&
-        eventId === null && {
-          icon: 'trash-outline',
-          label: t('actions.delete'),
-          isDestructive: true,
-          onPress: requireSaved(confirmDeletion),
-        },
+      eventId === null &&
+        deleteAction && { ...deleteAction, onPress: requireSaved(deleteAction.onPress) },
     ],
     footerButtons: listFooterButtons(),
   };

@@ -2,12 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type MenuAction } from '@/components/common/ActionSheet';
+import { useDeleteAction } from '@/components/common/useDeleteAction';
 import type { HeaderProps } from '@/components/layout/Header';
 import { usePermission } from '@/lib/workspace';
 import { useAppNavigation } from '@/navigation/routes';
 import { useIsDesk } from '@/theme/useIsDesk';
 import type { Folder } from '@/warehouse/helpers/folderTree';
-import { useDeleteAction } from '@/warehouse/hooks/useDeleteAction';
 import { useDeleteFolder } from '@/warehouse/hooks/useFolders';
 
 import { FolderFormSheet } from './FolderFormSheet';

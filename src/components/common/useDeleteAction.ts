@@ -1,9 +1,10 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import type { MenuAction } from '@/components/common/ActionSheet';
-import { askConfirmation, showToast } from '@/components/common/overlay.store';
 import { usePermission } from '@/lib/workspace';
+
+import type { MenuAction } from './ActionSheet';
+import { askConfirmation, showToast } from './overlay.store';
 
 interface DeleteOptions {
   record: { id: string; name: string } | undefined;
@@ -11,34 +12,36 @@ interface DeleteOptions {
   label?: string;
   /** What deleting does. */
   message: string;
+  /** A form drops its edits here, so that leaving it asks no second question. */
+  onConfirmed?: () => void;
   onDeleted: () => void;
 }
 
 /** Returns the menu entry that deletes `record` after a confirmation, if the user may. */
 export function useDeleteAction(
   mutation: UseMutationResult<void, Error, string>,
-  { record, label, message, onDeleted }: DeleteOptions
+  { record, label, message, onConfirmed, onDeleted }: DeleteOptions
 ): MenuAction | false {
-  const { t } = useTranslation(['assets', 'common']);
+  const { t } = useTranslation();
   const canDelete = usePermission('administer');
   if (!canDelete || record === undefined) {
     return false;
   }
   const { id, name } = record;
-  const confirmLabel = t('common:actions.delete');
+  const confirmLabel = t('actions.delete');
 
   async function confirmDelete(): Promise<void> {
-    if (
-      await askConfirmation({
-        title: t('delete.title', { name }),
-        message,
-        confirmLabel,
-        isDestructive: true,
-      })
-    ) {
+    const isConfirmed = await askConfirmation({
+      title: t('deletion.title', { name }),
+      message,
+      confirmLabel,
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      onConfirmed?.();
       mutation.mutate(id, {
         onSuccess: () => {
-          showToast(t('delete.done', { name }));
+          showToast(t('deletion.done', { name }));
           onDeleted();
         },
       });
