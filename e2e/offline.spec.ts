@@ -83,7 +83,8 @@ test('a second user on the same phone neither sends nor loses the queue of the f
   await scanLabels(page, assets.slice(0, 3));
   await expectProgress(page, 3, 5);
   async function switchUser(user) {
-    await page.goto('more');
+    await pressButton(page, 'Back');
+    await page.getByRole('tab', { name: 'More', exact: true }).click();
     await pressButton(page, 'Sign out');
     await pressButton(page, 'Sign out');
     await expect(page.locator('input[autocomplete=email]')).toBeVisible();
