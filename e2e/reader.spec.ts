@@ -91,9 +91,7 @@ test('a dropped reader is tried 3 times and then by hand, while the check stays 
   await expect(getVisibleText(page, 'Reconnecting… try 3 of 3')).toBeVisible();
   await expect(getVisibleText(page, 'Can’t reach the reader')).toBeVisible();
   await page.evaluate(() => window.gearcallDev.reader.setReachable(true));
-  await pressButton(page, 'Can’t reach the reader');
   await pressButton(page, 'Retry');
-  await pressButton(page, 'Back');
   await expect(getVisibleText(page, 'Reader connected')).toBeVisible();
   await placeTags(page, [{ epc: epcs[0] }]);
   await setTriggerPressed(page, true);

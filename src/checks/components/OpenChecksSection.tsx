@@ -1,3 +1,4 @@
+import { CHECK_ICONS } from './CheckRow';
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,6 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import type { IconName } from '@/components/common/Icon';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
@@ -17,7 +17,6 @@ import { usePermission } from '@/lib/workspace';
 import { useAppNavigation } from '@/navigation/routes';
 import type { CheckState } from '@/sync/engine/checks/checkState';
 import type { CheckHeader } from '@/sync/engine/checks/provisionalCheck';
-import type { CheckKind } from '@/sync/engine/model';
 import { useOpenChecks } from '@/sync/hooks/useChecks';
 import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
 
@@ -25,12 +24,6 @@ import { getRequiredPermission } from '../helpers/getRequiredPermission';
 
 /** Joining and leaving send no socket message, so the participants are fetched again. */
 const REFRESH_INTERVAL_MS = 30_000;
-
-const ICONS: Record<CheckKind, IconName> = {
-  dispatch: 'arrow-up-circle-outline',
-  return: 'arrow-down-circle-outline',
-  inventory: 'clipboard-outline',
-};
 
 /** Home's list of open checks. It renders nothing when there is none. */
 export function OpenChecksSection(): ReactElement | null {
@@ -84,7 +77,7 @@ function OpenCheckCard({
           t(`kinds.${header.kind}`),
           scanningCount > 0 && t('home.scanning', { total: scanningCount })
         )}
-        leading={<Tile icon={ICONS[header.kind]} />}
+        leading={<Tile icon={CHECK_ICONS[header.kind]} />}
         action={
           <Button
             size="small"

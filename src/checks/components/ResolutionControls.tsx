@@ -1,18 +1,12 @@
-import { type ReactElement, useState } from 'react';
+import { AssetPickerSheet } from '@/warehouse/components/AssetPickerSheet';
+import { AssignTagSheet } from '@/warehouse/components/AssignTagSheet';
+import { toAssignableTag } from '@/warehouse/hooks/useAssignTag';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
-import { Row } from '@/components/common/Row';
-import { PickerSheet } from '@/components/list/PickerSheet';
-import { PhotoTile } from '@/components/photos/Photo';
-import { joinDetails } from '@/helpers/text';
-import { useAssetSearch } from '@/sync/hooks/useAssetIndex';
 
-import { describeTag } from '../helpers/scanReasons';
 import type { ScanResolver, UncountedScan } from '../hooks/useScanResolver';
-
-const MAX_SEARCH_RESULTS = 100;
 
 interface ResolutionButtonProps {
   resolver: ScanResolver;
@@ -42,28 +36,17 @@ export function ResolutionButton(props: ResolutionButtonProps): ReactElement | n
   );
 }
 
-/** Asks which asset carries the unknown tag `scan`. */
-export function AssignTagSheet(props: Omit<ResolutionButtonProps, 'itemName'>): ReactElement {
-  const { resolver, scan } = props;
-  const { t } = useTranslation('checkReports');
-  const [search, setSearch] = useState('');
-  const matches = useAssetSearch({ text: search, limit: MAX_SEARCH_RESULTS });
-  return (
-    <PickerSheet
-      title={joinDetails(t('assign.title'), describeTag(scan.tag_value, t))}
-      search={search}
-      onSearchChange={setSearch}
-      query={{ data: matches, error: null, refetch: () => undefined }}
-      renderRow={asset => (
-        <Row
-          title={asset.name}
-          subtitle={asset.code}
-          leading={<PhotoTile photoUrl={asset.photo_url} icon="cube-outline" />}
-          onPress={() => resolver.assign(asset)}
-        />
-      )}
-      empty={<Notice tone="neutral" message={t('assign.noAssets')} />}
-      onClose={resolver.cancelAssignment}
-    />
+/** Asks which asset carries the unknown tag that `resolver` is assigning, if any. */
+export function AssignmentSheet({ resolver }: { resolver: ScanResolver }): ReactElement | null {
+  const { assigningScan: scan, closeAssignment } = resolver;
+  if (scan === null) {
+    return null;
+  }
+  const tag = toAssignableTag(scan.source, scan.tag_value);
+  const assign = ({ id }: { id: string }): void => resolver.assign(scan, id);
+  return tag ? (
+    <AssignTagSheet tag={tag} onAssigned={assign} onClose={closeAssignment} />
+  ) : (
+    <AssetPickerSheet onSelect={assign} onClose={closeAssignment} />
   );
 }

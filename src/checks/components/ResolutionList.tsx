@@ -19,7 +19,7 @@ import { useSyncEngine, useSyncStatus } from '@/sync/hooks/useSyncEngine';
 
 import { describeReason, describeTag, getReasonStyle } from '../helpers/scanReasons';
 import { type Resolution, type UncountedScan, useScanResolver } from '../hooks/useScanResolver';
-import { AssignTagSheet, ResolutionButton } from './ResolutionControls';
+import { AssignmentSheet, ResolutionButton } from './ResolutionControls';
 
 const RESOLUTION_ICONS: Record<Resolution, IconName> = {
   swap: 'swap-horizontal',
@@ -153,9 +153,7 @@ export function ResolutionList({ checkId, entries, onUndo }: ResolutionListProps
         onRefresh={resolver.refresh}
       />
       {selected && renderActions(selected)}
-      {resolver.assigningScan && (
-        <AssignTagSheet resolver={resolver} scan={resolver.assigningScan} />
-      )}
+      <AssignmentSheet resolver={resolver} />
     </>
   );
 }

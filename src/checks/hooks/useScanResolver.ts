@@ -2,12 +2,10 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { askConfirmation, showToast } from '@/components/common/overlay.store';
+import { showToast } from '@/components/common/overlay.store';
 import type { Schema } from '@/lib/api/types';
 import { useApi } from '@/lib/workspace';
-import type { IndexedAsset } from '@/sync/engine/model';
 import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
-import { setNfcTag, setRfidTag } from '@/warehouse/api/assets.api';
 
 import { listUncountedScans, resolveScans } from '../api/checks.api';
 
@@ -18,7 +16,7 @@ interface ResolutionRequest {
   scans: UncountedScan[];
   resolution: Resolution;
   /** For `assign`. */
-  asset?: IndexedAsset;
+  assetId?: string;
 }
 
 export interface ScanResolver {
@@ -29,8 +27,9 @@ export interface ScanResolver {
   resolve(scans: UncountedScan[], resolution: Resolution): void;
   isResolving(scan: UncountedScan): boolean;
   assigningScan: UncountedScan | null;
-  assign(asset: IndexedAsset): void;
-  cancelAssignment(): void;
+  /** Counts the unknown tag `scan` as a read of the asset. */
+  assign(scan: UncountedScan, assetId: string): void;
+  closeAssignment(): void;
 }
 
 export function useScanResolver(checkId: string, isEnabled = true): ScanResolver {
@@ -45,49 +44,18 @@ export function useScanResolver(checkId: string, isEnabled = true): ScanResolver
     meta: { topics: ['scan.added', 'asset.updated', 'pick_list.updated'], isTransient: true },
   });
 
-  async function linkTag({ source, tag_value }: UncountedScan, assetId: string): Promise<void> {
-    // A label link is an address, not a chip's id, so it cannot be stored as a tag.
-    if (source === 'rfid') {
-      await setRfidTag(api, assetId, { rfid_epc: tag_value });
-    } else if (source === 'nfc' && !tag_value.includes('/')) {
-      await setNfcTag(api, assetId, { nfc_uid: tag_value });
-    }
-  }
-
   const mutation = useMutation({
-    async mutationFn({ scans, resolution, asset }: ResolutionRequest) {
-      if (asset && scans[0]) {
-        await linkTag(scans[0], asset.id);
-      }
-      const items = scans.map(({ item_id }) => ({ item_id, resolution, asset_id: asset?.id }));
+    async mutationFn({ scans, resolution, assetId }: ResolutionRequest) {
+      const items = scans.map(({ item_id }) => ({ item_id, resolution, asset_id: assetId }));
       const result = await resolveScans(api, checkId, items);
       await engine.synchronize();
       return result;
     },
     onSuccess({ resolved_item_ids }, { resolution }) {
-      setAssigningScan(null);
       showToast(t(`resolutions.${resolution}.done`, { count: resolved_item_ids.length }));
     },
     onError: () => query.refetch(),
   });
-
-  async function assign(asset: IndexedAsset): Promise<void> {
-    if (assigningScan === null || mutation.isPending) {
-      return;
-    }
-    const { source } = assigningScan;
-    const hasTag = (source === 'rfid' && asset.rfid_epc) || (source === 'nfc' && asset.nfc_uid);
-    const isConfirmed =
-      !hasTag ||
-      (await askConfirmation({
-        title: t('assign.replaceTitle', { code: asset.code }),
-        message: t('assign.replaceMessage'),
-        confirmLabel: t('assign.replace'),
-      }));
-    if (isConfirmed) {
-      mutation.mutate({ scans: [assigningScan], resolution: 'assign', asset });
-    }
-  }
 
   const resolvingIds = new Set(
     mutation.isPending ? mutation.variables.scans.map(scan => scan.item_id) : []
@@ -104,7 +72,7 @@ export function useScanResolver(checkId: string, isEnabled = true): ScanResolver
     },
     isResolving: scan => resolvingIds.has(scan.item_id),
     assigningScan,
-    assign,
-    cancelAssignment: () => setAssigningScan(null),
+    assign: (scan, assetId) => mutation.mutate({ scans: [scan], resolution: 'assign', assetId }),
+    closeAssignment: () => setAssigningScan(null),
   };
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { announceAddition } from '@/events/helpers/announcements';
 import { useAddPickItems } from '@/events/hooks/usePickList';
 
-import { EventListSheet } from './EventPickerSheet';
+import { EventPickerSheet } from './EventPickerSheet';
 import { PickRejectionSheet } from './PickRejectionSheet';
 
 interface AddToPickListSheetProps {
@@ -49,7 +49,8 @@ export function AddToPickListSheet({
     return <PickRejectionSheet addition={addItems.data} onClose={finish} />;
   }
   return (
-    <EventListSheet
+    <EventPickerSheet
+      staysOpen
       title={t('pickList.addTo', { count: assetIds.length })}
       onSelect={addToEvent}
       onClose={onClose}

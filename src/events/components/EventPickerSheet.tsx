@@ -13,26 +13,15 @@ interface EventPickerSheetProps {
   title?: string;
   /** Defaults to the events that are neither closed nor cancelled. */
   filter?: EventFilter;
+  /** Leaves closing to the caller, for a choice that can still fail. */
+  staysOpen?: boolean;
   onSelect: (event: Schema<'Event'>) => void;
   onClose: () => void;
 }
 
-/** Picks an event and closes. */
-export function EventPickerSheet({ onSelect, ...props }: EventPickerSheetProps): ReactElement {
-  return (
-    <EventListSheet
-      {...props}
-      onSelect={event => {
-        props.onClose();
-        onSelect(event);
-      }}
-    />
-  );
-}
-
-/** Like `EventPickerSheet`, but it stays open after `onSelect`. */
-export function EventListSheet({
+export function EventPickerSheet({
   title,
+  staysOpen,
   filter = { open: true },
   onSelect,
   onClose,
@@ -40,13 +29,20 @@ export function EventListSheet({
   const { t } = useTranslation('events');
   const [search, setSearch] = useState('');
   const query = useEvents({ ...filter, search: useDebouncedValue(search) });
+  function selectEvent(event: Schema<'Event'>): void {
+    if (!staysOpen) {
+      onClose();
+    }
+    onSelect(event);
+  }
+
   return (
     <PickerSheet
       title={title ?? t('picker.title')}
       search={search}
       onSearchChange={setSearch}
       query={query}
-      renderRow={event => <EventRow event={event} onPress={() => onSelect(event)} />}
+      renderRow={event => <EventRow event={event} onPress={() => selectEvent(event)} />}
       empty={
         <EmptyState
           icon="calendar-outline"

@@ -30,7 +30,7 @@ export function EventsSection({
   emptyMessage,
   isToday,
 }: EventsSectionProps): ReactElement {
-  const { t } = useTranslation('events');
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
     <Section title={title} action={action}>
@@ -56,7 +56,7 @@ export function EventsSection({
               <Button
                 variant="link"
                 size="small"
-                label={t('showMore')}
+                label={t('actions.showMore')}
                 isBusy={query.isFetchingNextPage}
                 onPress={() => query.fetchNextPage?.()}
               />

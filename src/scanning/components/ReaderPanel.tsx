@@ -10,6 +10,7 @@ import { describeReaderState } from './ReaderStatusLine';
 
 export function ReaderPanel({ fallback }: { fallback: LabeledAction }): ReactElement {
   const { t } = useTranslation('scanning');
+  const { t: translateCommon } = useTranslation();
   const navigation = useAppNavigation();
   const supervisor = useReaderSupervisor();
   const state = useReaderState();
@@ -20,8 +21,12 @@ export function ReaderPanel({ fallback }: { fallback: LabeledAction }): ReactEle
         title={describeReaderState(state, t)}
         message={t('reader.pairHint')}
         actions={[
+          state.status === 'failed' && {
+            label: translateCommon('actions.retry'),
+            onPress: () => supervisor.retry(),
+          },
           { label: t('reader.settings'), onPress: () => navigation.navigate('ReaderSettings') },
-          fallback,
+          state.status !== 'failed' && fallback,
         ]}
       />
     );

@@ -1,7 +1,8 @@
+import { Button } from '@/components/common/Button';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
@@ -11,7 +12,7 @@ import { RECONNECT_ATTEMPT_COUNT } from '@/lib/rfid/readerSupervisor';
 import { useAppNavigation } from '@/navigation/routes';
 import type { ColorName } from '@/theme/palette';
 
-import { useReaderState } from '../hooks/useReader';
+import { useReaderState, useReaderSupervisor } from '../hooks/useReader';
 
 const APPEARANCES: Record<ReaderState['status'], { icon: IconName; color: ColorName }> = {
   disconnected: { icon: 'bluetooth-outline', color: 'muted' },
@@ -27,32 +28,45 @@ export function describeReaderState(state: ReaderState, t: TFunction<'scanning'>
     : t(`reader.${state.status}`);
 }
 
-/** Opens Reader settings, which explains a failure. */
+/** Opens Reader settings, which explains a failure, and offers Retry after one. */
 export function ReaderStatusLine(): ReactElement {
   const { t } = useTranslation('scanning');
+  const { t: translateCommon } = useTranslation();
+  const supervisor = useReaderSupervisor();
   const navigation = useAppNavigation();
   const state = useReaderState();
   const { icon, color } = APPEARANCES[state.status];
   return (
-    <Pressable
-      role="button"
-      onPress={() => navigation.navigate('ReaderSettings')}
-      className="min-h-11 flex-1 flex-row items-center gap-2 active:opacity-70">
-      <Icon name={icon} size={16} color={color} />
-      <Text
-        variant="label"
-        color={state.status === 'connected' ? 'foreground' : color}
-        className="flex-1">
-        {describeReaderState(state, t)}
-      </Text>
-      {state.status === 'connected' && (
-        <Text variant="detail" color="muted">
-          {joinDetails(
-            t('reader.power', { powerDbm: state.powerDbm }),
-            state.batteryPercent !== null && t('reader.battery', { percent: state.batteryPercent })
-          )}
+    <View className="flex-1 flex-row items-center gap-3">
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate('ReaderSettings')}
+        className="min-h-11 flex-1 flex-row items-center gap-2 active:opacity-70">
+        <Icon name={icon} size={16} color={color} />
+        <Text
+          variant="label"
+          color={state.status === 'connected' ? 'foreground' : color}
+          className="flex-1">
+          {describeReaderState(state, t)}
         </Text>
+        {state.status === 'connected' && (
+          <Text variant="detail" color="muted">
+            {joinDetails(
+              t('reader.power', { powerDbm: state.powerDbm }),
+              state.batteryPercent !== null &&
+                t('reader.battery', { percent: state.batteryPercent })
+            )}
+          </Text>
+        )}
+      </Pressable>
+      {state.status === 'failed' && (
+        <Button
+          variant="link"
+          size="small"
+          label={translateCommon('actions.retry')}
+          onPress={() => supervisor.retry()}
+        />
       )}
-    </Pressable>
+    </View>
   );
 }

@@ -65,18 +65,6 @@ export async function createBatch(
   return (await api.create('/assets/batch', { body })).items;
 }
 
-export function setRfidTag(
-  api: ApiClient,
-  id: string,
-  body: Schema<'RfidTagInput'>
-): Promise<Asset> {
-  return api.put('/assets/{id}/rfid-tag', { path: { id }, body });
-}
-
-export function setNfcTag(api: ApiClient, id: string, body: Schema<'NfcTagInput'>): Promise<Asset> {
-  return api.put('/assets/{id}/nfc-tag', { path: { id }, body });
-}
-
 export async function packAssets(
   api: ApiClient,
   caseId: string,

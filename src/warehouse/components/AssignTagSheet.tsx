@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/common/overlay.store';
 import type { AssetSummary } from '@/warehouse/helpers/assetSummary';
 import { type AssignableTag, useAssignTag } from '@/warehouse/hooks/useAssignTag';
 
@@ -9,7 +8,7 @@ import { AssetPickerSheet } from './AssetPickerSheet';
 
 interface AssignTagSheetProps {
   tag: AssignableTag;
-  onAssigned?: (asset: AssetSummary) => void;
+  onAssigned: (asset: AssetSummary) => void;
   onClose: () => void;
 }
 
@@ -26,8 +25,8 @@ export function AssignTagSheet({ tag, onAssigned, onClose }: AssignTagSheetProps
       onSuccess: isAssigned => {
         if (isAssigned) {
           onClose();
-          showToast(t('assign.done', { code: asset.code }));
-          onAssigned?.(asset);
+
+          onAssigned(asset);
         }
       },
     });

@@ -12,7 +12,7 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
 import { useSaveForm } from '@/components/form/useSaveForm';
 import { OptionSheet } from '@/components/list/OptionSheet';
-import { EventListSheet } from '@/events/components/EventPickerSheet';
+import { EventPickerSheet } from '@/events/components/EventPickerSheet';
 import { LIMITS } from '@/lib/api/generated/limits';
 import { usePermission } from '@/lib/workspace';
 import { isUsable } from '@/sync/engine/assetIndex';
@@ -117,7 +117,7 @@ interface EventStepProps {
 function EventStep({ title, onSelect, onClose }: EventStepProps): ReactElement {
   const storedEvents = useCurrentEvents();
   if (useSyncStatus().isOnline || storedEvents.length === 0) {
-    return <EventListSheet title={title} onSelect={onSelect} onClose={onClose} />;
+    return <EventPickerSheet staysOpen title={title} onSelect={onSelect} onClose={onClose} />;
   }
   return (
     <OptionSheet

@@ -30,7 +30,7 @@ export function useAssetView(source: AssetSummary): AssetView {
     const { status_note: note, status_observed_at: observedAt, shelf_location: shelf } = asset;
     switch (asset.status) {
       case 'warehouse':
-        return parentCase?.name ?? (shelf && t('row.shelf', { shelf }));
+        return parentCase?.name ?? shelf;
       case 'event':
         return event?.name ?? asset.current_event_name;
       case 'maintenance':

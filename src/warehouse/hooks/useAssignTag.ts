@@ -1,32 +1,39 @@
+import type { ScanSource } from '@/sync/engine/model';
+import type { TagMethod } from '@/warehouse/tagging/model';
+import { saveTagAssignment } from '@/warehouse/api/tags.api';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { askConfirmation } from '@/components/common/overlay.store';
 import { hasErrorCode } from '@/lib/api/ApiError';
 import { useApi } from '@/lib/workspace';
-import { setNfcTag, setRfidTag } from '@/warehouse/api/assets.api';
 import type { AssetSummary } from '@/warehouse/helpers/assetSummary';
 
 export interface AssignableTag {
-  kind: 'rfid' | 'nfc';
+  method: TagMethod;
   /** The EPC or the UID. */
   value: string;
 }
 
+/** Returns `null` for a code or a link, which is not a chip's id and cannot be stored as a tag. */
+export function toAssignableTag(source: ScanSource, value: string): AssignableTag | null {
+  const isChipId = (source === 'rfid' || source === 'nfc') && !value.includes('/');
+  return isChipId ? { method: source, value } : null;
+}
+
 /** Gives `tag` to an asset. The result is `false` when the user declines to replace or take a tag. */
 export function useAssignTag(tag: AssignableTag): UseMutationResult<boolean, Error, AssetSummary> {
-  const { t } = useTranslation(['assets', 'common']);
+  const { t } = useTranslation('assets');
   const api = useApi();
 
-  async function saveTag(id: string, take_over: boolean): Promise<boolean> {
-    await (tag.kind === 'rfid'
-      ? setRfidTag(api, id, { rfid_epc: tag.value, take_over })
-      : setNfcTag(api, id, { nfc_uid: tag.value, take_over }));
+  async function saveTag(assetId: string, isTakeOver: boolean): Promise<boolean> {
+    const { method, value } = tag;
+    await saveTagAssignment(api, { assetId, method, tag: { value, tid: null }, isTakeOver });
     return true;
   }
 
   async function assignTag({ id, code, rfid_epc, nfc_uid }: AssetSummary): Promise<boolean> {
-    const hasTag = Boolean(tag.kind === 'rfid' ? rfid_epc : nfc_uid);
+    const hasTag = Boolean(tag.method === 'rfid' ? rfid_epc : nfc_uid);
     const replacement = {
       title: t('assign.replaceTitle', { code }),
       message: t('assign.replaceMessage'),

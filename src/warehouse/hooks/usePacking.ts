@@ -9,7 +9,7 @@ import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
 import { findPackRefusal, keepOutermost, type PackMode } from '@/warehouse/helpers/packing';
 
 import { usePackAssets, useUnpackAssets } from './useAssets';
-import { useScanList } from './useScanList';
+import { useScanList } from '@/scanning/hooks/useScanList';
 
 export interface Packing {
   mode: PackMode;
@@ -33,7 +33,7 @@ export function usePacking(caseId: string): Packing {
   const [refusalMessage, setRefusalMessage] = useState<string>();
   const lists = { pack: useScanList(), unpack: useScanList() };
   const mutations = { pack: usePackAssets(caseId), unpack: useUnpackAssets(caseId) };
-  const { scans, add, remove } = lists[mode];
+  const { scans, add, remove, removeAsset } = lists[mode];
   const pendingAssets = scans.flatMap(scan => scan.asset ?? []);
   useDiscardGuard(lists.pack.scans.length + lists.unpack.scans.length > 0);
 
@@ -72,7 +72,7 @@ export function usePacking(caseId: string): Packing {
     refusalMessage,
     isSaving: mutations[mode].isPending,
     addScan,
-    removeAsset: assetId => remove(scans.filter(scan => scan.asset?.id === assetId)),
+    removeAsset,
     clear: () => remove(scans),
     save,
   };

@@ -16,7 +16,7 @@ export function LastKnownLocation({ asset }: { asset: IndexedAsset }): ReactElem
   const shelf = parentCase?.shelf_location || asset.shelf_location;
   const [title, ...details] = [
     parentCase && t('find.packedIn', { name: joinDetails(parentCase.name, parentCase.code) }),
-    shelf && t('find.shelf', { shelf }),
+    shelf,
     asset.status_observed_at &&
       t('find.lastSeen', { time: formatDateTime(asset.status_observed_at) }),
   ].filter(Boolean);

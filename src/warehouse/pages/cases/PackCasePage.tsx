@@ -1,8 +1,8 @@
+import { ScanListFooter } from '@/scanning/components/ScanListFooter';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button, IconButton } from '@/components/common/Button';
+import { IconButton } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { showToast } from '@/components/common/overlay.store';
 import { QueryContent } from '@/components/common/QueryContent';
@@ -15,7 +15,6 @@ import { joinDetails } from '@/helpers/text';
 import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
 import { ScanPanel } from '@/scanning/components/ScanPanel';
-import { ScanSourceBar } from '@/scanning/components/ScanSourceBar';
 import { useScanner } from '@/scanning/hooks/useScanner';
 import { useCaseContents } from '@/sync/hooks/useAssetIndex';
 import { useSyncStatus } from '@/sync/hooks/useSyncEngine';
@@ -71,23 +70,14 @@ export function PackCasePage({ route }: ScreenProps<'PackCase'>): ReactElement {
     );
   }
 
-  const footer = (
-    <View className="flex-1 gap-3">
-      <View className="flex-row">
-        <ScanSourceBar scanner={scanner} />
-      </View>
-      {pendingAssets.length > 0 && (
-        <Button
-          variant="accent"
-          label={t(isPacking ? 'cases.confirmPack' : 'cases.confirmUnpack', {
-            count: pendingAssets.length,
-          })}
-          isBusy={packing.isSaving}
-          onPress={packing.save}
-        />
-      )}
-    </View>
-  );
+  const confirmation = pendingAssets.length > 0 && {
+    label: t(isPacking ? 'cases.confirmPack' : 'cases.confirmUnpack', {
+      count: pendingAssets.length,
+    }),
+    isBusy: packing.isSaving,
+    onPress: packing.save,
+  };
+
   return (
     <Page
       isNarrow
@@ -110,7 +100,7 @@ export function PackCasePage({ route }: ScreenProps<'PackCase'>): ReactElement {
           />
         )
       }
-      footer={canPack && footer}>
+      footer={canPack && <ScanListFooter scanner={scanner} confirmation={confirmation} />}>
       <ScanPanel scanner={scanner} />
       <CardList
         items={items}

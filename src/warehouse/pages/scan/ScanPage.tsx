@@ -1,3 +1,4 @@
+import { showToast } from '@/components/common/overlay.store';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +20,7 @@ import { useAssetIndex } from '@/sync/hooks/useAssetIndex';
 import { AssignTagSheet } from '@/warehouse/components/AssignTagSheet';
 import { MoveSheet } from '@/warehouse/components/MoveSheet';
 import type { AssignableTag } from '@/warehouse/hooks/useAssignTag';
-import { getScanKey, useScanList } from '@/warehouse/hooks/useScanList';
+import { getScanKey, useScanList } from '@/scanning/hooks/useScanList';
 
 import { ScanRow } from './ui/ScanRow';
 import { useOpenScannedAsset } from './ui/useOpenScannedAsset';
@@ -128,7 +129,11 @@ export function ScanPage(): ReactElement {
         />
       )}
       {assigningTag && (
-        <AssignTagSheet tag={assigningTag} onClose={() => setAssigningTag(undefined)} />
+        <AssignTagSheet
+          tag={assigningTag}
+          onAssigned={({ code }) => showToast(t('assign.done', { code }))}
+          onClose={() => setAssigningTag(undefined)}
+        />
       )}
     </Page>
   );

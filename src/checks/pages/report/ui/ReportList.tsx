@@ -16,7 +16,7 @@ import { useFormatter } from '@/i18n/useFormatter';
 import { useAppNavigation } from '@/navigation/routes';
 import { AssetStatusPill } from '@/warehouse/components/AssetStatusPill';
 
-import { AssignTagSheet, ResolutionButton } from '../../../components/ResolutionControls';
+import { AssignmentSheet, ResolutionButton } from '../../../components/ResolutionControls';
 import {
   type CheckReport,
   getSectionSize,
@@ -190,9 +190,7 @@ export function ReportList({ report, onRefresh, onMarkAsLost }: ReportListProps)
       ) : (
         selected && renderSheet(selected)
       )}
-      {resolver.assigningScan && (
-        <AssignTagSheet resolver={resolver} scan={resolver.assigningScan} />
-      )}
+      <AssignmentSheet resolver={resolver} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { getAssetLink } from '@/warehouse/helpers/labelContent';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -25,7 +26,7 @@ export function AssetOverview({ asset }: { asset: AssetSummary }): ReactElement 
   const { formatDateTime } = useFormatter();
   const navigation = useAppNavigation();
   const { ink, paper } = usePalette();
-  const { asset_link_prefix: linkPrefix } = useWorkspace().company;
+  const { company } = useWorkspace();
   const { event, location } = useAssetView(asset);
   const { current_event_id: eventId, status_observed_at: observedAt } = asset;
   const observedKey = asset.status === 'warehouse' ? 'detail.lastSeen' : 'detail.since';
@@ -55,7 +56,7 @@ export function AssetOverview({ asset }: { asset: AssetSummary }): ReactElement 
           aria-label={t('detail.qrLabel', { code: asset.code })}
           className="rounded bg-paper p-1.5">
           <QRCode
-            value={linkPrefix + asset.id}
+            value={getAssetLink(company, asset.id)}
             size={QR_SIZE}
             ecl="L"
             color={ink}

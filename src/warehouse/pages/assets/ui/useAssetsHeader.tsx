@@ -1,3 +1,4 @@
+import { ExportSheet } from '@/company/components/ExportSheet';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,7 +39,7 @@ export function useAssetsHeader({
   const isWide = useIsWideDesk();
   const canManage = usePermission('manage_assets');
   const canAdminister = usePermission('administer');
-  const [sheetName, setSheetName] = useState<'add' | 'newFolder' | 'editFolder'>();
+  const [sheetName, setSheetName] = useState<'add' | 'newFolder' | 'editFolder' | 'export'>();
   const deleteFolder = useDeleteAction(useDeleteFolder(), {
     record: folder,
     label: t('folders.delete'),
@@ -90,7 +91,7 @@ export function useAssetsHeader({
     canAdminister && {
       icon: 'download-outline',
       label: t('actions.export'),
-      onPress: () => navigation.navigate('Export'),
+      onPress: () => setSheetName('export'),
     },
   ];
   const folderActions = [
@@ -137,6 +138,7 @@ export function useAssetsHeader({
     ),
     newFolder: <FolderFormSheet folder={{ parent_id: folder?.id }} onClose={closeSheet} />,
     editFolder: folder && <FolderFormSheet folder={folder} onClose={closeSheet} />,
+    export: <ExportSheet dataset="assets" onClose={closeSheet} />,
   };
   return {
     ...(isDesk ? deskHeader : phoneHeader),

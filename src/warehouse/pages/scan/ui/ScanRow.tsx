@@ -1,3 +1,4 @@
+import type { LabeledAction } from '@/components/common/Notice';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,9 +13,9 @@ import type { Scan } from '@/sync/engine/model';
 import { parseLabelLink } from '@/sync/engine/tags';
 import { AssetRow } from '@/warehouse/components/AssetRow';
 import { abbreviateHexTag } from '@/warehouse/helpers/assetSummary';
-import type { AssignableTag } from '@/warehouse/hooks/useAssignTag';
+import { type AssignableTag, toAssignableTag } from '@/warehouse/hooks/useAssignTag';
 import { useMoveWithToast } from '@/warehouse/hooks/useMoveWithToast';
-import { getScanKey } from '@/warehouse/hooks/useScanList';
+import { getScanKey } from '@/scanning/hooks/useScanList';
 
 interface ScanRowProps {
   scan: Scan;
@@ -68,16 +69,17 @@ function UnknownTagRow({
   const navigation = useAppNavigation();
   const canManage = usePermission('manage_assets');
 
-  function describeTag(): { subtitle: string; action?: { label: string; onPress: () => void } } {
+  function describeTag(): { subtitle: string; action?: LabeledAction } {
     if (parseLabelLink(tagValue) !== null) {
       return { subtitle: t('scan.foreignLabel') };
     }
-    if (source === 'rfid' || source === 'nfc') {
+    const tag = toAssignableTag(source, tagValue);
+    if (tag) {
       return {
         subtitle: `${t(`history.sources.${source}`)} ${abbreviateHexTag(tagValue)}`,
         action: {
           label: t('actions.assign'),
-          onPress: () => onAssign({ kind: source, value: tagValue }),
+          onPress: () => onAssign(tag),
         },
       };
     }

@@ -11,6 +11,7 @@ export interface ScanList {
   /** Returns the tone for a new or a repeated scan. */
   add: (scan: Scan) => Tone;
   remove: (scans: Scan[]) => void;
+  removeAsset: (assetId: string) => void;
 }
 
 export function getScanKey({ asset, tagValue }: Scan): string {
@@ -38,5 +39,10 @@ export function useScanList(): ScanList {
     changed$.next();
   }
 
-  return { scans: [...scansByKey.values()].reverse(), add, remove };
+  function removeAsset(assetId: string): void {
+    scansByKey.delete(assetId);
+    changed$.next();
+  }
+
+  return { scans: [...scansByKey.values()].reverse(), add, remove, removeAsset };
 }
