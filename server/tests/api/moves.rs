@@ -118,3 +118,13 @@ async fn move_back_to_the_warehouse_ends_the_reservation(pool: PgPool) {
 
     assert_eq!(job.admin.get_check(&job.start("dispatch").await).await["expected_count"], 0);
 }
+
+#[sqlx::test]
+async fn move_back_to_the_warehouse_names_no_event_in_history(pool: PgPool) {
+    let Job { app: _app, admin, asset_ids, .. } = Job::dispatched(pool, 1).await;
+
+    admin.move_asset(&asset_ids[0], "warehouse").await;
+
+    let entry = &admin.get_history_entries(&asset_ids[0]).await[0];
+    assert_eq!([&entry["type"], &entry["event_id"]], [&json!("moved"), &json!(null)]);
+}
