@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateCompany } from '@/auth/hooks/useAuthActions';
-import { Button } from '@/components/common/Button';
 import { CurrencyField, TimeZoneField } from '@/components/form/RegionFields';
-import { SaveError } from '@/components/form/SaveError';
+import { SaveFooter } from '@/components/form/SaveFooter';
 import { TextField } from '@/components/form/TextField';
 import { useSaveForm } from '@/components/form/useSaveForm';
 import { useAdapters } from '@/lib/ports/adapters';
@@ -28,8 +27,7 @@ export function CreateCompanyPage({ navigation }: ScreenProps<'CreateCompany'>):
       <TextField control={form.control} name="name" kind="name" label={t('fields.companyName')} />
       <TimeZoneField control={form.control} name="time_zone" label={t('fields.timeZone')} />
       <CurrencyField control={form.control} name="currency" label={t('fields.currency')} />
-      <SaveError form={form} />
-      <Button label={t('createCompany.submit')} isBusy={form.isSaving} onPress={form.submit} />
+      <SaveFooter form={form} submitLabel={t('createCompany.submit')} />
     </AuthLayout>
   );
 }

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { EmailField } from '@/auth/components/EmailField';
 import { useRequestPasswordReset } from '@/auth/hooks/usePasswordReset';
-import { Button } from '@/components/common/Button';
 import { emailSchema } from '@/components/form/fieldSchemas';
-import { SaveError } from '@/components/form/SaveError';
-import { TextField } from '@/components/form/TextField';
+import { SaveFooter } from '@/components/form/SaveFooter';
 import { useSaveForm } from '@/components/form/useSaveForm';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -37,18 +36,13 @@ export function ForgotPasswordPage({
       subtitle={t('forgot.subtitle')}
       links={[{ label: t('forgot.hasCode'), onPress: openResetPage }]}
       onBack={navigation.goBack}>
-      <TextField
+      <EmailField
         control={form.control}
         name="email"
-        kind="email"
-        icon="mail-outline"
-        label={t('fields.email')}
-        autoComplete="email"
         enterKeyHint="send"
         onSubmitEditing={form.submit}
       />
-      <SaveError form={form} />
-      <Button label={t('forgot.submit')} isBusy={form.isSaving} onPress={form.submit} />
+      <SaveFooter form={form} submitLabel={t('forgot.submit')} />
     </AuthLayout>
   );
 }

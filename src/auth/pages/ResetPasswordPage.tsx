@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { EmailField } from '@/auth/components/EmailField';
 import { NewPasswordField, newPasswordSchema } from '@/auth/components/PasswordFields';
 import { useResetPassword } from '@/auth/hooks/usePasswordReset';
-import { Button } from '@/components/common/Button';
 import { emailSchema } from '@/components/form/fieldSchemas';
-import { SaveError } from '@/components/form/SaveError';
-import { TextField } from '@/components/form/TextField';
+import { SaveFooter } from '@/components/form/SaveFooter';
 import { useSaveForm } from '@/components/form/useSaveForm';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -36,13 +35,9 @@ export function ResetPasswordPage({
       subtitle={t('reset.subtitle')}
       links={[newCodeLink]}
       onBack={navigation.goBack}>
-      <TextField
+      <EmailField
         control={form.control}
         name="email"
-        kind="email"
-        icon="mail-outline"
-        label={t('fields.email')}
-        autoComplete="email"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('code')}
       />
@@ -60,8 +55,7 @@ export function ResetPasswordPage({
         label={t('fields.newPassword')}
         onSubmitEditing={form.submit}
       />
-      <SaveError form={form} />
-      <Button label={t('reset.submit')} isBusy={form.isSaving} onPress={form.submit} />
+      <SaveFooter form={form} submitLabel={t('reset.submit')} />
     </AuthLayout>
   );
 }

@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { EmailField } from '@/auth/components/EmailField';
 import { CurrentPasswordField, currentPasswordSchema } from '@/auth/components/PasswordFields';
 import { useSignIn } from '@/auth/hooks/useAuthActions';
 import { useSession } from '@/auth/hooks/useSession';
 import { Button } from '@/components/common/Button';
 import { emailSchema } from '@/components/form/fieldSchemas';
-import { SaveError } from '@/components/form/SaveError';
-import { TextField } from '@/components/form/TextField';
+import { SaveFooter } from '@/components/form/SaveFooter';
 import { useSaveForm } from '@/components/form/useSaveForm';
 import { useAdapters } from '@/lib/ports/adapters';
 import type { ScreenProps } from '@/navigation/routes';
@@ -44,13 +44,9 @@ export function SignInPage({ navigation }: ScreenProps<'SignIn'>): ReactElement 
   }
   return (
     <AuthLayout title={t('common:appName')} subtitle={t('tagline')} links={links}>
-      <TextField
+      <EmailField
         control={form.control}
         name="email"
-        kind="email"
-        icon="mail-outline"
-        label={t('fields.email')}
-        autoComplete="email"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
@@ -67,8 +63,7 @@ export function SignInPage({ navigation }: ScreenProps<'SignIn'>): ReactElement 
         onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
         className="-my-3 self-end"
       />
-      <SaveError form={form} />
-      <Button label={t('signIn.submit')} isBusy={form.isSaving} onPress={form.submit} />
+      <SaveFooter form={form} submitLabel={t('signIn.submit')} />
     </AuthLayout>
   );
 }

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EmailField } from '@/auth/components/EmailField';
+import { NewPasswordField, newPasswordSchema } from '@/auth/components/PasswordFields';
 import { useSignUp } from '@/auth/hooks/useAuthActions';
-import { Button } from '@/components/common/Button';
-import { emailSchema, passwordSchema, textSchema } from '@/components/form/fieldSchemas';
+import { emailSchema, textSchema } from '@/components/form/fieldSchemas';
 import { CurrencyField, TimeZoneField } from '@/components/form/RegionFields';
-import { SaveError } from '@/components/form/SaveError';
+import { SaveFooter } from '@/components/form/SaveFooter';
 import { TextField } from '@/components/form/TextField';
 import { useSaveForm } from '@/components/form/useSaveForm';
 import { LIMITS } from '@/lib/api/generated/limits';
@@ -19,7 +20,7 @@ import { companySchema, getCompanyDefaults } from './ui/companyForm';
 const schema = companySchema.extend({
   userName: textSchema(LIMITS.Name),
   email: emailSchema(),
-  password: passwordSchema(LIMITS.NewPassword),
+  password: newPasswordSchema,
 });
 
 export function SignUpPage({ navigation }: ScreenProps<'SignUp'>): ReactElement {
@@ -46,6 +47,7 @@ export function SignUpPage({ navigation }: ScreenProps<'SignUp'>): ReactElement 
         control={control}
         name="name"
         kind="name"
+        icon="business-outline"
         label={t('fields.companyName')}
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('userName')}
@@ -68,32 +70,25 @@ export function SignUpPage({ navigation }: ScreenProps<'SignUp'>): ReactElement 
         control={control}
         name="userName"
         kind="name"
+        icon="person-outline"
         label={t('fields.userName')}
         autoComplete="name"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('email')}
       />
-      <TextField
+      <EmailField
         control={control}
         name="email"
-        kind="email"
-        label={t('fields.email')}
-        autoComplete="email"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <TextField
+      <NewPasswordField
         control={control}
         name="password"
-        kind="password"
         label={t('fields.password')}
-        hint={t('fields.passwordHint', { min: LIMITS.NewPassword.min })}
-        autoComplete="new-password"
-        enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
-      <SaveError form={form} />
-      <Button label={t('createCompany.submit')} isBusy={form.isSaving} onPress={form.submit} />
+      <SaveFooter form={form} submitLabel={t('createCompany.submit')} />
     </AuthLayout>
   );
 }

@@ -42,8 +42,7 @@ export function useSaveForm<Values extends FieldValues, Input, Result>(
     resolver: zodResolver(schema),
     defaultValues: initialValues as DefaultValues<Values>,
   });
-  // `keepDirtyValues` works only while `dirtyFields` is subscribed to.
-  const { isDirty, isSubmitting, dirtyFields: _subscribed } = form.formState;
+  const { isDirty, isSubmitting, dirtyFields } = form.formState;
   const [baseRevision, setBaseRevision] = useState(revision);
   const [saveError, setSaveError] = useState<unknown>(null);
   const [supersededRevision, setSupersededRevision] = useState<number | null>(null);
@@ -54,7 +53,8 @@ export function useSaveForm<Values extends FieldValues, Input, Result>(
   // the user has been told of a conflict, and keeps the fields that they changed.
   const canRebase = !isDirty || supersededRevision === baseRevision;
   const rebase = useEffectEvent(() => {
-    form.reset(initialValues, { keepDirtyValues: true });
+    // `keepDirtyValues` works only in a component that reads `dirtyFields`.
+    form.reset(initialValues, { keepDirtyValues: Object.keys(dirtyFields).length > 0 });
     setBaseRevision(revision);
   });
   useEffect(() => {

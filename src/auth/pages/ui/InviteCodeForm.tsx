@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { type OpenInvite, usePreviewInvite } from '@/auth/hooks/useInvite';
-import { Button } from '@/components/common/Button';
-import { SaveError } from '@/components/form/SaveError';
+import { SaveFooter } from '@/components/form/SaveFooter';
 import { useSaveForm } from '@/components/form/useSaveForm';
 
 import { CodeField, codeSchema } from './CodeField';
@@ -33,8 +32,7 @@ export function InviteCodeForm({
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
-      <SaveError form={form} />
-      <Button label={t('common:actions.continue')} isBusy={form.isSaving} onPress={form.submit} />
+      <SaveFooter form={form} submitLabel={t('common:actions.continue')} />
     </>
   );
 }

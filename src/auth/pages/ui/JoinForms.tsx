@@ -17,7 +17,7 @@ import { useSession } from '@/auth/hooks/useSession';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { textSchema } from '@/components/form/fieldSchemas';
-import { SaveError } from '@/components/form/SaveError';
+import { SaveFooter } from '@/components/form/SaveFooter';
 import { TextField } from '@/components/form/TextField';
 import { type SaveState, useSaveForm } from '@/components/form/useSaveForm';
 import { LIMITS } from '@/lib/api/generated/limits';
@@ -100,10 +100,5 @@ export function JoinWithSignUpForm({ invite }: JoinFormProps): ReactElement {
 
 function JoinButton({ form }: { form: SaveState }): ReactElement {
   const { t } = useTranslation('auth');
-  return (
-    <>
-      <SaveError form={form} />
-      <Button label={t('invite.submit')} isBusy={form.isSaving} onPress={form.submit} />
-    </>
-  );
+  return <SaveFooter form={form} submitLabel={t('invite.submit')} />;
 }

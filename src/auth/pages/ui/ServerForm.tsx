@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useSession } from '@/auth/hooks/useSession';
-import { Button } from '@/components/common/Button';
-import { SaveError } from '@/components/form/SaveError';
+import { SaveFooter } from '@/components/form/SaveFooter';
 import { TextField } from '@/components/form/TextField';
 import { useSaveForm } from '@/components/form/useSaveForm';
 import { i18n } from '@/i18n/i18n';
@@ -46,8 +45,7 @@ export function ServerForm({ onSaved }: { onSaved: () => void }): ReactElement {
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
-      <SaveError form={form} />
-      <Button label={t('common:actions.continue')} isBusy={form.isSaving} onPress={form.submit} />
+      <SaveFooter form={form} submitLabel={t('common:actions.continue')} />
     </AuthLayout>
   );
 }
