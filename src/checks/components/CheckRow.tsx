@@ -1,3 +1,4 @@
+import { useOpenChecks } from '@/sync/hooks/useChecks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -65,7 +66,7 @@ export function CheckResultPill({ check }: { check: Check }): ReactElement {
     return <Pill label={t('result.cancelled')} />;
   }
   if (check.status === 'open') {
-    return <Pill tone="info" label={t('result.open', { checked, expected })} />;
+    return <ProgressPill checkId={check.id} />;
   }
   return missingCount > 0 ? (
     <Pill
@@ -75,4 +76,13 @@ export function CheckResultPill({ check }: { check: Check }): ReactElement {
   ) : (
     <Pill tone="success" label={t('result.complete')} />
   );
+}
+
+/** The device's tally includes bulk stock and queued scans, so it agrees with the session. */
+function ProgressPill({ checkId }: { checkId: string }): ReactElement {
+  const { t } = useTranslation('checkReports');
+  const progress = useOpenChecks()
+    .find(({ header }) => header?.id === checkId)
+    ?.getProgress();
+  return <Pill tone="info" label={progress ? t('result.progress', progress) : t('result.open')} />;
 }

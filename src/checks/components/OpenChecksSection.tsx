@@ -25,7 +25,7 @@ import { getRequiredPermission } from '../helpers/getRequiredPermission';
 /** Joining and leaving send no socket message, so the participants are fetched again. */
 const REFRESH_INTERVAL_MS = 30_000;
 
-/** Home's list of open checks. It renders nothing when there is none. */
+/** The open checks, to join from Home or Scan. It renders nothing when there is none. */
 export function OpenChecksSection(): ReactElement | null {
   const { t } = useTranslation('checks');
   const engine = useSyncEngine();

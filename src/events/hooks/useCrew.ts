@@ -60,9 +60,9 @@ export function useSaveVehicle(id?: string): Save<Schema<'VehicleInput'>, Vehicl
   );
 }
 
-export function useDeleteAssignee(): UseMutationResult<void, Error, Assignee> {
+export function useDeleteAssignee(kind: Assignee['kind']): UseMutationResult<void, Error, string> {
   const api = useApi();
-  return useMutation({ mutationFn: assignee => deleteAssignee(api, assignee) });
+  return useMutation({ mutationFn: id => deleteAssignee(api, { kind, id }) });
 }
 
 export function useEventCrew(eventId: string): UseQueryResult<EventCrew> {

@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/common/Notice';
 import { QueryContent } from '@/components/common/QueryContent';
-import { EmptyState } from '@/components/common/States';
 import { ScrollPage } from '@/components/layout/Page';
-import { usePermission } from '@/lib/workspace';
 import { useSelectedAssets } from '@/scanning/hooks/useSelectedAssets';
 import type { IndexedAsset } from '@/sync/engine/model';
 
@@ -16,16 +14,16 @@ interface AssetSelectionGateProps {
   renderPage: (assets: IndexedAsset[], omissionNotice: ReactNode) => ReactElement;
 }
 
-/** Shows the loading, error and permission states of a screen that labels or tags assets. */
+/** Shows the loading and error states of a screen that labels or tags assets. */
 export function AssetSelectionGate({
   title,
   assetIds,
   renderPage,
 }: AssetSelectionGateProps): ReactElement {
   const { t } = useTranslation('hardware');
-  const isAllowed = usePermission('manage_assets');
+
   const query = useSelectedAssets(assetIds);
-  if (isAllowed && query.data) {
+  if (query.data) {
     const count = new Set(assetIds).size - query.data.length;
     return renderPage(
       query.data,
@@ -34,15 +32,7 @@ export function AssetSelectionGate({
   }
   return (
     <ScrollPage title={title}>
-      {isAllowed ? (
-        <QueryContent query={query}>{() => null}</QueryContent>
-      ) : (
-        <EmptyState
-          icon="lock-closed-outline"
-          title={t('selection.forbidden.title')}
-          message={t('selection.forbidden.message')}
-        />
-      )}
+      <QueryContent query={query}>{() => null}</QueryContent>
     </ScrollPage>
   );
 }

@@ -35,6 +35,7 @@ export function ModelNameField<Values extends FieldValues, Input>(
       <TextField
         {...props}
         kind="name"
+        placeholder={t('form.modelPlaceholder')}
         maxLength={LIMITS.Name.max}
         hint={isNew ? t('form.newModel') : undefined}
         trailing={

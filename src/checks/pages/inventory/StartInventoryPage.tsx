@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
 import { Page } from '@/components/layout/Page';
 import { QueryList } from '@/components/list/QueryList';
-import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
 import { useOpenChecks, useStartCheck } from '@/sync/hooks/useChecks';
 import { FolderRow } from '@/warehouse/components/FolderRow';
@@ -16,7 +14,7 @@ import { useFolders } from '@/warehouse/hooks/useFolders';
 
 export function StartInventoryPage({ navigation }: ScreenProps<'StartInventory'>): ReactElement {
   const { t } = useTranslation('checkReports');
-  const canRunInventory = usePermission('manage_assets');
+
   const folders = useFolders();
   const startCheck = useStartCheck();
   const [folderId, setFolderId] = useState<string | null>(null);
@@ -35,19 +33,16 @@ export function StartInventoryPage({ navigation }: ScreenProps<'StartInventory'>
       isClosable
       title={t('inventory.title')}
       footer={
-        canRunInventory && (
-          <Button
-            label={t(isAlreadyOpen ? 'inventory.join' : 'inventory.start')}
-            onPress={start}
-            className="flex-1"
-          />
-        )
+        <Button
+          label={t(isAlreadyOpen ? 'inventory.join' : 'inventory.start')}
+          onPress={start}
+          className="flex-1"
+        />
       }>
       <QueryList
         query={folders}
         header={
           <>
-            {!canRunInventory && <Notice tone="info" message={t('inventory.forbidden')} />}
             <Text color="muted">{t('inventory.hint')}</Text>
             <Section title={t('inventory.scope')}>
               <Card>

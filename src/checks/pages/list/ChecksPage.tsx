@@ -68,12 +68,12 @@ export function ChecksPage({ navigation }: ScreenProps<'Checks'>): ReactElement 
         header={
           (kind !== undefined || query.data?.length !== 0) && (
             <ChipRow>
-              {KINDS.map(option => (
+              {[undefined, ...KINDS].map(option => (
                 <Chip
-                  key={option}
-                  label={t(`checks:kinds.${option}`)}
+                  key={option ?? 'all'}
+                  label={t(option ? `checks:kinds.${option}` : 'list.all')}
                   isSelected={option === kind}
-                  onPress={() => setKind(option === kind ? undefined : option)}
+                  onPress={() => setKind(option)}
                 />
               ))}
             </ChipRow>

@@ -106,6 +106,7 @@ function EventDetails({ event }: { event: Schema<'Event'> }): ReactElement {
       <EventFinanceSection event={event} />
       <Section title={t('detail.details')}>
         <RowGroup>
+          <ValueRow label={t('title')}>{event.name}</ValueRow>
           <ValueRow label={t('fields.start')}>{formatDateTime(event.start_at)}</ValueRow>
           <ValueRow label={t('fields.end')}>{formatDateTime(event.end_at)}</ValueRow>
           {event.venue !== '' && <ValueRow label={t('fields.venue')}>{event.venue}</ValueRow>}

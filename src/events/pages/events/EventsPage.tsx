@@ -1,3 +1,4 @@
+import { useListFilter } from '@/components/list/useListFilter';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +8,6 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { EmptyState, NoMatchState } from '@/components/common/States';
 import { Page } from '@/components/layout/Page';
 import { type EventFilter, useEvents } from '@/events/hooks/useEvents';
-import { useDebouncedValue } from '@/helpers/useDebouncedValue';
 import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -22,17 +22,10 @@ export function EventsPage({ navigation }: ScreenProps<'Events'>): ReactElement 
   const { t } = useTranslation(['events', 'common']);
   const canEdit = usePermission('edit_sales');
   const [view, setView] = useState<keyof typeof VIEWS>('agenda');
-  const [search, setSearch] = useState('');
-  const [filter, setFilter] = useState<EventFilter>({});
-  const debouncedSearch = useDebouncedValue(search);
+  const { search, setSearch, filter, setFilter, parameters, isFiltered, clearFilters } =
+    useListFilter<EventFilter>();
   const hasNoEvents = useEvents({ limit: 1 }).data?.length === 0;
-  const isFiltered = Boolean(debouncedSearch) || Object.values(filter).some(Boolean);
   const openForm = (): void => navigation.navigate('EventForm');
-
-  function clearFilters(): void {
-    setSearch('');
-    setFilter({});
-  }
 
   function renderList(): ReactElement {
     if (hasNoEvents) {
@@ -47,7 +40,7 @@ export function EventsPage({ navigation }: ScreenProps<'Events'>): ReactElement 
     if (isFiltered) {
       return (
         <FilteredList
-          filter={{ ...filter, search: debouncedSearch }}
+          filter={parameters}
           header={chips}
           empty={<NoMatchState search={search} onClear={clearFilters} />}
         />

@@ -1,3 +1,4 @@
+import { Notice } from '@/components/common/Notice';
 import { AssetRow } from '@/warehouse/components/AssetRow';
 import { useScanList } from '@/scanning/hooks/useScanList';
 import { ScanListFooter } from '@/scanning/components/ScanListFooter';
@@ -6,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/common/Button';
 import { showToast } from '@/components/common/overlay.store';
-import { EmptyState } from '@/components/common/States';
 import { useDiscardGuard } from '@/components/form/discardGuard';
 import { Page } from '@/components/layout/Page';
 import { CardList } from '@/components/list/CardList';
@@ -87,13 +87,7 @@ export function PickListScanPage({ route, navigation }: ScreenProps<'PickListSca
             }
           />
         )}
-        placeholder={
-          <EmptyState
-            icon="scan-outline"
-            title={t('scan.emptyTitle')}
-            message={t('scan.emptyMessage')}
-          />
-        }
+        placeholder={<Notice tone="neutral" icon="scan-outline" message={t('scan.hint')} />}
       />
       {addition && addition.rejected.length > 0 && (
         <PickRejectionSheet addition={addition} onClose={navigation.goBack} />

@@ -1,3 +1,4 @@
+import { useReaderState } from '@/scanning/hooks/useReader';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -49,7 +50,8 @@ export function SignalGauge({
   const palette = usePalette();
   const { level, trend, rssiDbm } = signal;
   const hasSignal = isReading && level > 0;
-  const idleHint = isReading ? t('find.sweep') : t('find.pausedHint');
+  const pausedHint = useReaderState().status === 'connected' ? 'pausedHint' : 'connectHint';
+  const idleHint = t(`find.${isReading ? 'sweep' : pausedHint}`);
   return (
     <View className="grow items-center justify-center gap-1">
       <View

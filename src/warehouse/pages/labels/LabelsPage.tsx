@@ -103,13 +103,13 @@ function LabelComposer({ selection, settings, notice }: LabelComposerProps): Rea
           <Button
             className="flex-1"
             variant="outline"
-            icon="print-outline"
+
             label={t('print.print')}
             onPress={() => setSheet(settings.printer === null ? 'pairing' : 'print')}
           />
           <Button
             className="flex-1"
-            icon="share-outline"
+
             label={t('sharePdf')}
             isBusy={sharePdf.isPending}
             onPress={sharePdf.mutate}

@@ -1,3 +1,4 @@
+import { ForbiddenPage } from '@/components/layout/requirePermission';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +23,11 @@ export function ModelFormPage({ route }: ScreenProps<'ModelForm'>): ReactElement
   const { t } = useTranslation('assets');
   const id = route.params?.id;
   const query = useModel(id);
+  const canEditDetails = usePermission('manage_assets');
+  const canEditRate = usePermission('edit_sales') && id !== undefined;
+  if (!canEditDetails && !canEditRate) {
+    return <ForbiddenPage />;
+  }
   return id === undefined ? (
     <ModelForm startsAsBulk={route.params?.tracking === 'bulk'} />
   ) : (

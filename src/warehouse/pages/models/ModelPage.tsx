@@ -77,6 +77,7 @@ function ModelFields({ model }: { model: Model }): ReactElement {
   const { replacement_value, weight_kg, watts } = model;
   return (
     <RowGroup>
+      <ValueRow label={t('fields.name')}>{model.name}</ValueRow>
       <ValueRow label={t('models.fields.day_rate')}>{formatMoney(model.day_rate)}</ValueRow>
       {replacement_value !== null && (
         <ValueRow label={t('models.fields.replacement_value')}>

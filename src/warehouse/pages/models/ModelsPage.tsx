@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { isEmptyResult, useListFilter } from '@/components/list/useListFilter';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
@@ -9,7 +10,6 @@ import { EmptyState, NoMatchState } from '@/components/common/States';
 import { Page } from '@/components/layout/Page';
 import { QueryList } from '@/components/list/QueryList';
 import type { Column } from '@/components/list/Table';
-import { useDebouncedValue } from '@/helpers/useDebouncedValue';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
 import { usePermission } from '@/lib/workspace';
@@ -33,20 +33,13 @@ export function ModelsPage({ navigation }: ScreenProps<'Models'>): ReactElement 
   const { t } = useTranslation('assets');
   const canCreate = usePermission('manage_assets');
   const columns = useColumns();
-  const [search, setSearch] = useState('');
-  const [filterName, setFilterName] = useState<FilterName>('all');
-  const debouncedSearch = useDebouncedValue(search);
-  const query = useModels({ ...FILTERS[filterName], search: debouncedSearch });
-  const isFiltered = Boolean(search || debouncedSearch) || filterName !== 'all';
-  const hasNoModels = !isFiltered && query.data?.length === 0 && !query.isPlaceholderData;
+  const { search, setSearch, filter, setFilter, parameters, isFiltered, clearFilters } =
+    useListFilter<ModelFilter>();
+  const query = useModels(parameters);
+  const hasNoModels = !isFiltered && isEmptyResult(query);
 
   const openModel = ({ id }: Model): void => navigation.navigate('Model', { id });
   const openForm = (): void => navigation.navigate('ModelForm');
-
-  function clearFilters(): void {
-    setSearch('');
-    setFilterName('all');
-  }
 
   const chips = (
     <ChipRow>
@@ -54,8 +47,10 @@ export function ModelsPage({ navigation }: ScreenProps<'Models'>): ReactElement 
         <Chip
           key={name}
           label={t(`models.filters.${name}`)}
-          isSelected={name === filterName}
-          onPress={() => setFilterName(name)}
+          isSelected={
+            FILTERS[name].is_bulk === filter.is_bulk && FILTERS[name].active === filter.active
+          }
+          onPress={() => setFilter(FILTERS[name])}
         />
       ))}
     </ChipRow>

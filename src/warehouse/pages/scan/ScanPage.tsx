@@ -1,3 +1,4 @@
+import { OpenChecksSection } from '@/checks/components/OpenChecksSection';
 import { showToast } from '@/components/common/overlay.store';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -68,7 +69,7 @@ export function ScanPage(): ReactElement {
     <Card>
       <SwitchRow
         label={t('scan.collect')}
-        hint={t(isCollecting ? 'scan.collectOnHint' : 'scan.collectOffHint')}
+        hint={t('scan.collectHint')}
         value={isCollecting}
         onChange={setIsCollecting}
       />
@@ -103,7 +104,8 @@ export function ScanPage(): ReactElement {
         items={[...assetScans, ...unknownScans]}
         getKey={getScanKey}
         getGroup={scan => (scan.asset ? 'assets' : 'unknown')}
-        header={count === 0 && modeSwitch}
+        header={canMove && count === 0 && modeSwitch}
+        placeholder={<OpenChecksSection />}
         renderGroupHeader={({ asset }) => (
           <Section
             title={asset ? t('itemCount', { count }) : t('scan.unknownTags')}

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/common/ActionSheet';
-import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Row } from '@/components/common/Row';
@@ -90,12 +90,9 @@ export function ReportList({ report, onRefresh, onMarkAsLost }: ReportListProps)
         trailing={isUnchanged ? null : <AssetStatusPill status={status} />}
         action={
           isUnchanged && (
-            <Button
-              variant="link"
-              size="small"
+            <IconButton
               icon="locate-outline"
-              label={t('item.find')}
-              accessibilityLabel={`${t('item.find')}: ${itemName}`}
+              label={`${t('item.find')}: ${itemName}`}
               onPress={() => navigation.navigate('FindItem', { assetId: id })}
             />
           )

@@ -40,8 +40,8 @@ export function ParticipantAvatars({
         <View
           key={user_id + device_id}
           className={clsx(
-            '-ml-2 rounded-full border-2 border-header',
-            state === 'disconnected' && 'opacity-50'
+            '-ml-2 rounded-full border-2',
+            state === 'disconnected' ? 'border-dashed border-offline' : 'border-header'
           )}>
           <Avatar name={name ?? t('participants.unnamed')} size={28} />
         </View>

@@ -1,3 +1,4 @@
+import { isEmptyResult, useListFilter } from '@/components/list/useListFilter';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +9,6 @@ import { SearchField } from '@/components/common/SearchField';
 import { EmptyState, NoMatchState } from '@/components/common/States';
 import { Page } from '@/components/layout/Page';
 import { QueryList } from '@/components/list/QueryList';
-import { useDebouncedValue } from '@/helpers/useDebouncedValue';
 import { usePermission } from '@/lib/workspace';
 
 import type { RosterKind, RosterRecord } from './rosterKind';
@@ -23,12 +23,10 @@ export function RosterPage<Item extends RosterRecord>({
   const { t } = useTranslation('events');
   const { useList, FormSheet } = kind;
   const canEdit = usePermission('edit_sales');
-  const [search, setSearch] = useState('');
+  const { search, setSearch, parameters, isFiltered, clearFilters } = useListFilter();
   const [form, setForm] = useState<{ record?: Item } | null>(null);
-  const debouncedSearch = useDebouncedValue(search);
-  const query = useList({ search: debouncedSearch });
-  const hasNoRecords =
-    !search && !debouncedSearch && query.data?.length === 0 && !query.isPlaceholderData;
+  const query = useList(parameters);
+  const hasNoRecords = !isFiltered && isEmptyResult(query);
   const openNewForm = (): void => setForm({});
   const renderStatus = ({ active }: Item): ReactElement => (
     <Pill
@@ -86,7 +84,7 @@ export function RosterPage<Item extends RosterRecord>({
               {canEdit && <Button label={t(`${kind.name}.create`)} onPress={openNewForm} />}
             </EmptyState>
           ) : (
-            <NoMatchState search={search} onClear={() => setSearch('')} />
+            <NoMatchState search={search} onClear={clearFilters} />
           )
         }
       />

@@ -31,6 +31,7 @@ export function AssetFields({ asset }: { asset: AssetSummary }): ReactElement {
   ];
   return (
     <RowGroup>
+      {asset.name !== asset.model && <ValueRow label={t('fields.name')}>{asset.name}</ValueRow>}
       <LinkRow
         label={t('fields.model')}
         value={asset.model}

@@ -1,7 +1,7 @@
 import { getAssetLink } from '@/warehouse/helpers/labelContent';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, useWindowDimensions } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { Card } from '@/components/common/Card';
@@ -19,12 +19,15 @@ import { useAssetView } from '@/warehouse/hooks/useAssetView';
 import { useMoveWithToast } from '@/warehouse/hooks/useMoveWithToast';
 
 const QR_SIZE = 64;
+/** Below this width the location needs the space of the icon tile. */
+const MIN_WIDTH_FOR_TILE = 360;
 
 /** The asset's photo, where it is now, and its QR code. */
 export function AssetOverview({ asset }: { asset: AssetSummary }): ReactElement {
   const { t } = useTranslation('assets');
-  const { formatDateTime } = useFormatter();
+  const { formatDateTime, formatRelativeDate, toDate } = useFormatter();
   const navigation = useAppNavigation();
+  const hasTile = useWindowDimensions().width >= MIN_WIDTH_FOR_TILE && !asset.photo_url;
   const { ink, paper } = usePalette();
   const { company } = useWorkspace();
   const { event, location } = useAssetView(asset);
@@ -32,12 +35,12 @@ export function AssetOverview({ asset }: { asset: AssetSummary }): ReactElement 
   const observedKey = asset.status === 'warehouse' ? 'detail.lastSeen' : 'detail.since';
   const timeText = event
     ? t('detail.dueBack', { time: formatDateTime(event.end_at) })
-    : observedAt && t(observedKey, { time: formatDateTime(observedAt) });
+    : observedAt && t(observedKey, { time: formatRelativeDate(toDate(observedAt)) });
   return (
     <>
       {asset.photo_url ? <Photo photoUrl={asset.photo_url} label={asset.name} /> : null}
       <Card className="flex-row items-center gap-3 p-3.5">
-        {!asset.photo_url && <AssetTile asset={asset} size={QR_SIZE} />}
+        {hasTile && <AssetTile asset={asset} size={QR_SIZE} />}
         <Pressable
           role={eventId ? 'link' : undefined}
           disabled={!eventId}

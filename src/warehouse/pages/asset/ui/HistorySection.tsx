@@ -36,7 +36,7 @@ const MARKERS: Record<HistoryEntry['type'], { icon: IconName; tone: Tone }> = {
 };
 
 export function HistorySection({ assetId }: { assetId: string }): ReactElement {
-  const { t } = useTranslation('assets');
+  const { t } = useTranslation(['assets', 'common']);
   const query = useAssetHistory(assetId);
   return (
     <Section title={t('history.title')}>
@@ -53,7 +53,7 @@ export function HistorySection({ assetId }: { assetId: string }): ReactElement {
         <Button
           variant="outline"
           size="small"
-          label={t('actions.showMore')}
+          label={t('common:actions.showMore')}
           isBusy={query.isFetchingNextPage}
           onPress={query.fetchNextPage}
         />

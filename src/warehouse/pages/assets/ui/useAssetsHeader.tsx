@@ -1,4 +1,4 @@
-import { ExportSheet } from '@/company/components/ExportSheet';
+import { useExportAction } from '@/company/hooks/useExportAction';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -39,13 +39,14 @@ export function useAssetsHeader({
   const isWide = useIsWideDesk();
   const canManage = usePermission('manage_assets');
   const canAdminister = usePermission('administer');
-  const [sheetName, setSheetName] = useState<'add' | 'newFolder' | 'editFolder' | 'export'>();
+  const [sheetName, setSheetName] = useState<'add' | 'newFolder' | 'editFolder'>();
   const deleteFolder = useDeleteAction(useDeleteFolder(), {
     record: folder,
     label: t('folders.delete'),
     message: t('folders.deleteMessage'),
     onDeleted: () => onOpenFolder(folder?.parent_id ?? undefined),
   });
+  const { exportAction, exportSheet } = useExportAction('assets');
   const params = { folderId: folder?.id };
   const closeSheet = (): void => setSheetName(undefined);
 
@@ -88,11 +89,7 @@ export function useAssetsHeader({
       label: t('actions.import'),
       onPress: () => navigation.navigate('Import', { kind: 'assets' }),
     },
-    canAdminister && {
-      icon: 'download-outline',
-      label: t('actions.export'),
-      onPress: () => setSheetName('export'),
-    },
+    exportAction,
   ];
   const folderActions = [
     canAdminister && newFolder,
@@ -138,11 +135,10 @@ export function useAssetsHeader({
     ),
     newFolder: <FolderFormSheet folder={{ parent_id: folder?.id }} onClose={closeSheet} />,
     editFolder: folder && <FolderFormSheet folder={folder} onClose={closeSheet} />,
-    export: <ExportSheet dataset="assets" onClose={closeSheet} />,
   };
   return {
     ...(isDesk ? deskHeader : phoneHeader),
-    sheet: sheetName && sheets[sheetName],
+    sheet: sheetName ? sheets[sheetName] : exportSheet,
     openNewFolder: canAdminister ? newFolder.onPress : undefined,
   };
 }
