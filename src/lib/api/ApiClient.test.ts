@@ -1,3 +1,5 @@
+import NativeBlob from 'react-native/Libraries/Blob/Blob';
+
 import { AccessTokenSource } from './AccessTokenSource';
 import { ApiClient } from './ApiClient';
 
@@ -51,4 +53,14 @@ test('a failed download carries the message of the server', async () => {
   const api = createClient(async () => respond(403, bytes.buffer));
 
   await expect(api.download('/clients', {})).rejects.toMatchObject({ problem });
+});
+
+test('upload sends a React Native blob unchanged', async () => {
+  const adapter = jest.fn(async () => respond(200, {}));
+  // The constructor needs the native module.
+  const body = Object.create(NativeBlob.prototype);
+
+  await createClient(adapter).upload('/imports/assets/preview', { body });
+
+  expect(adapter.mock.calls[0][0].data).toBe(body);
 });

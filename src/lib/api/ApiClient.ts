@@ -82,6 +82,8 @@ export class ApiClient {
       method: 'post',
       timeout: TRANSFER_TIMEOUT_MS,
       headers: { 'Content-Type': isForm ? 'multipart/form-data' : 'application/octet-stream' },
+      // axios does not recognise React Native's `Blob`, and would send it as JSON.
+      transformRequest: body => body,
       onUploadProgress: event => input.onProgress?.(event.loaded, event.total),
     });
     return response.data;
