@@ -19,7 +19,15 @@ const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
 export function toWallClock(instant: string | number | Date, timeZone: string): WallClock {
   const parts = getPartsFormat(timeZone).formatToParts(new Date(instant));
   const part = Object.fromEntries(parts.map(({ type, value }) => [type, value]));
-  return { date: `${part.year}-${part.month}-${part.day}`, time: `${part.hour}:${part.minute}` };
+  return {
+    date: `${part.year}-${part.month}-${part.day}`,
+    time: normalizeMidnight(`${part.hour}:${part.minute}`),
+  };
+}
+
+/** Hermes on Android asks ICU for hours from 1 to 24, so it can format 00:30 as `24:30`. */
+export function normalizeMidnight(time: string): string {
+  return time.replace(/^24/, '00');
 }
 
 /** Returns the ISO 8601 instant at which clocks in `timeZone` show `wallClock`. */

@@ -1,4 +1,4 @@
-import { addDays, getToday, toWallClock } from '@/helpers/zonedTime';
+import { addDays, getToday, normalizeMidnight, toWallClock } from '@/helpers/zonedTime';
 import type { Schema } from '@/lib/api/types';
 
 import { i18n } from './i18n';
@@ -14,6 +14,8 @@ export interface Formatter {
   formatRelativeDate(date: string): string;
   formatDateRange(startDate: string, endDate: string): string;
   formatTime(instant: string): string;
+  /** Formats `HH:mm`, which belongs to no time zone. */
+  formatTimeOfDay(time: string): string;
   /** `Yesterday, 07:42`. */
   formatDateTime(instant: string): string;
   /** Returns the company's calendar date at `instant`. */
@@ -63,8 +65,13 @@ export function createFormatter(locale: string, company: CompanyFormats): Format
       : `${formatDate(startDate)} – ${formatDate(endDate)}`;
   }
 
+  function formatTimeOfDay(time: string): string {
+    const format = getDateFormat(locale, { timeStyle: 'short', timeZone: 'UTC' });
+    return normalizeMidnight(format.format(new Date(`1970-01-01T${time}Z`)));
+  }
+
   function formatTime(instant: string): string {
-    return getDateFormat(locale, { timeStyle: 'short', timeZone }).format(new Date(instant));
+    return formatTimeOfDay(toWallClock(instant, timeZone).time);
   }
 
   return {
@@ -82,6 +89,7 @@ export function createFormatter(locale: string, company: CompanyFormats): Format
     formatRelativeDate,
     formatDateRange,
     formatTime,
+    formatTimeOfDay,
     formatDateTime: instant => `${formatRelativeDate(toDate(instant))}, ${formatTime(instant)}`,
     toDate,
     getToday: () => getToday(timeZone),

@@ -20,16 +20,11 @@ export function DateField<Values extends FieldValues, Input>({
 }: FieldProps<Values, Input> & { mode?: 'date' | 'time' }): ReactElement {
   const { t } = useTranslation();
   const { Picker } = useAdapters().datePicker;
-  const { formatDate, locale } = useFormatter();
+  const { formatDate, formatTimeOfDay } = useFormatter();
   const { field, fieldState } = useController({ control, name });
 
   function formatValue(value: string): string {
-    return mode === 'date'
-      ? formatDate(value, { dateStyle: 'medium' })
-      : new Date(`1970-01-01T${value}Z`).toLocaleTimeString(locale, {
-          timeStyle: 'short',
-          timeZone: 'UTC',
-        });
+    return mode === 'date' ? formatDate(value, { dateStyle: 'medium' }) : formatTimeOfDay(value);
   }
 
   return (
