@@ -16,13 +16,19 @@ import type { CameraAccess, CameraPort, CameraViewProps } from '../ports/camera.
 // A new array on each render would rebuild the camera session.
 const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
 
+/**
+ * The app prompts once per launch. On Android each request, even a refused one, returns the app to
+ * the foreground, where a scanning screen checks its access again.
+ */
+let permissionRequest: Promise<boolean> | null = null;
+
 async function requestAccess(): Promise<CameraAccess> {
   if ((await getDefaultCameraDevice('back')) === undefined) {
     return 'unavailable';
   }
   const isGranted =
     VisionCamera.cameraPermissionStatus === 'authorized' ||
-    (await VisionCamera.requestCameraPermission());
+    (await (permissionRequest ??= VisionCamera.requestCameraPermission()));
   return isGranted ? 'granted' : 'denied';
 }
 

@@ -10,6 +10,7 @@ import { QueryList } from '@/components/list/QueryList';
 import { joinDetails } from '@/helpers/text';
 import { useDebouncedValue } from '@/helpers/useDebouncedValue';
 import type { ScreenProps } from '@/navigation/routes';
+import { useHardwareBack } from '@/navigation/useHardwareBack';
 import { useIsDesk } from '@/theme/useIsDesk';
 import { MoveSheet } from '@/warehouse/components/MoveSheet';
 import { type FolderNode, formatFolderPath } from '@/warehouse/helpers/folderTree';
@@ -56,6 +57,10 @@ export function AssetsPage({ route, navigation }: ScreenProps<'Assets'>): ReactE
     onOpenFolder: openFolder,
     onSelect: canSelect && !isEmpty ? selection.start : undefined,
   });
+
+  useHardwareBack(selection.isActive || folderId !== undefined, () =>
+    selection.isActive ? selection.end() : openFolder(folder?.parent_id ?? undefined)
+  );
 
   function clearFilters(): void {
     setSearch('');
