@@ -1,49 +1,19 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { render, screen } from '@testing-library/react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { QueryClient } from '@tanstack/react-query';
+import { screen } from '@testing-library/react-native';
 
-import { OverlayHost } from '@/components/common/OverlayHost';
-import '@/i18n/i18n';
+import { AppProviders } from '@/AppProviders';
 import { ApiClient } from '@/lib/api/ApiClient';
-import { AdaptersContext } from '@/lib/ports/adapters';
-import { WorkspaceContext } from '@/lib/workspace';
 import { Navigator } from '@/navigation/Navigator';
-import { ReaderProvider } from '@/scanning/components/ReaderProvider';
-import { SyncProvider } from '@/sync/components/SyncProvider';
+import { WorkspaceProviders } from '@/navigation/WorkspaceProviders';
 
 import { createFakeAdapters } from '../fakes/fakeAdapters';
-
-const PHONE_METRICS = {
-  frame: { x: 0, y: 0, width: 390, height: 844 },
-  insets: { top: 47, right: 0, bottom: 34, left: 0 },
-};
-
-const USER = { id: 'user-1', name: 'Company admin', email: 'admin@example.com' };
-
-const COMPANY = {
-  id: 'company-1',
-  name: 'Northlight Rental',
-  time_zone: 'UTC',
-  currency: 'USD',
-  minor_unit_digits: 2,
-  role: 'admin',
-  permissions: [
-    'read',
-    'scan',
-    'manage_assets',
-    'edit_pick_lists',
-    'edit_sales',
-    'read_finance',
-    'edit_finance',
-    'administer',
-  ],
-  asset_link_prefix: 'https://gearcall.example.com/a/',
-};
+import { COMPANY, USER } from './account';
+import { createRouteAdapter } from './createRouteAdapter';
+import { renderOnPhone } from './renderOnPhone';
 
 /**
- * Renders `screens` in a workspace with fake adapters, starting at the first. `routes` maps a
- * request such as `POST /clients` to a function from its body to `{status?, data}`. Any other
- * request fails as it does offline. An in-memory `server` replaces `routes`.
+ * Renders `screens` in a workspace with fake adapters, starting at the first. Requests go to
+ * `routes`, as `createRouteAdapter` describes, or to an in-memory `server`.
  */
 export async function renderScreen(
   screens,
@@ -53,14 +23,7 @@ export async function renderScreen(
   adapters.openSocket = server?.openSocket ?? adapters.openSocket;
   const api =
     server?.api ??
-    new ApiClient({
-      serverUrl: adapters.serverUrl,
-      adapter: async ({ method, url, data }) => ({
-        status: 200,
-        headers: { 'content-type': 'application/json' },
-        ...(await routes[`${method.toUpperCase()} ${url}`](data && JSON.parse(data))),
-      }),
-    });
+    new ApiClient({ serverUrl: adapters.serverUrl, adapter: createRouteAdapter(routes) });
   // A finite `gcTime` leaves a timer that keeps Jest from exiting.
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -68,21 +31,13 @@ export async function renderScreen(
       mutations: { gcTime: Infinity },
     },
   });
-  render(
-    <AdaptersContext value={adapters}>
-      <WorkspaceContext value={{ user: USER, company: { ...COMPANY, ...company }, api }}>
-        <QueryClientProvider client={queryClient}>
-          <SafeAreaProvider initialMetrics={PHONE_METRICS}>
-            <ReaderProvider>
-              <SyncProvider>
-                <Navigator screens={screens} initialRouteName={Object.keys(screens)[0]} />
-              </SyncProvider>
-            </ReaderProvider>
-            <OverlayHost />
-          </SafeAreaProvider>
-        </QueryClientProvider>
-      </WorkspaceContext>
-    </AdaptersContext>
+  const workspace = { user: USER, company: { ...COMPANY, ...company }, api };
+  renderOnPhone(
+    <AppProviders adapters={adapters}>
+      <WorkspaceProviders workspace={workspace} queryClient={queryClient}>
+        <Navigator screens={screens} initialRouteName={Object.keys(screens)[0]} />
+      </WorkspaceProviders>
+    </AppProviders>
   );
   await screen.findAllByRole('heading', {}, { timeout: 10_000 });
   return { controls };

@@ -1,15 +1,24 @@
-import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationState,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ComponentType, type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isDestination, isTab } from '@/components/layout/destinations';
+import { ErrorBoundary } from '@/components/common/ErrorBoundary';
+import { isTab } from '@/components/layout/destinations';
 import { Sidebar } from '@/components/layout/Sidebar';
+import { joinDetails } from '@/helpers/text';
 import { usePalette } from '@/theme/PaletteScope';
 import { useIsDesk } from '@/theme/useIsDesk';
 
+import { getCurrentDestination } from './getCurrentDestination';
 import { createLinking } from './linking';
+import { useNavigatorHandover } from './NavigatorHandover';
 import type { RouteName, RouteParams, ScreenProps } from './routes';
 
 export type Screens = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
@@ -27,20 +36,28 @@ export function Navigator({ screens, initialRouteName, hasSidebar }: NavigatorPr
   const { t } = useTranslation();
   const { background } = usePalette();
   const isDesk = useIsDesk();
+  const handover = useNavigatorHandover();
+  const containerRef = useNavigationContainerRef<RouteParams>();
+  const [initialState] = useState(() => handover.getInitialState(initialRouteName));
   const routeNames = useMemo(() => Object.keys(screens) as RouteName[], [screens]);
   const linking = useMemo(
-    () => createLinking(routeNames, initialRouteName),
-    [routeNames, initialRouteName]
+    () => createLinking(routeNames, initialRouteName, handover),
+    [routeNames, initialRouteName, handover]
   );
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background]
   );
+  const recordRoute = (): void => handover.recordRoute(containerRef.getCurrentRoute());
   return (
     <NavigationContainer
+      ref={containerRef}
+      initialState={initialState}
       linking={linking}
       theme={theme}
-      documentTitle={{ formatter: () => t('appName') }}>
+      documentTitle={{ formatter: options => joinDetails(options?.title, t('appName')) }}
+      onReady={recordRoute}
+      onStateChange={recordRoute}>
       <Stack.Navigator
         initialRouteName={initialRouteName}
         screenOptions={({ route }) => ({
@@ -49,7 +66,12 @@ export function Navigator({ screens, initialRouteName, hasSidebar }: NavigatorPr
         })}
         layout={({ state, children }) =>
           renderLayout(state, children, Boolean(hasSidebar) && isDesk)
-        }>
+        }
+        screenLayout={({ route, navigation, children }) => (
+          <ErrorBoundary onBack={route.name === initialRouteName ? undefined : navigation.goBack}>
+            {children}
+          </ErrorBoundary>
+        )}>
         {routeNames.map(name => (
           <Stack.Screen key={name} name={name} component={screens[name] as ComponentType} />
         ))}
@@ -63,13 +85,10 @@ function renderLayout(
   stack: ReactNode,
   hasSidebar: boolean
 ): ReactElement {
-  const currentDestination = state.routes
-    .map(route => route.name)
-    .filter(isDestination)
-    .pop();
+  const routeNames = state.routes.map(route => route.name);
   return (
     <View className="flex-1 flex-row">
-      {hasSidebar && <Sidebar current={currentDestination ?? 'Home'} />}
+      {hasSidebar && <Sidebar current={getCurrentDestination(routeNames)} />}
       <View className="flex-1">{stack}</View>
     </View>
   );

@@ -1,4 +1,3 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 
 import { useMembershipRefresh } from '@/auth/hooks/useMembershipRefresh';
@@ -9,11 +8,10 @@ import { ApiClient } from '@/lib/api/ApiClient';
 import type { Schema } from '@/lib/api/types';
 import { useAdapters } from '@/lib/ports/adapters';
 import { createQueryClient } from '@/lib/query/createQueryClient';
-import { CACHE_KEY_PREFIX, WorkspaceContext } from '@/lib/workspace';
-import { SyncProvider } from '@/sync/components/SyncProvider';
-import { TagOutboxProvider } from '@/warehouse/components/TagOutboxProvider';
+import { CACHE_KEY_PREFIX } from '@/lib/workspace';
 
 import { Navigator } from './Navigator';
+import { WorkspaceProviders } from './WorkspaceProviders';
 import { WORKSPACE_SCREENS } from './workspaceScreens';
 
 interface WorkspaceRootProps {
@@ -42,15 +40,9 @@ export function WorkspaceRoot({
 
   const workspace = useMemo(() => ({ user, company, api }), [user, company, api]);
   return (
-    <WorkspaceContext value={workspace}>
-      <QueryClientProvider client={queryClient}>
-        <SyncProvider>
-          <TagOutboxProvider>
-            <WorkspaceNavigator />
-          </TagOutboxProvider>
-        </SyncProvider>
-      </QueryClientProvider>
-    </WorkspaceContext>
+    <WorkspaceProviders workspace={workspace} queryClient={queryClient}>
+      <WorkspaceNavigator />
+    </WorkspaceProviders>
   );
 }
 

@@ -4,6 +4,7 @@ import { CreateCompanyPage } from '@/auth/pages/CreateCompanyPage';
 import { ForgotPasswordPage } from '@/auth/pages/ForgotPasswordPage';
 import { ResetPasswordPage } from '@/auth/pages/ResetPasswordPage';
 import { SignInPage } from '@/auth/pages/SignInPage';
+import { SignOutToResetPage } from '@/auth/pages/SignOutToResetPage';
 import { SignUpPage } from '@/auth/pages/SignUpPage';
 
 import type { Screens } from './Navigator';
@@ -20,4 +21,5 @@ export const COMPANY_CHOICE_SCREENS: Screens = {
   CompanyPicker: CompanyPickerPage,
   CreateCompany: CreateCompanyPage,
   AcceptInvite: AcceptInvitePage,
+  ResetPassword: SignOutToResetPage,
 };

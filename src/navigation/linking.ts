@@ -4,9 +4,12 @@ import {
   type PathConfig,
   type PathConfigMap,
 } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
+import type { NavigatorHandover } from './NavigatorHandover';
 import type { RouteName, RouteParams } from './routes';
 
+const SCHEME = 'gearcall://';
 /** The web version is served under this path. */
 const BASE_PATH = '/app';
 
@@ -81,19 +84,38 @@ const PATHS: Record<RouteName, string | PathConfig<object>> = {
 /** Maps URLs to the screens `routeNames`, with `initialRouteName` beneath any linked screen. */
 export function createLinking(
   routeNames: RouteName[],
-  initialRouteName: RouteName
+  initialRouteName: RouteName,
+  handover: NavigatorHandover
 ): LinkingOptions<RouteParams> {
   const screens = Object.fromEntries(
     routeNames.map(name => [name, PATHS[name]])
   ) as PathConfigMap<RouteParams>;
+  const config = { initialRouteName, screens, path: BASE_PATH };
+
+  // A phone's deep link has no base path.
+  const parsePath = (path: string): ReturnType<typeof getStateFromPath> =>
+    getStateFromPath(
+      path.startsWith(BASE_PATH) ? path : `${BASE_PATH}/${path.replace(/^\//, '')}`,
+      config
+    );
+
+  /** Returns whether `url` has to wait until the user has signed in and chosen a company. */
+  function shouldDefer(url: string): boolean {
+    const routeName = parsePath(url.replace(SCHEME, ''))?.routes.at(-1)?.name;
+    return routeName === 'SignIn' || routeName === 'CompanyPicker';
+  }
+
   return {
-    prefixes: ['gearcall://'],
-    config: { initialRouteName, screens, path: BASE_PATH },
-    // A phone's deep link has no base path.
-    getStateFromPath: (path, config) =>
-      getStateFromPath(
-        path.startsWith(BASE_PATH) ? path : `${BASE_PATH}/${path.replace(/^\//, '')}`,
-        config
-      ),
+    prefixes: [SCHEME],
+    config,
+    getStateFromPath: parsePath,
+    // Only a phone calls these two. A browser keeps a deferred link in its address bar.
+    getInitialURL: () => handover.takePendingUrl(shouldDefer),
+    subscribe(openUrl) {
+      const subscription = Linking.addEventListener('url', ({ url }) =>
+        shouldDefer(url) ? handover.deferUrl(url) : openUrl(url)
+      );
+      return () => subscription.remove();
+    },
   };
 }

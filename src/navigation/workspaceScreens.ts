@@ -1,4 +1,9 @@
 import { AcceptInvitePage } from '@/auth/pages/AcceptInvitePage';
+import { SignOutToResetPage } from '@/auth/pages/SignOutToResetPage';
+import { StartInventoryPage } from '@/checks/pages/inventory/StartInventoryPage';
+import { ChecksPage } from '@/checks/pages/list/ChecksPage';
+import { CheckReportPage } from '@/checks/pages/report/CheckReportPage';
+import { CheckSessionPage } from '@/checks/pages/session/CheckSessionPage';
 import { AccountPage } from '@/company/pages/account/AccountPage';
 import { CompanySettingsPage } from '@/company/pages/CompanySettingsPage';
 import { ExportPage } from '@/company/pages/ExportPage';
@@ -14,10 +19,6 @@ import { EventPage } from '@/events/pages/event/EventPage';
 import { EventsPage } from '@/events/pages/events/EventsPage';
 import { PickListPage } from '@/events/pages/pickList/PickListPage';
 import { PickListScanPage } from '@/events/pages/pickList/PickListScanPage';
-import { StartInventoryPage } from '@/checks/pages/inventory/StartInventoryPage';
-import { ChecksPage } from '@/checks/pages/list/ChecksPage';
-import { CheckReportPage } from '@/checks/pages/report/CheckReportPage';
-import { CheckSessionPage } from '@/checks/pages/session/CheckSessionPage';
 import { FinanceEntryPage } from '@/finance/pages/FinanceEntryPage';
 import { FinancePage } from '@/finance/pages/FinancePage';
 import { ReportsPage } from '@/finance/pages/reports/ReportsPage';
@@ -33,30 +34,33 @@ import { FindItemPage } from '@/scanning/pages/FindItemPage';
 import { ReaderSettingsPage } from '@/scanning/pages/ReaderSettingsPage';
 import { PendingOperationsPage } from '@/sync/pages/PendingOperationsPage';
 import { AssetFormPage } from '@/warehouse/pages/asset/AssetFormPage';
+import { AssetPage } from '@/warehouse/pages/asset/AssetPage';
+import { AssetsPage } from '@/warehouse/pages/assets/AssetsPage';
 import { BatchRegisterPage } from '@/warehouse/pages/batch/BatchRegisterPage';
+import { PackCasePage } from '@/warehouse/pages/cases/PackCasePage';
 import { LabelsPage } from '@/warehouse/pages/labels/LabelsPage';
 import { PrinterSettingsPage } from '@/warehouse/pages/labels/PrinterSettingsPage';
 import { ModelFormPage } from '@/warehouse/pages/models/ModelFormPage';
 import { ModelPage } from '@/warehouse/pages/models/ModelPage';
 import { ModelsPage } from '@/warehouse/pages/models/ModelsPage';
-import { WriteTagsPage } from '@/warehouse/pages/tagWriting/WriteTagsPage';
-import { AssetPage } from '@/warehouse/pages/asset/AssetPage';
-import { AssetsPage } from '@/warehouse/pages/assets/AssetsPage';
-import { PackCasePage } from '@/warehouse/pages/cases/PackCasePage';
 import { ScanPage } from '@/warehouse/pages/scan/ScanPage';
+import { WriteTagsPage } from '@/warehouse/pages/tagWriting/WriteTagsPage';
 
 import type { Screens } from './Navigator';
 
-export const WORKSPACE_SCREENS: Screens = {
+type EntryRouteName = 'CompanyPicker' | 'CreateCompany' | 'ForgotPassword' | 'SignIn' | 'SignUp';
+
+export const WORKSPACE_SCREENS: Required<Omit<Screens, EntryRouteName>> = {
   AcceptInvite: AcceptInvitePage,
   Account: AccountPage,
-  CheckReport: CheckReportPage,
-  Checks: ChecksPage,
-  CheckSession: CheckSessionPage,
   Asset: AssetPage,
   AssetForm: requirePermission('manage_assets', AssetFormPage),
   Assets: AssetsPage,
   BatchRegister: requirePermission('manage_assets', BatchRegisterPage),
+  BatchRegister: BatchRegisterPage,
+  CheckReport: CheckReportPage,
+  Checks: ChecksPage,
+  CheckSession: CheckSessionPage,
   Client: ClientPage,
   ClientForm: requirePermission('edit_sales', ClientFormPage),
   Clients: ClientsPage,
@@ -93,4 +97,18 @@ export const WORKSPACE_SCREENS: Screens = {
   Scan: ScanPage,
   Users: requirePermission('administer', UsersPage),
   WriteTags: requirePermission('manage_assets', WriteTagsPage),
+  PickListScan: PickListScanPage,
+  Portals: PortalsPage,
+  PrinterSettings: PrinterSettingsPage,
+  Quote: QuotePage,
+  Quotes: QuotesPage,
+  ReaderSettings: ReaderSettingsPage,
+  Reports: ReportsPage,
+  ResetPassword: SignOutToResetPage,
+  Scan: ScanPage,
+  Search: SearchPage,
+  Staff: StaffPage,
+  StartInventory: StartInventoryPage,
+  Users: UsersPage,
+  WriteTags: WriteTagsPage,
 };

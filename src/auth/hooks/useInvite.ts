@@ -1,16 +1,12 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
 
 import { signIn, signUp } from '@/auth/api/auth.api';
 import { acceptInvite, previewInvite } from '@/auth/api/codes.api';
-import type { ApiClient } from '@/lib/api/ApiClient';
 import type { Schema } from '@/lib/api/types';
 
 import { useSession } from './useSession';
 
 export type OpenInvite = Schema<'InvitePreview'> & { code: string };
-
-/** Outlives the screen, because opening the joined company replaces the navigator. */
-let joinedCompanyId: string | null = null;
 
 export function usePreviewInvite(): (input: { code: string }) => Promise<OpenInvite> {
   const { createPublicApi } = useSession();
@@ -24,7 +20,7 @@ export function useAcceptInvite(invite: OpenInvite): () => Promise<void> {
   return async () => {
     if (account !== null) {
       // A code works once, so a retry resumes after it.
-      companyId.current ??= await joinCompany(account.api, invite);
+      companyId.current ??= (await acceptInvite(account.api, invite.code)).id;
       await refreshCompanies();
       await selectCompany(companyId.current);
     }
@@ -45,25 +41,7 @@ export function useAcceptInviteWithPassword(
     login.current ??= await authenticate(createPublicApi(), body);
     await startLogin(
       login.current,
-      async api => (companyId.current ??= await joinCompany(api, invite))
+      async api => (companyId.current ??= (await acceptInvite(api, invite.code)).id)
     );
   };
-}
-
-/**
- * Returns whether the screen is open only because the joined company's navigator started at the
- * invite link, which is still the current URL.
- */
-export function useIsInviteAccepted(): boolean {
-  const { companyId } = useSession();
-  const [isAccepted] = useState(companyId !== null && companyId === joinedCompanyId);
-  useEffect(() => {
-    joinedCompanyId = null;
-  }, []);
-  return isAccepted;
-}
-
-async function joinCompany(api: ApiClient, { code }: OpenInvite): Promise<string> {
-  joinedCompanyId = (await acceptInvite(api, code)).id;
-  return joinedCompanyId;
 }

@@ -1,8 +1,8 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RoleCard } from '@/auth/components/RoleCard';
-import { type OpenInvite, useIsInviteAccepted } from '@/auth/hooks/useInvite';
+import type { OpenInvite } from '@/auth/hooks/useInvite';
 import { useSession } from '@/auth/hooks/useSession';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -11,20 +11,11 @@ import { InviteCodeForm } from './ui/InviteCodeForm';
 import { JoinSignedInForm, JoinWithSignInForm, JoinWithSignUpForm } from './ui/JoinForms';
 import { ServerForm } from './ui/ServerForm';
 
-export function AcceptInvitePage({ navigation }: ScreenProps<'AcceptInvite'>): ReactElement | null {
+export function AcceptInvitePage({ navigation }: ScreenProps<'AcceptInvite'>): ReactElement {
   const { t } = useTranslation('auth');
   const { account, serverUrl } = useSession();
   const [invite, setInvite] = useState<OpenInvite | null>(null);
-  const isAccepted = useIsInviteAccepted();
-  useEffect(() => {
-    if (isAccepted) {
-      navigation.popToTop();
-    }
-  }, [isAccepted, navigation]);
 
-  if (isAccepted) {
-    return null;
-  }
   if (serverUrl === null) {
     return <ServerForm onSaved={() => undefined} />;
   }

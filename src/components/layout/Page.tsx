@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRefreshControl } from '@/components/common/useRefreshControl';
+import { useScreenTitle } from '@/navigation/useScreenTitle';
 import { useIsDesk } from '@/theme/useIsDesk';
 
 import { isTab } from './destinations';
@@ -24,6 +25,7 @@ export interface PageProps extends HeaderProps {
 
 /** The frame of every screen. Its content fills the remaining space and scrolls itself. */
 export function Page({ children, footer, isNarrow, ...headerProps }: PageProps): ReactElement {
+  useScreenTitle(headerProps.title);
   const isDesk = useIsDesk();
   const routeName = useRoute().name;
   const isFocused = useIsFocused();
