@@ -22,6 +22,18 @@ async function createServerSwitch(page: Page) {
   };
 }
 
+/** Keeps a transaction open until the page unloads, so that no later write can commit. */
+function blockStorageWrites(page: Page) {
+  return page.evaluate(async () => {
+    const request = indexedDB.open('gearcall');
+    await new Promise(resolve => (request.onsuccess = resolve));
+    const [storeName] = request.result.objectStoreNames;
+    const store = request.result.transaction(storeName, 'readwrite').objectStore(storeName);
+    const keepAlive = () => (store.count().onsuccess = keepAlive);
+    keepAlive();
+  });
+}
+
 function countScans(checkId: string) {
   return queryDatabase('SELECT FROM check_scans WHERE check_id = $1', [checkId]).then(
     rows => rows.length
@@ -70,6 +82,25 @@ test('acceptance 9: offline scans survive a restart, and scanning continues', as
   await pressButton(page, 'Sync now');
 
   await expectProgress(other, 3, 5);
+});
+
+test('a scan survives a reload that comes before its storage write commits', async ({
+  admin,
+  openDevice,
+}) => {
+  const { assets, check } = await startDispatch(admin, 2);
+  const page = await openDevice(admin, `checks/${check.id}`);
+  await expectProgress(page, 0, 2);
+  await scanLabels(page, [assets[0]]);
+  await expect.poll(() => countScans(check.id)).toBe(1);
+  await page.route('**/scans', route => route.abort());
+  await blockStorageWrites(page);
+
+  await scanLabels(page, [assets[1]]);
+  await page.reload();
+
+  await expectProgress(page, 2, 2);
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
 });
 
 test('a second user on the same phone neither sends nor loses the queue of the first', async ({

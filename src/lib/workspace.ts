@@ -5,6 +5,8 @@ import type { Schema } from './api/types';
 
 /** Storage keys with this prefix hold copies of server data, and are deleted at sign-out. */
 export const CACHE_KEY_PREFIX = 'cache:';
+/** Storage keys with this prefix hold work that may exist nowhere else. */
+export const DURABLE_KEY_PREFIX = 'durable:';
 
 export type Permission = Schema<'Permission'>;
 

@@ -1,5 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-
 import type { Adapters } from '@/lib/ports/adapters';
 import { createBluetoothPrinter } from '@/lib/printing/bluetoothPrinter';
 import { createBluetoothReader } from '@/lib/rfid/bluetoothReader';
@@ -15,12 +13,13 @@ import { browserKeyboard } from './keyboard.adapter';
 import { browserNfc } from './nfc.adapter';
 import { browserPhotos } from './photo.adapter';
 import { browserRasterizer } from './rasterizer.adapter';
+import { createBrowserStorage } from './storage.adapter';
 
 export function createBrowserAdapters(): Adapters {
   const bluetooth = createBrowserBluetooth();
   return {
     serverUrl: window.location.origin,
-    storage: createAsyncStorage('gearcall'),
+    storage: createBrowserStorage(),
     keystore: null,
     connectivity: browserConnectivity,
     openSocket: url => new WebSocket(url),

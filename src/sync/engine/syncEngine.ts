@@ -17,7 +17,7 @@ import type { Schema } from '@/lib/api/types';
 import type { ConnectivityPort } from '@/lib/ports/connectivity.port';
 import type { SocketPort } from '@/lib/ports/socket.port';
 import type { StoragePort } from '@/lib/ports/storage.port';
-import { CACHE_KEY_PREFIX } from '@/lib/workspace';
+import { CACHE_KEY_PREFIX, DURABLE_KEY_PREFIX } from '@/lib/workspace';
 
 import { AssetIndex } from './assetIndex';
 import { AssetReplica } from './assetReplica';
@@ -93,7 +93,7 @@ export class SyncEngine {
   constructor(private readonly dependencies: SyncDependencies) {
     const { userId, companyId, api, storage, getDeviceTime, getDeviceId } = dependencies;
     const scope = `${userId}:${companyId}:sync/`;
-    const durable = new RecordStore<never>(storage, `durable:${scope}`);
+    const durable = new RecordStore<never>(storage, DURABLE_KEY_PREFIX + scope);
     const cache = new RecordStore<never>(storage, CACHE_KEY_PREFIX + scope);
 
     const queue = new OperationQueue(durable.openChild('queue'));
