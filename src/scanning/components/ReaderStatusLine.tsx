@@ -1,3 +1,4 @@
+import { useIsCompact } from '@/theme/useIsCompact';
 import { Button } from '@/components/common/Button';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
@@ -6,7 +7,6 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
-import { joinDetails } from '@/helpers/text';
 import type { ReaderState } from '@/lib/rfid/readerState';
 import { RECONNECT_ATTEMPT_COUNT } from '@/lib/rfid/readerSupervisor';
 import { useAppNavigation } from '@/navigation/routes';
@@ -35,6 +35,7 @@ export function ReaderStatusLine(): ReactElement {
   const supervisor = useReaderSupervisor();
   const navigation = useAppNavigation();
   const state = useReaderState();
+  const hasPower = !useIsCompact();
   const { icon, color } = APPEARANCES[state.status];
   return (
     <View className="flex-1 flex-row items-center gap-3">
@@ -49,14 +50,18 @@ export function ReaderStatusLine(): ReactElement {
           className="flex-1">
           {describeReaderState(state, t)}
         </Text>
-        {state.status === 'connected' && (
+        {state.status === 'connected' && hasPower && (
           <Text variant="detail" color="muted">
-            {joinDetails(
-              t('reader.power', { powerDbm: state.powerDbm }),
-              state.batteryPercent !== null &&
-                t('reader.battery', { percent: state.batteryPercent })
-            )}
+            {t('reader.power', { powerDbm: state.powerDbm })}
           </Text>
+        )}
+        {state.status === 'connected' && state.batteryPercent !== null && (
+          <View className="flex-row items-center gap-1">
+            <Icon name="battery-half-outline" size={16} color="muted" />
+            <Text variant="detail" color="muted">
+              {t('reader.battery', { percent: state.batteryPercent })}
+            </Text>
+          </View>
         )}
       </Pressable>
       {state.status === 'failed' && (

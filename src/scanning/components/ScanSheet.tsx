@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Sheet } from '@/components/common/Sheet';
 
@@ -21,9 +20,7 @@ export function ScanSheet({ title, onScan, onClose, children }: ScanSheetProps):
   return (
     <Sheet title={title} onClose={onClose}>
       <ScanSourceTabs scanner={scanner} />
-      <View className="overflow-hidden rounded-xl">
-        <ScanPanel scanner={scanner} />
-      </View>
+      <ScanPanel isInSheet scanner={scanner} />
       {children}
     </Sheet>
   );

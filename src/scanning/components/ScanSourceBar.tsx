@@ -1,6 +1,7 @@
+import { useIsCompact } from '@/theme/useIsCompact';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/common/Button';
 
@@ -9,9 +10,6 @@ import { useReaderState, useReaderSupervisor } from '../hooks/useReader';
 import type { Scanner } from '../hooks/useScanner';
 import { ReaderStatusLine } from './ReaderStatusLine';
 import { TypedCodeSheet } from './TypedCodeSheet';
-
-/** Below this width the main button has room for its label only. */
-const MIN_WIDTH_FOR_ICON = 380;
 
 interface ScanSourceBarProps {
   scanner: Scanner;
@@ -26,7 +24,7 @@ export function ScanSourceBar({ scanner, children }: ScanSourceBarProps): ReactE
   const reader = useReaderState();
   const hasNfc = (useNfcAvailability().value ?? 'unsupported') !== 'unsupported';
   const [isTyping, setIsTyping] = useState(false);
-  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
+  const hasIcon = !useIsCompact();
   const isCameraOpen = scanner.source === 'camera';
   const isNfcOpen = scanner.source === 'nfc';
   const isReading = reader.status === 'connected' && reader.isReading;

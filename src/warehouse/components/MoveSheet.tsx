@@ -91,6 +91,7 @@ export function MoveSheet({
             title={t(`move.targets.${target}`)}
             subtitle={t(`move.hints.${target}`)}
             leading={<Tile {...STATUS_STYLES[target]} />}
+            trailing={target === 'warehouse' ? null : undefined}
             onPress={() =>
               target === 'warehouse' ? finish({ status: target }) : setStatus(target)
             }
@@ -154,7 +155,11 @@ function NoteStep({ status, count, notice, onSubmit, onClose }: NoteStepProps): 
   });
   const label = t(status === 'lost' ? 'move.markLost' : 'actions.sendToMaintenance');
   return (
-    <FormSheet title={t('itemCount', { count })} form={form} submitLabel={label} onClose={onClose}>
+    <FormSheet
+      title={t(`move.noteTitles.${status}`, { count })}
+      form={form}
+      submitLabel={label}
+      onClose={onClose}>
       {notice}
       <TextField
         control={form.control}

@@ -45,7 +45,7 @@ export function createLabelContent(
     dmxPatch && t('content.dmx', { address: formatDmxAddress(dmxPatch) }),
     asset.model !== asset.name && asset.model,
     asset.serial && t('content.serial', { serial: asset.serial }),
-    asset.shelf_location && t('content.shelf', { shelf: asset.shelf_location }),
+    asset.shelf_location,
   ];
   return {
     link: getAssetLink(company, asset.id),

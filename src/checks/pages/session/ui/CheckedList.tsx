@@ -1,3 +1,4 @@
+import { Text } from '@/components/common/Text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -41,14 +42,17 @@ export function CheckedList({ session, check, header }: OpenCheckProps): ReactEl
         subtitle={joinDetails(
           asset?.code,
           viaCase ? t('checked.viaCase', { code: viaCase.code }) : t(`sources.${entry.source}`),
-          operator?.name,
-          formatTime(entry.at)
+          operator?.name
         )}
         leading={<PhotoTile photoUrl={asset?.photo_url} icon="checkmark" tone="success" />}
         trailing={
           check.isDamaged(entry.key) ? (
             <Pill tone="warning" label={t('checked.damaged')} />
-          ) : undefined
+          ) : (
+            <Text variant="detail" color="muted">
+              {formatTime(entry.at)}
+            </Text>
+          )
         }
         onPress={() => setSelected(entry)}
       />

@@ -26,7 +26,7 @@ export function ParticipantAvatars({
   onPress,
 }: ParticipantAvatarsProps): ReactElement | null {
   const { t } = useTranslation('checks');
-  const present = check.participants.filter(participant => participant.state !== 'left');
+  const present = check.participants.filter(participant => participant.state === 'connected');
   if (present.length === 0) {
     return null;
   }
@@ -36,18 +36,13 @@ export function ParticipantAvatars({
       aria-label={t('participants.count', { count: present.length })}
       onPress={onPress}
       className="min-h-11 min-w-11 flex-row items-center justify-end pl-2 active:opacity-70">
-      {present.slice(0, MAX_AVATAR_COUNT).map(({ user_id, device_id, name, state }) => (
-        <View
-          key={user_id + device_id}
-          className={clsx(
-            '-ml-2 rounded-full border-2',
-            state === 'disconnected' ? 'border-dashed border-offline' : 'border-header'
-          )}>
+      {present.slice(0, MAX_AVATAR_COUNT).map(({ user_id, device_id, name }) => (
+        <View key={user_id + device_id} className="-ml-2 rounded-full border-2 border-header">
           <Avatar name={name ?? t('participants.unnamed')} size={28} />
         </View>
       ))}
       {present.length > MAX_AVATAR_COUNT && (
-        <Text variant="pill" color="on-header-muted">
+        <Text variant="pill" color="on-header-muted" className="ml-1">
           {`+${present.length - MAX_AVATAR_COUNT}`}
         </Text>
       )}

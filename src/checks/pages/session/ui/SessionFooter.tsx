@@ -15,11 +15,15 @@ interface SessionFooterProps {
 export const SessionFooter = memo(function (props: SessionFooterProps): ReactElement {
   const { scanner, isComplete, isFinishing, onFinish } = props;
   const { t } = useTranslation('checks');
+  const isCameraOpen = scanner.source === 'camera';
   return (
     <ScanSourceBar scanner={scanner}>
       <Button
-        label={t('finish.action')}
-        variant={isComplete || scanner.source === 'camera' ? 'primary' : 'outline'}
+        // The spinner takes the label's place, so that the buttons beside it keep their width.
+        label={isFinishing ? '' : t('finish.action')}
+        accessibilityLabel={t('finish.action')}
+        className={isCameraOpen ? 'min-w-[32%]' : 'min-w-[76px]'}
+        variant={isComplete || isCameraOpen ? 'primary' : 'outline'}
         isBusy={isFinishing}
         onPress={onFinish}
       />

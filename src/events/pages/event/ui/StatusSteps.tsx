@@ -1,17 +1,17 @@
+import { useIsCompact } from '@/theme/useIsCompact';
 import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 
 const STEPS = ['planned', 'dispatched', 'live', 'returned', 'closed'] as const;
-const MIN_WIDTH_FOR_ALL_LABELS = 360;
 
 export function StatusSteps({ status }: { status: (typeof STEPS)[number] }): ReactElement {
   const { t } = useTranslation('events');
-  const { width, fontScale } = useWindowDimensions();
-  const showsAllLabels = width / fontScale >= MIN_WIDTH_FOR_ALL_LABELS;
+
+  const showsAllLabels = !useIsCompact();
   const currentIndex = STEPS.indexOf(status);
   return (
     <View

@@ -95,6 +95,7 @@ function EventList({
     { title: t('fields.dates'), weight: 2.2, render: formatDates, sort: dateSort },
     { title: t('fields.client'), weight: 2.4, render: event => event.client_name },
     { title: t('fields.venue'), weight: 2.4, render: event => event.venue },
+    { title: t('fields.status'), weight: 1.7, render: event => <EventStatusPill event={event} /> },
     {
       title: t('fields.picked'),
       weight: 1,
@@ -107,7 +108,6 @@ function EventList({
       isNumeric: true,
       render: event => formatNumber(event.out_count),
     },
-    { title: t('fields.status'), weight: 1.5, render: event => <EventStatusPill event={event} /> },
   ];
   return (
     <QueryList

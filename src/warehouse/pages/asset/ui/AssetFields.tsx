@@ -1,7 +1,7 @@
+import { Pressable } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
 import { ValueRow } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
@@ -69,14 +69,15 @@ function LinkRow({
 }): ReactElement {
   return (
     <ValueRow label={label}>
-      <Button
-        variant="link"
-        size="small"
-        label={value}
-        accessibilityLabel={`${label}: ${value}`}
-        onPress={onPress}
-        className="shrink"
-      />
+      <Pressable
+        role="button"
+        aria-label={`${label}: ${value}`}
+        onPress={() => onPress()}
+        className="min-h-11 flex-1 justify-center py-2.5 active:opacity-70">
+        <Text variant="row" color="accent-text" className="text-right">
+          {value}
+        </Text>
+      </Pressable>
     </ValueRow>
   );
 }

@@ -1,7 +1,8 @@
+import { useIsCompact } from '@/theme/useIsCompact';
 import { getAssetLink } from '@/warehouse/helpers/labelContent';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View, useWindowDimensions } from 'react-native';
+import { Pressable, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { Card } from '@/components/common/Card';
@@ -19,15 +20,13 @@ import { useAssetView } from '@/warehouse/hooks/useAssetView';
 import { useMoveWithToast } from '@/warehouse/hooks/useMoveWithToast';
 
 const QR_SIZE = 64;
-/** Below this width the location needs the space of the icon tile. */
-const MIN_WIDTH_FOR_TILE = 360;
 
 /** The asset's photo, where it is now, and its QR code. */
 export function AssetOverview({ asset }: { asset: AssetSummary }): ReactElement {
   const { t } = useTranslation('assets');
   const { formatDateTime, formatRelativeDate, toDate } = useFormatter();
   const navigation = useAppNavigation();
-  const hasTile = useWindowDimensions().width >= MIN_WIDTH_FOR_TILE && !asset.photo_url;
+  const hasTile = !useIsCompact() && !asset.photo_url;
   const { ink, paper } = usePalette();
   const { company } = useWorkspace();
   const { event, location } = useAssetView(asset);

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/States';
 import { ScrollPage } from '@/components/layout/Page';
-import { joinDetails } from '@/helpers/text';
 import type { Schema } from '@/lib/api/types';
 import { useAppNavigation } from '@/navigation/routes';
 
@@ -24,7 +23,7 @@ export function BatchSavedPage({ assets }: { assets: Schema<'Asset'>[] }): React
       <EmptyState
         icon="checkmark-circle-outline"
         title={t('batch.saved', { count: assets.length })}
-        message={joinDetails(assets[0]?.model, codeRange)}>
+        message={`${assets[0]?.model}\n${codeRange}`}>
         <Button
           variant="outline"
           icon="print-outline"
