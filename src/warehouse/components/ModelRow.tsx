@@ -10,7 +10,7 @@ import type { Schema } from '@/lib/api/types';
 
 type Model = Schema<'Model'>;
 
-export function ModelTile({ model, size }: { model: Model; size?: number }): ReactElement {
+function ModelTile({ model, size }: { model: Model; size?: number }): ReactElement {
   const icon = model.bulk_quantity === null ? 'cube-outline' : 'layers-outline';
   return <PhotoTile photoUrl={model.photo_url} icon={icon} size={size} />;
 }
