@@ -8,8 +8,8 @@ import { createCompany, queryDatabase } from './support/accounts';
 import { startSimulatedDevice } from './support/checks';
 import { expect, test } from './support/fixtures';
 import { createAssets, createEvent } from './support/records';
+import { readOpenCheck, SEED } from './support/simulation';
 
-const SEED = Number(process.env.SEED ?? 20270110);
 const RUN_COUNT = Number(process.env.RUN_COUNT ?? 5);
 const DEVICE_COUNT = 3;
 const ASSET_COUNT = 12;
@@ -98,13 +98,12 @@ async function runSteps({ picked, spare, cable, devices, dispatch }, steps) {
   return { view: { countedIds, cableCount, statuses }, notes };
 }
 
-function readView({ engine }, { spare }) {
-  const [check, ...otherChecks] = engine.checks.listOpen();
-  expect(otherChecks).toHaveLength(0);
+function readView(device, { spare }) {
+  const { counted, bulkCount } = readOpenCheck(device);
   return {
-    countedIds: new Set(check.tally.counted.keys()),
-    cableCount: check.listBulkLines()[0].counted_quantity,
-    statuses: spare.map(({ id }) => engine.assets.getAsset(id).status),
+    countedIds: new Set(counted.keys()),
+    cableCount: bulkCount,
+    statuses: spare.map(({ id }) => device.engine.assets.getAsset(id).status),
   };
 }
 

@@ -26,10 +26,14 @@ export interface SimulatedDeviceOptions {
 export class SimulatedDevice {
   readonly storage: StoragePort;
   engine: SyncEngine;
+  /** The injected faults that hit a request or an open socket. */
+  readonly faultCounts = { lostResponses: 0, cancelledRequests: 0, droppedSockets: 0 };
 
   private readonly deviceId = createUuid();
   private readonly connectivity = createFakeConnectivity();
   private socket: Socket | null = null;
+  private isSocketOpen = false;
+  private cancellation = new AbortController();
   private responseLossCount = 0;
 
   private constructor(private readonly options: SimulatedDeviceOptions) {
@@ -59,7 +63,14 @@ export class SimulatedDevice {
     this.responseLossCount = count;
   }
 
+  /** Closes the connection of each request in flight. */
+  cancelRequests(): void {
+    this.cancellation.abort();
+    this.cancellation = new AbortController();
+  }
+
   dropSocket(): void {
+    this.faultCounts.droppedSockets += Number(this.isSocketOpen);
     this.socket?.close();
   }
 
@@ -70,13 +81,18 @@ export class SimulatedDevice {
     await this.engine.start();
   }
 
+  /** Whether the server has every operation, and the device's stored copy includes it. */
+  isQueueEmpty(): boolean {
+    return this.engine.queue.iterateActive().next().done === true;
+  }
+
   /** Ends every fault. Resolves when the queue is empty and the device has caught up. */
   async reconnect(maxAttemptCount = 20): Promise<void> {
     this.loseResponses(0);
     this.setOffline(false);
     for (let attempt = 0; attempt < maxAttemptCount; attempt += 1) {
       await this.engine.synchronize();
-      if (this.engine.getStatus().isOnline && this.engine.queue.iterateActive().next().done) {
+      if (this.engine.getStatus().isOnline && this.isQueueEmpty()) {
         return;
       }
     }
@@ -88,17 +104,24 @@ export class SimulatedDevice {
   }
 
   private createEngine(): SyncEngine {
-    const { userId, companyId, api, openSocket, clockOffsetMs = 0 } = this.options;
+    const { userId, companyId, api, clockOffsetMs = 0 } = this.options;
     return new SyncEngine({
       userId,
       companyId,
       api: new ApiClient({ ...api.options, adapter: this.createAdapter() }),
       storage: this.storage,
       connectivity: this.connectivity.port,
-      openSocket: url => (this.socket = openSocket(url)),
+      openSocket: url => this.openSocket(url),
       getDeviceTime: () => Date.now() + clockOffsetMs,
       getDeviceId: async () => this.deviceId,
     });
+  }
+
+  private openSocket(url: string): Socket {
+    this.socket = this.options.openSocket(url);
+    this.socket.addEventListener('open', () => (this.isSocketOpen = true));
+    this.socket.addEventListener('close', () => (this.isSocketOpen = false));
+    return this.socket;
   }
 
   private createAdapter(): AxiosAdapter {
@@ -107,9 +130,15 @@ export class SimulatedDevice {
       if (this.connectivity.controls.isOffline()) {
         throw new Error(`The device is offline for ${request.url}`);
       }
-      const response = await send(request);
+      const cancelled = this.cancellation.signal;
+      const signal = AbortSignal.any([cancelled, (request.signal as AbortSignal) ?? cancelled]);
+      const response = await send({ ...request, signal }).catch(error => {
+        this.faultCounts.cancelledRequests += Number(cancelled.aborted);
+        throw error;
+      });
       const isLost = request.method === 'post' && this.responseLossCount > 0;
       this.responseLossCount -= Number(isLost);
+      this.faultCounts.lostResponses += Number(isLost);
       if (isLost || this.connectivity.controls.isOffline()) {
         throw new Error(`The response of ${request.url} was lost`);
       }

@@ -22,9 +22,10 @@ export function createEmail() {
 
 /** Returns the admin of a new, empty company. */
 export async function createCompany(
-  settings: Partial<Schema<'CompanyInput'>> = {}
+  settings: Partial<Schema<'CompanyInput'>> = {},
+  serverUrl = SERVER_URL
 ): Promise<TestUser> {
-  const { user, api } = await signUp('Company admin');
+  const { user, api } = await signUp('Company admin', serverUrl);
   const body = { name: 'Northlight Rental', time_zone: 'UTC', currency: 'USD', ...settings };
   const company = await api.post('/companies', { body });
   return { user, company, api: new ApiClient({ ...api.options, companyId: company.id }) };
@@ -46,8 +47,12 @@ export async function addMember(
 }
 
 /** Runs SQL as the database's owner, which sees every company. */
-export async function queryDatabase(sql: string, values: unknown[] = []) {
-  const client = new pg.Client(DATABASE_URL);
+export async function queryDatabase(
+  sql: string,
+  values: unknown[] = [],
+  databaseUrl = DATABASE_URL
+) {
+  const client = new pg.Client(databaseUrl);
   await client.connect();
   try {
     return (await client.query(sql, values)).rows;
@@ -56,13 +61,13 @@ export async function queryDatabase(sql: string, values: unknown[] = []) {
   }
 }
 
-async function signUp(name: string) {
-  const publicApi = new ApiClient({ serverUrl: SERVER_URL });
+async function signUp(name: string, serverUrl = SERVER_URL) {
+  const publicApi = new ApiClient({ serverUrl });
   const body = { name, email: createEmail(), password: PASSWORD };
   const { user, access_token, refresh_token } = await publicApi.post('/auth/signup', { body });
   const tokens = new AccessTokenSource(
     access_token,
     async () => (await publicApi.post('/auth/refresh', { body: { refresh_token } })).access_token
   );
-  return { user, api: new ApiClient({ serverUrl: SERVER_URL, tokens }) };
+  return { user, api: new ApiClient({ serverUrl, tokens }) };
 }

@@ -1,0 +1,5 @@
+import { runCargo } from '../../scripts/command';
+
+export default function buildServer() {
+  runCargo(['build', '--release']);
+}

@@ -1,0 +1,10 @@
+import { defineFaultTest } from './scenario';
+
+defineFaultTest({
+  profile: 'release',
+  roundCount: 8,
+  companies: [
+    { deviceCount: 20, scanCount: 100_000, assetCount: 20_000 },
+    { deviceCount: 2, scanCount: 4000, assetCount: 2000 },
+  ],
+});
