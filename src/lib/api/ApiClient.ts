@@ -21,6 +21,8 @@ export interface ApiClientOptions {
 
 interface RequestOptions {
   signal?: AbortSignal;
+  /** On a route that honours it, a repetition with the same key has no further effect. */
+  idempotencyKey?: string;
 }
 
 interface UploadOptions extends RequestOptions {
@@ -58,13 +60,12 @@ export class ApiClient {
   /** A `POST` that acts once when the user repeats it after a lost response. */
   readonly create: Call<'post'> = async (route, input) => {
     const request = JSON.stringify([route, input]);
-    const key = this.idempotencyKeys.get(request) ?? createUuid();
-    this.idempotencyKeys.set(request, key);
+    const idempotencyKey = this.idempotencyKeys.get(request) ?? createUuid();
+    this.idempotencyKeys.set(request, idempotencyKey);
     try {
-      const config = { method: 'post', headers: { 'Idempotency-Key': key } };
-      const response = await this.send(route, input as UntypedInput, config);
+      const response = await this.post(route, { ...input, idempotencyKey });
       this.idempotencyKeys.delete(request);
-      return response.data;
+      return response;
     } catch (error) {
       if (isRefusal(error)) {
         this.idempotencyKeys.delete(request);
@@ -130,7 +131,7 @@ export class ApiClient {
 
   private async sendOnce(
     route: string,
-    { path, query, body, signal }: UntypedInput,
+    { path, query, body, signal, idempotencyKey }: UntypedInput,
     config: AxiosRequestConfig,
     accessToken?: string
   ): Promise<AxiosResponse> {
@@ -150,6 +151,7 @@ export class ApiClient {
           Authorization: accessToken && `Bearer ${accessToken}`,
           'X-Company-Id': companyId,
           'Accept-Language': getLanguage?.(),
+          'Idempotency-Key': idempotencyKey,
           ...config.headers,
         },
       })

@@ -10,6 +10,7 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
 import { useAppNavigation } from '@/navigation/routes';
 import type { ColorName } from '@/theme/palette';
+import { useTagOutbox } from '@/warehouse/hooks/useTagOutbox';
 
 import type { SyncStatus } from '../engine/syncEngine';
 import { useSyncStatus } from '../hooks/useSyncEngine';
@@ -35,7 +36,8 @@ export function SyncBanner(): ReactElement | null {
   const navigation = useAppNavigation();
   const isListOpen = useRoute().name === 'PendingOperations';
   const status = useSyncStatus();
-  const banner = chooseBanner(status, t);
+  const pendingCount = status.pendingCount + useTagOutbox().listPending().length;
+  const banner = chooseBanner({ ...status, pendingCount }, t);
   if (banner === null) {
     return null;
   }

@@ -15,6 +15,8 @@ import { Page } from '@/components/layout/Page';
 import { CardList } from '@/components/list/CardList';
 import { joinDetails } from '@/helpers/text';
 import { useFormatter } from '@/i18n/useFormatter';
+import { useTagOutbox } from '@/warehouse/hooks/useTagOutbox';
+import type { OutboxEntry } from '@/warehouse/tagging/tagOutbox';
 
 import { describeRejection } from '../components/describeRejection';
 import type { QueueRecord } from '../engine/operationQueue';
@@ -22,7 +24,8 @@ import type { Operation } from '../engine/operations';
 import type { SyncEngine } from '../engine/syncEngine';
 import { useSyncEngine, useSyncStatus } from '../hooks/useSyncEngine';
 
-type Item = Omit<QueueRecord, 'sequence'>;
+type QueueItem = Omit<QueueRecord, 'sequence'>;
+type Item = QueueItem | OutboxEntry;
 
 const ICONS: Record<Operation['type'], IconName> = {
   move: 'swap-horizontal-outline',
@@ -36,12 +39,19 @@ const ICONS: Record<Operation['type'], IconName> = {
 export function PendingOperationsPage(): ReactElement {
   const { t } = useTranslation('sync');
   const engine = useSyncEngine();
-  const { isOnline, pendingCount } = useSyncStatus();
+  const outbox = useTagOutbox();
+  const { isOnline } = useSyncStatus();
   const rejected = engine.queue.listRejected();
-  const items: Item[] = [
-    ...rejected,
+  const pending: Item[] = [
     ...[...engine.queue.iteratePending()].map(operation => ({ operation })),
+    ...outbox.listPending(),
   ];
+  const pendingCount = pending.length;
+
+  function synchronize(): Promise<void> {
+    outbox.uploadTask.retryNow();
+    return engine.synchronize();
+  }
 
   function renderGroupHeader({ rejection }: Item): ReactElement {
     const dismissAll = (): void => engine.queue.remove(rejected.map(item => item.operation.id));
@@ -59,16 +69,16 @@ export function PendingOperationsPage(): ReactElement {
     <Page
       isNarrow
       title={t('page.title')}
-      actions={[
-        { icon: 'sync-outline', label: t('page.syncNow'), onPress: () => engine.synchronize() },
-      ]}>
+      actions={[{ icon: 'sync-outline', label: t('page.syncNow'), onPress: synchronize }]}>
       <CardList
-        items={items}
-        getKey={item => item.operation.id}
+        items={[...rejected, ...pending]}
+        getKey={item => ('operation' in item ? item.operation.id : item.id)}
         getGroup={item => (item.rejection ? 'rejected' : 'pending')}
         renderGroupHeader={renderGroupHeader}
-        renderRow={item => <OperationRow {...item} />}
-        onRefresh={() => engine.synchronize()}
+        renderRow={item =>
+          'operation' in item ? <OperationRow {...item} /> : <TagWriteRow {...item} />
+        }
+        onRefresh={synchronize}
         header={!isOnline && pendingCount > 0 && <Notice tone="info" message={t('page.saved')} />}
         placeholder={
           <EmptyState
@@ -82,7 +92,21 @@ export function PendingOperationsPage(): ReactElement {
   );
 }
 
-function OperationRow({ operation, rejection }: Item): ReactElement {
+function TagWriteRow({ assetId, method, tag }: OutboxEntry): ReactElement {
+  const { t } = useTranslation('sync');
+  const asset = useSyncEngine().assets.getAsset(assetId);
+  return (
+    <Row
+      title={asset ? joinDetails(asset.name, asset.code) : t('operations.deletedAsset')}
+      subtitle={t(tag ? 'operations.tagWritten' : 'operations.tagRemoved', {
+        method: method.toUpperCase(),
+      })}
+      leading={<Tile icon="pricetag-outline" tone="accent" />}
+    />
+  );
+}
+
+function OperationRow({ operation, rejection }: QueueItem): ReactElement {
   const { t } = useTranslation('sync');
   const engine = useSyncEngine();
   const { formatDateTime } = useFormatter();

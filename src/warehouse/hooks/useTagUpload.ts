@@ -17,8 +17,8 @@ export function useTagUpload(): TagOutbox {
   const engine = useSyncEngine();
   const [outbox] = useState(
     () =>
-      new TagOutbox(new RecordStore(storage, `tag_writes/${user.id}/${company.id}/`), assignment =>
-        saveTagAssignment(api, assignment)
+      new TagOutbox(new RecordStore(storage, `tag_writes/${user.id}/${company.id}/`), entry =>
+        saveTagAssignment(api, entry, entry.id)
       )
   );
 

@@ -18,7 +18,7 @@ export interface OutboxEntry extends TagAssignment {
   savedRevision?: number;
 }
 
-type SaveAssignment = (assignment: TagAssignment) => Promise<{ revision: number }>;
+type SaveAssignment = (entry: OutboxEntry) => Promise<{ revision: number }>;
 
 export function isPending(entry: OutboxEntry): boolean {
   return entry.rejection === undefined && entry.savedRevision === undefined;
@@ -50,6 +50,10 @@ export class TagOutbox {
   /** Oldest first. */
   listEntries(): OutboxEntry[] {
     return [...this.entriesById.values()];
+  }
+
+  listPending(): OutboxEntry[] {
+    return this.listEntries().filter(isPending);
   }
 
   /** Rejects when the storage fails. The entry is then uploaded from memory. */
@@ -88,7 +92,7 @@ export class TagOutbox {
       await this.loadEntries();
       this.isLoaded = true;
     }
-    for (const entry of this.listEntries().filter(isPending)) {
+    for (const entry of this.listPending()) {
       await this.uploadEntry(entry);
     }
   }
