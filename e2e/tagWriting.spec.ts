@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { queryDatabase } from './support/accounts';
 import { expect, getVisibleText, pressButton, test } from './support/fixtures';
 import {
   getAsset,
@@ -143,6 +144,38 @@ test('after a restart, a batch resumes and an unsaved write reaches the server',
   await page.unroute('**/nfc-tag');
 
   await expect.poll(() => getAsset(admin, assets[0])).toMatchObject({ nfc_uid: UID });
+});
+
+test('a tag written offline is counted in the banner and listed as pending', async ({
+  admin,
+  openDevice,
+}) => {
+  const assets = await createAssets(admin, 2);
+  const page = await openDevice(admin, `write-tags/${joinIds(assets)}`);
+  await pressButton(page, 'Write tag');
+  await page.context().setOffline(true);
+  await presentNfcTag(page, UID);
+
+  await pressButton(page, 'Offline — 1 pending');
+
+  await expect(getVisibleText(page, 'NFC tag written')).toBeVisible();
+});
+
+test('a tag save that is repeated after a lost response is in the history once', async ({
+  admin,
+  openDevice,
+}) => {
+  const assets = await createAssets(admin, 2);
+  const page = await openDevice(admin, `write-tags/${joinIds(assets)}`);
+  await page.route('**/nfc-tag', route => route.fetch().then(() => route.abort()), { times: 1 });
+  const repeatedSave = page.waitForResponse('**/nfc-tag');
+
+  await pressButton(page, 'Write tag');
+  await presentNfcTag(page, UID);
+
+  expect((await repeatedSave).status()).toBe(200);
+  const sql = "SELECT FROM asset_history WHERE asset_id = $1 AND type = 'tag_written'";
+  expect(await queryDatabase(sql, [assets[0].id])).toHaveLength(1);
 });
 
 test('a skipped asset can be written at the end of the batch', async ({ admin, openDevice }) => {
