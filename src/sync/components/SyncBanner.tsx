@@ -10,9 +10,9 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
 import { useAppNavigation } from '@/navigation/routes';
 import type { ColorName } from '@/theme/palette';
-import { useTagOutbox } from '@/warehouse/hooks/useTagOutbox';
 
 import type { SyncStatus } from '../engine/syncEngine';
+import { useOutbox } from '../hooks/useOutbox';
 import { useSyncStatus } from '../hooks/useSyncEngine';
 
 /** Fewer operations than this leave within a moment, and a banner would only flicker. */
@@ -36,7 +36,8 @@ export function SyncBanner(): ReactElement | null {
   const navigation = useAppNavigation();
   const isListOpen = useRoute().name === 'PendingOperations';
   const status = useSyncStatus();
-  const pendingCount = status.pendingCount + useTagOutbox().listPending().length;
+  const outbox = useOutbox();
+  const pendingCount = status.pendingCount + outbox.listPending().length;
   const banner = chooseBanner({ ...status, pendingCount }, t);
   if (banner === null) {
     return null;

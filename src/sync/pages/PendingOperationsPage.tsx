@@ -15,17 +15,16 @@ import { Page } from '@/components/layout/Page';
 import { CardList } from '@/components/list/CardList';
 import { joinDetails } from '@/helpers/text';
 import { useFormatter } from '@/i18n/useFormatter';
-import { useTagOutbox } from '@/warehouse/hooks/useTagOutbox';
-import type { OutboxEntry } from '@/warehouse/tagging/tagOutbox';
 
 import { describeRejection } from '../components/describeRejection';
 import type { QueueRecord } from '../engine/operationQueue';
 import type { Operation } from '../engine/operations';
 import type { SyncEngine } from '../engine/syncEngine';
+import { type OutboxChange, useOutbox } from '../hooks/useOutbox';
 import { useSyncEngine, useSyncStatus } from '../hooks/useSyncEngine';
 
 type QueueItem = Omit<QueueRecord, 'sequence'>;
-type Item = QueueItem | OutboxEntry;
+type Item = QueueItem | OutboxChange;
 
 const ICONS: Record<Operation['type'], IconName> = {
   move: 'swap-horizontal-outline',
@@ -39,7 +38,7 @@ const ICONS: Record<Operation['type'], IconName> = {
 export function PendingOperationsPage(): ReactElement {
   const { t } = useTranslation('sync');
   const engine = useSyncEngine();
-  const outbox = useTagOutbox();
+  const outbox = useOutbox();
   const { isOnline } = useSyncStatus();
   const rejected = engine.queue.listRejected();
   const pending: Item[] = [
@@ -49,13 +48,13 @@ export function PendingOperationsPage(): ReactElement {
   const pendingCount = pending.length;
 
   function synchronize(): Promise<void> {
-    outbox.uploadTask.retryNow();
+    outbox.retryNow();
     return engine.synchronize();
   }
 
-  function renderGroupHeader({ rejection }: Item): ReactElement {
+  function renderGroupHeader(firstItem: Item): ReactElement {
     const dismissAll = (): void => engine.queue.remove(rejected.map(item => item.operation.id));
-    return rejection ? (
+    return isRejected(firstItem) ? (
       <Section
         title={t('page.rejected')}
         action={{ label: t('page.dismissAll'), onPress: dismissAll }}
@@ -73,10 +72,10 @@ export function PendingOperationsPage(): ReactElement {
       <CardList
         items={[...rejected, ...pending]}
         getKey={item => ('operation' in item ? item.operation.id : item.id)}
-        getGroup={item => (item.rejection ? 'rejected' : 'pending')}
+        getGroup={item => (isRejected(item) ? 'rejected' : 'pending')}
         renderGroupHeader={renderGroupHeader}
         renderRow={item =>
-          'operation' in item ? <OperationRow {...item} /> : <TagWriteRow {...item} />
+          'operation' in item ? <OperationRow {...item} /> : <OutboxRow {...item} />
         }
         onRefresh={synchronize}
         header={!isOnline && pendingCount > 0 && <Notice tone="info" message={t('page.saved')} />}
@@ -92,16 +91,18 @@ export function PendingOperationsPage(): ReactElement {
   );
 }
 
-function TagWriteRow({ assetId, method, tag }: OutboxEntry): ReactElement {
+function isRejected(item: Item): boolean {
+  return 'operation' in item && item.rejection !== undefined;
+}
+
+function OutboxRow({ assetId, description, icon }: OutboxChange): ReactElement {
   const { t } = useTranslation('sync');
   const asset = useSyncEngine().assets.getAsset(assetId);
   return (
     <Row
       title={asset ? joinDetails(asset.name, asset.code) : t('operations.deletedAsset')}
-      subtitle={t(tag ? 'operations.tagWritten' : 'operations.tagRemoved', {
-        method: method.toUpperCase(),
-      })}
-      leading={<Tile icon="pricetag-outline" tone="accent" />}
+      subtitle={description}
+      leading={<Tile icon={icon} tone="accent" />}
     />
   );
 }

@@ -7,7 +7,7 @@ import type { TagAssignment } from '../tagging/model';
 export function saveTagAssignment(
   api: ApiClient,
   assignment: TagAssignment,
-  idempotencyKey: string
+  idempotencyKey?: string
 ): Promise<Schema<'Asset'>> {
   const { assetId, method, tag, isTakeOver: take_over } = assignment;
   const request = { path: { id: assetId }, idempotencyKey };

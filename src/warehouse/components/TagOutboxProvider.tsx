@@ -1,9 +1,32 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+
+import { i18n } from '@/i18n/i18n';
+import { type OutboxChange, OutboxContext } from '@/sync/hooks/useOutbox';
 
 import { TagOutboxContext } from '../hooks/useTagOutbox';
 import { useTagUpload } from '../hooks/useTagUpload';
+import type { OutboxEntry } from '../tagging/tagOutbox';
 
 /** Saves written tags to the server, also after the user has left the Write tags screen. */
 export function TagOutboxProvider({ children }: { children: ReactNode }): ReactElement {
-  return <TagOutboxContext value={useTagUpload()}>{children}</TagOutboxContext>;
+  const tagOutbox = useTagUpload();
+  const outbox = useMemo(
+    () => ({
+      changed$: tagOutbox.changed$,
+      listPending: () => tagOutbox.listPending().map(describeEntry),
+      retryNow: () => tagOutbox.uploadTask.retryNow(),
+    }),
+    [tagOutbox]
+  );
+  return (
+    <TagOutboxContext value={tagOutbox}>
+      <OutboxContext value={outbox}>{children}</OutboxContext>
+    </TagOutboxContext>
+  );
+}
+
+function describeEntry({ id, assetId, method, tag }: OutboxEntry): OutboxChange {
+  const key = tag ? 'sync:operations.tagWritten' : 'sync:operations.tagRemoved';
+  const description = i18n.t(key, { method: method.toUpperCase() });
+  return { id, assetId, description, icon: 'pricetag-outline' };
 }
