@@ -85,3 +85,15 @@ test('clients export as CSV', async ({ admin, openDevice }) => {
 
   expect(file.toString()).toContain('\nBeacon Hall,Company,');
 });
+
+test('the client list exports from its menu', async ({ admin, openDevice }) => {
+  await createClient(admin, 'Beacon Hall');
+  const page = await openDevice(admin, 'clients');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Export to a spreadsheet');
+  await page.getByText('CSV', { exact: true }).click();
+
+  const file = await downloadFile(page, 'Export');
+
+  expect(file.toString()).toContain('Beacon Hall');
+});

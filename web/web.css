@@ -58,6 +58,22 @@ body {
   outline-offset: 2px;
 }
 
+input {
+  text-overflow: ellipsis;
+}
+
+/* A card clips what is drawn outside its rows. */
+.overflow-hidden :focus-visible:not(.rounded-xl),
+[role='navigation'] :focus-visible {
+  border-radius: 10px;
+  outline-offset: -2px;
+}
+
+/* The sidebar, the header and the sign-in screens are dark in both themes. */
+.bg-header :focus-visible:not(.bg-card *) {
+  outline-color: rgb(var(--color-on-header-accent));
+}
+
 /* A text field marks focus with the border of its frame. */
 input:focus-visible,
 textarea:focus-visible {

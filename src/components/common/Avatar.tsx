@@ -16,7 +16,11 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }): Re
       aria-hidden
       className="items-center justify-center rounded-full"
       style={{ width: size, height: size, backgroundColor }}>
-      <Text variant={size < 40 ? 'pill' : 'label'} color="paper" allowFontScaling={false}>
+      <Text
+        variant="label"
+        style={{ fontSize: size / 3, lineHeight: size / 2 }}
+        color="paper"
+        allowFontScaling={false}>
         {getInitials(name)}
       </Text>
     </View>

@@ -51,7 +51,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-11 min-w-0 flex-1 font-regular text-[16px] text-foreground"
+        className="min-h-11 min-w-0 flex-1 pr-2 font-regular text-[16px] text-foreground"
       />
       {value ? (
         <IconButton

@@ -8,6 +8,7 @@ import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useAdapters } from '@/lib/ports/adapters';
+import { useIsCompact } from '@/theme/useIsCompact';
 
 import { Field, type FieldProps, getFrameClassName } from './Field';
 
@@ -21,10 +22,11 @@ export function DateField<Values extends FieldValues, Input>({
   const { t } = useTranslation();
   const { Picker } = useAdapters().datePicker;
   const { formatDate, formatTimeOfDay } = useFormatter();
+  const dateStyle = useIsCompact() ? 'short' : 'medium';
   const { field, fieldState } = useController({ control, name });
 
   function formatValue(value: string): string {
-    return mode === 'date' ? formatDate(value, { dateStyle: 'medium' }) : formatTimeOfDay(value);
+    return mode === 'date' ? formatDate(value, { dateStyle }) : formatTimeOfDay(value);
   }
 
   return (

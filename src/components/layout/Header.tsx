@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionSheet, type MenuAction } from '@/components/common/ActionSheet';
@@ -12,13 +12,11 @@ import { Logo } from '@/components/common/Logo';
 import { Text } from '@/components/common/Text';
 import type { Palette } from '@/theme/palette';
 import { PaletteScope, usePalette } from '@/theme/PaletteScope';
+import { useIsCompact } from '@/theme/useIsCompact';
 import { useIsDesk } from '@/theme/useIsDesk';
 
 import { isDestination, isTab } from './destinations';
 import { useOpenDestination } from './useOpenDestination';
-
-/** Below this width in points, divided by the font scale, two buttons leave no room for a title. */
-const COMPACT_WIDTH = 360;
 
 export interface HeaderAction {
   icon: IconName;
@@ -56,8 +54,7 @@ export function Header(props: HeaderProps): ReactElement {
   const isDesk = useIsDesk();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const insets = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = !isDesk && width / fontScale < COMPACT_WIDTH;
+  const isCompact = useIsCompact();
   const availableActions = actions.filter(action => action !== false);
   const overflowActions =
     isCompact && menu.some(Boolean) ? availableActions.filter(action => !action.isPrimary) : [];

@@ -9,7 +9,6 @@ import { Pill } from '@/components/common/Pill';
 import { Row } from '@/components/common/Row';
 import { type EntryState, getEntryState, getEntryTitle, getSignedAmount } from '@/finance/entries';
 import { useMarkEntryPaid } from '@/finance/hooks/useFinance';
-import { joinDetails } from '@/helpers/text';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
 import { usePermission } from '@/lib/workspace';
@@ -61,13 +60,11 @@ export function EntryRow({
   const navigation = useAppNavigation();
   const { formatDate } = useFormatter();
   const canEdit = usePermission('edit_finance');
+  const dueDate = t('due', { date: formatDate(entry.due_date) });
   return (
     <Row
       title={getEntryTitle(entry)}
-      subtitle={joinDetails(
-        t('due', { date: formatDate(entry.due_date) }),
-        showsEvent && entry.event_name
-      )}
+      subtitle={showsEvent && entry.event_name ? `${dueDate}\n${entry.event_name}` : dueDate}
       trailing={
         <AmountWithPill amount={getSignedAmount(entry)} pill={<EntryStatePill entry={entry} />} />
       }

@@ -6,10 +6,14 @@ import { OpenChecksSection } from '@/checks/components/OpenChecksSection';
 import { QueryContent } from '@/components/common/QueryContent';
 import { ScrollPage } from '@/components/layout/Page';
 import { TodayEventsSection } from '@/events/components/TodayEventsSection';
+import { UnpaidTotalsSection } from '@/finance/components/UnpaidTotalsSection';
 import { useFormatter } from '@/i18n/useFormatter';
 import { invalidateAllQueries } from '@/lib/query/invalidation';
-import { useWorkspace } from '@/lib/workspace';
+import { usePermission, useWorkspace } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
+import { SentQuotesSection } from '@/sales/components/SentQuotesSection';
+import { useIsCompact } from '@/theme/useIsCompact';
+import { useIsDesk } from '@/theme/useIsDesk';
 import { useAssetCounts } from '@/warehouse/hooks/useAssets';
 
 import { FirstSteps } from './ui/FirstSteps';
@@ -20,6 +24,10 @@ export function HomePage({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { company } = useWorkspace();
   const { formatDate, getToday } = useFormatter();
   const queryClient = useQueryClient();
+  const isDesk = useIsDesk();
+  const isCompact = useIsCompact();
+  const canEditSales = usePermission('edit_sales');
+  const canReadFinance = usePermission('read_finance');
   const countsQuery = useAssetCounts();
   return (
     <ScrollPage
@@ -27,12 +35,13 @@ export function HomePage({ navigation }: ScreenProps<'Home'>): ReactElement {
       title={company.name}
       subtitle={formatDate(getToday(), { weekday: 'long', day: 'numeric', month: 'long' })}
       actions={[
-        {
+        // The sidebar has its own search, and More also leads to the account.
+        !isDesk && {
           icon: 'search-outline',
           label: t('common:actions.search'),
           onPress: () => navigation.navigate('Search'),
         },
-        {
+        !isCompact && {
           icon: 'person-circle-outline',
           label: t('more.account'),
           onPress: () => navigation.navigate('Account'),
@@ -45,6 +54,8 @@ export function HomePage({ navigation }: ScreenProps<'Home'>): ReactElement {
       {countsQuery.data?.total === 0 && <FirstSteps />}
       <OpenChecksSection />
       <TodayEventsSection />
+      {canEditSales && <SentQuotesSection />}
+      {canReadFinance && <UnpaidTotalsSection />}
     </ScrollPage>
   );
 }

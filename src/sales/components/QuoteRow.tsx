@@ -23,17 +23,23 @@ export function QuoteStatusPill({ status }: { status: Schema<'QuoteStatus'> }): 
   return <Pill tone={STATUS_TONES[status]} label={t(`status.${status}`)} />;
 }
 
-export function QuoteRow({ quote }: { quote: Schema<'QuoteSummary'> }): ReactElement {
+interface QuoteRowProps {
+  quote: Schema<'QuoteSummary'>;
+  showsClient?: boolean;
+}
+
+export function QuoteRow({ quote, showsClient }: QuoteRowProps): ReactElement {
   const navigation = useAppNavigation();
   const { formatDateRange } = useFormatter();
+  const numberAndDates = joinDetails(
+    formatQuoteNumber(quote.number),
+    formatDateRange(quote.start_date, quote.end_date)
+  );
+  const clientOrVenue = showsClient && quote.name ? quote.client_name : quote.venue;
   return (
     <Row
       title={quote.name || quote.client_name}
-      subtitle={joinDetails(
-        formatQuoteNumber(quote.number),
-        formatDateRange(quote.start_date, quote.end_date),
-        quote.name ? quote.client_name : quote.venue
-      )}
+      subtitle={clientOrVenue ? `${numberAndDates}\n${clientOrVenue}` : numberAndDates}
       trailing={
         <AmountWithPill amount={quote.total} pill={<QuoteStatusPill status={quote.status} />} />
       }

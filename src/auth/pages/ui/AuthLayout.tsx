@@ -35,15 +35,16 @@ export function AuthLayout({
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centered}>
+          {onBack && (
+            <IconButton
+              icon="chevron-back"
+              variant="header"
+              label={t('actions.back')}
+              onPress={onBack}
+              className="absolute left-4 top-3.5 z-10"
+            />
+          )}
           <View className="w-full max-w-[440px] self-center px-4 py-6">
-            {onBack && (
-              <IconButton
-                icon="chevron-back"
-                variant="header"
-                label={t('actions.back')}
-                onPress={onBack}
-              />
-            )}
             <View className="items-center gap-1 pb-8">
               <Logo size={onBack ? 48 : 76} />
               <Text

@@ -30,6 +30,7 @@ export function ReportsPage(): ReactElement {
   }));
   return (
     <ScrollPage
+      isNarrow={false}
       title={t('common:destinations.Reports')}
       headerContent={
         <SegmentedControl

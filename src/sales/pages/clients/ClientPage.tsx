@@ -58,7 +58,7 @@ function ClientDetails({ client }: { client: Schema<'Client'> }): ReactElement {
         <View className="flex-1 gap-1.5">
           <Text variant="section">{client.name}</Text>
           <View className="flex-row flex-wrap gap-1.5">
-            <Pill tone="info" label={t(`kinds.${client.kind}`)} />
+            <Pill tone="accent" label={t(`kinds.${client.kind}`)} />
             {!client.active && <Pill label={t('inactive')} />}
           </View>
         </View>

@@ -64,7 +64,7 @@ export function QuotesPage({ navigation }: ScreenProps<'Quotes'>): ReactElement 
       <QueryList
         query={query}
         header={!hasNoQuotes && chips}
-        renderRow={quote => <QuoteRow quote={quote} />}
+        renderRow={quote => <QuoteRow quote={quote} showsClient />}
         table={{ columns, onPressRow: ({ id }) => navigation.push('Quote', { id }) }}
         empty={hasNoQuotes ? emptyState : <NoMatchState search={search} onClear={clearFilters} />}
       />
@@ -79,10 +79,10 @@ function useColumns(): Column<Schema<'QuoteSummary'>>[] {
   return [
     { title: t('columns.number'), weight: 1, render: quote => formatQuoteNumber(quote.number) },
     { title: t('client'), weight: 3, render: quote => quote.client_name },
-    { title: t('columns.job'), weight: 3.5, render: quote => joinDetails(quote.name, quote.venue) },
+    { title: t('columns.job'), weight: 4.6, render: quote => joinDetails(quote.name, quote.venue) },
     {
       title: t('columns.dates'),
-      weight: 3.2,
+      weight: 2.6,
       render: quote => formatDateRange(quote.start_date, quote.end_date),
     },
     {
@@ -90,6 +90,6 @@ function useColumns(): Column<Schema<'QuoteSummary'>>[] {
       weight: 1.5,
       render: quote => <QuoteStatusPill status={quote.status} />,
     },
-    { title: t('total'), weight: 2, isNumeric: true, render: quote => formatMoney(quote.total) },
+    { title: t('total'), weight: 1.8, isNumeric: true, render: quote => formatMoney(quote.total) },
   ];
 }

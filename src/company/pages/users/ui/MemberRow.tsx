@@ -6,6 +6,7 @@ import { Avatar } from '@/components/common/Avatar';
 import { Pill } from '@/components/common/Pill';
 import { Row } from '@/components/common/Row';
 import { useWorkspace } from '@/lib/workspace';
+import { useIsCompact } from '@/theme/useIsCompact';
 
 export function MemberRow({
   member,
@@ -16,18 +17,15 @@ export function MemberRow({
 }): ReactElement {
   const { t } = useTranslation(['company', 'common']);
   const isCurrentUser = member.id === useWorkspace().user.id;
+  const isCompact = useIsCompact();
+  const roleName = t(`common:roles.${member.role}`);
   return (
     <Row
       title={isCurrentUser ? t('users.currentUser', { name: member.name }) : member.name}
       titleColor={member.active ? 'foreground' : 'muted'}
-      subtitle={member.email}
+      subtitle={isCompact ? `${roleName}\n${member.email}` : member.email}
       leading={<Avatar name={member.name} />}
-      trailing={
-        <Pill
-          label={t(`common:roles.${member.role}`)}
-          tone={member.active ? 'accent' : 'neutral'}
-        />
-      }
+      trailing={!isCompact && <Pill label={roleName} tone={member.active ? 'accent' : 'neutral'} />}
       onPress={onPress}
     />
   );
