@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { type Workspace, WorkspaceContext } from '@/lib/workspace';
 import { SyncProvider } from '@/sync/components/SyncProvider';
-import { TagOutboxProvider } from '@/warehouse/components/TagOutboxProvider';
+import { WarehouseProvider } from '@/warehouse/components/WarehouseProvider';
 
 interface WorkspaceProvidersProps {
   workspace: Workspace;
@@ -16,7 +16,7 @@ export function WorkspaceProviders(props: WorkspaceProvidersProps): ReactElement
     <WorkspaceContext value={props.workspace}>
       <QueryClientProvider client={props.queryClient}>
         <SyncProvider>
-          <TagOutboxProvider>{props.children}</TagOutboxProvider>
+          <WarehouseProvider>{props.children}</WarehouseProvider>
         </SyncProvider>
       </QueryClientProvider>
     </WorkspaceContext>

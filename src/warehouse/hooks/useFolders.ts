@@ -1,8 +1,12 @@
+import type { ApiClient } from '@/lib/api/ApiClient';
+import { useEffect } from 'react';
 import {
   useMutation,
   type UseMutationResult,
   useQuery,
   type UseQueryResult,
+  useQueryClient,
+  type UseQueryOptions,
 } from '@tanstack/react-query';
 
 import type { Schema } from '@/lib/api/types';
@@ -11,15 +15,26 @@ import { useApi } from '@/lib/workspace';
 import { createFolder, deleteFolder, listFolders, updateFolder } from '@/warehouse/api/folders.api';
 import { flattenFolderTree, type Folder, type FolderNode } from '@/warehouse/helpers/folderTree';
 
-/** Every folder, in tree order. */
-export function useFolders(): UseQueryResult<FolderNode[]> {
-  const api = useApi();
-  return useQuery({
+function createFoldersQuery(api: ApiClient): UseQueryOptions<Folder[], Error, FolderNode[]> {
+  return {
     queryKey: ['folders'],
     queryFn: () => listFolders(api),
     select: flattenFolderTree,
     meta: { topics: ['folder.updated', 'asset.updated'] },
-  });
+  };
+}
+
+/** Every folder, in tree order. */
+export function useFolders(): UseQueryResult<FolderNode[]> {
+  return useQuery(createFoldersQuery(useApi()));
+}
+
+export function usePrefetchFolders(): void {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    void queryClient.prefetchQuery(createFoldersQuery(api));
+  }, [api, queryClient]);
 }
 
 export function useFolder(id: string | null | undefined): FolderNode | undefined {

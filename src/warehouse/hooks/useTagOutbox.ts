@@ -10,7 +10,7 @@ export const TagOutboxContext = createContext<TagOutbox | null>(null);
 export function useTagOutbox(): TagOutbox {
   const outbox = useContext(TagOutboxContext);
   if (outbox === null) {
-    throw new Error('useTagOutbox requires a TagOutboxProvider ancestor');
+    throw new Error('useTagOutbox requires a WarehouseProvider ancestor');
   }
   useRenderOnChange(outbox.changed$);
   return outbox;

@@ -1,3 +1,7 @@
+import { OpenChecksSection } from '@/checks/components/OpenChecksSection';
+import { useSyncStatus } from '@/sync/hooks/useSyncEngine';
+import { useOpenChecks } from '@/sync/hooks/useChecks';
+import { ScrollView, View } from 'react-native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,6 +30,9 @@ export function ChecksPage({ navigation }: ScreenProps<'Checks'>): ReactElement 
   const [kind, setKind] = useState<Schema<'CheckKind'>>();
   const query = useCheckList({ is_open: tab === 'open', kind });
   const table = { columns: useColumns(), onPressRow: useOpenCheck() };
+  // The device keeps every open check, including those that it started without a connection.
+  const hasStoredChecks = useOpenChecks().length > 0;
+  const showsStoredChecks = !useSyncStatus().isOnline && tab === 'open' && hasStoredChecks;
   const startInventory = (): void => navigation.navigate('StartInventory');
 
   const emptyState = (
@@ -63,26 +70,34 @@ export function ChecksPage({ navigation }: ScreenProps<'Checks'>): ReactElement 
           ]}
         />
       }>
-      <QueryList
-        query={query}
-        header={
-          (kind !== undefined || query.data?.length !== 0) && (
-            <ChipRow>
-              {[undefined, ...KINDS].map(option => (
-                <Chip
-                  key={option ?? 'all'}
-                  label={t(option ? `checks:kinds.${option}` : 'list.all')}
-                  isSelected={option === kind}
-                  onPress={() => setKind(option)}
-                />
-              ))}
-            </ChipRow>
-          )
-        }
-        renderRow={check => <CheckRow check={check} />}
-        table={table}
-        empty={kind ? <NoMatchState search="" onClear={() => setKind(undefined)} /> : emptyState}
-      />
+      {showsStoredChecks ? (
+        <ScrollView>
+          <View className="px-4 py-3">
+            <OpenChecksSection />
+          </View>
+        </ScrollView>
+      ) : (
+        <QueryList
+          query={query}
+          header={
+            (kind !== undefined || query.data?.length !== 0) && (
+              <ChipRow>
+                {[undefined, ...KINDS].map(option => (
+                  <Chip
+                    key={option ?? 'all'}
+                    label={t(option ? `checks:kinds.${option}` : 'list.all')}
+                    isSelected={option === kind}
+                    onPress={() => setKind(option)}
+                  />
+                ))}
+              </ChipRow>
+            )
+          }
+          renderRow={check => <CheckRow check={check} />}
+          table={table}
+          empty={kind ? <NoMatchState search="" onClear={() => setKind(undefined)} /> : emptyState}
+        />
+      )}
     </Page>
   );
 }

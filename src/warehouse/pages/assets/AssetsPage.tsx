@@ -100,9 +100,9 @@ export function AssetsPage({ route, navigation }: ScreenProps<'Assets'>): ReactE
         {isDesk && <FolderPanel folder={folder} onOpen={openFolder} onCreate={openNewFolder} />}
         <View className="flex-1">
           {isDesk && !hasNoAssets && (
-            <View className="flex-row flex-wrap items-center gap-x-2 px-4 pt-3">
-              <View className="min-w-[260px] flex-1">{searchField}</View>
-              {chips}
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 px-4 pt-3">
+              <View className="min-w-[280px] flex-1">{searchField}</View>
+              <View className="max-w-full flex-row flex-wrap gap-x-2">{chips}</View>
             </View>
           )}
           {isDesk && selection.ids.size > 0 && <SelectionBar selection={selection} />}

@@ -1,3 +1,4 @@
+import { useIsWideDesk } from '@/theme/useIsWideDesk';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -89,12 +90,18 @@ function EventList({
   const { formatNumber } = useFormatter();
   const { formatDates } = useEventFormatter();
   const navigation = useAppNavigation();
+  const isWide = useIsWideDesk();
   const openEvent = ({ id }: Event): void => navigation.navigate('Event', { id });
+  const venueColumn: Column<Event> = {
+    title: t('fields.venue'),
+    weight: 2.4,
+    render: event => event.venue,
+  };
   const columns: Column<Event>[] = [
     { title: t('title'), weight: 3, render: event => event.name },
     { title: t('fields.dates'), weight: 2.2, render: formatDates, sort: dateSort },
     { title: t('fields.client'), weight: 2.4, render: event => event.client_name },
-    { title: t('fields.venue'), weight: 2.4, render: event => event.venue },
+    ...(isWide ? [venueColumn] : []),
     { title: t('fields.status'), weight: 1.7, render: event => <EventStatusPill event={event} /> },
     {
       title: t('fields.picked'),

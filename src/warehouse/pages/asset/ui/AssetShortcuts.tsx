@@ -53,7 +53,7 @@ function Shortcut({ icon, label, onPress }: MenuAction): ReactElement {
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className="min-h-16 flex-1 items-center justify-center gap-1 rounded-xl border border-border bg-card px-1 py-2 active:opacity-70">
+      className="min-h-16 flex-1 items-center gap-1 rounded-xl border border-border bg-card px-1 py-2.5  active:opacity-70">
       <Icon name={icon} size={22} />
       <Text variant="pill" className="text-center">
         {label}

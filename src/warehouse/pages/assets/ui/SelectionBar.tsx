@@ -1,3 +1,4 @@
+import { useIsWideDesk } from '@/theme/useIsWideDesk';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,7 +29,9 @@ export function SelectionBar({ selection }: { selection: Selection }): ReactElem
   const assetIds = [...selection.ids];
   const count = assetIds.length;
   const actions = useBulkActions(assetIds, setSheet);
-  const [mainAction, ...otherActions] = actions;
+  const buttonCount = useIsWideDesk() ? actions.length : 1;
+  const buttonActions = actions.slice(0, buttonCount);
+  const menuActions = actions.slice(buttonCount);
   const closeSheet = (): void => setSheet(undefined);
 
   function saveFolder(folder: Folder | null): void {
@@ -40,8 +43,20 @@ export function SelectionBar({ selection }: { selection: Selection }): ReactElem
   }
 
   const buttonProps = { isDisabled: count === 0 || moveToFolder.isPending };
+  const menuButton = menuActions.length > 0 && (
+    <IconButton
+      {...buttonProps}
+      variant={isDesk ? 'plain' : 'outline'}
+      size={isDesk ? 'small' : 'large'}
+      icon="ellipsis-horizontal"
+      label={t('common:actions.more')}
+      onPress={() => setSheet('menu')}
+    />
+  );
+
   return (
     <>
+      {' '}
       {isDesk ? (
         <View className="mx-4 mt-3 flex-row flex-wrap items-center gap-x-4 rounded-xl bg-accent-tint pl-4">
           <Text variant="row">{t('selection.count', { count })}</Text>
@@ -52,7 +67,7 @@ export function SelectionBar({ selection }: { selection: Selection }): ReactElem
             onPress={selection.selectAll}
             className="mr-auto"
           />
-          {actions.map(({ label, onPress }) => (
+          {buttonActions.map(({ label, onPress }) => (
             <Button
               {...buttonProps}
               key={label}
@@ -62,6 +77,7 @@ export function SelectionBar({ selection }: { selection: Selection }): ReactElem
               onPress={onPress}
             />
           ))}
+          {menuButton}
           <IconButton
             variant="plain"
             icon="close"
@@ -71,22 +87,16 @@ export function SelectionBar({ selection }: { selection: Selection }): ReactElem
         </View>
       ) : (
         <>
-          {mainAction && <Button {...mainAction} {...buttonProps} className="flex-1" />}
-          {otherActions.length > 0 && (
-            <IconButton
-              {...buttonProps}
-              size="large"
-              icon="ellipsis-horizontal"
-              label={t('common:actions.more')}
-              onPress={() => setSheet('menu')}
-            />
-          )}
+          {buttonActions.map(action => (
+            <Button key={action.label} {...action} {...buttonProps} className="flex-1" />
+          ))}
+          {menuButton}
         </>
       )}
       {sheet === 'menu' && (
         <ActionSheet
           title={t('selection.count', { count })}
-          actions={otherActions}
+          actions={menuActions}
           onClose={closeSheet}
         />
       )}

@@ -15,7 +15,7 @@ import type { AssetFilter } from '@/warehouse/hooks/useAssetList';
 import { useAssetView } from '@/warehouse/hooks/useAssetView';
 
 import { useCanSelect } from './SelectionBar';
-import { useIsWideDesk } from './useIsWideDesk';
+import { useIsWideDesk } from '@/theme/useIsWideDesk';
 import type { Selection } from './useSelection';
 
 export type AssetOrder = Required<Pick<AssetFilter, 'sort' | 'descending'>>;

@@ -12,7 +12,7 @@ import type { Folder } from '@/warehouse/helpers/folderTree';
 import { useDeleteFolder } from '@/warehouse/hooks/useFolders';
 
 import { FolderFormSheet } from './FolderFormSheet';
-import { useIsWideDesk } from './useIsWideDesk';
+import { useIsWideDesk } from '@/theme/useIsWideDesk';
 
 interface AssetsHeaderOptions {
   folder: Folder | undefined;

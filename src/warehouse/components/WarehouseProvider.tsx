@@ -3,12 +3,17 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { i18n } from '@/i18n/i18n';
 import { type OutboxChange, OutboxContext } from '@/sync/hooks/useOutbox';
 
+import { usePrefetchFolders } from '../hooks/useFolders';
 import { TagOutboxContext } from '../hooks/useTagOutbox';
 import { useTagUpload } from '../hooks/useTagUpload';
 import type { OutboxEntry } from '../tagging/tagOutbox';
 
-/** Saves written tags to the server, also after the user has left the Write tags screen. */
-export function TagOutboxProvider({ children }: { children: ReactNode }): ReactElement {
+/**
+ * Saves written tags to the server, also after the user has left the Write tags screen, and caches
+ * the folders, so that a folder can be browsed or counted without a connection.
+ */
+export function WarehouseProvider({ children }: { children: ReactNode }): ReactElement {
+  usePrefetchFolders();
   const tagOutbox = useTagUpload();
   const outbox = useMemo(
     () => ({
