@@ -86,3 +86,9 @@ test('a user can sign out and in again', async ({ admin, openDevice }) => {
 
   await expect(getVisibleText(page, 'Northlight Rental')).toBeVisible();
 });
+
+test('the browser tab names the open screen', async ({ admin, openDevice }) => {
+  const page = await openDevice(admin, 'fleet');
+
+  await expect(page).toHaveTitle('Fleet · Gearcall');
+});

@@ -126,6 +126,19 @@ test('a forgotten password is reset with the mailed code', async ({ admin, page 
   await pressButton(page, 'Save and sign in');
 
   await expectHome(page);
+  await expect(page).not.toHaveURL(/reset-password/);
+});
+
+test('a reset link leads a signed-in user through sign-out to the form', async ({
+  admin,
+  openDevice,
+}) => {
+  const page = await openDevice(admin);
+  await page.goto('reset-password?email=admin%40example.com');
+
+  await pressButton(page, 'Sign out and continue');
+
+  await expect(getField(page, 'Email')).toHaveValue('admin@example.com');
 });
 
 test('changing the password signs the other device out', async ({ admin, openDevice }) => {
