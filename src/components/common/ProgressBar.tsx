@@ -25,6 +25,7 @@ export function ProgressBar({
   const percent = max > 0 ? Math.min(value / max, 1) * 100 : 0;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -78,7 +78,7 @@ export function ErrorState({
 export function Skeleton({ rowCount = 6 }: { rowCount?: number }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="progressbar" aria-label={t('states.loading')}>
+    <View accessible role="progressbar" aria-label={t('states.loading')}>
       <RowGroup>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} className="flex-row items-center gap-3 px-3.5 py-3">

@@ -55,6 +55,7 @@ export function SignalGauge({
   return (
     <View className="grow items-center justify-center gap-1">
       <View
+        accessible
         role="progressbar"
         aria-label={t('find.signal')}
         aria-valuemin={0}

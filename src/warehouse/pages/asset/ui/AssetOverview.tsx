@@ -54,6 +54,7 @@ export function AssetOverview({ asset }: { asset: AssetSummary }): ReactElement 
           ) : null}
         </Pressable>
         <View
+          accessible
           role="img"
           aria-label={t('detail.qrLabel', { code: asset.code })}
           className="rounded bg-paper p-1.5">

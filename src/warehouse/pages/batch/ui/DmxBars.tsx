@@ -28,6 +28,7 @@ export function DmxBars({ patches }: { patches: DmxPatch[] }): ReactElement {
       {groups.slice(0, MAX_UNIVERSES).map(group => (
         <View
           key={group.universe}
+          accessible
           role="img"
           aria-label={t('dmx.barLabel', { universe: group.universe, count: group.patches.length })}
           className="flex-row items-center gap-2">

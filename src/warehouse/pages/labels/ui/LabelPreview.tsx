@@ -36,6 +36,7 @@ export function LabelPreview({ layout, assets, createLabel }: LabelPreviewProps)
       <View className="min-h-[240px] items-center justify-center bg-track p-4">
         {asset && (
           <View
+            accessible
             role="img"
             aria-label={t('preview.label', { code: asset.code })}
             className="w-full overflow-hidden rounded-lg border border-input-border bg-paper"
