@@ -16,7 +16,6 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
   admin: async ({}, provide) => provide(await createCompany()),
   openDevice: async ({ browser }, provide) => {
     const pages: Page[] = [];

@@ -52,11 +52,9 @@ export function decimalSchema(maxFractionDigits: number): z.ZodType<string, stri
     .string()
     .transform(text => parseDecimalInput(text, i18n.language))
     .pipe(
-      z
-        .string({ error: () => i18n.t('validation.number') })
-        .refine(hasAllowedDigits, {
-          error: () => i18n.t('validation.decimals', { max: maxFractionDigits }),
-        })
+      z.string({ error: () => i18n.t('validation.number') }).refine(hasAllowedDigits, {
+        error: () => i18n.t('validation.decimals', { max: maxFractionDigits }),
+      })
     );
 }
 

@@ -9,9 +9,7 @@ export interface LocalPhoto {
 }
 
 export type PhotoPickResult =
-  | { status: 'picked'; photo: LocalPhoto }
-  | { status: 'cancelled' }
-  | { status: 'denied' };
+  { status: 'picked'; photo: LocalPhoto } | { status: 'cancelled' } | { status: 'denied' };
 
 export interface PhotoPort {
   sources: PhotoSource[];
