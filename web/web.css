@@ -51,33 +51,36 @@ body {
   visibility: hidden;
 }
 
-/* The variable is absent in a portal outside the theme's root view. */
-:focus-visible,
+/*
+ * A text field marks focus with the border of its frame. The variable is absent in a portal
+ * outside the theme's root view.
+ */
+:focus-visible:not(input, textarea),
 .date-picker:has(:focus-visible) {
   outline: 2px solid rgb(var(--color-accent-text, 88 112 16));
   outline-offset: 2px;
 }
 
-input {
+:where(:focus-visible:not(input, textarea)) {
+  border-radius: 12px;
+}
+
+input,
+textarea {
+  outline: none;
   text-overflow: ellipsis;
 }
 
 /* A card clips what is drawn outside its rows. */
 .overflow-hidden :focus-visible:not(.rounded-xl),
-[role='navigation'] :focus-visible {
-  border-radius: 10px;
+[role='navigation'] :focus-visible,
+[role='checkbox']:focus-visible {
   outline-offset: -2px;
 }
 
 /* The sidebar, the header and the sign-in screens are dark in both themes. */
 .bg-header :focus-visible:not(.bg-card *) {
   outline-color: rgb(var(--color-on-header-accent));
-}
-
-/* A text field marks focus with the border of its frame. */
-input:focus-visible,
-textarea:focus-visible {
-  outline: none;
 }
 
 .date-picker {

@@ -34,7 +34,7 @@ export function ExportSheet({ dataset, onClose }: ExportSheetProps): ReactElemen
 
   return (
     <Sheet
-      title={t(`datasets.${dataset}.title`)}
+      title={t('export.sheetTitle', { dataset: t(`datasets.${dataset}.title`) })}
       onClose={onClose}
       footer={
         <Button

@@ -81,7 +81,7 @@ function ConfirmationDialog({ confirmation }: { confirmation: Confirmation }): R
       <PaletteScope
         palette={usePalette()}
         className="flex-1 items-center justify-center bg-ink/60 p-6">
-        <View className="w-full max-w-[400px] gap-2 rounded-2xl bg-card p-5">
+        <View className="w-full max-w-[400px] gap-2 rounded-2xl border border-border bg-card p-5">
           <Text role="heading" aria-level={2} variant="title">
             {title}
           </Text>

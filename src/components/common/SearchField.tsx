@@ -33,7 +33,7 @@ export function SearchField({
     <View
       className={clsx(
         'min-h-[46px] flex-row items-center gap-2 rounded-xl border bg-card pl-3',
-        isFocused ? 'border-accent' : 'border-input-border'
+        isFocused ? 'border-accent-text' : 'border-input-border'
       )}>
       <Icon name="search-outline" size={18} color="muted" />
       <TextInput

@@ -17,7 +17,7 @@ export function Section({ title, summary, action, children }: SectionProps): Rea
   return (
     <View>
       <View className="min-h-11 flex-row items-center gap-3">
-        <Text role="heading" aria-level={2} variant="section" className="flex-1">
+        <Text role="heading" aria-level={2} variant="section" className="flex-1 py-2">
           {title}
         </Text>
         {summary ? (

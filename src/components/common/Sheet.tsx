@@ -59,8 +59,8 @@ export function Sheet({ title, onClose, children, footer, hasList }: SheetProps)
             ]}>
             <View
               className={clsx(
-                'max-h-[92%] w-full bg-background',
-                isDesk ? 'max-w-[560px] rounded-2xl' : 'rounded-t-2xl',
+                'max-h-[92%] w-full border-border bg-background',
+                isDesk ? 'max-w-[560px] rounded-2xl border' : 'rounded-t-2xl border-t',
                 hasList && 'h-[80%]'
               )}
               style={{ paddingBottom: insets.bottom }}>

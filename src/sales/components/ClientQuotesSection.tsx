@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
-import { Text } from '@/components/common/Text';
+import { Tile } from '@/components/common/Tile';
 import { PagedRows } from '@/components/list/PagedRows';
 import { usePermission } from '@/lib/workspace';
 import { useAppNavigation } from '@/navigation/routes';
@@ -27,9 +28,11 @@ export function ClientQuotesSection({ clientId }: { clientId: string }): ReactEl
         query={query}
         renderRow={quote => <QuoteRow quote={quote} />}
         empty={
-          <Text color="muted" className="p-3.5">
-            {t('empty.forClient')}
-          </Text>
+          <Row
+            title={t('empty.forClient')}
+            titleColor="muted"
+            leading={<Tile icon="document-text-outline" tone="neutral" />}
+          />
         }
       />
     </Section>

@@ -78,11 +78,11 @@ function useColumns(): Column<Schema<'QuoteSummary'>>[] {
   const { formatDateRange, formatMoney } = useFormatter();
   return [
     { title: t('columns.number'), weight: 1, render: quote => formatQuoteNumber(quote.number) },
-    { title: t('client'), weight: 3, render: quote => quote.client_name },
-    { title: t('columns.job'), weight: 4.6, render: quote => joinDetails(quote.name, quote.venue) },
+    { title: t('client'), weight: 3.4, render: quote => quote.client_name },
+    { title: t('columns.job'), weight: 4.4, render: quote => joinDetails(quote.name, quote.venue) },
     {
       title: t('columns.dates'),
-      weight: 2.6,
+      weight: 2.4,
       render: quote => formatDateRange(quote.start_date, quote.end_date),
     },
     {

@@ -122,7 +122,7 @@ export function LineSheet({
             name="supplier"
             kind="name"
             label={t('line.supplier')}
-            className="flex-[2]"
+            className="flex-1"
           />
         </View>
       )}
