@@ -67,11 +67,12 @@ export function Navigator({ screens, initialRouteName, hasSidebar }: NavigatorPr
         layout={({ state, children }) =>
           renderLayout(state, children, Boolean(hasSidebar) && isDesk)
         }
-        screenLayout={({ route, navigation, children }) => (
-          <ErrorBoundary onBack={route.name === initialRouteName ? undefined : navigation.goBack}>
-            {children}
-          </ErrorBoundary>
-        )}>
+        screenLayout={({ route, navigation, children }) =>
+          renderScreenLayout(
+            children,
+            route.name === initialRouteName ? undefined : navigation.goBack
+          )
+        }>
         {routeNames.map(name => (
           <Stack.Screen key={name} name={name} component={screens[name] as ComponentType} />
         ))}
@@ -92,4 +93,8 @@ function renderLayout(
       <View className="flex-1">{stack}</View>
     </View>
   );
+}
+
+function renderScreenLayout(screen: ReactNode, onBack: (() => void) | undefined): ReactElement {
+  return <ErrorBoundary onBack={onBack}>{screen}</ErrorBoundary>;
 }

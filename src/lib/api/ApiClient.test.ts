@@ -1,5 +1,3 @@
-import NativeBlob from 'react-native/Libraries/Blob/Blob';
-
 import { AccessTokenSource } from './AccessTokenSource';
 import { ApiClient } from './ApiClient';
 
@@ -57,8 +55,9 @@ test('a failed download carries the message of the server', async () => {
 
 test('upload sends a React Native blob unchanged', async () => {
   const adapter = jest.fn(async () => respond(200, {}));
-  // The constructor needs the native module.
-  const body = Object.create(NativeBlob.prototype);
+  // Like React Native's `Blob`, this class has no `Symbol.toStringTag`.
+  class NativeBlob {}
+  const body = new NativeBlob();
 
   await createClient(adapter).upload('/imports/assets/preview', { body });
 
