@@ -9,6 +9,11 @@ import { type ProxiedConnection, TcpProxy } from './TcpProxy';
 export const WRITE_STATEMENTS = ['BEGIN', 'COMMIT'] as const;
 export type WriteStatement = (typeof WRITE_STATEMENTS)[number];
 
+const WRITE_MESSAGES = WRITE_STATEMENTS.map(statement => ({
+  statement,
+  bytes: serialize.query(statement),
+}));
+
 /** The SQLSTATE fields of "already a transaction in progress" and of the idle transaction timeout. */
 const LEAKED_TRANSACTION_FIELDS = ['C25001\0', 'C25P03\0'];
 
@@ -52,9 +57,11 @@ export class DatabaseProxy extends TcpProxy {
   protected override forward(client: Socket): ProxiedConnection {
     const connection = super.forward(client);
     client.on('data', (chunk: Buffer) => {
-      WRITE_STATEMENTS.filter(statement => chunk.includes(serialize.query(statement))).forEach(
-        statement => this.statements.emit(statement)
-      );
+      for (const { statement, bytes } of WRITE_MESSAGES) {
+        if (chunk.includes(bytes)) {
+          this.statements.emit(statement);
+        }
+      }
     });
     connection.upstream.on('data', (chunk: Buffer) => {
       if (LEAKED_TRANSACTION_FIELDS.some(field => chunk.includes(field))) {
