@@ -66,8 +66,12 @@ test('a long press selects assets that then move to a folder', async ({ admin, o
   await createAssets(admin, 3);
   await admin.api.post('/folders', { body: { name: 'Lighting' } });
   const page = await openDevice(admin, 'assets');
+  await expect(page.getByRole('button', { name: 'Lighting' })).toBeVisible();
 
-  await getAssetRow(page, 'MH-0001').click({ delay: 800 });
+  await getAssetRow(page, 'MH-0001').hover();
+  await page.mouse.down();
+  await expect(page.getByRole('heading', { name: '1 selected' })).toBeVisible();
+  await page.mouse.up();
   await getAssetRow(page, 'MH-0002').click();
   await pressButton(page, 'More actions');
   await pressButton(page, 'Move to folder');
@@ -156,4 +160,13 @@ test('a warehouse operator creates bulk stock without setting a price', async ({
   await pressButton(page, 'Save');
 
   await expect(getVisibleText(page, '600 owned')).toBeVisible();
+});
+
+test('a link to Batch register tells a field operator that the role cannot open it', async ({
+  admin,
+  openDevice,
+}) => {
+  const page = await openDevice(await addMember(admin, 'field'), 'assets/batch');
+
+  await expect(getVisibleText(page, 'Your role can’t open this')).toBeVisible();
 });

@@ -220,6 +220,8 @@ test('a listed event opens offline and starts its dispatch check', async ({
   const page = await openDevice(admin, 'events');
   await expect(getVisibleText(page, 'Harbour Jazz Festival')).toBeVisible();
   await page.context().setOffline(true);
+  // The banner moves the list down, so a press must not start before it appears.
+  await expect(getVisibleText(page, 'Offline — 0 pending')).toBeVisible();
 
   await pressButton(page, /Harbour Jazz Festival/);
   await pressButton(page, 'Start dispatch check');

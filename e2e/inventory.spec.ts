@@ -66,3 +66,36 @@ test('a lost item that was read is marked as found in the report', async ({
   await expect(page.getByRole('heading', { name: 'Turned up' })).toBeVisible();
   expect((await getAsset(admin, assets[0].id)).status).toBe('warehouse');
 });
+
+test('offline, Checks lists the open inventory from the device', async ({ admin, openDevice }) => {
+  await createAssets(admin, 1);
+  await admin.api.post('/checks', { body: { kind: 'inventory' } });
+  const page = await openDevice(admin);
+  await expect(page.getByRole('button', { name: /^Join/ })).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(getVisibleText(page, 'Offline — 0 pending')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await pressButton(page, 'Checks');
+  await pressButton(page, /^Join/);
+
+  await expectProgress(page, 0, 1);
+});
+
+test('offline, a device that never opened Assets offers the folders to count', async ({
+  admin,
+  openDevice,
+}) => {
+  const folder = await admin.api.post('/folders', { body: { name: 'Lighting' } });
+  await createAssets(admin, 2, { folderId: folder.id });
+  await admin.api.post('/checks', { body: { kind: 'inventory' } });
+  const page = await openDevice(admin);
+  await expect(page.getByRole('button', { name: /^Join/ })).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(getVisibleText(page, 'Offline — 0 pending')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await pressButton(page, /inventory/i);
+
+  await expect(page.getByRole('button', { name: /^Lighting/ })).toBeVisible();
+});
