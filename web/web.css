@@ -51,13 +51,20 @@ body {
   visibility: hidden;
 }
 
-/*
- * A text field marks focus with the border of its frame. The variable is absent in a portal
- * outside the theme's root view.
- */
+/* The nearest surface sets the focus colour, because the header is dark in both themes. */
+.bg-header {
+  --color-focus: var(--color-on-header-accent);
+}
+
+.bg-background,
+.bg-card {
+  --color-focus: var(--color-accent-text);
+}
+
+/* A text field marks focus with the border of its frame. */
 :focus-visible:not(input, textarea),
 .date-picker:has(:focus-visible) {
-  outline: 2px solid rgb(var(--color-accent-text, 88 112 16));
+  outline: 2px solid rgb(var(--color-focus, 88 112 16));
   outline-offset: 2px;
 }
 
@@ -76,11 +83,6 @@ textarea {
 [role='navigation'] :focus-visible,
 [role='checkbox']:focus-visible {
   outline-offset: -2px;
-}
-
-/* The sidebar, the header and the sign-in screens are dark in both themes. */
-.bg-header :focus-visible:not(.bg-card *) {
-  outline-color: rgb(var(--color-on-header-accent));
 }
 
 .date-picker {

@@ -63,7 +63,7 @@ export function SignUpPage({ navigation }: ScreenProps<'SignUp'>): ReactElement 
           control={control}
           name="currency"
           label={t('fields.currency')}
-          className="flex-1"
+          className="min-w-24 flex-1"
         />
       </View>
       <TextField
