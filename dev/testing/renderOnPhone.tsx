@@ -1,4 +1,5 @@
 import { render } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 const PHONE_METRICS = {
@@ -6,7 +7,11 @@ const PHONE_METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-/** Supplies the safe area that a phone would report. Without one, the app renders nothing. */
+/** Supplies the entry point's root view, and the safe area that a phone would report. */
 export function renderOnPhone(element) {
-  render(<SafeAreaProvider initialMetrics={PHONE_METRICS}>{element}</SafeAreaProvider>);
+  render(
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={PHONE_METRICS}>{element}</SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
 }
