@@ -18,6 +18,9 @@ import { useMoveToFolder } from '@/warehouse/hooks/useAssets';
 
 import type { Selection } from './useSelection';
 
+/** More would wrap the strip in a language with longer labels. The rest are in its menu. */
+const WIDE_BUTTON_COUNT = 3;
+
 type SheetName = 'menu' | 'move' | 'folder' | 'pickList';
 
 /** The bulk actions: a strip above the table at a desk, and the page's footer on a phone. */
@@ -29,7 +32,7 @@ export function SelectionBar({ selection }: { selection: Selection }): ReactElem
   const assetIds = [...selection.ids];
   const count = assetIds.length;
   const actions = useBulkActions(assetIds, setSheet);
-  const buttonCount = useIsWideDesk() ? actions.length : 1;
+  const buttonCount = useIsWideDesk() ? WIDE_BUTTON_COUNT : 1;
   const buttonActions = actions.slice(0, buttonCount);
   const menuActions = actions.slice(buttonCount);
   const closeSheet = (): void => setSheet(undefined);
@@ -135,11 +138,6 @@ function useBulkActions(assetIds: string[], openSheet: (name: SheetName) => void
       onPress: () => openSheet('pickList'),
     },
     canManage && {
-      icon: 'folder-outline',
-      label: t('actions.moveToFolder'),
-      onPress: () => openSheet('folder'),
-    },
-    canManage && {
       icon: 'print-outline',
       label: t('actions.printLabels'),
       onPress: () => navigation.navigate('Labels', { assetIds }),
@@ -148,6 +146,11 @@ function useBulkActions(assetIds: string[], openSheet: (name: SheetName) => void
       icon: 'radio-outline',
       label: t('actions.writeTags'),
       onPress: () => navigation.navigate('WriteTags', { assetIds }),
+    },
+    canManage && {
+      icon: 'folder-outline',
+      label: t('actions.moveToFolder'),
+      onPress: () => openSheet('folder'),
     },
   ];
   return actions.filter(action => action !== false);

@@ -89,7 +89,7 @@ export function useAssetsHeader({
       label: t('actions.import'),
       onPress: () => navigation.navigate('Import', { kind: 'assets' }),
     },
-    exportAction,
+    exportAction && { ...exportAction, label: t('actions.export') },
   ];
   const folderActions = [
     canAdminister && newFolder,
