@@ -1,6 +1,7 @@
 import { useListFilter } from '@/components/list/useListFilter';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { SearchField } from '@/components/common/SearchField';
@@ -30,9 +31,16 @@ export function EventsPage({ navigation }: ScreenProps<'Events'>): ReactElement 
   function renderList(): ReactElement {
     if (hasNoEvents) {
       return (
-        <EmptyState icon="calendar-outline" title={t('empty.title')} message={t('empty.message')}>
-          {canEdit && <Button label={t('empty.create')} onPress={openForm} />}
-        </EmptyState>
+        <ScrollView>
+          <View className="px-4 pt-3">
+            <EmptyState
+              icon="calendar-outline"
+              title={t('empty.title')}
+              message={t('empty.message')}>
+              {canEdit && <Button label={t('empty.create')} onPress={openForm} />}
+            </EmptyState>
+          </View>
+        </ScrollView>
       );
     }
     const chips = <EventFilterChips filter={filter} onChange={setFilter} />;
