@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { auditTime, buffer } from 'rxjs';
+import { auditTime, buffer, throttleTime } from 'rxjs';
 
 import { showToast } from '@/components/common/overlay.store';
 import { PageBannerContext } from '@/components/layout/Page';
@@ -17,6 +17,8 @@ import { SyncBanner } from './SyncBanner';
 
 /** Changes that arrive within this time cause one refetch. */
 const INVALIDATION_DELAY_MS = 200;
+/** Bounds the refetches during a stream of changes, such as another device's scans. */
+const MIN_INVALIDATION_INTERVAL_MS = 1000;
 
 const BANNER = <SyncBanner />;
 
@@ -41,8 +43,12 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactElemen
 
   useEffect(() => {
     const { serverChanged$, uploader } = engine;
+    const refetchDue$ = serverChanged$.pipe(
+      auditTime(INVALIDATION_DELAY_MS),
+      throttleTime(MIN_INVALIDATION_INTERVAL_MS, undefined, { leading: true, trailing: true })
+    );
     const subscription = serverChanged$
-      .pipe(buffer(serverChanged$.pipe(auditTime(INVALIDATION_DELAY_MS))))
+      .pipe(buffer(refetchDue$))
       .subscribe(topics =>
         topics.every(topic => topic !== null)
           ? invalidateTopics(queryClient, topics)

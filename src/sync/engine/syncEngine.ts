@@ -1,10 +1,10 @@
 import {
   BehaviorSubject,
-  combineLatest,
   EMPTY,
   first,
   merge,
   type Observable,
+  of,
   Subject,
   Subscription,
   switchMap,
@@ -167,12 +167,12 @@ export class SyncEngine {
 
   /** Emits once, as soon as an unknown tag can no longer be one that is still loading. */
   waitUntilReady(): Observable<unknown> {
-    return combineLatest([this.isLoaded$, this.downloader.isComplete$, this.isOnline$]).pipe(
-      first(
-        ([isLoaded, isComplete, isOnline]) =>
-          isLoaded && (isComplete || !isOnline || this.hasCacheFailed)
-      )
-    );
+    // Every read passes through here, so the usual case subscribes to nothing.
+    return this.isReady()
+      ? of(null)
+      : merge(this.isLoaded$, this.downloader.isComplete$, this.isOnline$).pipe(
+          first(() => this.isReady())
+        );
   }
 
   /** Sends and fetches now. Resolves when both are done or have failed; see `getStatus`. */
@@ -196,6 +196,13 @@ export class SyncEngine {
 
   enqueue(operation: Unstamped<Operation>): void {
     this.queue.append({ ...operation, id: createUuid(), at: this.clock.getTimestamp() });
+  }
+
+  private isReady(): boolean {
+    return (
+      this.isLoaded$.value &&
+      (this.downloader.isComplete$.value || !this.isOnline$.value || this.hasCacheFailed)
+    );
   }
 
   private async load(): Promise<void> {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { firstValueFrom } from 'rxjs';
 
 import type { ListQuery } from '@/components/list/QueryList';
 import { isUnreachable } from '@/lib/api/ApiError';
@@ -53,7 +54,7 @@ export async function listMatchingAssetIds(
   filter: AssetFilter,
   limit: number
 ): Promise<string[]> {
-  await engine.waitUntilReady();
+  await firstValueFrom(engine.waitUntilReady());
   const matches = await searchAssets(engine.assets, createIndexSearch(engine, filter, limit));
   return matches.map(asset => asset.id);
 }
