@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOpenDestination } from '@/components/layout/useOpenDestination';
@@ -10,7 +10,7 @@ import type { Schema } from '@/lib/api/types';
 import { EventsSection } from './EventsSection';
 
 /** The overdue returns, and the open events of the company's today. */
-export function TodayEventsSection(): ReactElement {
+export const TodayEventsSection = memo(function (): ReactElement {
   const { t } = useTranslation(['events', 'common']);
   const { getToday, toDate } = useFormatter();
   const openDestination = useOpenDestination();
@@ -30,4 +30,4 @@ export function TodayEventsSection(): ReactElement {
       emptyMessage={t('empty.today')}
     />
   );
-}
+});

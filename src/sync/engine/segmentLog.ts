@@ -52,9 +52,9 @@ export class SegmentLog<Row> {
   async append({ fromRevision, toRevision, rows }: Segment<Row>): Promise<void> {
     let start = 0;
     for (; start + SEGMENT_SIZE < rows.length; start += SEGMENT_SIZE) {
+      await yieldToEventLoop();
       const slice = rows.slice(start, start + SEGMENT_SIZE);
       await this.writeSegment({ fromRevision, toRevision: fromRevision, rows: slice });
-      await yieldToEventLoop();
     }
     await this.writeSegment({ fromRevision, toRevision, rows: rows.slice(start) });
   }

@@ -1,6 +1,6 @@
 // The list renders 10 times a second while a reader runs, so a row renders only when it changes.
 
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -28,7 +28,14 @@ interface ModelRowProps {
   onExpand: (modelId: string | null) => void;
 }
 
-export const ModelRow = memo(function (props: ModelRowProps): ReactElement {
+/** A reader changes every row at once. React renders deferred changes in several short tasks. */
+export function ModelRow(props: ModelRowProps): ReactElement {
+  const deferredProps = useDeferredValue(props);
+  const isRecycled = deferredProps.modelId !== props.modelId;
+  return <ModelRowContent {...(isRecycled ? props : deferredProps)} />;
+}
+
+const ModelRowContent = memo(function (props: ModelRowProps): ReactElement {
   const { modelId, name, folderId, photoUrl, checkedCount, expectedCount, isExpanded } = props;
   const folderPath = useSyncEngine().catalog.getFolderPath(folderId);
   const { formatNumber } = useFormatter();
