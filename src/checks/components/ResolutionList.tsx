@@ -15,7 +15,7 @@ import { joinDetails } from '@/helpers/text';
 import { useAppNavigation } from '@/navigation/routes';
 import { getItemKey } from '@/sync/engine/checks/checkReplica';
 import type { CheckEntry } from '@/sync/engine/checks/checkTally';
-import { useSyncEngine, useSyncStatus } from '@/sync/hooks/useSyncEngine';
+import { useConnectionStatus, useSyncEngine } from '@/sync/hooks/useSyncEngine';
 
 import { describeReason, describeTag, getReasonStyle } from '../helpers/scanReasons';
 import { type Resolution, type UncountedScan, useScanResolver } from '../hooks/useScanResolver';
@@ -50,7 +50,7 @@ export function ResolutionList({ checkId, entries, onUndo }: ResolutionListProps
   const { t } = useTranslation('checkReports');
   const navigation = useAppNavigation();
   const { assets } = useSyncEngine();
-  const { isOnline } = useSyncStatus();
+  const { isOnline } = useConnectionStatus();
   const resolver = useScanResolver(checkId, isOnline && entries.length > 0);
   const [selected, setSelected] = useState<ListItem | null>(null);
 

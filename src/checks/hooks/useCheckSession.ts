@@ -14,6 +14,9 @@ import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
 
 import { getRequiredPermission } from '../helpers/getRequiredPermission';
 
+/** An update is two renders, because the rows of the Missing list are deferred. */
+const MIN_UPDATE_INTERVAL_MS = 200;
+
 export interface LastScan extends Scan {
   key: string;
   isDuplicate: boolean;
@@ -42,7 +45,8 @@ export function useCheckSession(checkId: string): CheckSession {
     useMemo(
       () => merge(checks.changed$, engine.statusChanged$, lastScan$),
       [checks, engine, lastScan$]
-    )
+    ),
+    { minIntervalMs: MIN_UPDATE_INTERVAL_MS }
   );
 
   const check = checks.find(checkId);

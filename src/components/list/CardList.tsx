@@ -17,6 +17,8 @@ export interface CardListProps<Item> {
   footer?: ReactNode;
   /** Shown instead of the rows when `items` is empty. */
   placeholder?: ReactNode;
+  /** How far beyond the screen rows are mounted, in points. */
+  drawDistance?: number;
   onRefresh?: () => unknown;
   onEndReached?: () => void;
 }
@@ -61,6 +63,7 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
       refreshControl={useRefreshControl(props.onRefresh)}
       onEndReached={props.onEndReached}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      drawDistance={props.drawDistance}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

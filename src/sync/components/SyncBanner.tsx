@@ -13,7 +13,8 @@ import type { ColorName } from '@/theme/palette';
 
 import type { SyncStatus } from '../engine/syncEngine';
 import { useOutbox } from '../hooks/useOutbox';
-import { useSyncStatus } from '../hooks/useSyncEngine';
+import { useRenderOnChange } from '../hooks/useRenderOnChange';
+import { useSyncEngine } from '../hooks/useSyncEngine';
 
 /** Fewer operations than this leave within a moment, and a banner would only flicker. */
 const MIN_VISIBLE_BACKLOG = 500;
@@ -35,10 +36,22 @@ export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation('sync');
   const navigation = useAppNavigation();
   const isListOpen = useRoute().name === 'PendingOperations';
-  const status = useSyncStatus();
+  const engine = useSyncEngine();
   const outbox = useOutbox();
-  const pendingCount = status.pendingCount + outbox.listPending().length;
-  const banner = chooseBanner({ ...status, pendingCount }, t);
+
+  function getStatus(): SyncStatus {
+    const engineStatus = engine.getStatus();
+    return {
+      ...engineStatus,
+      pendingCount: engineStatus.pendingCount + outbox.listPending().length,
+    };
+  }
+
+  const status = getStatus();
+  const banner = chooseBanner(status, t);
+  useRenderOnChange(engine.statusChanged$, {
+    shouldRender: () => chooseBanner(getStatus(), t)?.message !== banner?.message,
+  });
   if (banner === null) {
     return null;
   }

@@ -17,7 +17,10 @@ export async function forEachSlice<Item>(
   for (const item of items) {
     visit(item);
     visitedCount += 1;
-    if (visitedCount % ITEMS_PER_CLOCK_READ === 0 && Date.now() - sliceStartTime >= SLICE_DURATION_MS) {
+    if (
+      visitedCount % ITEMS_PER_CLOCK_READ === 0 &&
+      Date.now() - sliceStartTime >= SLICE_DURATION_MS
+    ) {
       await yieldToEventLoop();
       sliceStartTime = Date.now();
       if (signal?.aborted) {

@@ -1,14 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useReducer } from 'react';
-import { type Observable, startWith, throttleTime } from 'rxjs';
+import { useEffect, useEffectEvent, useReducer } from 'react';
+import { filter, type Observable, startWith, throttleTime } from 'rxjs';
 
 const MIN_RENDER_INTERVAL_MS = 100;
+
+interface RenderOptions {
+  minIntervalMs?: number;
+  /** Returns whether the change affects what the component shows. */
+  shouldRender?: () => boolean;
+}
 
 /**
  * Renders the component when `changed$` emits: at once, and then at most 10 times a second. A
  * screen that another one covers waits until it is focused again.
  */
-export function useRenderOnChange(changed$: Observable<unknown>): number {
+export function useRenderOnChange(
+  changed$: Observable<unknown>,
+  options: RenderOptions = {}
+): number {
+  const { minIntervalMs = MIN_RENDER_INTERVAL_MS } = options;
+  const shouldRender = useEffectEvent(() => options.shouldRender?.() ?? true);
   const isFocused = useIsFocused();
   const [version, incrementVersion] = useReducer((current: number) => current + 1, 0);
   useEffect(() => {
@@ -19,10 +30,11 @@ export function useRenderOnChange(changed$: Observable<unknown>): number {
       .pipe(
         // Covers a change before this subscription.
         startWith(null),
-        throttleTime(MIN_RENDER_INTERVAL_MS, undefined, { leading: true, trailing: true })
+        throttleTime(minIntervalMs, undefined, { leading: true, trailing: true }),
+        filter(() => shouldRender())
       )
       .subscribe(() => incrementVersion());
     return () => subscription.unsubscribe();
-  }, [changed$, isFocused]);
+  }, [changed$, isFocused, minIntervalMs]);
   return version;
 }

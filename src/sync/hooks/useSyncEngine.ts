@@ -18,3 +18,16 @@ export function useSyncStatus(): SyncStatus {
   useRenderOnChange(engine.statusChanged$);
   return engine.getStatus();
 }
+
+/** Unlike `useSyncStatus`, it does not render the component when only a count changes. */
+export function useConnectionStatus(): Pick<SyncStatus, 'isOnline' | 'phase'> {
+  const engine = useSyncEngine();
+  const { isOnline, phase } = engine.getStatus();
+  useRenderOnChange(engine.statusChanged$, {
+    shouldRender() {
+      const status = engine.getStatus();
+      return status.isOnline !== isOnline || status.phase !== phase;
+    },
+  });
+  return { isOnline, phase };
+}

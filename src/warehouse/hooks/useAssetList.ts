@@ -9,7 +9,7 @@ import { useApi } from '@/lib/workspace';
 import { type AssetSearch, searchAssets } from '@/sync/engine/searchAssets';
 import type { SyncEngine } from '@/sync/engine/syncEngine';
 import { useAssetSearch } from '@/sync/hooks/useAssetIndex';
-import { useSyncEngine, useSyncStatus } from '@/sync/hooks/useSyncEngine';
+import { useConnectionStatus, useSyncEngine } from '@/sync/hooks/useSyncEngine';
 import { listAssets } from '@/warehouse/api/assets.api';
 import type { AssetSummary } from '@/warehouse/helpers/assetSummary';
 
@@ -22,7 +22,7 @@ const OFFLINE_PAGE_SIZE = 100;
 export function useAssetList(filter: AssetFilter): AssetList {
   const api = useApi();
   const engine = useSyncEngine();
-  const { isOnline, phase } = useSyncStatus();
+  const { isOnline, phase } = useConnectionStatus();
   const [offlineLimit, setOfflineLimit] = useState(OFFLINE_PAGE_SIZE);
   const query = usePagedQuery({
     queryKey: ['assets', filter],

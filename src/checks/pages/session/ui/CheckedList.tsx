@@ -16,6 +16,7 @@ import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
 
 import { DamageSheet } from '../../../components/DamageSheet';
 import { BulkRow } from './BulkRow';
+import { DRAW_DISTANCE } from './drawDistance';
 import type { OpenCheckProps } from './OpenCheck';
 
 /** Lists the counted items, the latest first. */
@@ -72,6 +73,7 @@ export function CheckedList({ session, check, header }: OpenCheckProps): ReactEl
             <BulkRow checkId={check.id} line={item} isReadOnly={!session.canOperate} />
           )
         }
+        drawDistance={DRAW_DISTANCE}
         onRefresh={() => engine.synchronize()}
         placeholder={
           <EmptyState

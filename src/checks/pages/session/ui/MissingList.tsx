@@ -8,6 +8,7 @@ import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
 
 import { buildMissingRows, type MissingRow } from './buildMissingRows';
 import { BulkRow } from './BulkRow';
+import { DRAW_DISTANCE } from './drawDistance';
 import { ModelRow, UnitRow } from './MissingRows';
 import type { OpenCheckProps } from './OpenCheck';
 
@@ -48,6 +49,7 @@ export function MissingList(props: OpenCheckProps & { scanner: Scanner }): React
       getKey={row => row.key}
       getGroup={row => (row.type === 'bulk' ? 'bulk' : 'tagged')}
       renderRow={renderRow}
+      drawDistance={DRAW_DISTANCE}
       onRefresh={() => engine.synchronize()}
       placeholder={
         <EmptyState

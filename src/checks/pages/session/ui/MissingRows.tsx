@@ -1,4 +1,4 @@
-// The list renders 10 times a second while a reader runs, so a row renders only when it changes.
+// The list renders several times a second while a reader runs, so a row renders only when it changes.
 
 import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';

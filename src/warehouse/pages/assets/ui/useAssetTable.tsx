@@ -7,7 +7,7 @@ import { Pill } from '@/components/common/Pill';
 import { Text } from '@/components/common/Text';
 import type { Column, TableLayout } from '@/components/list/Table';
 import { useAppNavigation } from '@/navigation/routes';
-import { useSyncStatus } from '@/sync/hooks/useSyncEngine';
+import { useConnectionStatus } from '@/sync/hooks/useSyncEngine';
 import { AssetStatusPill } from '@/warehouse/components/AssetStatusPill';
 import type { AssetSummary } from '@/warehouse/helpers/assetSummary';
 import { formatDmxAddress, getDmxPatch } from '@/warehouse/helpers/dmx';
@@ -29,7 +29,7 @@ export function useAssetTable(
   const navigation = useAppNavigation();
   const canSelect = useCanSelect();
   const isWide = useIsWideDesk();
-  const { isOnline } = useSyncStatus();
+  const { isOnline } = useConnectionStatus();
 
   function createSort(field: AssetOrder['sort']): Column<AssetSummary>['sort'] {
     const isCurrent = order.sort === field;
