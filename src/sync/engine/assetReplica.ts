@@ -3,6 +3,10 @@ import type { QueryOf, Schema } from '@/lib/api/types';
 import type { AssetIndex } from './assetIndex';
 import type { IndexedAsset } from './model';
 import { NO_REVISION, type SegmentLog } from './segmentLog';
+import { yieldToEventLoop } from './timeSlicing';
+
+/** Indexing a whole page in one task would delay a scan on a slow phone. */
+const ASSETS_PER_TASK = 250;
 
 /** Keeps the asset index, and its stored copy, up to date with the server's change feed. */
 export class AssetReplica {
@@ -28,8 +32,11 @@ export class AssetReplica {
     // The next page can continue the revision of this page's last row.
     const lastRevision = items[items.length - 1]?.revision ?? revision;
     const toRevision = Math.max(this.revision, next_cursor === null ? revision : lastRevision - 1);
-    if (items.length > 0) {
-      this.index.applyChanges(items);
+    for (let start = 0; start < items.length; start += ASSETS_PER_TASK) {
+      if (start > 0) {
+        await yieldToEventLoop();
+      }
+      this.index.applyChanges(items.slice(start, start + ASSETS_PER_TASK));
     }
     await this.log.append({ fromRevision: this.revision, toRevision, rows: items });
     this.revision = toRevision;
