@@ -1,4 +1,5 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const importSort = require('eslint-plugin-simple-import-sort');
 
 const AREAS = 'auth,home,warehouse,scanning,checks,sales,events,finance,company';
 const TEST_FILES = '**/*.test.{ts,tsx}';
@@ -29,7 +30,9 @@ module.exports = [
   ...reactNativeConfig,
   {
     files: ['**/*.{ts,tsx}'],
+    plugins: { 'import-sort': importSort },
     rules: {
+      'import-sort/imports': 'error',
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-explicit-any': 'error',

@@ -1,8 +1,9 @@
+import 'react-native-css-interop/dist/runtime/components';
+
 import { execFileSync } from 'node:child_process';
 
 import { cssToReactNativeRuntimeOptions } from 'nativewind/dist/metro/common';
 import { cssToReactNativeRuntime } from 'react-native-css-interop/dist/css-to-rn';
-import 'react-native-css-interop/dist/runtime/components';
 import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
 
 /** Makes `className` resolve in Jest as it does in Metro's bundle. */

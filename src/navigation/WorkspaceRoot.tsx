@@ -2,8 +2,7 @@ import { type ReactElement, useEffect, useMemo, useState } from 'react';
 
 import { useMembershipRefresh } from '@/auth/hooks/useMembershipRefresh';
 import type { Account } from '@/auth/store/session.store';
-import { showToast } from '@/components/common/overlay.store';
-import { getErrorMessage } from '@/i18n/getErrorMessage';
+import { showErrorToast } from '@/components/common/showErrorToast';
 import { ApiClient } from '@/lib/api/ApiClient';
 import type { Schema } from '@/lib/api/types';
 import { useAdapters } from '@/lib/ports/adapters';
@@ -30,7 +29,7 @@ export function WorkspaceRoot({
     createQueryClient({
       storage,
       keyPrefix: `${CACHE_KEY_PREFIX}${user.id}:${company.id}:query`,
-      onMutationError: error => showToast(getErrorMessage(error), 'danger'),
+      onMutationError: showErrorToast,
     })
   );
   useEffect(() => {

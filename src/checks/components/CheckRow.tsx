@@ -1,4 +1,3 @@
-import { useOpenChecks } from '@/sync/hooks/useChecks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +9,7 @@ import { joinDetails } from '@/helpers/text';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
 import { useAppNavigation } from '@/navigation/routes';
+import { useOpenChecks } from '@/sync/hooks/useChecks';
 
 import { getCheckSubject } from '../helpers/report';
 

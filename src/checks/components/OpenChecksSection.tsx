@@ -1,4 +1,3 @@
-import { CHECK_ICONS } from './CheckRow';
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +20,7 @@ import { useOpenChecks } from '@/sync/hooks/useChecks';
 import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
 
 import { getRequiredPermission } from '../helpers/getRequiredPermission';
+import { CHECK_ICONS } from './CheckRow';
 
 /** Joining and leaving send no socket message, so the participants are fetched again. */
 const REFRESH_INTERVAL_MS = 30_000;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PortalRow } from '@/company/components/PortalRow';
+import { type Portal, useAttachPortal, usePortals } from '@/company/hooks/usePortals';
 import { Button } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
-import { PortalRow } from '@/company/components/PortalRow';
-import { type Portal, useAttachPortal, usePortals } from '@/company/hooks/usePortals';
 
 interface PortalSheetProps {
   /** The id that the server uses, as in the check's header. */

@@ -1,10 +1,10 @@
-import { AssetPickerSheet } from '@/warehouse/components/AssetPickerSheet';
-import { AssignTagSheet } from '@/warehouse/components/AssignTagSheet';
-import { toAssignableTag } from '@/warehouse/hooks/useAssignTag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
+import { AssetPickerSheet } from '@/warehouse/components/AssetPickerSheet';
+import { AssignTagSheet } from '@/warehouse/components/AssignTagSheet';
+import { toAssignableTag } from '@/warehouse/hooks/useAssignTag';
 
 import type { ScanResolver, UncountedScan } from '../hooks/useScanResolver';
 

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { html, type Html } from '@/helpers/html';
+import { type Html, html } from '@/helpers/html';
 import type { Formatter } from '@/i18n/createFormatter';
 import type { DocumentContent } from '@/lib/documents/businessDocument';
 import { renderTable } from '@/lib/documents/documentBlocks';

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { askConfirmation, showToast } from '@/components/common/overlay.store';
-import { getErrorMessage } from '@/i18n/getErrorMessage';
+import { showErrorToast } from '@/components/common/showErrorToast';
 import { PendingOperationsError } from '@/sync/engine/checks/checkActions';
 import type { CheckState } from '@/sync/engine/checks/checkState';
 import type { CheckKind } from '@/sync/engine/model';
@@ -30,7 +30,7 @@ export function useEndCheck(check: CheckState, kind: CheckKind): EndCheckActions
       } else if (error instanceof PendingOperationsError) {
         showToast(t('finish.stillSending', { count: pendingCount }), 'warning');
       } else {
-        showToast(getErrorMessage(error), 'danger');
+        showErrorToast(error);
       }
     },
   };

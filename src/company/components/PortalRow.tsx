@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Portal } from '@/company/hooks/usePortals';
 import { Pill } from '@/components/common/Pill';
 import { Row, type RowProps } from '@/components/common/Row';
 import { Tile } from '@/components/common/Tile';
-import type { Portal } from '@/company/hooks/usePortals';
 import { joinDetails } from '@/helpers/text';
 import { useFormatter } from '@/i18n/useFormatter';
 

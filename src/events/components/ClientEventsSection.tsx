@@ -18,7 +18,7 @@ export function ClientEventsSection({ clientId }: { clientId: string }): ReactEl
       title={t('common:destinations.Events')}
       action={
         canEdit && {
-          label: t('new'),
+          label: t('addEvent'),
           onPress: () => navigation.navigate('EventForm', { clientId }),
         }
       }

@@ -1,4 +1,4 @@
-import { html, type Html } from '@/helpers/html';
+import { type Html, html } from '@/helpers/html';
 import { joinDetails } from '@/helpers/text';
 import { i18n } from '@/i18n/i18n';
 import type { Schema } from '@/lib/api/types';

@@ -1,6 +1,6 @@
 // The parts that the body of a business document is made of. Every string is rendered as text.
 
-import { html, type Html } from '@/helpers/html';
+import { type Html, html } from '@/helpers/html';
 
 export interface LabeledValue {
   label: string;

@@ -1,7 +1,7 @@
+import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import * as DocumentPicker from '@react-native-documents/picker';
-import ImageResizer from '@bam.tech/react-native-image-resizer';
 import * as KeepAwake from '@sayem314/react-native-keep-awake';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';

@@ -3,7 +3,6 @@ import { UnsupportedReaderError } from '@/lib/ports/reader.port';
 import { createNurSimulator } from '../../../dev/testing/readers/nurSimulator';
 import { collectValues, settle } from '../../../dev/testing/readers/readerHarness';
 import { createScriptedBluetooth } from '../../../dev/testing/readers/scriptedBluetooth';
-
 import { createBluetoothReader } from './bluetoothReader';
 import { CSL_PROFILE } from './drivers/profiles';
 

@@ -1,7 +1,6 @@
 import { Subject } from 'rxjs';
 
 import { collectValues } from '../../../dev/testing/readers/readerHarness';
-
 import { parseWedgeBursts, parseWedgeRecord } from './keyboardWedge';
 
 const EPC = '3074257BF7194E4000001A85';

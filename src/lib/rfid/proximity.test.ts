@@ -1,7 +1,6 @@
 import { BehaviorSubject, Subject } from 'rxjs';
 
 import { collectValues } from '../../../dev/testing/readers/readerHarness';
-
 import { NO_SIGNAL, scheduleBeeps, trackProximity } from './proximity';
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,6 +1,5 @@
 import { createFakeReader, FAKE_HANDHELD } from '../../../dev/fakes/reader.fake';
 import { collectValues, settle } from '../../../dev/testing/readers/readerHarness';
-
 import { getPresetPower, POWER_PRESETS } from './power';
 import { ReaderSupervisor } from './readerSupervisor';
 

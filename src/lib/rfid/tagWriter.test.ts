@@ -1,6 +1,5 @@
 import { createFakeReader, FAKE_HANDHELD } from '../../../dev/fakes/reader.fake';
 import { settle } from '../../../dev/testing/readers/readerHarness';
-
 import { generateAssetEpc } from './assetEpc';
 import { identifyTag, writeTag } from './tagWriter';
 

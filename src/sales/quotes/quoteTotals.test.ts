@@ -1,5 +1,4 @@
 import testCases from '../../../test-cases/quote-totals.json';
-
 import { calculateLineTotal, calculateQuoteTotals } from './quoteTotals';
 
 test.each(testCases)('$name', ({ minor_unit_digits: digits, expected, ...pricing }) => {

@@ -1,16 +1,16 @@
-import { useIsCompact } from '@/theme/useIsCompact';
-import { Button } from '@/components/common/Button';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { Button } from '@/components/common/Button';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import type { ReaderState } from '@/lib/rfid/readerState';
 import { RECONNECT_ATTEMPT_COUNT } from '@/lib/rfid/readerSupervisor';
 import { useAppNavigation } from '@/navigation/routes';
 import type { ColorName } from '@/theme/palette';
+import { useIsCompact } from '@/theme/useIsCompact';
 
 import { useReaderState, useReaderSupervisor } from '../hooks/useReader';
 

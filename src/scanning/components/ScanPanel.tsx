@@ -1,10 +1,10 @@
 import { clsx } from 'clsx';
-import { useIsDesk } from '@/theme/useIsDesk';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useAdapters } from '@/lib/ports/adapters';
+import { useIsDesk } from '@/theme/useIsDesk';
 
 import type { Scanner } from '../hooks/useScanner';
 import { CameraPanel } from './CameraPanel';

@@ -1,9 +1,9 @@
-import { useIsCompact } from '@/theme/useIsCompact';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/common/Button';
+import { useIsCompact } from '@/theme/useIsCompact';
 
 import { useNfcAvailability } from '../hooks/useDeviceAccess';
 import { useReaderState, useReaderSupervisor } from '../hooks/useReader';

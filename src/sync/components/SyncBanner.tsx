@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,13 +1,13 @@
-import type { ScanSource } from '@/sync/engine/model';
-import type { TagMethod } from '@/warehouse/tagging/model';
-import { saveTagAssignment } from '@/warehouse/api/tags.api';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { askConfirmation } from '@/components/common/overlay.store';
 import { hasErrorCode } from '@/lib/api/ApiError';
 import { useApi } from '@/lib/workspace';
+import type { ScanSource } from '@/sync/engine/model';
+import { saveTagAssignment } from '@/warehouse/api/tags.api';
 import type { AssetSummary } from '@/warehouse/helpers/assetSummary';
+import type { TagMethod } from '@/warehouse/tagging/model';
 
 export interface AssignableTag {
   method: TagMethod;

@@ -1,14 +1,14 @@
-import type { ApiClient } from '@/lib/api/ApiClient';
-import { useEffect } from 'react';
 import {
   useMutation,
   type UseMutationResult,
   useQuery,
-  type UseQueryResult,
   useQueryClient,
   type UseQueryOptions,
+  type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import type { ApiClient } from '@/lib/api/ApiClient';
 import type { Schema } from '@/lib/api/types';
 import { type Save, useSave } from '@/lib/query/useSave';
 import { useApi } from '@/lib/workspace';

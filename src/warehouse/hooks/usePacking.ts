@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/common/overlay.store';
 import { useDiscardGuard } from '@/components/form/discardGuard';
 import type { Tone } from '@/lib/ports/feedback.port';
+import { useScanList } from '@/scanning/hooks/useScanList';
 import type { IndexedAsset, Scan } from '@/sync/engine/model';
 import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
 import { findPackRefusal, keepOutermost, type PackMode } from '@/warehouse/helpers/packing';
 
 import { usePackAssets, useUnpackAssets } from './useAssets';
-import { useScanList } from '@/scanning/hooks/useScanList';
 
 export interface Packing {
   mode: PackMode;

@@ -1,10 +1,8 @@
-import { OpenChecksSection } from '@/checks/components/OpenChecksSection';
-import { useSyncStatus } from '@/sync/hooks/useSyncEngine';
-import { useOpenChecks } from '@/sync/hooks/useChecks';
-import { ScrollView, View } from 'react-native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
 
+import { OpenChecksSection } from '@/checks/components/OpenChecksSection';
 import { Button } from '@/components/common/Button';
 import { Chip, ChipRow } from '@/components/common/Chips';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
@@ -16,6 +14,8 @@ import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
 import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
+import { useOpenChecks } from '@/sync/hooks/useChecks';
+import { useSyncStatus } from '@/sync/hooks/useSyncEngine';
 
 import { CheckResultPill, CheckRow, useOpenCheck } from '../../components/CheckRow';
 import { getCheckSubject, listOperatorNames } from '../../helpers/report';

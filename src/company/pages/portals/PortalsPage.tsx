@@ -1,12 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, type MenuAction } from '@/components/common/ActionSheet';
-import { Button } from '@/components/common/Button';
-import { askConfirmation } from '@/components/common/overlay.store';
-import { EmptyState } from '@/components/common/States';
-import { Page } from '@/components/layout/Page';
-import { QueryList } from '@/components/list/QueryList';
 import { PortalRow } from '@/company/components/PortalRow';
 import {
   type Portal,
@@ -17,6 +11,12 @@ import {
   useReplaceCredential,
   useRevokeCredential,
 } from '@/company/hooks/usePortals';
+import { ActionSheet, type MenuAction } from '@/components/common/ActionSheet';
+import { Button } from '@/components/common/Button';
+import { askConfirmation } from '@/components/common/overlay.store';
+import { EmptyState } from '@/components/common/States';
+import { Page } from '@/components/layout/Page';
+import { QueryList } from '@/components/list/QueryList';
 
 import { CredentialSheet } from './ui/CredentialSheet';
 import { PortalFormSheet } from './ui/PortalFormSheet';

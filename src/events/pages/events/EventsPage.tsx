@@ -1,4 +1,3 @@
-import { useListFilter } from '@/components/list/useListFilter';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -8,6 +7,7 @@ import { SearchField } from '@/components/common/SearchField';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { EmptyState, NoMatchState } from '@/components/common/States';
 import { Page } from '@/components/layout/Page';
+import { useListFilter } from '@/components/list/useListFilter';
 import { type EventFilter, useEvents } from '@/events/hooks/useEvents';
 import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';

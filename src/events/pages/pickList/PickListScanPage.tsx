@@ -1,11 +1,8 @@
-import { Notice } from '@/components/common/Notice';
-import { AssetRow } from '@/warehouse/components/AssetRow';
-import { useScanList } from '@/scanning/hooks/useScanList';
-import { ScanListFooter } from '@/scanning/components/ScanListFooter';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
 import { showToast } from '@/components/common/overlay.store';
 import { useDiscardGuard } from '@/components/form/discardGuard';
 import { Page } from '@/components/layout/Page';
@@ -17,9 +14,12 @@ import { useAddPickItems } from '@/events/hooks/usePickList';
 import { joinDetails } from '@/helpers/text';
 import type { Tone } from '@/lib/ports/feedback.port';
 import type { ScreenProps } from '@/navigation/routes';
+import { ScanListFooter } from '@/scanning/components/ScanListFooter';
 import { ScanPanel } from '@/scanning/components/ScanPanel';
+import { useScanList } from '@/scanning/hooks/useScanList';
 import { useScanner } from '@/scanning/hooks/useScanner';
 import type { Scan } from '@/sync/engine/model';
+import { AssetRow } from '@/warehouse/components/AssetRow';
 
 /** Scans are reviewed before they are added, because a reader also picks up nearby gear. */
 export function PickListScanPage({ route, navigation }: ScreenProps<'PickListScan'>): ReactElement {

@@ -6,7 +6,6 @@ import { encodeM100Reads } from '../../../../dev/testing/readers/m100Simulator';
 import { encodeNurReads } from '../../../../dev/testing/readers/nurSimulator';
 import { encodeHex } from '../bytes';
 import { decodeFrames } from '../frameDecoder';
-
 import * as cs108 from './cs108.codec';
 import { decodePackets } from './cs108.packets';
 import * as m100 from './m100.codec';

@@ -6,7 +6,6 @@ import { type PowerRange, TagAccessError } from '@/lib/ports/reader.port';
 import { createCommandChannel } from '../commandChannel';
 import type { DriverSession, ReaderDriver } from '../readerDriver';
 import { sleep } from '../taskQueue';
-
 import {
   type Cs108Frame,
   decodeBatteryPercent,

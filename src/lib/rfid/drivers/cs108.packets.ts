@@ -6,7 +6,6 @@ import type { TagAccessFailure, TagRead } from '@/lib/ports/reader.port';
 import { concatBytes, createView, encodeHex } from '../bytes';
 import { extractFrames, type ParseResult } from '../frameDecoder';
 import { decodeCheckedEpc, decodeEpc, decodeTagError, getReplyByteCount } from '../gen2';
-
 import { type Cs108Frame, EVENT } from './cs108.codec';
 
 export type Cs108Packet =

@@ -11,7 +11,6 @@ import {
 } from '../../../../dev/testing/readers/readerHarness';
 import { decodeHex, encodeHex } from '../bytes';
 import { decodeFrames } from '../frameDecoder';
-
 import { decodeBatteryPercent, encodeFrame, EVENT, parseFrame } from './cs108.codec';
 import { encodePower, encodeRegisterWrite, encodeWriteSetup, REGISTER } from './cs108.commands';
 import { decodePackets, parsePacket } from './cs108.packets';

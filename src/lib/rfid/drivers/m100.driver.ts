@@ -6,7 +6,6 @@ import { TagAccessError } from '@/lib/ports/reader.port';
 import { createView } from '../bytes';
 import { createCommandChannel } from '../commandChannel';
 import type { DriverSession, ReaderDriver } from '../readerDriver';
-
 import {
   COMMAND,
   decodeAccessFailure,

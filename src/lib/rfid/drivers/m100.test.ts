@@ -1,5 +1,4 @@
 import { decodeHex } from '../bytes';
-
 import {
   COMMAND,
   decodeAccessFailure,

@@ -19,7 +19,6 @@ import { TagAccessError, type TagRead } from '@/lib/ports/reader.port';
 import { encodeHex, encodeLittleEndian } from '../bytes';
 import { createCommandChannel } from '../commandChannel';
 import type { DriverSession, ReaderDriver } from '../readerDriver';
-
 import {
   ACCESSORY,
   COMMAND,

@@ -4,7 +4,6 @@ import {
 } from '../../../../dev/testing/readers/nurSimulator';
 import { connectSimulatedReader, settle } from '../../../../dev/testing/readers/readerHarness';
 import { decodeHex, encodeHex } from '../bytes';
-
 import {
   COMMAND,
   decodeAccessFailure,

@@ -7,7 +7,6 @@ import {
   settle,
 } from '../../../../dev/testing/readers/readerHarness';
 import { writeTag } from '../tagWriter';
-
 import { M100_DELIMITERS, R200_DELIMITERS } from './m100.codec';
 import { READER_DRIVERS } from './registry';
 

@@ -1,5 +1,4 @@
 import type { ReaderDriver } from '../readerDriver';
-
 import { cs108Driver } from './cs108.driver';
 import { m100Driver, r200Driver } from './m100.driver';
 import { nurDriver } from './nur.driver';

@@ -1,4 +1,3 @@
-import { useReaderState } from '@/scanning/hooks/useReader';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import type { TagSignal } from '@/scanning/hooks/useProximity';
+import { useReaderState } from '@/scanning/hooks/useReader';
 import { usePalette } from '@/theme/PaletteScope';
 
 const SIZE = 280;

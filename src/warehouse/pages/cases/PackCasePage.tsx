@@ -1,4 +1,3 @@
-import { ScanListFooter } from '@/scanning/components/ScanListFooter';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +13,7 @@ import { CardList } from '@/components/list/CardList';
 import { joinDetails } from '@/helpers/text';
 import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
+import { ScanListFooter } from '@/scanning/components/ScanListFooter';
 import { ScanPanel } from '@/scanning/components/ScanPanel';
 import { useScanner } from '@/scanning/hooks/useScanner';
 import { useCaseContents } from '@/sync/hooks/useAssetIndex';

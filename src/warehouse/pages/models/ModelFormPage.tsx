@@ -1,4 +1,3 @@
-import { ForbiddenPage } from '@/components/layout/requirePermission';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { RecordLoader } from '@/components/form/RecordLoader';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { useSaveForm } from '@/components/form/useSaveForm';
+import { ForbiddenPage } from '@/components/layout/requirePermission';
 import { PhotoField } from '@/components/photos/PhotoField';
 import type { Schema } from '@/lib/api/types';
 import { usePermission, useWorkspace } from '@/lib/workspace';

@@ -1,4 +1,3 @@
-import { isEmptyResult, useListFilter } from '@/components/list/useListFilter';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +9,7 @@ import { EmptyState, NoMatchState } from '@/components/common/States';
 import { Page } from '@/components/layout/Page';
 import { QueryList } from '@/components/list/QueryList';
 import type { Column } from '@/components/list/Table';
+import { isEmptyResult, useListFilter } from '@/components/list/useListFilter';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
 import { usePermission } from '@/lib/workspace';

@@ -1,10 +1,10 @@
-import { OpenChecksSection } from '@/checks/components/OpenChecksSection';
-import { showToast } from '@/components/common/overlay.store';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OpenChecksSection } from '@/checks/components/OpenChecksSection';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { showToast } from '@/components/common/overlay.store';
 import { Section } from '@/components/common/Section';
 import { SwitchRow } from '@/components/form/SwitchField';
 import { Page } from '@/components/layout/Page';
@@ -14,6 +14,7 @@ import { usePermission } from '@/lib/workspace';
 import { ScanPanel } from '@/scanning/components/ScanPanel';
 import { ScanSourceTabs } from '@/scanning/components/ScanSourceTabs';
 import { TypedCodeSheet } from '@/scanning/components/TypedCodeSheet';
+import { getScanKey, useScanList } from '@/scanning/hooks/useScanList';
 import { useScanner } from '@/scanning/hooks/useScanner';
 import type { AssetIndex } from '@/sync/engine/assetIndex';
 import type { Scan } from '@/sync/engine/model';
@@ -21,7 +22,6 @@ import { useAssetIndex } from '@/sync/hooks/useAssetIndex';
 import { AssignTagSheet } from '@/warehouse/components/AssignTagSheet';
 import { MoveSheet } from '@/warehouse/components/MoveSheet';
 import type { AssignableTag } from '@/warehouse/hooks/useAssignTag';
-import { getScanKey, useScanList } from '@/scanning/hooks/useScanList';
 
 import { ScanRow } from './ui/ScanRow';
 import { useOpenScannedAsset } from './ui/useOpenScannedAsset';

@@ -1,4 +1,3 @@
-import { Text } from '@/components/common/Text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { ActionSheet } from '@/components/common/ActionSheet';
 import { Pill } from '@/components/common/Pill';
 import { Row } from '@/components/common/Row';
 import { EmptyState } from '@/components/common/States';
+import { Text } from '@/components/common/Text';
 import { CardList } from '@/components/list/CardList';
 import { PhotoTile } from '@/components/photos/Photo';
 import { joinDetails } from '@/helpers/text';

@@ -1,10 +1,8 @@
-import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { ImportKind } from '@/company/hooks/useImport';
-import { Text } from '@/components/common/Text';
+import { StepBar } from '@/components/common/StepBar';
 import { ScrollPage } from '@/components/layout/Page';
 
 const STEPS = ['file', 'columns', 'review', 'done'] as const;
@@ -19,33 +17,16 @@ interface StepPageProps {
 
 export function StepPage({ step, kind, fileName, footer, children }: StepPageProps): ReactElement {
   const { t } = useTranslation('transfer');
-  const stepIndex = STEPS.indexOf(step);
-  const stepBar = (
-    <View className="flex-row gap-1">
-      {STEPS.map((name, index) => (
-        <View key={name} className="flex-1 gap-1.5">
-          <View
-            className={clsx(
-              'h-1 rounded-full',
-              index <= stepIndex ? 'bg-accent' : 'bg-on-header/15'
-            )}
-          />
-          <Text
-            variant={name === step ? 'pill' : 'caption'}
-            color={name === step ? 'on-header' : 'on-header-muted'}
-            numberOfLines={1}>
-            {t(`import.steps.${name}`)}
-          </Text>
-        </View>
-      ))}
-    </View>
-  );
+  const title = t(`import.title.${kind}`);
+  const stepLabels = STEPS.map(name => t(`import.steps.${name}`));
   return (
     <ScrollPage
       isClosable
-      title={t(`import.title.${kind}`)}
+      title={title}
       subtitle={fileName}
-      headerContent={stepBar}
+      headerContent={
+        <StepBar label={title} stepLabels={stepLabels} currentIndex={STEPS.indexOf(step)} />
+      }
       footer={footer}>
       {children}
     </ScrollPage>

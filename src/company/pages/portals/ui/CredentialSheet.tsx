@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { PortalCredential } from '@/company/hooks/usePortals';
 import { Button, IconButton } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { showToast } from '@/components/common/overlay.store';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
-import type { PortalCredential } from '@/company/hooks/usePortals';
 import { useAdapters } from '@/lib/ports/adapters';
 
 const FIELDS = ['url', 'username', 'password'] as const;

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { type Portal, type PortalCredential, useSavePortal } from '@/company/hooks/usePortals';
 import { textSchema } from '@/components/form/fieldSchemas';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
 import { useSaveForm } from '@/components/form/useSaveForm';
-import { type Portal, type PortalCredential, useSavePortal } from '@/company/hooks/usePortals';
 import { LIMITS } from '@/lib/api/generated/limits';
 
 const PORTAL_SCHEMA = z.object({ name: textSchema(LIMITS.Name) });

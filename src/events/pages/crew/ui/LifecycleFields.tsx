@@ -1,10 +1,10 @@
-import { useDeleteAction } from '@/components/common/useDeleteAction';
 import type { ReactElement } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { useDeleteAction } from '@/components/common/useDeleteAction';
 import { SwitchField } from '@/components/form/SwitchField';
 import { type Assignee, useDeleteAssignee } from '@/events/hooks/useCrew';
 

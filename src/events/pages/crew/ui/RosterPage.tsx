@@ -1,4 +1,3 @@
-import { isEmptyResult, useListFilter } from '@/components/list/useListFilter';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { SearchField } from '@/components/common/SearchField';
 import { EmptyState, NoMatchState } from '@/components/common/States';
 import { Page } from '@/components/layout/Page';
 import { QueryList } from '@/components/list/QueryList';
+import { isEmptyResult, useListFilter } from '@/components/list/useListFilter';
 import { usePermission } from '@/lib/workspace';
 
 import type { RosterKind, RosterRecord } from './rosterKind';

@@ -1,4 +1,3 @@
-import { useIsWideDesk } from '@/theme/useIsWideDesk';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +14,7 @@ import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
 import { useWorkspace } from '@/lib/workspace';
 import { useAppNavigation } from '@/navigation/routes';
+import { useIsWideDesk } from '@/theme/useIsWideDesk';
 
 type Event = Schema<'Event'>;
 

@@ -1,6 +1,6 @@
-import { Pressable } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
 
 import { RowGroup } from '@/components/common/Card';
 import { ValueRow } from '@/components/common/Row';

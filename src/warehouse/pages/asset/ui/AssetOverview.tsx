@@ -1,5 +1,3 @@
-import { useIsCompact } from '@/theme/useIsCompact';
-import { getAssetLink } from '@/warehouse/helpers/labelContent';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -13,9 +11,11 @@ import { useFormatter } from '@/i18n/useFormatter';
 import { usePermission, useWorkspace } from '@/lib/workspace';
 import { useAppNavigation } from '@/navigation/routes';
 import { usePalette } from '@/theme/PaletteScope';
+import { useIsCompact } from '@/theme/useIsCompact';
 import { AssetTile } from '@/warehouse/components/AssetRow';
 import { AssetStatusPill } from '@/warehouse/components/AssetStatusPill';
 import type { AssetSummary } from '@/warehouse/helpers/assetSummary';
+import { getAssetLink } from '@/warehouse/helpers/labelContent';
 import { useAssetView } from '@/warehouse/hooks/useAssetView';
 import { useMoveWithToast } from '@/warehouse/hooks/useMoveWithToast';
 

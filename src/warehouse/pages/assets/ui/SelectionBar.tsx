@@ -1,4 +1,3 @@
-import { useIsWideDesk } from '@/theme/useIsWideDesk';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +10,7 @@ import { AddToPickListSheet } from '@/events/components/AddToPickListSheet';
 import { usePermission } from '@/lib/workspace';
 import { useAppNavigation } from '@/navigation/routes';
 import { useIsDesk } from '@/theme/useIsDesk';
+import { useIsWideDesk } from '@/theme/useIsWideDesk';
 import { FolderPickerSheet } from '@/warehouse/components/FolderPickerSheet';
 import { MoveSheet } from '@/warehouse/components/MoveSheet';
 import type { Folder } from '@/warehouse/helpers/folderTree';

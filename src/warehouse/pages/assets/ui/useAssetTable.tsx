@@ -8,6 +8,7 @@ import { Text } from '@/components/common/Text';
 import type { Column, TableLayout } from '@/components/list/Table';
 import { useAppNavigation } from '@/navigation/routes';
 import { useConnectionStatus } from '@/sync/hooks/useSyncEngine';
+import { useIsWideDesk } from '@/theme/useIsWideDesk';
 import { AssetStatusPill } from '@/warehouse/components/AssetStatusPill';
 import type { AssetSummary } from '@/warehouse/helpers/assetSummary';
 import { formatDmxAddress, getDmxPatch } from '@/warehouse/helpers/dmx';
@@ -15,7 +16,6 @@ import type { AssetFilter } from '@/warehouse/hooks/useAssetList';
 import { useAssetView } from '@/warehouse/hooks/useAssetView';
 
 import { useCanSelect } from './SelectionBar';
-import { useIsWideDesk } from '@/theme/useIsWideDesk';
 import type { Selection } from './useSelection';
 
 export type AssetOrder = Required<Pick<AssetFilter, 'sort' | 'descending'>>;

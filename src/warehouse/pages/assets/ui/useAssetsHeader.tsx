@@ -1,18 +1,18 @@
-import { useExportAction } from '@/company/hooks/useExportAction';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useExportAction } from '@/company/hooks/useExportAction';
 import { ActionSheet, type MenuAction } from '@/components/common/ActionSheet';
 import { useDeleteAction } from '@/components/common/useDeleteAction';
 import type { HeaderProps } from '@/components/layout/Header';
 import { usePermission } from '@/lib/workspace';
 import { useAppNavigation } from '@/navigation/routes';
 import { useIsDesk } from '@/theme/useIsDesk';
+import { useIsWideDesk } from '@/theme/useIsWideDesk';
 import type { Folder } from '@/warehouse/helpers/folderTree';
 import { useDeleteFolder } from '@/warehouse/hooks/useFolders';
 
 import { FolderFormSheet } from './FolderFormSheet';
-import { useIsWideDesk } from '@/theme/useIsWideDesk';
 
 interface AssetsHeaderOptions {
   folder: Folder | undefined;

@@ -1,21 +1,21 @@
-import type { LabeledAction } from '@/components/common/Notice';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
+import type { LabeledAction } from '@/components/common/Notice';
 import { Row } from '@/components/common/Row';
 import { Tile } from '@/components/common/Tile';
 import { SwipeRow } from '@/components/list/SwipeRow';
 import { LIMITS } from '@/lib/api/generated/limits';
 import { usePermission } from '@/lib/workspace';
 import { useAppNavigation } from '@/navigation/routes';
+import { getScanKey } from '@/scanning/hooks/useScanList';
 import type { Scan } from '@/sync/engine/model';
 import { parseLabelLink } from '@/sync/engine/tags';
 import { AssetRow } from '@/warehouse/components/AssetRow';
 import { abbreviateHexTag } from '@/warehouse/helpers/assetSummary';
 import { type AssignableTag, toAssignableTag } from '@/warehouse/hooks/useAssignTag';
 import { useMoveWithToast } from '@/warehouse/hooks/useMoveWithToast';
-import { getScanKey } from '@/scanning/hooks/useScanList';
 
 interface ScanRowProps {
   scan: Scan;
