@@ -50,6 +50,9 @@ CREATE PROCEDURE protect_tenant_table(table_name regclass) LANGUAGE plpgsql AS $
 BEGIN
   EXECUTE format('ALTER TABLE %s ENABLE ROW LEVEL SECURITY, FORCE ROW LEVEL SECURITY', table_name);
   EXECUTE format('ALTER TABLE %s ALTER company_id SET DEFAULT get_request_company_id()', table_name);
+  -- The planner cannot see which company the policy selects, and would plan for one of average
+  -- size. Such a plan can be quadratic for the largest, so it plans as if one company had every row.
+  EXECUTE format('ALTER TABLE %s ALTER company_id SET (n_distinct = 1)', table_name);
   EXECUTE format(
     'CREATE POLICY company_isolation ON %s TO gearcall_app
        USING (company_id = (SELECT get_member_company_id()))', table_name);

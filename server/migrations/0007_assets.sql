@@ -90,10 +90,11 @@ CREATE UNIQUE INDEX assets_rfid_tid_key ON assets (company_id, rfid_tid)
   WHERE rfid_tid IS NOT NULL AND deleted_at IS NULL;
 CREATE UNIQUE INDEX assets_nfc_uid_key ON assets (company_id, nfc_uid)
   WHERE nfc_uid IS NOT NULL AND deleted_at IS NULL;
-CREATE INDEX ON assets (company_id, folder_id, code_key) WHERE deleted_at IS NULL;
-CREATE INDEX ON assets (company_id, model_id, status) WHERE deleted_at IS NULL;
+-- These two include deleted assets, so that they also serve the foreign keys.
+CREATE INDEX ON assets (company_id, folder_id, deleted_at, code_key);
+CREATE INDEX ON assets (company_id, model_id, deleted_at, status);
 CREATE INDEX ON assets (company_id, current_event_id) WHERE current_event_id IS NOT NULL;
-CREATE INDEX ON assets (company_id, parent_case_id) WHERE parent_case_id IS NOT NULL;
+CREATE INDEX ON assets (company_id, parent_case_id) WHERE parent_case_id IS NOT NULL OR is_case;
 CREATE INDEX ON assets (company_id, revision, id);
 CALL protect_tenant_table('assets');
 

@@ -17,8 +17,10 @@ DECLARE
   has_amount boolean;
 BEGIN
   FOR amount_column IN
-    SELECT table_name, column_name FROM information_schema.columns
-    WHERE table_schema = 'public' AND (numeric_precision, numeric_scale) = (14, 4)
+    SELECT relname AS table_name, attname AS column_name
+    FROM pg_class JOIN pg_attribute ON attrelid = pg_class.oid
+    WHERE relnamespace = 'public'::regnamespace AND relkind = 'r'
+      AND format_type(atttypid, atttypmod) = 'numeric(14,4)'
   LOOP
     EXECUTE format(
       'SELECT EXISTS (SELECT FROM %I WHERE %I <> 0)', amount_column.table_name, amount_column.column_name)

@@ -31,6 +31,7 @@ pub mod models;
 pub mod movements;
 pub mod operations;
 pub mod pick_lists;
+mod planner_statistics;
 pub mod portals;
 pub mod quotes;
 pub mod reports;

@@ -106,15 +106,11 @@ async fn search_records(
 /// The asset that `search` identifies exactly comes first.
 async fn search_assets(connection: &mut PgConnection, search: &str) -> ApiResult<Vec<AssetMatch>> {
     let exact_id = resolve_tag_values(connection, &[search]).await?.pop().flatten();
-    // The subquery reads only the index on code_key, which includes search_text.
     let assets = sqlx::query_as!(
         AssetMatch,
         r#"SELECT id, name, code, status AS "status: _" FROM assets
-           WHERE deleted_at IS NULL AND code_key = ANY (
-             ARRAY(SELECT code_key FROM assets
-                   WHERE deleted_at IS NULL AND search_text LIKE (SELECT build_search_pattern($1))
-                   ORDER BY code_key LIMIT $3)
-             || (SELECT code_key FROM assets WHERE id = $2))
+           WHERE id = ANY ((
+             SELECT list_asset_ids('code', false, NULL, NULL, NULL, NULL, NULL, $1, $3) || $2::uuid)::uuid[])
            ORDER BY id = $2 DESC, code_key"#,
         search,
         exact_id,

@@ -11,6 +11,7 @@ use crate::database;
 use crate::live::Hub;
 use crate::mail::Mailer;
 use crate::media::PhotoProcessor;
+use crate::planner_statistics::StatisticsRefresher;
 use crate::spreadsheet::FileTaskLimit;
 
 #[derive(Clone)]
@@ -24,6 +25,7 @@ pub struct AppState {
     pub password_hasher: Arc<PasswordHasher>,
     pub photo_processor: Arc<PhotoProcessor>,
     pub file_task_limit: FileTaskLimit,
+    pub statistics_refresher: StatisticsRefresher,
     /// Cancelling it closes the sockets and stops the background tasks.
     pub shutdown: CancellationToken,
 }
@@ -41,6 +43,7 @@ impl AppState {
             password_hasher: Arc::default(),
             photo_processor: Arc::default(),
             file_task_limit: FileTaskLimit::default(),
+            statistics_refresher: StatisticsRefresher::start(&pool, &shutdown),
             pool,
             shutdown,
         })

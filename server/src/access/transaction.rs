@@ -1,7 +1,6 @@
 //! Transactions in which the policies show one company's rows, so SQL does not name `company_id`.
 
 use std::ops::{Deref, DerefMut};
-use std::sync::Arc;
 
 use serde::Serialize;
 use sqlx::{PgConnection, PgTransaction};
@@ -13,7 +12,7 @@ use super::Member;
 use super::idempotency::ClaimedKey;
 use crate::error::{ApiError, ApiResult};
 use crate::http::Json;
-use crate::live::{Change, Hub, Topic};
+use crate::live::{Change, Topic};
 use crate::state::AppState;
 
 /// Reads one snapshot of the database. It ends when it is dropped.
@@ -62,7 +61,7 @@ pub struct WriteTransaction {
     company_id: Uuid,
     changes: Vec<Change>,
     claimed_key: Option<ClaimedKey>,
-    hub: Arc<Hub>,
+    state: AppState,
     _lock: OwnedMutexGuard<()>,
 }
 
@@ -82,7 +81,7 @@ impl WriteTransaction {
             company_id,
             changes: Vec::new(),
             claimed_key: None,
-            hub: Arc::clone(&state.hub),
+            state: state.clone(),
             _lock: lock,
         })
     }
@@ -98,8 +97,9 @@ impl WriteTransaction {
         }
         self.transaction.commit().await?;
         for change in self.changes {
-            self.hub.publish(self.company_id, change);
+            self.state.hub.publish(self.company_id, change);
         }
+        self.state.statistics_refresher.request_refresh();
         Ok(Json(response))
     }
 

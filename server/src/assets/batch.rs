@@ -171,11 +171,12 @@ async fn build_preview(
 
 async fn fetch_next_code_number(connection: &mut PgConnection, prefix: &str) -> ApiResult<i64> {
     // ':' follows '9', so the range holds the codes that continue with a digit.
+    // A regular expression in place of ltrim takes several times as long.
     let number = sqlx::query_scalar!(
         r#"SELECT coalesce(max(suffix::bigint), 0) + 1 AS "number!"
            FROM (SELECT substr(code_key, length($1) + 1) AS suffix FROM assets
                  WHERE code_key >= $1 || '0' AND code_key < $1 || ':' AND deleted_at IS NULL) codes
-           WHERE suffix ~ '^[0-9]{1,15}$'"#,
+           WHERE ltrim(suffix, '0123456789') = '' AND octet_length(suffix) <= 15"#,
         build_code_key(prefix),
     )
     .fetch_one(connection)

@@ -1,8 +1,7 @@
 //! Starts, finishes and cancels checks.
 
-use axum::extract::State;
 use serde::Deserialize;
-use sqlx::{PgConnection, PgPool};
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -16,7 +15,6 @@ use crate::events::fetch_open_event_window;
 use crate::http::{Json, Path};
 use crate::live::Topic;
 use crate::problem;
-use crate::state::AppState;
 use crate::values::Timestamp;
 
 #[derive(Deserialize, ToSchema)]
@@ -37,7 +35,6 @@ pub(super) struct CheckStartInput {
 #[utoipa::path(post, path = "/checks", responses((status = OK, body = CheckDetail)))]
 pub(super) async fn start_check(
     member: Member<can::Scan>,
-    State(state): State<AppState>,
     Json(mut input): Json<CheckStartInput>,
 ) -> ApiResult<Json<CheckDetail>> {
     member.require_permission(input.kind.required_permission())?;
@@ -48,7 +45,6 @@ pub(super) async fn start_check(
             return Err(ApiError::Invalid(problem!("check_event_required").on_field("event_id")));
         }
     }
-    refresh_scan_statistics(&state.pool).await?;
     let requested_id = input.id.unwrap_or_else(Uuid::now_v7);
     let mut transaction = member.begin_write().await?;
     let check_id = match CheckContext::find(&mut transaction, requested_id).await? {
@@ -57,15 +53,6 @@ pub(super) async fn start_check(
     };
     let check = fetch_check_detail(&mut transaction, check_id).await?;
     transaction.commit(check).await
-}
-
-/// Without statistics on `assets`, as before autovacuum's first run, each tag lookup reads the
-/// whole company. This analyses a table once each time that it doubles.
-async fn refresh_scan_statistics(pool: &PgPool) -> ApiResult<()> {
-    sqlx::query!("SELECT FROM refresh_planner_statistics(list_outgrown_scan_tables())")
-        .execute(pool)
-        .await?;
-    Ok(())
 }
 
 async fn join_or_create_check(

@@ -11,7 +11,7 @@ use super::fields::{CLIENT_FIELDS, FieldHeaders, ImportField, build_word_key, fo
 use super::file::Records;
 use super::progress::ProgressReporter;
 use super::row::{Choices, ErrorList, RowReader};
-use super::{CHUNK_SIZE, Import, ImportTotals, PREVIEW_ROW_COUNT, refresh_statistics};
+use super::{CHUNK_SIZE, Import, ImportTotals, PREVIEW_ROW_COUNT};
 use crate::access::WriteTransaction;
 use crate::clients::ClientKind;
 use crate::error::ApiResult;
@@ -150,6 +150,6 @@ impl Import for ClientRecords {
         if !ids.is_empty() {
             transaction.publish(Topic::ClientUpdated, &ids);
         }
-        refresh_statistics(transaction, &["clients"], ids.len()).await
+        Ok(())
     }
 }

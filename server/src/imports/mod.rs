@@ -236,19 +236,3 @@ fn ensure_no_errors(errors: &ErrorList) -> ApiResult<()> {
     let details = json!({ "errors": errors.listed, "error_count": errors.count });
     Err(ApiError::Invalid(problem!("import_has_errors").with_details(details)))
 }
-
-/// With statistics from before an import, PostgreSQL plans later queries, and the import's own
-/// foreign key checks, as scans of all of a company's rows.
-async fn refresh_statistics(
-    connection: &mut PgConnection,
-    table_names: &[&str],
-    new_row_count: usize,
-) -> ApiResult<()> {
-    const MIN_NEW_ROWS: usize = 500;
-    if new_row_count >= MIN_NEW_ROWS {
-        sqlx::query!("SELECT FROM refresh_planner_statistics($1)", table_names as _)
-            .execute(connection)
-            .await?;
-    }
-    Ok(())
-}

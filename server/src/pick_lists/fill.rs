@@ -96,7 +96,7 @@ pub async fn fill_pick_list(
         .collect();
     set_bulk_quantities(transaction, event_id, bulk_demand).await?;
 
-    let candidates = list_candidates(transaction, event_id, window, &model_ids).await?;
+    let candidates = list_candidates(transaction, event_id, window, &demand).await?;
     let selected_ids = select_assets(&candidates, &mut demand);
     let added_asset_ids = reserve_assets(transaction, event_id, &selected_ids).await?;
     let shortages = demand
@@ -134,42 +134,24 @@ async fn set_bulk_quantities(
     Ok(())
 }
 
-/// Returns the usable units of `model_ids`, the cases around them and everything in those cases.
+/// Returns the usable assets that can meet `demand`: as many free loose units as it needs, and all
+/// packed units with their cases and everything in those.
 /// Units in the warehouse come first, then loose ones, then packed ones case by case.
 async fn list_candidates(
     connection: &mut PgConnection,
     event_id: Uuid,
     window: EventWindow,
-    model_ids: &[Uuid],
+    demand: &Demand,
 ) -> ApiResult<Vec<Candidate>> {
-    let candidates = sqlx::query_as!(
+    let (model_ids, quantities): (Vec<Uuid>, Vec<i32>) = demand.iter().unzip();
+    let candidates = sqlx::query_file_as!(
         Candidate,
-        r#"WITH RECURSIVE units_and_cases AS (
-             SELECT id, parent_case_id, is_case FROM assets
-             WHERE model_id = ANY ($2) AND deleted_at IS NULL
-             UNION
-             -- The planner overestimates a recursive query. OFFSET 0 keeps it from scanning all assets.
-             SELECT parent.* FROM units_and_cases AS child, LATERAL (
-               SELECT id, parent_case_id, is_case FROM assets WHERE id = child.parent_case_id OFFSET 0) AS parent),
-           related AS (
-             SELECT id FROM units_and_cases
-             UNION
-             SELECT unnest(list_case_contents(ARRAY(SELECT id FROM units_and_cases WHERE is_case))))
-           SELECT assets.id, model_id, parent_case_id, is_case,
-                  -- An asset that is out must be due back before the start, and not be overdue.
-                  (holder.id IS NULL OR (holder.end_at > now() AND holder.end_at <= $3))
-                  AND (SELECT true FROM reservations
-                       WHERE asset_id = assets.id AND (event_id = $1 OR (start_at < $4 AND end_at > $3))
-                       LIMIT 1) IS NULL AS "is_free!"
-           FROM related
-           CROSS JOIN LATERAL (SELECT * FROM assets WHERE id = related.id OFFSET 0) AS assets
-           LEFT JOIN events AS holder ON holder.id = assets.current_event_id
-           WHERE assets.status IN ('warehouse', 'event') AND deleted_at IS NULL
-           ORDER BY assets.status = 'event', parent_case_id NULLS FIRST, code_key"#,
+        "src/pick_lists/candidates.sql",
         event_id,
-        model_ids,
+        &model_ids,
         window.start_at,
         window.end_at,
+        &quantities,
     )
     .fetch_all(connection)
     .await?;

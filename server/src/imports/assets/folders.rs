@@ -8,8 +8,8 @@ use uuid::Uuid;
 use crate::access::WriteTransaction;
 use crate::error::ApiResult;
 use crate::folders::MAX_FOLDER_DEPTH;
+use crate::imports::ImportTotals;
 use crate::imports::fields::fold_text;
-use crate::imports::{ImportTotals, refresh_statistics};
 use crate::live::Topic;
 use crate::translate;
 use crate::values::Name;
@@ -112,6 +112,6 @@ impl FolderTree {
         .execute(&mut **transaction)
         .await?;
         transaction.publish(Topic::FolderUpdated, &ids);
-        refresh_statistics(transaction, &["folders"], ids.len()).await
+        Ok(())
     }
 }

@@ -11,7 +11,7 @@ use crate::access::WriteTransaction;
 use crate::error::ApiResult;
 use crate::imports::fields::{ImportField, fold_text};
 use crate::imports::row::{ErrorList, RowReader};
-use crate::imports::{CHUNK_SIZE, ImportTotals, refresh_statistics};
+use crate::imports::{CHUNK_SIZE, ImportTotals};
 use crate::models::{BulkQuantity, ModelReference, Watts, Weight, find_or_create_models};
 use crate::translate;
 use crate::values::{Money, Name};
@@ -179,7 +179,6 @@ impl ModelList {
                 details: model.details,
             })
             .collect();
-        refresh_statistics(transaction, &["models"], new_models.len()).await?;
         for chunk in new_models.chunks(CHUNK_SIZE) {
             sqlx::query!(
                 "UPDATE models

@@ -6,10 +6,11 @@ use super::{AssetRecord, AssetRecords};
 use crate::access::WriteTransaction;
 use crate::assets::{AssetStatus, DmxPatch, build_code_key};
 use crate::error::ApiResult;
+use crate::imports::CHUNK_SIZE;
 use crate::imports::progress::ProgressReporter;
-use crate::imports::{CHUNK_SIZE, refresh_statistics};
 use crate::live::Topic;
 use crate::models::ModelReference;
+use crate::planner_statistics::refresh_statistics;
 
 #[derive(Serialize)]
 struct NewAsset<'a> {
@@ -45,20 +46,19 @@ impl AssetRecords {
         assets.sort_by_key(|asset| asset.case_depth);
         let ids: Vec<_> = assets.iter().map(|asset| asset.id).collect();
 
+        // The foreign key checks of each insert look up rows that only this transaction can analyse.
+        refresh_statistics(&mut **transaction).await?;
         for (chunk_index, chunk) in assets.chunks(CHUNK_SIZE).enumerate() {
             let rows: Vec<_> = chunk.iter().map(|asset| self.build_row(asset, models)).collect();
             insert_assets(transaction, &rows).await?;
-            if chunk_index == 0 && assets.len() > CHUNK_SIZE {
-                refresh_statistics(transaction, &["assets"], assets.len()).await?;
-            }
+            refresh_statistics(&mut **transaction).await?;
             insert_history(transaction, &ids[chunk_index * CHUNK_SIZE..][..chunk.len()]).await?;
             progress.advance(chunk.len()).await;
         }
         if !ids.is_empty() {
             transaction.publish(Topic::AssetUpdated, &ids);
         }
-        let table_names = ["folders", "models", "assets", "asset_history"];
-        refresh_statistics(transaction, &table_names, ids.len()).await
+        Ok(())
     }
 
     fn build_row<'a>(&self, asset: &'a AssetRecord, models: &'a [ModelReference]) -> NewAsset<'a> {
