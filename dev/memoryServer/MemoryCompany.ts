@@ -181,6 +181,7 @@ export class MemoryCompany {
       expected_count: expectedIds.length,
       checked_count: expectedIds.length - missingIds.length,
       missing_asset_ids: missingIds,
+      missing_bulk_quantity: 0,
       participants: [],
       bulk_lines: [],
       revision: this.revision,
