@@ -25,6 +25,7 @@ mod members;
 mod models;
 mod moves;
 mod password_reset;
+mod planner_statistics;
 mod portals;
 mod profile;
 mod quotes;
