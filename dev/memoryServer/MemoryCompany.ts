@@ -2,7 +2,7 @@ import { Subject } from 'rxjs';
 import { v7 as createUuid } from 'uuid';
 
 import type { Schema } from '@/lib/api/types';
-import { classifyScan, isCounted, type Verdict } from '@/sync/engine/checks/classifyScan';
+import { classifyScan, isCounted, type Classification } from '@/sync/engine/checks/classifyScan';
 import type { IndexedAsset, Outcome } from '@/sync/engine/model';
 
 export interface MemoryCheck {
@@ -23,7 +23,7 @@ export class MemoryCompany {
   /** By id and by alias. */
   readonly checks = new Map<string, MemoryCheck>();
   readonly changes$ = new Subject<Schema<'Change'>>();
-  private readonly verdicts = new Map<string, Verdict>();
+  private readonly classifications = new Map<string, Classification>();
 
   /** Runs `change` under a new revision, and then tells the sockets. */
   write<Result>(topic: Schema<'Topic'>, ids: string[], change: () => Result): Result {
@@ -33,16 +33,17 @@ export class MemoryCompany {
     return result;
   }
 
-  /** Applies each operation once, and repeats its verdict for a retry. */
+  /** Applies each operation once, and repeats its classification for a retry. */
   applyOnce<Input extends { id: string }>(
     operations: Input[],
-    apply: (operation: Input) => Verdict | Outcome
+    apply: (operation: Input) => Classification | Outcome
   ): Schema<'OperationResults'> {
     const results = operations.map(operation => {
-      const result = this.verdicts.get(operation.id) ?? apply(operation);
-      const verdict = typeof result === 'string' ? { outcome: result, duplicate: false } : result;
-      this.verdicts.set(operation.id, verdict);
-      return { id: operation.id, ...verdict };
+      const result = this.classifications.get(operation.id) ?? apply(operation);
+      const classification =
+        typeof result === 'string' ? { outcome: result, duplicate: false } : result;
+      this.classifications.set(operation.id, classification);
+      return { id: operation.id, ...classification };
     });
     return { results, revision: this.revision };
   }
@@ -117,12 +118,12 @@ export class MemoryCompany {
     return frozenIds ?? [...this.assets.values()].filter(isExpected).map(asset => asset.id);
   }
 
-  recordScan(check: MemoryCheck, scan: Schema<'ScanInput'>, deviceId: string): Verdict {
+  recordScan(check: MemoryCheck, scan: Schema<'ScanInput'>, deviceId: string): Classification {
     const asset = [...this.assets.values()].find(
       ({ id, code }) => id === scan.asset_id || code === scan.tag_value
     );
     const itemId = asset?.id ?? scan.tag_value;
-    const verdict = classifyScan({
+    const classification = classifyScan({
       check_kind: check.header.kind,
       check_status: check.header.status,
       previous_outcome: check.scans.get(itemId)?.outcome ?? null,
@@ -134,12 +135,12 @@ export class MemoryCompany {
           }
         : null,
     });
-    if (!verdict.duplicate) {
+    if (!classification.duplicate) {
       check.scans.set(itemId, {
         ...scan,
         item_id: itemId,
         asset_id: asset?.id ?? null,
-        outcome: verdict.outcome,
+        outcome: classification.outcome,
         resolution: null,
         user_id: MEMORY_USER_ID,
         device_id: deviceId,
@@ -147,7 +148,7 @@ export class MemoryCompany {
         revision: this.revision,
       });
     }
-    return verdict;
+    return classification;
   }
 
   undoScan(check: MemoryCheck, undo: Schema<'UndoInput'>): Outcome {

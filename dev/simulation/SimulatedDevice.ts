@@ -4,7 +4,7 @@ import { v4 as createUuid } from 'uuid';
 import { ApiClient } from '@/lib/api/ApiClient';
 import type { Socket, SocketPort } from '@/lib/ports/socket.port';
 import type { StoragePort } from '@/lib/ports/storage.port';
-import type { Verdict } from '@/sync/engine/checks/classifyScan';
+import type { Classification } from '@/sync/engine/checks/classifyScan';
 import { SyncEngine } from '@/sync/engine/syncEngine';
 
 import { createFakeConnectivity } from '../fakes/connectivity.fake';
@@ -49,7 +49,7 @@ export class SimulatedDevice {
     return device;
   }
 
-  scanTag(checkId: string, tagValue: string): Verdict {
+  scanTag(checkId: string, tagValue: string): Classification {
     const asset = this.engine.assets.resolveTag(tagValue);
     return this.engine.checkActions.recordScan(checkId, { source: 'qr', tagValue, asset });
   }

@@ -139,15 +139,15 @@ impl Batch {
         Ok((Self { requested_ids, new_ids, results }, operations))
     }
 
-    /// Stores `verdicts`, one for each operation that [`Self::begin`] returned, and commits.
+    /// Stores `classifications`, one for each operation that [`Self::begin`] returned, and commits.
     pub async fn commit(
         mut self,
         mut transaction: WriteTransaction,
-        verdicts: Vec<impl Into<Verdict>>,
+        classifications: Vec<impl Into<Classification>>,
     ) -> ApiResult<Json<OperationResults>> {
-        let new_results: Vec<_> = (self.new_ids.iter().zip(verdicts))
-            .map(|(&id, verdict)| {
-                let Verdict { outcome, duplicate } = verdict.into();
+        let new_results: Vec<_> = (self.new_ids.iter().zip(classifications))
+            .map(|(&id, classification)| {
+                let Classification { outcome, duplicate } = classification.into();
                 OperationResult { id, outcome, duplicate }
             })
             .collect();
@@ -166,12 +166,12 @@ impl Batch {
 }
 
 #[derive(Clone, Copy, Debug, PartialEq, Deserialize)]
-pub struct Verdict {
+pub struct Classification {
     pub outcome: Outcome,
     pub duplicate: bool,
 }
 
-impl From<Outcome> for Verdict {
+impl From<Outcome> for Classification {
     fn from(outcome: Outcome) -> Self {
         Self { outcome, duplicate: false }
     }

@@ -11,7 +11,7 @@ use super::bulk::{BulkLine, list_bulk_lines};
 use super::damage::{DamageReport, list_damage_reports};
 use super::presence::{Participant, list_participants};
 use super::record::{CheckHeader, fetch_check_headers, fetch_company_revision};
-use super::scan_book::Resolution;
+use super::scan_set::Resolution;
 use crate::access::{Member, can};
 use crate::error::{ApiError, ApiResult};
 use crate::http::{Cursor, Json, Path, Query};

@@ -5,7 +5,7 @@ use serde::Deserialize;
 
 use super::{CheckKind, CheckStatus};
 use crate::assets::AssetStatus;
-use crate::operations::{Outcome, Verdict};
+use crate::operations::{Classification, Outcome};
 
 #[derive(Clone, Copy, Deserialize)]
 pub struct ScannedAsset {
@@ -25,21 +25,21 @@ pub struct ScanFacts {
     pub previous_outcome: Option<Outcome>,
 }
 
-pub fn classify_scan(facts: ScanFacts) -> Verdict {
+pub fn classify_scan(facts: ScanFacts) -> Classification {
     let outcome = match (facts.check_status, facts.previous_outcome) {
         (CheckStatus::Cancelled, _) => return Outcome::CheckCancelled.into(),
         (_, Some(settled @ (Outcome::Counted | Outcome::Late | Outcome::Resolved))) => settled,
-        (check_status, _) => match find_objection(facts.check_kind, facts.asset) {
-            Some(objection) => objection,
+        (check_status, _) => match find_uncounted_reason(facts.check_kind, facts.asset) {
+            Some(reason) => reason,
             None if check_status == CheckStatus::Finished => Outcome::Late,
             None => Outcome::Counted,
         },
     };
-    Verdict { outcome, duplicate: facts.previous_outcome == Some(outcome) }
+    Classification { outcome, duplicate: facts.previous_outcome == Some(outcome) }
 }
 
 /// Returns the reason that a check of `kind` does not count `asset`.
-pub fn find_objection(kind: CheckKind, asset: Option<ScannedAsset>) -> Option<Outcome> {
+pub fn find_uncounted_reason(kind: CheckKind, asset: Option<ScannedAsset>) -> Option<Outcome> {
     let Some(ScannedAsset { status, is_at_check_event, is_expected }) = asset else {
         return Some(Outcome::UnknownTag);
     };
@@ -66,7 +66,7 @@ mod tests {
     struct TestCase {
         name: String,
         input: ScanFacts,
-        expected: Verdict,
+        expected: Classification,
     }
 
     #[test]

@@ -8,7 +8,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::presence::DeviceId;
-use super::scan_book::{ScanBook, fetch_asset_facts};
+use super::scan_set::{ScanSet, fetch_asset_facts};
 use super::{CheckContext, CheckKind, Read, record_reads};
 use crate::access::{Member, WriteTransaction, can};
 use crate::error::ApiResult;
@@ -101,7 +101,7 @@ async fn build_changes(
     reports: &[DamageInput],
     asset_ids: &[Uuid],
 ) -> ApiResult<Vec<StatusChange>> {
-    let book = ScanBook::load(transaction, check_id, asset_ids).await?;
+    let stored_scans = ScanSet::load(transaction, check_id, asset_ids).await?;
     let get_photo_id = |report: &DamageInput| report.photo_url.map(PhotoUrl::media_id);
     let photo_ids = sqlx::query_scalar!(
         "SELECT id FROM media WHERE id = ANY ($1)",
@@ -112,7 +112,7 @@ async fn build_changes(
     let changes = reports.iter().map(|report| {
         // A later read in the same check says that the asset is here, not that it is intact.
         let reported_at = cap_at_arrival(report.at);
-        let at = book
+        let at = stored_scans
             .get(report.asset_id)
             .map_or(reported_at, |scan| scan.last_read_at.max(reported_at));
         let cause = Cause {

@@ -13,7 +13,7 @@ mod record;
 mod report;
 mod resolution_plan;
 mod resolutions;
-mod scan_book;
+mod scan_set;
 mod scans;
 
 use utoipa_axum::routes;

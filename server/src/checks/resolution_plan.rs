@@ -8,8 +8,8 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::classify::find_objection;
-use super::scan_book::{Resolution, fetch_asset_facts};
+use super::classify::find_uncounted_reason;
+use super::scan_set::{Resolution, fetch_asset_facts};
 use super::{CheckContext, CheckKind, CheckStatus};
 use crate::error::ApiResult;
 use crate::movements::ScanSource;
@@ -84,7 +84,7 @@ pub async fn plan_resolutions(
 
     let scans = rows.into_iter().map(|row| {
         let asset = assets.get(&row.item_id);
-        let reason = find_objection(check.kind, asset.map(|asset| asset.scanned));
+        let reason = find_uncounted_reason(check.kind, asset.map(|asset| asset.scanned));
         let replaced_asset = (reason == Some(Outcome::NotOnList))
             .then(|| take_replaceable_unit(&mut missing_units, &row))
             .flatten();

@@ -6,9 +6,9 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::classify::find_objection;
+use super::classify::find_uncounted_reason;
 use super::resolution_plan::{MAX_UNCOUNTED_SCANS, UncountedScan, plan_resolutions};
-use super::scan_book::{Resolution, ScanBook, StoredScan, fetch_asset_facts};
+use super::scan_set::{Resolution, ScanSet, StoredScan, fetch_asset_facts};
 use super::{CheckContext, CheckStatus, Read, record_reads};
 use crate::access::{Member, Permission, WriteTransaction, can};
 use crate::assets::fetch_assets;
@@ -97,9 +97,9 @@ pub(super) async fn resolve_scans(
     let mut transaction = member.begin_create(&input).await?;
     let check = CheckContext::fetch_for_operator(&mut transaction, &member, id).await?;
     let item_ids: Vec<_> = input.items.iter().map(|item| item.item_id).collect();
-    let mut book = ScanBook::load(&mut transaction, check.id, &item_ids).await?;
+    let mut stored_scans = ScanSet::load(&mut transaction, check.id, &item_ids).await?;
     let plan = plan_resolutions(&mut transaction, check).await?;
-    let steps = select_steps(check, &input.items, plan, &book);
+    let steps = select_steps(check, &input.items, plan, &stored_scans);
     if steps.is_empty() {
         return Err(ApiError::Conflict(problem!("resolution_outdated")));
     }
@@ -113,15 +113,15 @@ pub(super) async fn resolve_scans(
     let assets = fetch_asset_facts(&mut transaction, check, &resolved_item_ids).await?;
     for Step { scan, resolution, .. } in &steps {
         let asset = assets.get(&scan.item_id).map(|asset| asset.scanned);
-        let outcome = match (check.status, find_objection(check.kind, asset)) {
+        let outcome = match (check.status, find_uncounted_reason(check.kind, asset)) {
             (CheckStatus::Open, None) => Outcome::Counted,
             // An asset that was found at dispatch still needs a place on the pick list.
             (CheckStatus::Open, Some(Outcome::NotOnList)) => Outcome::NotOnList,
             _ => Outcome::Resolved,
         };
-        book.put(StoredScan { outcome, resolution: Some(*resolution), ..scan.clone() });
+        stored_scans.put(StoredScan { outcome, resolution: Some(*resolution), ..scan.clone() });
     }
-    book.save(&mut transaction).await?;
+    stored_scans.save(&mut transaction).await?;
     read_assigned_assets(&mut transaction, check, &steps).await?;
 
     let revision = transaction.revision;
@@ -132,7 +132,7 @@ fn select_steps(
     check: CheckContext,
     items: &[ResolutionInput],
     plan: Vec<UncountedScan>,
-    book: &ScanBook,
+    stored_scans: &ScanSet,
 ) -> Vec<Step> {
     let mut plan: HashMap<_, _> = plan.into_iter().map(|scan| (scan.item_id, scan)).collect();
     let steps = items.iter().filter_map(|item| {
@@ -142,7 +142,7 @@ fn select_steps(
             Resolution::Assign => Some(item.asset_id?),
             _ => None,
         };
-        let mut scan = book.get(item.item_id)?.clone();
+        let mut scan = stored_scans.get(item.item_id)?.clone();
         // Resolving a scan of an open check confirms that the asset is here now.
         if check.status == CheckStatus::Open {
             scan.last_read_at = get_current_time();

@@ -11,7 +11,7 @@ use uuid::Uuid;
 use super::classify::{ScanFacts, classify_scan};
 use super::effects::{advance_observations, apply_counted_scans, update_totals};
 use super::presence::{DeviceId, record_activity};
-use super::scan_book::{AssetFacts, ScanBook, StoredScan, build_item_id, fetch_asset_facts};
+use super::scan_set::{AssetFacts, ScanSet, StoredScan, build_item_id, fetch_asset_facts};
 use super::{CheckContext, CheckKind, CheckStatus};
 use crate::access::{Member, WriteTransaction, can};
 use crate::assets::{AssetStatus, resolve_tag_values};
@@ -20,7 +20,7 @@ use crate::error::ApiResult;
 use crate::http::{Json, Path};
 use crate::movements::ScanSource;
 use crate::operations::{
-    Batch, Entry, Operation, OperationResults, Outcome, Verdict, cap_at_arrival,
+    Batch, Classification, Entry, Operation, OperationResults, Outcome, cap_at_arrival,
 };
 use crate::values::Timestamp;
 
@@ -76,9 +76,9 @@ pub(super) async fn add_check_scans(
             at: cap_at_arrival(scan.at),
         })
         .collect();
-    let verdicts = record_reads(&mut transaction, check, &reads).await?;
+    let classifications = record_reads(&mut transaction, check, &reads).await?;
     record_activity(&mut transaction, check.id, &input.device_id).await?;
-    batch.commit(transaction, verdicts).await
+    batch.commit(transaction, classifications).await
 }
 
 /// One report of a tag, by a device or a portal.
@@ -111,35 +111,36 @@ impl Read<'_> {
     }
 }
 
-/// Classifies and stores `reads` in order, and returns a verdict for each.
+/// Classifies and stores `reads` in order, and returns a classification for each.
 pub async fn record_reads(
     transaction: &mut WriteTransaction,
     check: CheckContext,
     reads: &[Read<'_>],
-) -> ApiResult<Vec<Verdict>> {
+) -> ApiResult<Vec<Classification>> {
     if let Some(rejection) = check.get_rejection() {
         return Ok(vec![rejection.into(); reads.len()]);
     }
     let Subjects { asset_ids, item_ids, assets } =
         identify_reads(transaction, check, reads).await?;
-    let mut book = ScanBook::load(transaction, check.id, &item_ids).await?;
+    let mut stored_scans = ScanSet::load(transaction, check.id, &item_ids).await?;
 
-    let mut verdicts = Vec::with_capacity(reads.len());
+    let mut classifications = Vec::with_capacity(reads.len());
     let mut counted_ids = Vec::new();
     let mut observations = HashMap::new();
     for ((read, asset_id), item_id) in reads.iter().zip(asset_ids).zip(item_ids) {
         let asset = assets.get(&item_id).copied();
-        let verdict = judge_read(check, read, asset, book.get(item_id));
-        verdicts.push(verdict);
-        if verdict.outcome == Outcome::Undone {
+        let classification = classify_read(check, read, asset, stored_scans.get(item_id));
+        classifications.push(classification);
+        if classification.outcome == Outcome::Undone {
             continue;
         }
-        let is_latest = book.advance_last_read(item_id, read.at);
-        if !verdict.duplicate {
-            let last_read_at = book.get(item_id).map_or(read.at, |scan| scan.last_read_at);
-            book.put(StoredScan { last_read_at, ..read.to_scan(asset_id, verdict.outcome) });
+        let is_latest = stored_scans.advance_last_read(item_id, read.at);
+        if !classification.duplicate {
+            let last_read_at = stored_scans.get(item_id).map_or(read.at, |scan| scan.last_read_at);
+            stored_scans
+                .put(StoredScan { last_read_at, ..read.to_scan(asset_id, classification.outcome) });
         }
-        if verdict.outcome.is_counted() && (is_latest || !verdict.duplicate) {
+        if classification.outcome.is_counted() && (is_latest || !classification.duplicate) {
             counted_ids.push(item_id);
         }
         let is_in_warehouse =
@@ -150,21 +151,21 @@ pub async fn record_reads(
         }
     }
 
-    book.save(transaction).await?;
+    stored_scans.save(transaction).await?;
     advance_observations(transaction, check.kind, &observations).await?;
     if check.status == CheckStatus::Finished && !counted_ids.is_empty() {
         apply_counted_scans(transaction, check, Some(&counted_ids)).await?;
         update_totals(transaction, check).await?;
     }
-    Ok(verdicts)
+    Ok(classifications)
 }
 
-fn judge_read(
+fn classify_read(
     check: CheckContext,
     read: &Read,
     asset: Option<AssetFacts>,
     previous: Option<&StoredScan>,
-) -> Verdict {
+) -> Classification {
     if previous.is_some_and(|scan| scan.outcome == Outcome::Undone && read.at < scan.last_read_at) {
         return Outcome::Undone.into();
     }
@@ -278,11 +279,12 @@ async fn undo_reads(
     let given_ids: Vec<_> =
         undos.iter().map(|undo| build_item_id(undo.asset_id, undo.tag_value)).collect();
     let item_ids = [given_ids.as_slice(), &resolved.item_ids].concat();
-    let mut book = ScanBook::load(transaction, check.id, &item_ids).await?;
+    let mut stored_scans = ScanSet::load(transaction, check.id, &item_ids).await?;
 
     let mut outcomes = Vec::with_capacity(undos.len());
     for (index, undo) in undos.iter().enumerate() {
-        let previous = book.get(given_ids[index]).or(book.get(resolved.item_ids[index]));
+        let previous =
+            stored_scans.get(given_ids[index]).or(stored_scans.get(resolved.item_ids[index]));
         outcomes.push(match previous {
             None if undo.asset_id.is_none() && undo.tag_value.is_empty() => Outcome::Invalid,
             Some(scan) if scan.last_read_at > undo.at && scan.outcome == Outcome::Undone => {
@@ -291,7 +293,7 @@ async fn undo_reads(
             Some(scan) if scan.last_read_at > undo.at => Outcome::Superseded,
             Some(scan) => {
                 let outcome = Outcome::Undone;
-                book.put(StoredScan {
+                stored_scans.put(StoredScan {
                     outcome,
                     resolution: None,
                     last_read_at: undo.at,
@@ -300,12 +302,12 @@ async fn undo_reads(
                 Outcome::Applied
             }
             None => {
-                book.put(undo.to_scan(resolved.asset_ids[index], Outcome::Undone));
+                stored_scans.put(undo.to_scan(resolved.asset_ids[index], Outcome::Undone));
                 Outcome::Applied
             }
         });
     }
-    book.save(transaction).await?;
+    stored_scans.save(transaction).await?;
     // An asset that stayed in the expected set only because it was counted now leaves it.
     sqlx::query!("SELECT FROM refresh_check_items($1)", &item_ids)
         .execute(&mut **transaction)

@@ -54,9 +54,9 @@ test('a scan is counted before any request is sent', async () => {
   const checkId = await startCheckOnServer();
   const device = await startDevice();
 
-  const verdict = device.scanTag(checkId, 'MH-0001');
+  const classification = device.scanTag(checkId, 'MH-0001');
 
-  expect(verdict).toEqual({ outcome: 'counted', duplicate: false });
+  expect(classification).toEqual({ outcome: 'counted', duplicate: false });
   expect(getProgress(device, checkId).checkedCount).toBe(1);
   expect(countRequests(SCANS_ROUTE)).toBe(0);
 });

@@ -11,7 +11,7 @@ import type { SyncEngine } from '../syncEngine';
 import { getItemKey } from './checkReplica';
 import type { CheckState } from './checkState';
 import type { CheckEntry } from './checkTally';
-import type { Verdict } from './classifyScan';
+import type { Classification } from './classifyScan';
 
 const PRESENCE_INTERVAL_MS = 10_000;
 
@@ -48,12 +48,16 @@ export class CheckActions {
   }
 
   /** Takes constant time. A duplicate is queued too, because the time of the latest read counts. */
-  recordScan(checkId: string, { source, tagValue, asset }: Scan, viaCaseId?: string): Verdict {
+  recordScan(
+    checkId: string,
+    { source, tagValue, asset }: Scan,
+    viaCaseId?: string
+  ): Classification {
     const check = this.engine.checks.open(checkId);
     const item = { asset_id: asset?.id, tag_value: tagValue.slice(0, LIMITS.TagValue.max) };
     const key = getItemKey(item);
-    const verdict = check.classify(key);
-    const redundantRead = verdict.duplicate ? check.findRedundantRead(key) : null;
+    const classification = check.classify(key);
+    const redundantRead = classification.duplicate ? check.findRedundantRead(key) : null;
     if (redundantRead) {
       this.engine.enqueue(redundantRead);
       this.engine.queue.remove([redundantRead.id]);
@@ -66,7 +70,7 @@ export class CheckActions {
         via_case_id: viaCaseId,
       });
     }
-    return verdict;
+    return classification;
   }
 
   undoScan(checkId: string, { assetId, tagValue }: Pick<CheckEntry, 'assetId' | 'tagValue'>): void {

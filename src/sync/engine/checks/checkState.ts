@@ -11,7 +11,7 @@ import type { SegmentLog } from '../segmentLog';
 import { forEachSlice } from '../timeSlicing';
 import { CheckReplica, type CheckRow, getItemKey } from './checkReplica';
 import { type CheckEntry, CheckTally } from './checkTally';
-import { classifyScan, type Verdict } from './classifyScan';
+import { classifyScan, type Classification } from './classifyScan';
 import { type CheckHeader, predictCheck, type ProvisionalCheck } from './provisionalCheck';
 
 export interface CheckSources {
@@ -93,7 +93,7 @@ export class CheckState {
   }
 
   /** Returns what a read of the item would mean now. */
-  classify(key: string): Verdict {
+  classify(key: string): Classification {
     return this.classifyAfter(key, this.getEntry(key)?.outcome ?? null);
   }
 
@@ -204,7 +204,7 @@ export class CheckState {
     return entry;
   }
 
-  private classifyAfter(key: string, previousOutcome: Outcome | null): Verdict {
+  private classifyAfter(key: string, previousOutcome: Outcome | null): Classification {
     const { header } = this;
     const asset = this.sources.assets.getAsset(key);
     return classifyScan({

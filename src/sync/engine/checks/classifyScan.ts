@@ -11,7 +11,7 @@ export interface ScanFacts {
   previous_outcome: Outcome | null;
 }
 
-export interface Verdict {
+export interface Classification {
   outcome: Outcome;
   duplicate: boolean;
 }
@@ -20,8 +20,8 @@ export function isCounted(outcome: Outcome | null | undefined): boolean {
   return outcome === 'counted' || outcome === 'late';
 }
 
-/** Predicts the server's verdict. Both sides run `test-cases/scan-classification.json`. */
-export function classifyScan(facts: ScanFacts): Verdict {
+/** Predicts the server's classification. Both sides run `test-cases/scan-classification.json`. */
+export function classifyScan(facts: ScanFacts): Classification {
   const { check_status: checkStatus, previous_outcome: previousOutcome } = facts;
   if (checkStatus === 'cancelled') {
     return { outcome: 'check_cancelled', duplicate: false };
@@ -29,12 +29,12 @@ export function classifyScan(facts: ScanFacts): Verdict {
   if (previousOutcome !== null && (isCounted(previousOutcome) || previousOutcome === 'resolved')) {
     return { outcome: previousOutcome, duplicate: true };
   }
-  const outcome = findObjection(facts) ?? (checkStatus === 'finished' ? 'late' : 'counted');
+  const outcome = findUncountedReason(facts) ?? (checkStatus === 'finished' ? 'late' : 'counted');
   return { outcome, duplicate: outcome === previousOutcome };
 }
 
 /** Returns the reason that the check does not count the asset. */
-function findObjection({ check_kind: kind, asset }: ScanFacts): Outcome | null {
+function findUncountedReason({ check_kind: kind, asset }: ScanFacts): Outcome | null {
   if (asset === null) {
     return 'unknown_tag';
   }

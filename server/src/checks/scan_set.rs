@@ -64,14 +64,14 @@ pub fn build_item_id(asset_id: Option<Uuid>, tag_value: &str) -> Uuid {
     })
 }
 
-pub struct ScanBook {
+pub struct ScanSet {
     check_id: Uuid,
     revision: i64,
     scans: HashMap<Uuid, StoredScan>,
     dirty_ids: HashSet<Uuid>,
 }
 
-impl ScanBook {
+impl ScanSet {
     pub async fn load(
         transaction: &mut WriteTransaction,
         check_id: Uuid,
