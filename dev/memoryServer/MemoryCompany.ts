@@ -2,7 +2,7 @@ import { Subject } from 'rxjs';
 import { v7 as createUuid } from 'uuid';
 
 import type { Schema } from '@/lib/api/types';
-import { classifyScan, isCounted, type Classification } from '@/sync/engine/checks/classifyScan';
+import { type Classification, classifyScan, isCounted } from '@/sync/engine/checks/classifyScan';
 import type { IndexedAsset, Outcome } from '@/sync/engine/model';
 
 export interface MemoryCheck {

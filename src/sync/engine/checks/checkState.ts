@@ -11,7 +11,7 @@ import type { SegmentLog } from '../segmentLog';
 import { forEachSlice } from '../timeSlicing';
 import { CheckReplica, type CheckRow, getItemKey } from './checkReplica';
 import { type CheckEntry, CheckTally } from './checkTally';
-import { classifyScan, type Classification } from './classifyScan';
+import { type Classification, classifyScan } from './classifyScan';
 import { type CheckHeader, predictCheck, type ProvisionalCheck } from './provisionalCheck';
 
 export interface CheckSources {
