@@ -57,6 +57,7 @@ const RECORD_ID_QUERIES = {
   client: "SELECT id FROM clients WHERE name = 'Meridian Congress Centre'",
   quote: "SELECT id FROM quotes WHERE status = 'sent'",
   event: "SELECT id FROM events WHERE name = 'Harbour Jazz Festival'",
+  financeEntry: "SELECT id FROM finance_entries WHERE description = 'Freelance crew'",
   openCheck: "SELECT id FROM checks WHERE status = 'open'",
   shortReturn: 'SELECT id FROM checks WHERE final_checked_count < final_expected_count',
 };
@@ -79,7 +80,9 @@ export const RECORD_PATHS: Record<string, (ids: RecordIds) => string> = {
   'pick-list': ids => `events/${ids.event}/pick-list`,
   'pick-list-scan': ids => `events/${ids.event}/pick-list/scan`,
   client: ids => `clients/${ids.client}`,
+  'client-edit': ids => `clients/edit?id=${ids.client}`,
   quote: ids => `quote/${ids.quote}`,
+  'finance-entry-edit': ids => `finance/entry?id=${ids.financeEntry}`,
 };
 
 export function loadDemo() {

@@ -1,0 +1,130 @@
+// The states and sheets that a URL alone does not show. A scene saves nothing.
+
+import {
+  disconnect,
+  fill,
+  holdWrites,
+  press,
+  pressText,
+  search,
+  type Step,
+  stubResponse,
+  uploadCsv,
+  waitForText,
+} from './steps';
+
+/** For each screen, the steps that lead to each of its scenes. */
+type Scenes = Record<string, Record<string, Step[]>>;
+
+const save = press('common:actions.save');
+const proceed = press('common:actions.continue');
+const openMenu = press('common:actions.more');
+
+const NO_MATCH = [search('zeppelin'), waitForText('common:search.noMatch')];
+const SAVING = [holdWrites, save];
+const STOCK_CSV =
+  'Code,Name,Folder,Price,Quantity\nFG-1,Fogger,Effects,45,\n,XLR 5 m,Cables,1,600\n';
+const IMPORT_REVIEW = [uploadCsv(STOCK_CSV), proceed];
+const INVITE = { email: 'crew@example.com', role: 'field', company_name: 'Northlight Rental' };
+
+export const SIGNED_OUT_SCENES: Scenes = {
+  'sign-in': { invalid: [press('auth:signIn.submit')] },
+  'sign-up': {
+    invalid: [press('auth:createCompany.submit')],
+    currency: [press('auth:fields.currency')],
+    'time-zone': [press('auth:fields.timeZone')],
+  },
+  'accept-invite': {
+    join: [
+      stubResponse('**/invites/preview', { ...INVITE, has_account: false }),
+      fill('auth:invite.code', 'CODE'),
+      proceed,
+    ],
+  },
+};
+
+export const SCENES: Scenes = {
+  more: { theme: [press('home:more.theme')], 'sign-out': [press('auth:signOut.action')] },
+  search: { results: [search('ha'), waitForText('home:search.hasMore')], 'no-match': NO_MATCH },
+
+  assets: { 'no-match': NO_MATCH },
+  'asset-new': { invalid: [save] },
+  'asset-edit': { saving: SAVING },
+  models: { 'no-match': NO_MATCH },
+  'model-new': { invalid: [save] },
+
+  events: { 'no-match': NO_MATCH },
+  'event-new': { invalid: [save] },
+  staff: { 'no-match': NO_MATCH },
+  fleet: { 'no-match': NO_MATCH },
+
+  clients: { 'no-match': NO_MATCH },
+  'client-new': {
+    invalid: [fill('clients:fields.email', 'office'), save],
+    saving: [fill('clients:fields.name', 'Beacon Hall'), ...SAVING],
+    'save-failed': [fill('clients:fields.name', 'Beacon Hall'), disconnect, save],
+    discard: [fill('clients:fields.name', 'Beacon Hall'), press('common:actions.close')],
+  },
+  quotes: { 'no-match': NO_MATCH },
+  'quote-new': {
+    invalid: [save],
+    client: [press('quotes:chooseClient')],
+    dates: [press('quotes:job.prompt')],
+    model: [press('quotes:addLine')],
+    service: [press('quotes:addService')],
+  },
+  quote: {
+    line: [pressText('Hazer 1500')],
+    shortage: [pressText('Hazer 1500'), fill('quotes:line.quantity', '12')],
+    menu: [openMenu],
+    approval: [press('quotes:actions.approve')],
+  },
+
+  finance: { 'no-match': NO_MATCH },
+  'finance-entry': { invalid: [save], saving: [fill('finance:fields.amount', '250'), ...SAVING] },
+  reports: {
+    utilisation: [press('reports:utilisation.tab')],
+    losses: [press('reports:losses.tab')],
+    period: [press('reports:period.last12Months')],
+  },
+
+  users: {
+    invite: [press('company:invite.title')],
+    member: [pressText('Sales Desk')],
+    'invite-code': [
+      press('company:invite.title'),
+      fill('company:fields.email', INVITE.email),
+      stubResponse('**/invites', {
+        ...INVITE,
+        code: '7K2M-9QXD-4HTW-B6RN',
+        expires_at: '2100-06-01T00:00:00Z',
+        is_mail_queued: true,
+        items: [],
+      }),
+      press('company:invite.submit'),
+    ],
+  },
+  company: { saving: SAVING },
+  account: {
+    password: [press('company:account.changePassword')],
+    delete: [press('company:account.delete')],
+  },
+  portals: { new: [press('portals:new')] },
+  import: {
+    columns: [uploadCsv(STOCK_CSV), waitForText('transfer:import.columns.title')],
+    review: IMPORT_REVIEW,
+    invalid: [uploadCsv('Name;Price\nTruss;1.250\nClamp;free\n'), proceed],
+    progress: [
+      ...IMPORT_REVIEW,
+      holdWrites,
+      stubResponse('**/imports/*-*', { saved_count: 12_000, total_count: 20_000 }),
+      press('transfer:import.review.submit'),
+    ],
+    done: [
+      ...IMPORT_REVIEW,
+      stubResponse('**/imports/assets?*', { totals: { new_count: 20_000, new_model_count: 240 } }),
+      press('transfer:import.review.submit'),
+    ],
+  },
+  export: { options: [press('transfer:datasets.history.description')] },
+};

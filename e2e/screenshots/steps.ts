@@ -1,0 +1,61 @@
+// What a scene does to its screen. Controls are named by translation key, so that a step works in
+// every language.
+
+import { expect, type Page } from '@playwright/test';
+
+import { i18n } from '../../src/i18n/i18n';
+import { chooseFile } from '../support/spreadsheets';
+import { isApiRequest } from './variants';
+
+export type Step = (page: Page) => Promise<unknown>;
+
+async function translate(page: Page, key: string) {
+  return i18n.t(key, { lng: await page.evaluate(() => navigator.language) });
+}
+
+/** Presses the frontmost button or tab whose name contains `text`, such as a record's name. */
+export function pressText(text: string): Step {
+  return page =>
+    page
+      .getByRole('button', { name: text })
+      .or(page.getByRole('tab', { name: text }))
+      .or(page.getByRole('checkbox', { name: text }))
+      .last()
+      .click();
+}
+
+export function press(key: string): Step {
+  return async page => pressText(await translate(page, key))(page);
+}
+
+export function fill(labelKey: string, text: string): Step {
+  return async page =>
+    page
+      .getByLabel(await translate(page, labelKey), { exact: true })
+      .last()
+      .fill(text);
+}
+
+export function search(text: string): Step {
+  return page => page.getByRole('searchbox').last().fill(text);
+}
+
+export function uploadCsv(content: string): Step {
+  return async page =>
+    chooseFile(page, content, await translate(page, 'transfer:import.file.pick'));
+}
+
+export function waitForText(key: string): Step {
+  return async page => expect(page.getByText(await translate(page, key)).last()).toBeVisible();
+}
+
+/** Answers the requests for `urlGlob` with `json`, so that the demo company stays unchanged. */
+export function stubResponse(urlGlob: string, json: unknown): Step {
+  return page => page.route(urlGlob, route => route.fulfill({ json }));
+}
+
+/** Leaves every later write unanswered. */
+export const holdWrites: Step = page =>
+  page.route(isApiRequest, route => (route.request().method() === 'GET' ? route.fallback() : null));
+
+export const disconnect: Step = page => page.route(isApiRequest, route => route.abort());
