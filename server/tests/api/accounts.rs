@@ -102,10 +102,7 @@ async fn refresh_succeeds_again_after_its_response_was_lost(pool: PgPool) {
 async fn an_expired_access_token_is_rejected(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let login = app.sign_up(EMAIL).await;
-    sqlx::query("UPDATE access_tokens SET expires_at = now()")
-        .execute(&app.owner_pool)
-        .await
-        .unwrap();
+    app.execute_sql("UPDATE access_tokens SET expires_at = now()").await;
 
     list_companies(&app, &login).await.expect_error(StatusCode::UNAUTHORIZED, "unauthorized");
 }

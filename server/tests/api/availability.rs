@@ -2,8 +2,8 @@ use axum::http::StatusCode;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use crate::quotes::{build_line, merge_fields};
-use crate::support::{ResponseExt, TestApp, TestUser, collect_field, get_id};
+use crate::support::quotes::build_line;
+use crate::support::{ResponseExt, TestApp, TestUser, collect_field, get_id, merge_fields};
 
 const JUNE_1_TO_5: &str = "/availability?start_at=2100-06-01T00:00:00Z&end_at=2100-06-06T00:00:00Z";
 
@@ -20,10 +20,6 @@ async fn book_units(user: &TestUser, qty: i32, start_date: &str, end_date: &str)
     let lines = [build_line("Par", qty)];
     let fields = json!({ "start_date": start_date, "end_date": end_date, "lines": lines });
     get_id(&user.approve_quote(&user.create_quote(fields).await).await)
-}
-
-async fn execute_sql(app: &TestApp, sql: &'static str) {
-    sqlx::query(sql).execute(&app.owner_pool).await.unwrap();
 }
 
 /// Starts a company that owns 10 units of the model `Par`, and returns their ids.
@@ -121,8 +117,8 @@ async fn a_cancelled_event_takes_no_stock(pool: PgPool) {
 async fn an_event_that_returned_early_takes_only_what_is_picked_again(pool: PgPool) {
     let (app, admin, asset_ids) = start_with_stock(pool).await;
     let event_id = book_units(&admin, 6, "2100-06-01", "2100-06-02").await;
-    execute_sql(&app, "UPDATE pick_items SET released_at = now()").await;
-    execute_sql(&app, "UPDATE events SET status = 'returned'").await;
+    app.execute_sql("UPDATE pick_items SET released_at = now()").await;
+    app.execute_sql("UPDATE events SET status = 'returned'").await;
 
     admin.add_pick_items(&event_id, &asset_ids[..2]).await;
 
@@ -132,8 +128,8 @@ async fn an_event_that_returned_early_takes_only_what_is_picked_again(pool: PgPo
 #[sqlx::test]
 async fn units_in_maintenance_or_lost_are_not_usable(pool: PgPool) {
     let (app, admin, _) = start_with_stock(pool).await;
-    execute_sql(&app, "UPDATE assets SET status = 'maintenance' WHERE code = 'Par-0001'").await;
-    execute_sql(&app, "UPDATE assets SET status = 'lost' WHERE code = 'Par-0002'").await;
+    app.execute_sql("UPDATE assets SET status = 'maintenance' WHERE code = 'Par-0001'").await;
+    app.execute_sql("UPDATE assets SET status = 'lost' WHERE code = 'Par-0002'").await;
 
     assert_eq!(get_available_count(&admin, JUNE_1_TO_5).await, 8);
 }
@@ -144,7 +140,7 @@ async fn an_overdue_unit_stays_unavailable(pool: PgPool) {
     book_units(&admin, 6, "2020-06-01", "2020-06-02").await;
     let sql = "UPDATE assets SET status = 'event', current_event_id = (SELECT id FROM events)
                WHERE code = 'Par-0001'";
-    execute_sql(&app, sql).await;
+    app.execute_sql(sql).await;
 
     let model = get_first_model(&admin, JUNE_1_TO_5).await;
 
@@ -156,7 +152,7 @@ async fn a_bulk_model_is_counted_by_its_quantity(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
     admin.create_quote(json!({ "lines": [build_line("Par", 1)] })).await;
-    execute_sql(&app, "UPDATE models SET bulk_quantity = 100").await;
+    app.execute_sql("UPDATE models SET bulk_quantity = 100").await;
     book_units(&admin, 40, "2100-06-01", "2100-06-02").await;
 
     assert_eq!(get_available_count(&admin, JUNE_1_TO_5).await, 60);
@@ -167,10 +163,10 @@ async fn overdue_bulk_units_stay_unavailable(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
     admin.create_quote(json!({ "lines": [build_line("Par", 1)] })).await;
-    execute_sql(&app, "UPDATE models SET bulk_quantity = 100").await;
+    app.execute_sql("UPDATE models SET bulk_quantity = 100").await;
     book_units(&admin, 40, "2020-06-01", "2020-06-02").await;
     let sql = "UPDATE pick_quantities SET dispatched_quantity = 40, returned_quantity = 37";
-    execute_sql(&app, sql).await;
+    app.execute_sql(sql).await;
 
     assert_eq!(get_available_count(&admin, JUNE_1_TO_5).await, 97);
 }

@@ -1,10 +1,9 @@
 use axum::http::StatusCode;
 use axum_test::TestResponse;
-use chrono::Utc;
 use serde_json::json;
 use sqlx::PgPool;
 
-use crate::support::scanning::{Job, build_move};
+use crate::support::scanning::Job;
 use crate::support::{ResponseExt, TestUser, collect_field};
 
 async fn post_contents(
@@ -87,10 +86,8 @@ async fn moving_a_case_takes_its_contents_except_those_in_maintenance_or_lost(po
     let outer_id = admin.create_packed_case("OUTER", &[inner_id]).await;
     admin.move_asset(&asset_ids[1], "maintenance").await;
     admin.move_asset(&asset_ids[2], "lost").await;
-    let mut operation = build_move(&outer_id, "event", Utc::now());
-    operation["event_id"] = json!(event_id);
 
-    admin.send_moves(vec![operation]).await;
+    admin.move_asset_to_event(&outer_id, &event_id).await;
 
     assert_eq!(admin.get_statuses(&asset_ids).await, ["event", "maintenance", "lost"]);
 }

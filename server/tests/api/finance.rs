@@ -5,8 +5,8 @@ use chrono_tz::Tz;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use crate::quotes::{build_example_fields, merge_fields};
-use crate::support::{ResponseExt, TestApp, TestUser, collect_field, get_id};
+use crate::support::quotes::build_example_fields;
+use crate::support::{ResponseExt, TestApp, TestUser, collect_field, get_id, merge_fields};
 
 async fn create_entry(user: &TestUser, overrides: Value) -> Value {
     let body = json!({ "kind": "receivable", "amount": "100", "due_date": "2100-03-01" });

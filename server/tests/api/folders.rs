@@ -3,8 +3,7 @@ use axum_test::TestResponse;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use crate::assets::{create_asset, get_asset_path};
-use crate::support::{ResponseExt, TestApp, TestUser};
+use crate::support::{ResponseExt, TestApp, TestUser, get_asset_path};
 
 async fn get_folder(user: &TestUser, id: &str) -> Value {
     let page = user.get("/folders").await.expect_ok();
@@ -30,8 +29,8 @@ async fn asset_count_includes_subfolders(pool: PgPool) {
     let admin = app.create_company().await;
     let lighting_id = admin.create_folder("Lighting", None).await;
     let effects_id = admin.create_folder("Effects", Some(&lighting_id)).await;
-    create_asset(&admin, json!({ "code": "A", "folder_id": lighting_id })).await;
-    create_asset(&admin, json!({ "code": "B", "folder_id": effects_id })).await;
+    admin.create_asset(json!({ "code": "A", "folder_id": lighting_id })).await;
+    admin.create_asset(json!({ "code": "B", "folder_id": effects_id })).await;
 
     assert_eq!(get_folder(&admin, &lighting_id).await["asset_count"], 2);
     assert_eq!(get_folder(&admin, &effects_id).await["asset_count"], 1);
@@ -116,7 +115,7 @@ async fn delete_is_rejected_until_the_last_asset_is_deleted(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
     let folder_id = admin.create_folder("Effects", None).await;
-    let asset = create_asset(&admin, json!({ "code": "A", "folder_id": folder_id })).await;
+    let asset = admin.create_asset(json!({ "code": "A", "folder_id": folder_id })).await;
     let path = format!("/folders/{folder_id}");
 
     admin.delete(&path).await.expect_error(StatusCode::CONFLICT, "folder_has_assets");

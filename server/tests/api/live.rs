@@ -1,16 +1,7 @@
-use axum_test::{TestWebSocket, WsMessage};
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use crate::support::{TestApp, TestUser};
-
-pub async fn receive_close_code(socket: &mut TestWebSocket) -> u16 {
-    loop {
-        if let WsMessage::Close(Some(frame)) = socket.receive_message().await {
-            return frame.code.into();
-        }
-    }
-}
+use crate::support::{TestApp, TestUser, receive_close_code};
 
 #[sqlx::test]
 async fn a_write_is_announced_with_its_revision(pool: PgPool) {

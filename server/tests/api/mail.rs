@@ -1,9 +1,7 @@
-use std::time::Duration;
-
 use serde_json::json;
 use sqlx::PgPool;
 
-use crate::support::{ResponseExt, SmtpServer, TestApp, TestUser, get_id};
+use crate::support::{ResponseExt, SmtpServer, TestApp, TestUser, get_id, wait_until};
 
 const EMAIL: &str = "operator@example.com";
 const MAKE_MAIL_DUE: &str = "UPDATE outgoing_mail SET next_attempt_at = now()";
@@ -18,12 +16,7 @@ async fn create_undelivered_invite(smtp: &mut SmtpServer, admin: &TestUser) -> S
 }
 
 async fn wait_until_queue_is_empty(app: &TestApp) {
-    let polling = async {
-        while app.count_rows("outgoing_mail").await > 0 {
-            tokio::time::sleep(Duration::from_millis(20)).await;
-        }
-    };
-    tokio::time::timeout(Duration::from_secs(20), polling).await.expect("the queue becomes empty");
+    wait_until("the queue is empty", async || app.count_rows("outgoing_mail").await == 0).await;
 }
 
 #[sqlx::test]

@@ -3,8 +3,7 @@ use gearcall_server::live::{Change, Topic};
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use crate::live::receive_close_code;
-use crate::support::{ResponseExt, TestApp, collect_field};
+use crate::support::{ResponseExt, TestApp, collect_field, receive_close_code};
 
 #[sqlx::test]
 async fn list_returns_only_the_members_of_the_company(pool: PgPool) {

@@ -3,7 +3,6 @@ use axum_test::TestResponse;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use crate::assets::{create_asset, move_asset};
 use crate::support::{ResponseExt, TestApp, TestUser, collect_field, get_id};
 
 async fn create_hazer(user: &TestUser) -> Value {
@@ -119,8 +118,8 @@ async fn rename_reaches_only_the_assets_named_after_the_model(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
     let model = create_hazer(&admin).await;
-    create_asset(&admin, json!({ "code": "A" })).await;
-    create_asset(&admin, json!({ "code": "B", "name": "Spare" })).await;
+    admin.create_asset(json!({ "code": "A" })).await;
+    admin.create_asset(json!({ "code": "B", "name": "Spare" })).await;
 
     update_field(&admin, &model, "name", json!("Hazer 1500")).await.expect_ok();
 
@@ -134,7 +133,7 @@ async fn list_searches_by_name_and_counts_by_status(pool: PgPool) {
     let admin = app.create_company().await;
     let asset_ids = admin.create_assets("Cabeça", 3).await;
     create_hazer(&admin).await;
-    move_asset(&admin, &asset_ids[0], "maintenance", None).await;
+    admin.move_asset(&asset_ids[0], "maintenance").await;
 
     let page = admin.get("/models?search=BECA").await.expect_ok();
 

@@ -1,8 +1,6 @@
-use std::time::Duration;
-
 use sqlx::PgPool;
 
-use crate::support::TestApp;
+use crate::support::{TestApp, wait_until};
 
 #[sqlx::test]
 async fn write_that_doubles_a_table_refreshes_its_statistics(pool: PgPool) {
@@ -13,10 +11,5 @@ async fn write_that_doubles_a_table_refreshes_its_statistics(pool: PgPool) {
 
     let query = "SELECT reltuples FROM pg_class WHERE relname = 'assets'";
     let fetch_estimate = || sqlx::query_scalar::<_, f32>(query).fetch_one(&app.owner_pool);
-    let polling = async {
-        while fetch_estimate().await.unwrap() != 500.0 {
-            tokio::time::sleep(Duration::from_millis(20)).await;
-        }
-    };
-    tokio::time::timeout(Duration::from_secs(20), polling).await.expect("assets is analysed");
+    wait_until("assets is analysed", async || fetch_estimate().await.unwrap() == 500.0).await;
 }

@@ -3,8 +3,7 @@ use axum_test::TestResponse;
 use serde_json::json;
 use sqlx::PgPool;
 
-use crate::live::receive_close_code;
-use crate::support::{PASSWORD, ResponseExt, TestApp, TestUser, collect_field};
+use crate::support::{PASSWORD, ResponseExt, TestApp, TestUser, collect_field, receive_close_code};
 
 const NEW_PASSWORD: &str = "a different password";
 

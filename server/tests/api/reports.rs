@@ -1,10 +1,8 @@
 use axum::http::StatusCode;
 use serde_json::{Value, json};
 use sqlx::PgPool;
-use uuid::Uuid;
 
-use crate::imports::select_fields;
-use crate::support::{ResponseExt, TestApp, TestUser, collect_field};
+use crate::support::{ResponseExt, TestApp, TestUser, collect_field, select_fields};
 
 const FIRST_TEN_DAYS: &str = "start_date=2026-03-01&end_date=2026-03-10";
 
@@ -25,22 +23,13 @@ async fn add_entry(
     user.post("/finance/entries", entry).await.expect_ok();
 }
 
-async fn move_asset(user: &TestUser, asset_id: &str, status: &str, event_id: Option<&str>) {
-    let entry = json!({
-        "id": Uuid::now_v7(), "asset_id": asset_id, "status": status, "event_id": event_id,
-        "at": chrono::Utc::now(),
-    });
-    let response = user.post("/assets/moves", json!({ "moves": [entry] })).await.expect_ok();
-    assert_eq!(response["results"][0]["outcome"], "applied");
-}
-
 /// Returns the ids of an event in the period and of three assets worth 100 that are out at it.
 async fn send_out_three_assets(admin: &TestUser) -> (String, Vec<String>) {
     admin.import_assets("name,replacement value\nPar,100\nPar,100\nPar,100\n").await;
     let asset_ids = collect_field(&admin.get("/assets").await.expect_ok()["items"], "id");
     let event_id = admin.create_event("2026-03-02T00:00:00Z", "2026-03-03T00:00:00Z").await;
     for asset_id in &asset_ids {
-        move_asset(admin, asset_id, "event", Some(&event_id)).await;
+        admin.move_asset_to_event(asset_id, &event_id).await;
     }
     (event_id, asset_ids)
 }
@@ -130,9 +119,9 @@ async fn losses_count_lost_and_damaged_assets_of_an_event(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
     let (_, asset_ids) = send_out_three_assets(&admin).await;
-    move_asset(&admin, &asset_ids[0], "lost", None).await;
-    move_asset(&admin, &asset_ids[1], "maintenance", None).await;
-    move_asset(&admin, &asset_ids[2], "warehouse", None).await;
+    admin.move_asset(&asset_ids[0], "lost").await;
+    admin.move_asset(&asset_ids[1], "maintenance").await;
+    admin.move_asset(&asset_ids[2], "warehouse").await;
 
     let report = get_report(&admin, "losses", FIRST_TEN_DAYS).await;
 
@@ -144,8 +133,8 @@ async fn losses_leave_out_an_asset_that_was_found(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
     let (_, asset_ids) = send_out_three_assets(&admin).await;
-    move_asset(&admin, &asset_ids[0], "lost", None).await;
-    move_asset(&admin, &asset_ids[0], "warehouse", None).await;
+    admin.move_asset(&asset_ids[0], "lost").await;
+    admin.move_asset(&asset_ids[0], "warehouse").await;
 
     assert_eq!(get_report(&admin, "losses", FIRST_TEN_DAYS).await["total"]["lost_count"], 0);
 }

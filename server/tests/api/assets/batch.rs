@@ -2,8 +2,7 @@ use axum::http::StatusCode;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::{create_asset, list_history};
-use crate::support::{ResponseExt, TestApp, TestUser, collect_field};
+use crate::support::{ResponseExt, TestApp, TestUser, collect_field, get_id};
 
 fn build_batch(quantity: u32) -> Value {
     json!({ "model": "Spot 700", "quantity": quantity, "code_prefix": "MH-" })
@@ -75,7 +74,7 @@ async fn sequence_continues_after_the_highest_number_of_the_prefix(pool: PgPool)
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
     for code in ["mh-0007", "MH-0009-B", "MHX-0050"] {
-        create_asset(&admin, json!({ "code": code })).await;
+        admin.create_asset(json!({ "code": code })).await;
     }
 
     let batch = admin.post("/assets/batch", build_batch(2)).await.expect_ok();
@@ -87,7 +86,7 @@ async fn sequence_continues_after_the_highest_number_of_the_prefix(pool: PgPool)
 async fn batch_with_a_collision_lists_the_duplicates_and_saves_nothing(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    create_asset(&admin, json!({ "code": "mh-0002" })).await;
+    admin.create_asset(json!({ "code": "mh-0002" })).await;
     let mut body = build_batch(3);
     body["start_number"] = json!(1);
 
@@ -102,7 +101,7 @@ async fn batch_with_a_collision_lists_the_duplicates_and_saves_nothing(pool: PgP
 async fn preview_returns_codes_and_duplicates_without_saving(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    create_asset(&admin, json!({ "code": "MH-0002" })).await;
+    admin.create_asset(json!({ "code": "MH-0002" })).await;
     let body = json!({ "quantity": 2, "code_prefix": "MH-", "start_number": 1 });
 
     let preview = admin.post("/assets/batch/preview", body).await.expect_ok();
@@ -130,7 +129,10 @@ async fn batch_records_a_creation_that_is_not_an_observation(pool: PgPool) {
     let batch = admin.post("/assets/batch", build_batch(1)).await.expect_ok();
 
     let asset = &batch["items"][0];
-    assert_eq!(collect_field(&list_history(&admin, asset).await, "type"), ["created"]);
+    assert_eq!(
+        collect_field(&admin.get_history_entries(&get_id(asset)).await, "type"),
+        ["created"]
+    );
     assert_eq!(asset["status_observed_at"], Value::Null);
 }
 

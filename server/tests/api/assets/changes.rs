@@ -1,8 +1,7 @@
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::{create_asset, get_asset_path};
-use crate::support::{ResponseExt, TestApp, TestUser, collect_field};
+use crate::support::{ResponseExt, TestApp, TestUser, collect_field, get_asset_path};
 
 async fn list_changes_since(user: &TestUser, revision: &Value) -> Value {
     user.get(&format!("/assets/changes?since_revision={revision}")).await.expect_ok()
@@ -27,8 +26,8 @@ async fn feed_pages_through_assets_that_share_a_revision(pool: PgPool) {
 async fn feed_lists_only_changes_after_since_revision(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let first = create_asset(&admin, json!({ "code": "HZ-1" })).await;
-    let second = create_asset(&admin, json!({ "code": "HZ-2" })).await;
+    let first = admin.create_asset(json!({ "code": "HZ-1" })).await;
+    let second = admin.create_asset(json!({ "code": "HZ-2" })).await;
 
     let page = list_changes_since(&admin, &first["revision"]).await;
 
@@ -40,7 +39,7 @@ async fn feed_lists_only_changes_after_since_revision(pool: PgPool) {
 async fn feed_includes_a_deleted_asset(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let asset = create_asset(&admin, json!({ "code": "HZ-1" })).await;
+    let asset = admin.create_asset(json!({ "code": "HZ-1" })).await;
     admin.delete(&get_asset_path(&asset)).await.expect_ok();
 
     let page = list_changes_since(&admin, &asset["revision"]).await;
@@ -52,7 +51,7 @@ async fn feed_includes_a_deleted_asset(pool: PgPool) {
 async fn feed_carries_the_new_name_of_a_model(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let asset = create_asset(&admin, json!({ "code": "HZ-1" })).await;
+    let asset = admin.create_asset(json!({ "code": "HZ-1" })).await;
     let model_path = format!("/models/{}", asset["model_id"].as_str().unwrap());
     admin.put(&model_path, &asset, json!({ "name": "Hazer 1500" })).await.expect_ok();
 
@@ -65,15 +64,8 @@ async fn feed_carries_the_new_name_of_a_model(pool: PgPool) {
 async fn feed_carries_the_new_photo_of_a_model(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let asset = create_asset(&admin, json!({ "code": "HZ-1" })).await;
-    let media_id = uuid::Uuid::now_v7();
-    sqlx::query("INSERT INTO media (company_id, id, image, thumbnail) VALUES ($1, $2, '', '')")
-        .bind(admin.company_id)
-        .bind(media_id)
-        .execute(&app.owner_pool)
-        .await
-        .unwrap();
-    let photo_url = format!("/media/{media_id}");
+    let asset = admin.create_asset(json!({ "code": "HZ-1" })).await;
+    let photo_url = admin.create_photo().await;
     let model_path = format!("/models/{}", asset["model_id"].as_str().unwrap());
     admin
         .put(&model_path, &asset, json!({ "name": "Hazer", "photo_url": photo_url }))

@@ -2,32 +2,18 @@ use axum::http::StatusCode;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::{create_asset, get_asset_path, list_history, move_asset};
-use crate::support::{ResponseExt, TestApp, TestUser, collect_field, get_id};
+use crate::support::{ResponseExt, TestApp, collect_field, get_asset_path, get_id};
 
 const START_AT: &str = "2099-06-01T00:00:00Z";
 const END_AT: &str = "2099-06-02T00:00:00Z";
-
-/// Returns a case and the asset that is packed in it.
-async fn create_packed_case(app: &TestApp, user: &TestUser) -> (Value, Value) {
-    let case = create_asset(user, json!({ "model": "Case", "code": "C-1", "is_case": true })).await;
-    let content = create_asset(user, json!({ "code": "HZ-1" })).await;
-    sqlx::query("UPDATE assets SET parent_case_id = $1::uuid WHERE id = $2::uuid")
-        .bind(get_id(&case))
-        .bind(get_id(&content))
-        .execute(&app.owner_pool)
-        .await
-        .unwrap();
-    (case, content)
-}
 
 #[sqlx::test]
 async fn create_reuses_a_model_whose_name_differs_in_case_and_accents(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let first = create_asset(&admin, json!({ "model": "Cabeça Móvel", "code": "A" })).await;
+    let first = admin.create_asset(json!({ "model": "Cabeça Móvel", "code": "A" })).await;
 
-    let second = create_asset(&admin, json!({ "model": "CABECA movel", "code": "B" })).await;
+    let second = admin.create_asset(json!({ "model": "CABECA movel", "code": "B" })).await;
 
     assert_eq!(second["model_id"], first["model_id"]);
     assert_eq!(second["model"], "Cabeça Móvel");
@@ -37,7 +23,7 @@ async fn create_reuses_a_model_whose_name_differs_in_case_and_accents(pool: PgPo
 async fn create_with_a_used_code_names_its_holder(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    create_asset(&admin, json!({ "code": "HZ-1" })).await;
+    admin.create_asset(json!({ "code": "HZ-1" })).await;
 
     let response = admin.post("/assets", json!({ "model": "Par", "code": " hz-1 " })).await;
 
@@ -49,9 +35,9 @@ async fn create_with_a_used_code_names_its_holder(pool: PgPool) {
 async fn create_accepts_a_code_that_another_company_uses(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    create_asset(&app.create_company().await, json!({ "code": "HZ-1" })).await;
+    app.create_company().await.create_asset(json!({ "code": "HZ-1" })).await;
 
-    assert_eq!(create_asset(&admin, json!({ "code": "HZ-1" })).await["code"], "HZ-1");
+    assert_eq!(admin.create_asset(json!({ "code": "HZ-1" })).await["code"], "HZ-1");
 }
 
 #[sqlx::test]
@@ -71,8 +57,8 @@ async fn update_rejects_each_identifier_of_another_asset(pool: PgPool) {
     let admin = app.create_company().await;
     let identifiers =
         json!({ "code": "AA01", "rfid_epc": "AA02", "rfid_tid": "AA03", "nfc_uid": "AA04" });
-    let holder = create_asset(&admin, identifiers.clone()).await;
-    let asset = create_asset(&admin, json!({ "code": "HZ-2" })).await;
+    let holder = admin.create_asset(identifiers.clone()).await;
+    let asset = admin.create_asset(json!({ "code": "HZ-2" })).await;
 
     for (field, value) in identifiers.as_object().unwrap() {
         let mut body = json!({ "model": "Hazer", "code": "HZ-2" });
@@ -89,12 +75,12 @@ async fn update_rejects_each_identifier_of_another_asset(pool: PgPool) {
 async fn update_records_old_and_new_values(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let asset = create_asset(&admin, json!({ "code": "HZ-1" })).await;
+    let asset = admin.create_asset(json!({ "code": "HZ-1" })).await;
     let body = json!({ "model": "Hazer", "code": "HZ-2", "shelf_location": "B2" });
 
     admin.put(&get_asset_path(&asset), &asset, body).await.expect_ok();
 
-    let history = list_history(&admin, &asset).await;
+    let history = admin.get_history_entries(&get_id(&asset)).await;
     assert_eq!(collect_field(&history, "type"), ["edited", "created"]);
     assert_eq!(
         history[0]["changes"],
@@ -109,7 +95,7 @@ async fn update_records_old_and_new_values(pool: PgPool) {
 async fn update_of_a_stale_revision_answers_409(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let asset = create_asset(&admin, json!({ "code": "HZ-1" })).await;
+    let asset = admin.create_asset(json!({ "code": "HZ-1" })).await;
     let body = json!({ "model": "Hazer", "code": "HZ-2" });
     admin.put(&get_asset_path(&asset), &asset, body.clone()).await.expect_ok();
 
@@ -122,7 +108,8 @@ async fn update_of_a_stale_revision_answers_409(pool: PgPool) {
 async fn update_keeps_a_case_with_contents_a_case(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let (case, _) = create_packed_case(&app, &admin).await;
+    let case_id = admin.create_packed_case("C-1", &admin.create_assets("Par", 1).await).await;
+    let case = admin.get_asset(&case_id).await;
     let body = json!({ "model": "Case", "code": "C-1", "is_case": false });
 
     let response = admin.put(&get_asset_path(&case), &case, body).await;
@@ -134,13 +121,16 @@ async fn update_keeps_a_case_with_contents_a_case(pool: PgPool) {
 async fn delete_hides_the_asset_and_keeps_its_history(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let asset = create_asset(&admin, json!({ "code": "HZ-1" })).await;
+    let asset = admin.create_asset(json!({ "code": "HZ-1" })).await;
 
     admin.delete(&get_asset_path(&asset)).await.expect_ok();
 
     admin.get(&get_asset_path(&asset)).await.assert_status_not_found();
     assert_eq!(admin.get("/assets").await.expect_ok()["items"], json!([]));
-    assert_eq!(collect_field(&list_history(&admin, &asset).await, "type"), ["deleted", "created"]);
+    assert_eq!(
+        collect_field(&admin.get_history_entries(&get_id(&asset)).await, "type"),
+        ["deleted", "created"]
+    );
 }
 
 #[sqlx::test]
@@ -149,10 +139,10 @@ async fn delete_frees_the_code_and_tags(pool: PgPool) {
     let admin = app.create_company().await;
     let fields =
         json!({ "code": "HZ-1", "rfid_epc": "AA02", "rfid_tid": "AA03", "nfc_uid": "AA04" });
-    let deleted = create_asset(&admin, fields.clone()).await;
+    let deleted = admin.create_asset(fields.clone()).await;
     admin.delete(&get_asset_path(&deleted)).await.expect_ok();
 
-    let successor = create_asset(&admin, fields).await;
+    let successor = admin.create_asset(fields).await;
 
     assert_eq!(admin.get("/assets/lookup?tag_value=AA02").await.expect_ok()["id"], successor["id"]);
 }
@@ -161,9 +151,9 @@ async fn delete_frees_the_code_and_tags(pool: PgPool) {
 async fn delete_rejects_an_asset_at_an_event(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let asset = create_asset(&admin, json!({ "code": "HZ-1" })).await;
+    let asset = admin.create_asset(json!({ "code": "HZ-1" })).await;
     let event_id = admin.create_event(START_AT, END_AT).await;
-    move_asset(&admin, &get_id(&asset), "event", Some(&event_id)).await;
+    admin.move_asset_to_event(&get_id(&asset), &event_id).await;
 
     let response = admin.delete(&get_asset_path(&asset)).await;
 
@@ -174,12 +164,13 @@ async fn delete_rejects_an_asset_at_an_event(pool: PgPool) {
 async fn delete_of_a_case_unpacks_its_contents(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let (case, content) = create_packed_case(&app, &admin).await;
+    let content_ids = admin.create_assets("Par", 1).await;
+    let case_id = admin.create_packed_case("C-1", &content_ids).await;
 
-    admin.delete(&get_asset_path(&case)).await.expect_ok();
+    admin.delete(&format!("/assets/{case_id}")).await.expect_ok();
 
-    assert_eq!(admin.get_asset(&get_id(&content)).await["parent_case_id"], Value::Null);
-    assert_eq!(list_history(&admin, &content).await[0]["type"], "unpacked");
+    assert_eq!(admin.get_asset(&content_ids[0]).await["parent_case_id"], Value::Null);
+    assert_eq!(admin.get_history_entries(&content_ids[0]).await[0]["type"], "unpacked");
 }
 
 #[sqlx::test]
@@ -191,16 +182,14 @@ async fn delete_ends_the_reservations_of_the_asset(pool: PgPool) {
 
     admin.delete(&format!("/assets/{}", asset_ids[0])).await.expect_ok();
 
-    let pick_items =
-        sqlx::query("SELECT FROM pick_items").fetch_all(&app.owner_pool).await.unwrap();
-    assert!(pick_items.is_empty());
+    assert_eq!(app.count_rows("pick_items").await, 0);
 }
 
 #[sqlx::test]
 async fn folder_move_records_the_folder_in_history(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let asset = create_asset(&admin, json!({ "code": "HZ-1" })).await;
+    let asset = admin.create_asset(json!({ "code": "HZ-1" })).await;
     let folder_id = admin.create_folder("Effects", None).await;
     let body = json!({ "asset_ids": [asset["id"]], "folder_id": folder_id });
 
@@ -208,7 +197,7 @@ async fn folder_move_records_the_folder_in_history(pool: PgPool) {
 
     assert_eq!(admin.get_asset(&get_id(&asset)).await["folder_id"], folder_id);
     assert_eq!(
-        list_history(&admin, &asset).await[0]["changes"],
+        admin.get_history_entries(&get_id(&asset)).await[0]["changes"],
         json!([{ "field": "folder", "old_value": null, "new_value": "Effects" }])
     );
 }
@@ -230,9 +219,9 @@ async fn folder_move_with_an_unknown_asset_moves_none(pool: PgPool) {
 async fn history_pages_newest_first_with_event_names(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let asset = create_asset(&admin, json!({ "code": "HZ-1" })).await;
+    let asset = admin.create_asset(json!({ "code": "HZ-1" })).await;
     let event_id = admin.create_event(START_AT, END_AT).await;
-    move_asset(&admin, &get_id(&asset), "event", Some(&event_id)).await;
+    admin.move_asset_to_event(&get_id(&asset), &event_id).await;
     let path = format!("{}/history?limit=1", get_asset_path(&asset));
 
     let first_page = admin.get(&path).await.expect_ok();

@@ -1,7 +1,6 @@
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::{create_asset, move_asset};
 use crate::support::{ResponseExt, TestApp, TestUser, collect_field, get_id};
 
 /// Returns the codes of every page, fetched one asset at a time.
@@ -20,10 +19,10 @@ async fn list_codes(user: &TestUser, query: &str) -> Vec<String> {
 
 /// Creates three assets whose code, name and status orders all differ.
 async fn create_sortable_assets(user: &TestUser) {
-    create_asset(user, json!({ "code": "a", "name": "Wash" })).await;
-    create_asset(user, json!({ "code": "B", "name": "Ângulo" })).await;
-    let lost = create_asset(user, json!({ "code": "c", "name": "Wash" })).await;
-    move_asset(user, &get_id(&lost), "lost", None).await;
+    user.create_asset(json!({ "code": "a", "name": "Wash" })).await;
+    user.create_asset(json!({ "code": "B", "name": "Ângulo" })).await;
+    let lost = user.create_asset(json!({ "code": "c", "name": "Wash" })).await;
+    user.move_asset(&get_id(&lost), "lost").await;
 }
 
 #[sqlx::test]
@@ -55,7 +54,7 @@ async fn list_filters_by_model(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
     admin.create_assets("Par", 1).await;
-    let hazer = create_asset(&admin, json!({ "code": "HZ-1" })).await;
+    let hazer = admin.create_asset(json!({ "code": "HZ-1" })).await;
 
     let query = format!("model_id={}", hazer["model_id"].as_str().unwrap());
 
@@ -68,9 +67,9 @@ async fn list_of_a_folder_includes_its_subfolders(pool: PgPool) {
     let admin = app.create_company().await;
     let lighting_id = admin.create_folder("Lighting", None).await;
     let effects_id = admin.create_folder("Effects", Some(&lighting_id)).await;
-    create_asset(&admin, json!({ "code": "A", "folder_id": lighting_id })).await;
-    create_asset(&admin, json!({ "code": "B", "folder_id": effects_id })).await;
-    create_asset(&admin, json!({ "code": "C" })).await;
+    admin.create_asset(json!({ "code": "A", "folder_id": lighting_id })).await;
+    admin.create_asset(json!({ "code": "B", "folder_id": effects_id })).await;
+    admin.create_asset(json!({ "code": "C" })).await;
 
     assert_eq!(list_codes(&admin, &format!("folder_id={lighting_id}")).await, ["A", "B"]);
 }
@@ -80,7 +79,7 @@ async fn search_matches_part_of_each_field_without_case_or_accents(pool: PgPool)
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
     let fields = json!({ "name": "Cabeça", "code": "MH-42", "model": "Spot", "serial": "SN991" });
-    create_asset(&admin, fields).await;
+    admin.create_asset(fields).await;
     admin.create_assets("Par", 1).await;
 
     for search in ["BECA", "h-4", "pot", "n99"] {
@@ -93,7 +92,7 @@ async fn search_treats_wildcards_as_text(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
     for code in ["A%B", "A_B", "AXB"] {
-        create_asset(&admin, json!({ "code": code })).await;
+        admin.create_asset(json!({ "code": code })).await;
     }
 
     assert_eq!(list_codes(&admin, "search=%25").await, ["A%B"]);

@@ -3,8 +3,7 @@ use axum_test::TestResponse;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::{create_asset, get_asset_path, list_history};
-use crate::support::{ResponseExt, TestApp, TestUser, collect_field, get_id};
+use crate::support::{ResponseExt, TestApp, TestUser, collect_field, get_asset_path, get_id};
 
 async fn put_tag(user: &TestUser, asset: &Value, route: &str, body: Value) -> TestResponse {
     user.request(Method::PUT, &format!("{}/{route}", get_asset_path(asset))).json(&body).await
@@ -19,7 +18,7 @@ async fn lookup_accepts_every_form_of_tag_value(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
     let fields = json!({ "code": "HZ-1", "rfid_epc": "E2801160AB", "nfc_uid": "04A1B2C3" });
-    let asset = create_asset(&admin, fields).await;
+    let asset = admin.create_asset(fields).await;
     let link = format!("https://old-host.example.com/rental/a/{}", get_id(&asset));
 
     for tag_value in [&link, &link.to_uppercase(), " hz-1 ", "e2 80 11 60 ab", "04:a1:b2:c3"] {
@@ -42,11 +41,11 @@ async fn lookup_of_a_label_of_another_company_answers_404(pool: PgPool) {
 async fn replacing_a_tag_records_the_old_and_new_values(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let asset = create_asset(&admin, json!({ "code": "HZ-1", "nfc_uid": "04A1" })).await;
+    let asset = admin.create_asset(json!({ "code": "HZ-1", "nfc_uid": "04A1" })).await;
 
     put_tag(&admin, &asset, "nfc-tag", json!({ "nfc_uid": "04:b2" })).await.expect_ok();
 
-    let entry = list_history(&admin, &asset).await[0].take();
+    let entry = admin.get_history_entries(&get_id(&asset)).await[0].take();
     assert_eq!((&entry["type"], &entry["source"]), (&json!("tag_written"), &json!("nfc")));
     assert_eq!(
         entry["changes"],
@@ -60,7 +59,7 @@ async fn clearing_the_rfid_tag_removes_the_tid_and_keeps_the_nfc_tag(pool: PgPoo
     let admin = app.create_company().await;
     let fields =
         json!({ "code": "HZ-1", "rfid_epc": "AA02", "rfid_tid": "AA03", "nfc_uid": "AA04" });
-    let asset = create_asset(&admin, fields).await;
+    let asset = admin.create_asset(fields).await;
 
     let saved = put_tag(&admin, &asset, "rfid-tag", json!({ "rfid_epc": null })).await.expect_ok();
 
@@ -74,7 +73,7 @@ async fn clearing_the_rfid_tag_removes_the_tid_and_keeps_the_nfc_tag(pool: PgPoo
 async fn body_without_the_tag_field_is_rejected(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let asset = create_asset(&admin, json!({ "code": "HZ-1", "nfc_uid": "04A1" })).await;
+    let asset = admin.create_asset(json!({ "code": "HZ-1", "nfc_uid": "04A1" })).await;
 
     let response = put_tag(&admin, &asset, "nfc-tag", json!({ "uid": "04B2" })).await;
 
@@ -85,8 +84,8 @@ async fn body_without_the_tag_field_is_rejected(pool: PgPool) {
 async fn tag_of_another_asset_is_a_conflict_that_names_it(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    create_asset(&admin, json!({ "code": "HZ-1", "rfid_epc": "AA02" })).await;
-    let asset = create_asset(&admin, json!({ "code": "HZ-2" })).await;
+    admin.create_asset(json!({ "code": "HZ-1", "rfid_epc": "AA02" })).await;
+    let asset = admin.create_asset(json!({ "code": "HZ-2" })).await;
 
     let response = put_tag(&admin, &asset, "rfid-tag", json!({ "rfid_epc": "aa02" })).await;
 
@@ -99,9 +98,8 @@ async fn taking_over_a_chip_removes_it_from_its_holder(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
     let holder =
-        create_asset(&admin, json!({ "code": "HZ-1", "rfid_epc": "AA02", "rfid_tid": "AA03" }))
-            .await;
-    let asset = create_asset(&admin, json!({ "code": "HZ-2" })).await;
+        admin.create_asset(json!({ "code": "HZ-1", "rfid_epc": "AA02", "rfid_tid": "AA03" })).await;
+    let asset = admin.create_asset(json!({ "code": "HZ-2" })).await;
     let body = json!({ "rfid_epc": "BB02", "rfid_tid": "AA03", "take_over": true });
 
     let saved = put_tag(&admin, &asset, "rfid-tag", body).await.expect_ok();
@@ -109,7 +107,7 @@ async fn taking_over_a_chip_removes_it_from_its_holder(pool: PgPool) {
     assert_eq!(saved["rfid_tid"], "AA03");
     assert_eq!(admin.get_asset(&get_id(&holder)).await["rfid_epc"], Value::Null);
     assert_eq!(
-        collect_field(&list_history(&admin, &holder).await, "type"),
+        collect_field(&admin.get_history_entries(&get_id(&holder)).await, "type"),
         ["tag_written", "created"]
     );
 }
@@ -118,7 +116,7 @@ async fn taking_over_a_chip_removes_it_from_its_holder(pool: PgPool) {
 async fn tag_that_is_not_hexadecimal_is_rejected(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
-    let asset = create_asset(&admin, json!({ "code": "HZ-1" })).await;
+    let asset = admin.create_asset(json!({ "code": "HZ-1" })).await;
 
     let response = put_tag(&admin, &asset, "nfc-tag", json!({ "nfc_uid": "hello" })).await;
 

@@ -158,7 +158,7 @@ async fn silent_participant_is_disconnected_unless_it_left_with_an_empty_queue(p
     }
 
     let sql = "UPDATE check_participants SET last_seen_at = now() - interval '1 minute'";
-    sqlx::query(sql).execute(&job.app.owner_pool).await.unwrap();
+    job.app.execute_sql(sql).await;
 
     let participants = &job.admin.get_check(&check_id).await["participants"];
     assert_eq!(collect_field(participants, "state"), ["disconnected", "left"]);

@@ -38,7 +38,7 @@ async fn event_is_returned_when_nothing_is_out(pool: PgPool) {
 async fn event_that_has_ended_is_returned_with_assets_still_out(pool: PgPool) {
     let job = Job::dispatched(pool, 1).await;
     let sql = "UPDATE events SET start_at = '2020-01-01', end_at = '2020-01-02'";
-    sqlx::query(sql).execute(&job.app.owner_pool).await.unwrap();
+    job.app.execute_sql(sql).await;
 
     job.admin.run_check("return", &job.event_id, &[]).await;
 

@@ -72,8 +72,8 @@ async fn overdue_keeps_only_ended_events_with_gear_out(pool: PgPool) {
     fixture.create_past_event().await;
     let overdue_id = fixture.create_past_event().await;
     let future_id = fixture.create_future_event(1, 2).await;
-    fixture.move_asset(&asset_ids[0], "event", Some(&overdue_id)).await;
-    fixture.move_asset(&asset_ids[1], "event", Some(&future_id)).await;
+    fixture.admin.move_asset_to_event(&asset_ids[0], &overdue_id).await;
+    fixture.admin.move_asset_to_event(&asset_ids[1], &future_id).await;
 
     assert_eq!(list_ids(&fixture, "overdue=true").await, [overdue_id.as_str()]);
     assert_eq!(fixture.get_event(&overdue_id).await["is_overdue"], true);
@@ -87,7 +87,7 @@ async fn counts_add_tagged_assets_and_bulk_quantities(pool: PgPool) {
     let event_id = fixture.create_future_event(1, 2).await;
     fixture.admin.add_pick_items(&event_id, &asset_ids).await;
     fixture.pick_model(&event_id, &cable_id, 40).await;
-    fixture.move_asset(&asset_ids[0], "event", Some(&event_id)).await;
+    fixture.admin.move_asset_to_event(&asset_ids[0], &event_id).await;
 
     let event = fixture.get_event(&event_id).await;
 

@@ -5,10 +5,8 @@ mod lifecycle;
 mod listing;
 mod pick_lists;
 
-use chrono::Utc;
 use serde_json::{Value, json};
 use sqlx::PgPool;
-use uuid::Uuid;
 
 use crate::support::{ResponseExt, TestApp, TestUser, collect_field, get_id};
 
@@ -51,49 +49,9 @@ impl Fixture {
         self.admin.get_asset(asset_id).await["model_id"].as_str().unwrap().to_owned()
     }
 
-    /// Returns the id of a new case that holds `content_ids`.
-    async fn create_case(&self, model: &str, content_ids: &[String]) -> String {
-        let case_id = self.admin.create_assets(model, 1).await.remove(0);
-        sqlx::query(
-            "UPDATE assets SET is_case = is_case OR id = $1::uuid,
-               parent_case_id = nullif($1::uuid, id)
-             WHERE id = $1::uuid OR id = ANY ($2::uuid[])",
-        )
-        .bind(&case_id)
-        .bind(content_ids)
-        .execute(&self.app.owner_pool)
-        .await
-        .unwrap();
-        case_id
-    }
-
-    async fn move_asset(&self, asset_id: &str, status: &str, event_id: Option<&str>) {
-        let moves = json!([{
-            "id": Uuid::now_v7(), "asset_id": asset_id, "status": status, "event_id": event_id,
-            "at": Utc::now(),
-        }]);
-        let response = self.admin.post("/assets/moves", json!({ "moves": moves })).await;
-        assert_eq!(response.expect_ok()["results"][0]["outcome"], "applied");
-    }
-
     async fn pick_model(&self, event_id: &str, model_id: &str, quantity: u32) -> Value {
         let body = json!({ "models": [{ "model_id": model_id, "quantity": quantity }] });
         self.admin.post(&format!("/events/{event_id}/pick-models"), body).await.expect_ok()
-    }
-
-    async fn create_quote(&self, model: &str, quantity: u32) -> Value {
-        let body = json!({
-            "client_id": self.admin.create_client("Beacon Hall").await["id"],
-            "start_date": "2090-06-01", "end_date": "2090-06-02", "venue": "Main hall",
-            "lines": [{ "model": model, "qty": quantity, "days": 1 }],
-        });
-        self.admin.post("/quotes", body).await.expect_ok()
-    }
-
-    /// Returns the event's id.
-    async fn approve_quote(&self, quote: &Value) -> String {
-        let path = format!("/quotes/{}/approve", get_id(quote));
-        get_id(&self.admin.post(&path, json!({})).await.expect_ok())
     }
 
     async fn get_event(&self, event_id: &str) -> Value {

@@ -2,6 +2,7 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use super::Fixture;
+use crate::support::quotes::build_line;
 use crate::support::{ResponseExt, collect_field, get_id};
 
 async fn remove_items(fixture: &Fixture, event_id: &str, body: Value) {
@@ -28,8 +29,8 @@ async fn add_ignores_an_asset_that_is_already_listed(pool: PgPool) {
 async fn add_rejects_assets_that_are_in_maintenance_or_lost(pool: PgPool) {
     let fixture = Fixture::start(pool).await;
     let asset_ids = fixture.admin.create_assets("SPOT", 3).await;
-    fixture.move_asset(&asset_ids[0], "maintenance", None).await;
-    fixture.move_asset(&asset_ids[1], "lost", None).await;
+    fixture.admin.move_asset(&asset_ids[0], "maintenance").await;
+    fixture.admin.move_asset(&asset_ids[1], "lost").await;
 
     let addition =
         fixture.admin.add_pick_items(&fixture.create_future_event(1, 2).await, &asset_ids).await;
@@ -95,17 +96,14 @@ async fn simultaneous_adds_reserve_an_asset_for_one_event(pool: PgPool) {
 async fn adding_a_case_includes_nested_contents_except_those_in_maintenance(pool: PgPool) {
     let fixture = Fixture::start(pool).await;
     let spot_ids = fixture.admin.create_assets("SPOT", 2).await;
-    let inner_id = fixture.create_case("INNER", &spot_ids).await;
-    let outer_id = fixture.create_case("OUTER", &[inner_id]).await;
-    fixture.move_asset(&spot_ids[1], "maintenance", None).await;
+    let inner_id = fixture.admin.create_packed_case("INNER", &spot_ids).await;
+    let outer_id = fixture.admin.create_packed_case("OUTER", &[inner_id]).await;
+    fixture.admin.move_asset(&spot_ids[1], "maintenance").await;
     let event_id = fixture.create_future_event(1, 2).await;
 
     fixture.admin.add_pick_items(&event_id, &[outer_id]).await;
 
-    assert_eq!(
-        fixture.list_pick_items(&event_id, "code").await,
-        ["INNER-0001", "OUTER-0001", "SPOT-0001"]
-    );
+    assert_eq!(fixture.list_pick_items(&event_id, "code").await, ["INNER", "OUTER", "SPOT-0001"]);
 }
 
 #[sqlx::test]
@@ -126,7 +124,7 @@ async fn add_publishes_pick_list_updated(pool: PgPool) {
 async fn removing_a_case_removes_its_contents(pool: PgPool) {
     let fixture = Fixture::start(pool).await;
     let spot_ids = fixture.admin.create_assets("SPOT", 3).await;
-    let case_id = fixture.create_case("CASE", &spot_ids[..2]).await;
+    let case_id = fixture.admin.create_packed_case("CASE", &spot_ids[..2]).await;
     let event_id = fixture.create_future_event(1, 2).await;
     fixture.admin.add_pick_items(&event_id, &[case_id.clone(), spot_ids[2].clone()]).await;
 
@@ -141,7 +139,7 @@ async fn removing_a_model_keeps_the_units_that_have_left(pool: PgPool) {
     let asset_ids = fixture.admin.create_assets("SPOT", 2).await;
     let event_id = fixture.create_future_event(1, 2).await;
     fixture.admin.add_pick_items(&event_id, &asset_ids).await;
-    fixture.move_asset(&asset_ids[0], "event", Some(&event_id)).await;
+    fixture.admin.move_asset_to_event(&asset_ids[0], &event_id).await;
 
     let model_id = fixture.get_model_id(&asset_ids[0]).await;
     remove_items(&fixture, &event_id, json!({ "model_id": model_id })).await;
@@ -156,11 +154,11 @@ async fn items_report_the_state_of_each_unit(pool: PgPool) {
     let asset_ids = fixture.admin.create_assets("SPOT", 5).await;
     let event_id = fixture.create_future_event(1, 2).await;
     fixture.admin.add_pick_items(&event_id, &asset_ids).await;
-    fixture.move_asset(&asset_ids[1], "event", Some(&event_id)).await;
-    fixture.move_asset(&asset_ids[2], "event", Some(&event_id)).await;
-    fixture.move_asset(&asset_ids[2], "warehouse", None).await;
-    fixture.move_asset(&asset_ids[3], "maintenance", None).await;
-    fixture.move_asset(&asset_ids[4], "event", Some(&fixture.create_past_event().await)).await;
+    fixture.admin.move_asset_to_event(&asset_ids[1], &event_id).await;
+    fixture.admin.move_asset_to_event(&asset_ids[2], &event_id).await;
+    fixture.admin.move_asset(&asset_ids[2], "warehouse").await;
+    fixture.admin.move_asset(&asset_ids[3], "maintenance").await;
+    fixture.admin.move_asset_to_event(&asset_ids[4], &fixture.create_past_event().await).await;
 
     assert_eq!(
         fixture.list_pick_items(&event_id, "state").await,
@@ -174,8 +172,8 @@ async fn adding_a_returned_asset_reserves_it_again(pool: PgPool) {
     let asset_ids = fixture.admin.create_assets("SPOT", 1).await;
     let event_id = fixture.create_future_event(1, 2).await;
     fixture.admin.add_pick_items(&event_id, &asset_ids).await;
-    fixture.move_asset(&asset_ids[0], "event", Some(&event_id)).await;
-    fixture.move_asset(&asset_ids[0], "warehouse", None).await;
+    fixture.admin.move_asset_to_event(&asset_ids[0], &event_id).await;
+    fixture.admin.move_asset(&asset_ids[0], "warehouse").await;
 
     fixture.admin.add_pick_items(&event_id, &asset_ids).await;
 
@@ -189,7 +187,10 @@ async fn totals_sum_weight_power_and_cases(pool: PgPool) {
     let cable_id = fixture
         .create_model(json!({ "name": "Cable", "weight_kg": "0.1", "bulk_quantity": 99 }))
         .await;
-    let case_id = fixture.create_case("CASE", &fixture.admin.create_assets("SPOT", 2).await).await;
+    let case_id = fixture
+        .admin
+        .create_packed_case("CASE", &fixture.admin.create_assets("SPOT", 2).await)
+        .await;
     let event_id = fixture.create_future_event(1, 2).await;
     fixture.admin.add_pick_items(&event_id, &[case_id]).await;
     fixture.pick_model(&event_id, &cable_id, 3).await;
@@ -206,12 +207,10 @@ async fn totals_sum_weight_power_and_cases(pool: PgPool) {
 async fn pick_list_shows_the_difference_after_the_quote_changes(pool: PgPool) {
     let fixture = Fixture::start(pool).await;
     fixture.admin.create_assets("SPOT", 6).await;
-    let draft = fixture.create_quote("SPOT", 2).await;
-    let event_id = fixture.approve_quote(&draft).await;
-    let path = format!("/quotes/{}", get_id(&draft));
-    let mut quote = fixture.admin.get(&path).await.expect_ok();
-    quote["lines"] = json!([{ "model": "SPOT", "qty": 5, "days": 1, "sub_hired_qty": 1 }]);
-    fixture.admin.put(&path, &quote, quote.clone()).await.expect_ok();
+    let quote = fixture.admin.create_quote(json!({ "lines": [build_line("SPOT", 2)] })).await;
+    let event_id = get_id(&fixture.admin.approve_quote(&quote).await);
+    let line = json!({ "model": "SPOT", "qty": 5, "days": 1, "sub_hired_qty": 1 });
+    fixture.admin.edit_quote(&quote, json!({ "lines": [line] })).await.expect_ok();
 
     let model = &fixture.get_pick_list(&event_id).await["models"][0];
 

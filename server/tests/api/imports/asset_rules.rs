@@ -3,8 +3,8 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::{get_first_message, list_error_cells, select_fields};
-use crate::support::{ResponseExt, TestApp, TestUser, collect_field, get_id};
+use super::{get_first_message, list_error_cells};
+use crate::support::{ResponseExt, TestApp, TestUser, collect_field, get_id, select_fields};
 
 async fn start(pool: PgPool) -> (TestApp, TestUser) {
     let app = TestApp::start(pool).await;

@@ -1,8 +1,8 @@
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::{list_error_cells, select_fields};
-use crate::support::{ResponseExt, TestApp};
+use super::list_error_cells;
+use crate::support::{ResponseExt, TestApp, select_fields};
 
 const FILE: &str = "Nombre;Tipo;NIF;Correo;Ciudad\n\
                     Teatro del Puerto;Empresa;00123;Info@Example.com;Cádiz\n\

@@ -4,8 +4,8 @@ use axum::http::StatusCode;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::{get_first_message, list_error_cells, select_fields};
-use crate::support::{ResponseExt, TestApp};
+use super::{get_first_message, list_error_cells};
+use crate::support::{ResponseExt, TestApp, select_fields};
 
 async fn preview(pool: PgPool, file: &str) -> Value {
     TestApp::start(pool).await.create_company().await.preview_assets(file).await

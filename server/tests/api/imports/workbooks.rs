@@ -2,8 +2,8 @@ use rust_xlsxwriter::{ExcelDateTime, Format, Workbook, Worksheet, XlsxError};
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::{list_error_cells, select_fields};
-use crate::support::{ResponseExt, TestApp};
+use super::list_error_cells;
+use crate::support::{ResponseExt, TestApp, select_fields};
 
 /// Previews a sheet with a title, the header in row 3 and "Truss" in row 4.
 async fn preview_sheet(

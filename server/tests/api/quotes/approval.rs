@@ -2,8 +2,8 @@ use axum::http::StatusCode;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::{build_line, merge_fields};
-use crate::support::{ResponseExt, TestApp, TestUser, get_id};
+use crate::support::quotes::build_line;
+use crate::support::{ResponseExt, TestApp, TestUser, get_id, merge_fields};
 
 async fn reload_event(user: &TestUser, event: &Value) -> Value {
     user.get(&format!("/events/{}", get_id(event))).await.expect_ok()

@@ -2,7 +2,7 @@ use axum::http::StatusCode;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::{build_example_fields, build_line};
+use crate::support::quotes::{build_example_fields, build_line};
 use crate::support::{ResponseExt, TestApp, TestUser, collect_field, get_id};
 
 async fn set_day_rates(app: &TestApp, day_rate: &str) {

@@ -2,23 +2,12 @@
 
 use axum_test::TestResponse;
 use serde_json::{Value, json};
-use sqlx::AssertSqlSafe;
 
 use super::{ResponseExt, TestApp, TestUser};
 
 impl TestApp {
     pub async fn sign_in(&self, email: &str, password: &str) -> TestResponse {
         self.server.post("/auth/login").json(&json!({ "email": email, "password": password })).await
-    }
-
-    /// Runs `sql` as the database's owner, for example to move an expiry time into the past.
-    pub async fn execute_sql(&self, sql: &str) {
-        sqlx::raw_sql(AssertSqlSafe(sql)).execute(&self.owner_pool).await.unwrap();
-    }
-
-    pub async fn count_rows(&self, table: &str) -> i64 {
-        let sql = format!("SELECT count(*) FROM {table}");
-        sqlx::query_scalar(AssertSqlSafe(sql)).fetch_one(&self.owner_pool).await.unwrap()
     }
 }
 

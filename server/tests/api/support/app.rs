@@ -5,7 +5,7 @@ use gearcall_server::config::Config;
 use gearcall_server::http::build_router;
 use gearcall_server::state::AppState;
 use serde_json::{Value, json};
-use sqlx::PgPool;
+use sqlx::{AssertSqlSafe, PgPool};
 use uuid::Uuid;
 
 use super::{ResponseExt, TestUser, get_id};
@@ -73,6 +73,16 @@ impl TestApp {
             .await
             .unwrap();
         member
+    }
+
+    /// Runs `sql` as the database's owner, for example to move an expiry time into the past.
+    pub async fn execute_sql(&self, sql: &str) {
+        sqlx::raw_sql(AssertSqlSafe(sql)).execute(&self.owner_pool).await.unwrap();
+    }
+
+    pub async fn count_rows(&self, table: &str) -> i64 {
+        let sql = format!("SELECT count(*) FROM {table}");
+        sqlx::query_scalar(AssertSqlSafe(sql)).fetch_one(&self.owner_pool).await.unwrap()
     }
 
     async fn create_user(&self, company_id: Uuid) -> TestUser {

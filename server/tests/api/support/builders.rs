@@ -2,7 +2,7 @@
 
 use serde_json::{Value, json};
 
-use super::{ResponseExt, TestUser, collect_field, get_id};
+use super::{ResponseExt, TestUser, collect_field, get_id, merge_fields};
 
 impl TestUser {
     pub async fn create_client(&self, name: &str) -> Value {
@@ -17,6 +17,11 @@ impl TestUser {
                 .await
                 .expect_ok(),
         )
+    }
+
+    /// The model is "Hazer" unless `fields` names one.
+    pub async fn create_asset(&self, fields: Value) -> Value {
+        self.post("/assets", merge_fields(json!({ "model": "Hazer" }), fields)).await.expect_ok()
     }
 
     /// Returns the ids of assets whose codes are `model` followed by `-0001`, `-0002` and so on.

@@ -1,19 +1,25 @@
 mod accounts;
 mod app;
 mod builders;
+mod imports;
+mod json;
 mod photos;
+pub mod quotes;
 pub mod scanning;
 mod smtp;
 mod user;
+
+use std::time::Duration;
 
 use axum::http::StatusCode;
 use axum_test::TestResponse;
 use serde_json::Value;
 
 pub use self::app::{PASSWORD, TestApp};
+pub use self::json::{collect_field, get_asset_path, get_id, merge_fields, select_fields};
 pub use self::photos::encode_png;
 pub use self::smtp::SmtpServer;
-pub use self::user::TestUser;
+pub use self::user::{TestUser, receive_close_code};
 
 pub trait ResponseExt {
     /// Asserts that the status is 200 and returns the body.
@@ -37,17 +43,12 @@ impl ResponseExt for TestResponse {
     }
 }
 
-#[track_caller]
-pub fn get_id(record: &Value) -> String {
-    record["id"].as_str().expect("the record has an id").to_owned()
-}
-
-/// Returns the string `field` of each element of `list`.
-#[track_caller]
-pub fn collect_field(list: &Value, field: &str) -> Vec<String> {
-    let elements = list.as_array().expect("the value is an array");
-    elements
-        .iter()
-        .map(|element| element[field].as_str().expect("the field is a string").to_owned())
-        .collect()
+/// Polls `condition` until it holds, and panics with `description` after 20 seconds.
+pub async fn wait_until(description: &str, condition: impl AsyncFn() -> bool) {
+    let polling = async {
+        while !condition().await {
+            tokio::time::sleep(Duration::from_millis(20)).await;
+        }
+    };
+    tokio::time::timeout(Duration::from_secs(20), polling).await.expect(description);
 }

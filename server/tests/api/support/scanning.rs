@@ -71,10 +71,10 @@ impl TestUser {
         event_id
     }
 
-    /// Returns the case's id.
+    /// Returns the id of a new case whose code and model are `code`.
     pub async fn create_packed_case(&self, code: &str, content_ids: &[String]) -> String {
-        let body = json!({ "model": "Case", "code": code, "is_case": true });
-        let case_id = get_id(&self.post("/assets", body).await.expect_ok());
+        let fields = json!({ "model": code, "code": code, "is_case": true });
+        let case_id = get_id(&self.create_asset(fields).await);
         let body = json!({ "asset_ids": content_ids });
         self.post(&format!("/assets/{case_id}/pack"), body).await.expect_ok();
         case_id
@@ -90,6 +90,12 @@ impl TestUser {
             self.send_moves(vec![build_move(asset_id, status, Utc::now())]).await,
             ["applied"]
         );
+    }
+
+    pub async fn move_asset_to_event(&self, asset_id: &str, event_id: &str) {
+        let mut operation = build_move(asset_id, "event", Utc::now());
+        operation["event_id"] = json!(event_id);
+        assert_eq!(self.send_moves(vec![operation]).await, ["applied"]);
     }
 
     pub async fn get_statuses(&self, asset_ids: &[String]) -> Vec<String> {

@@ -1,9 +1,11 @@
 use std::sync::Arc;
 
 use axum::http::Method;
-use axum_test::{TestRequest, TestServer, TestWebSocket};
+use axum_test::{TestRequest, TestServer, TestWebSocket, WsMessage};
 use serde_json::{Value, json};
 use uuid::Uuid;
+
+use super::ResponseExt;
 
 /// Sends requests as one member of one company.
 #[derive(Clone)]
@@ -25,6 +27,11 @@ impl TestUser {
 
     pub fn get(&self, path: &str) -> TestRequest {
         self.request(Method::GET, path)
+    }
+
+    /// Returns the `items` of the first page of the list at `path`.
+    pub async fn list_items(&self, path: &str) -> Value {
+        self.get(path).await.expect_ok()["items"].take()
     }
 
     pub fn post(&self, path: &str, body: Value) -> TestRequest {
@@ -55,5 +62,13 @@ impl TestUser {
         let mut socket = self.open_socket().await;
         assert_eq!(socket.receive_json::<Value>().await["type"], "heartbeat");
         socket
+    }
+}
+
+pub async fn receive_close_code(socket: &mut TestWebSocket) -> u16 {
+    loop {
+        if let WsMessage::Close(Some(frame)) = socket.receive_message().await {
+            return frame.code.into();
+        }
     }
 }
