@@ -1,7 +1,15 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import Ionicons from '@react-native-vector-icons/ionicons/static';
 import { type ReactElement, useState } from 'react';
-import { Keyboard, Modal, Platform, PlatformColor, Pressable, Text, View } from 'react-native';
+import {
+  Keyboard,
+  Modal,
+  PlatformColor,
+  type PlatformOSType,
+  Pressable,
+  Text,
+  View,
+} from 'react-native';
 
 import { PALETTES } from '@/theme/palette';
 
@@ -95,6 +103,6 @@ function IosDatePicker(props: DatePickerProps): ReactElement {
   );
 }
 
-export const nativeDatePicker: DatePickerPort = {
-  Picker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
-};
+export function createNativeDatePicker(os: PlatformOSType): DatePickerPort {
+  return { Picker: os === 'ios' ? IosDatePicker : AndroidDatePicker };
+}

@@ -15,15 +15,16 @@ import * as Nfc from 'react-native-nfc-manager';
 import { Images } from 'react-native-nitro-image';
 import Share from 'react-native-share';
 import Sound from 'react-native-sound';
+import * as VisionCamera from 'react-native-vision-camera';
+import * as BarcodeScanner from 'react-native-vision-camera-barcode-scanner';
 
 import type { Adapters } from '../ports/adapters';
-import type { BluetoothPort } from '../ports/bluetooth.port';
 import { createBluetoothPrinter } from '../printing/bluetoothPrinter';
 import { createBluetoothReader } from '../rfid/bluetoothReader';
 import { createNativeBluetooth } from './bluetooth.adapter';
-import { nativeCamera } from './camera.adapter';
+import { createNativeCamera } from './camera.adapter';
 import { createNativeConnectivity } from './connectivity.adapter';
-import { nativeDatePicker } from './datePicker.adapter';
+import { createNativeDatePicker } from './datePicker.adapter';
 import { createNativeDevice } from './device.adapter';
 import { createNativeDocuments } from './document.adapter';
 import { createNativeFeedback } from './feedback.adapter';
@@ -32,20 +33,20 @@ import { createNativeKeystore } from './keystore.adapter';
 import { createNativeNfc } from './nfc.adapter';
 import { createNativePhotos } from './photo.adapter';
 import { createNativeRasterizer } from './rasterizer.adapter';
-
-/** The transport of the reader and printer drivers. */
-const nativeBluetooth: BluetoothPort = createNativeBluetooth({
-  // The constructor returns a shared instance. Its first call raises the iOS permission prompt.
-  getManager: () => new BleManager(),
-  requestPermissions: permissions => PermissionsAndroid.requestMultiple(permissions),
-  androidApiLevel: Platform.OS === 'android' ? Platform.Version : null,
-});
+import { createNativeStorage } from './storage.adapter';
 
 /** Adapters receive their libraries as arguments, so that their logic runs without a device. */
 export function createNativeAdapters(serverUrl: string | null): Adapters {
+  const bluetooth = createNativeBluetooth({
+    // The constructor returns a shared instance. Its first call raises the iOS permission prompt.
+    getManager: () => new BleManager(),
+    requestPermissions: permissions => PermissionsAndroid.requestMultiple(permissions),
+    androidApiLevel: Platform.OS === 'android' ? Platform.Version : null,
+  });
+  const camera = createNativeCamera(VisionCamera, BarcodeScanner);
   return {
     serverUrl,
-    storage: createAsyncStorage('gearcall'),
+    storage: createNativeStorage(createAsyncStorage('gearcall')),
     keystore: createNativeKeystore(Keychain),
     connectivity: createNativeConnectivity(NetInfo),
     openSocket: url => new WebSocket(url),
@@ -55,18 +56,18 @@ export function createNativeAdapters(serverUrl: string | null): Adapters {
       keepAwake: KeepAwake,
     }),
     feedback: createNativeFeedback(Sound, HapticFeedback),
-    camera: nativeCamera,
+    camera,
     nfc: createNativeNfc(Nfc, Platform.OS),
-    reader: createBluetoothReader(nativeBluetooth),
+    reader: createBluetoothReader(bluetooth),
     keyboard: nativeKeyboard,
-    printer: createBluetoothPrinter(nativeBluetooth),
+    printer: createBluetoothPrinter(bluetooth),
     rasterizer: createNativeRasterizer(Images),
     photos: createNativePhotos({
       picker: ImagePicker,
       resizer: ImageResizer,
-      requestCameraAccess: nativeCamera.requestAccess,
+      requestCameraAccess: camera.requestAccess,
     }),
     documents: createNativeDocuments({ generatePDF, share: Share, picker: DocumentPicker }),
-    datePicker: nativeDatePicker,
+    datePicker: createNativeDatePicker(Platform.OS),
   };
 }

@@ -4,7 +4,7 @@ export interface StoragePort {
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
-  /** Writes all `entries` in one transaction. */
+  /** Up to 999 `entries` are written in one transaction. */
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
   getAllKeys(): Promise<string[]>;
