@@ -1,9 +1,10 @@
-import { createNativeNfc, TAG_REMOVAL_DELAY_MS } from './nfc.adapter';
+import { BUSY_RETRY_DELAY_MS, createNativeNfc, TAG_REMOVAL_DELAY_MS } from './nfc.adapter';
 
 const LABEL_URL = 'https://gearcall.example.com/a/1';
 
 class UserCancel extends Error {}
 class Timeout extends Error {}
+class SystemBusy extends Error {}
 
 const Ndef = {
   isType: record => record.type === 'U',
@@ -25,7 +26,7 @@ function createFixture(os) {
   };
   const waitForTag = () => new Promise((resolve, reject) => (radio.request = { resolve, reject }));
   const manager = {
-    start: async () => undefined,
+    start: jest.fn(async () => undefined),
     isSupported: jest.fn(async () => true),
     isEnabled: jest.fn(async () => true),
     setEventListener: (_name, listener) => (radio.listener = listener),
@@ -65,7 +66,7 @@ function createFixture(os) {
     {
       default: manager,
       Ndef,
-      NfcError: { UserCancel, Timeout },
+      NfcError: { UserCancel, Timeout, SystemBusy },
       NfcAdapter: {},
       NfcEvents: {},
       NfcTech: {},
@@ -112,6 +113,18 @@ describe.each(['android', 'ios'])('on %s', os => {
       { uid: '04A1', url: LABEL_URL },
       { uid: '04B2', url: null },
     ]);
+  });
+
+  test('readTags skips a tag without a UID', async () => {
+    const { nfc, presentTag } = createFixture(os);
+    const tags = [];
+    nfc.readTags('Hold a tag').subscribe(tag => tags.push(tag));
+
+    await presentTag({});
+    await jest.advanceTimersByTimeAsync(TAG_REMOVAL_DELAY_MS);
+    await presentTag({ id: '04B2' });
+
+    expect(tags).toEqual([{ uid: '04B2', url: null }]);
   });
 
   test('readTags releases the radio when unsubscribed', async () => {
@@ -182,7 +195,29 @@ test('connectTag rejects when the radio fails', async () => {
   const connection = nfc.connectTag('Hold a tag', new AbortController().signal);
   await flushPromises();
 
-  endSession(new Error('System busy'));
+  endSession(new Error('Radio disabled'));
 
-  await expect(connection).rejects.toThrow('System busy');
+  await expect(connection).rejects.toThrow('Radio disabled');
+});
+
+test('connectTag opens a new session when iOS is still busy with the previous one', async () => {
+  const { nfc, endSession, presentTag } = createFixture('ios');
+  const connection = nfc.connectTag('Hold a tag', new AbortController().signal);
+  await flushPromises();
+
+  endSession(new SystemBusy());
+  await jest.advanceTimersByTimeAsync(BUSY_RETRY_DELAY_MS);
+  await presentTag({ id: '04A1' });
+
+  expect((await connection).tag.uid).toBe('04A1');
+});
+
+test('connectTag succeeds after the manager once failed to start', async () => {
+  const { nfc, manager, connectTag } = createFixture('android');
+  manager.start.mockRejectedValueOnce(new Error('fail to get current activity'));
+  await nfc.connectTag('Hold a tag', new AbortController().signal).catch(() => undefined);
+
+  const connection = await connectTag({ id: '04A1' });
+
+  expect(connection.tag.uid).toBe('04A1');
 });

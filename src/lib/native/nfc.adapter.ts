@@ -5,10 +5,12 @@ import {
   defer,
   EMPTY,
   expand,
+  filter,
   finalize,
   firstValueFrom,
   map,
   Observable,
+  retry,
   share,
   switchMap,
   timer,
@@ -20,6 +22,9 @@ import type { NfcConnection, NfcPort, NfcTag } from '../ports/nfc.port';
 
 /** The time that a user has to take a tag away before the platform can detect it again. */
 export const TAG_REMOVAL_DELAY_MS = 1_500;
+/** iOS is busy until the sheet of the previous session has closed. */
+export const BUSY_RETRY_DELAY_MS = 500;
+const BUSY_RETRY_COUNT = 10;
 
 /** The platform allows one technology request at a time. */
 interface NfcSession {
@@ -46,13 +51,7 @@ function parseTag(ndef: typeof Nfc.Ndef, event: Nfc.TagEvent | null): NfcTag {
 
 export function createNativeNfc(library: typeof Nfc, os: PlatformOSType): NfcPort {
   const { default: manager, Ndef, NfcAdapter, NfcError, NfcEvents, NfcTech } = library;
-  let startup: Promise<void> | null = null;
   let lastSession: NfcSession | null = null;
-
-  function startManager(): Promise<void> {
-    startup ??= manager.start();
-    return startup;
-  }
 
   // Android's reader mode outlives its last subscriber. Leaving it at once would make the system
   // open the link of a tag that is still held, or hand that tag to the next write of a batch.
@@ -100,8 +99,15 @@ export function createNativeNfc(library: typeof Nfc, os: PlatformOSType): NfcPor
     throw error;
   }
 
+  function delayIfBusy(error: unknown): Observable<unknown> {
+    if (error instanceof NfcError.SystemBusy) {
+      return timer(BUSY_RETRY_DELAY_MS);
+    }
+    throw error;
+  }
+
   function requestTag(session: NfcSession, prompt: string): Observable<Nfc.TagEvent | null> {
-    return defer(() => session.ready.then(startManager)).pipe(
+    return defer(() => session.ready.then(() => manager.start())).pipe(
       switchMap(() => {
         if (os === 'android') {
           // A failed registration also fails the request below, which reports it.
@@ -109,6 +115,7 @@ export function createNativeNfc(library: typeof Nfc, os: PlatformOSType): NfcPor
         }
         return manager.requestTechnology(NfcTech.Ndef, { alertMessage: prompt });
       }),
+      retry({ count: BUSY_RETRY_COUNT, delay: delayIfBusy }),
       switchMap(() => manager.getTag())
     );
   }
@@ -173,8 +180,10 @@ export function createNativeNfc(library: typeof Nfc, os: PlatformOSType): NfcPor
           }
         : null,
     readTags: prompt =>
-      defer(startManager).pipe(
+      defer(() => manager.start()).pipe(
         switchMap(() => (os === 'android' ? androidTags$ : readIosTags(prompt))),
+        // A tag that leaves the field too early has no UID, and must not end the stream.
+        filter(event => Boolean(event?.id)),
         map(event => parseTag(Ndef, event))
       ),
     connectTag,
