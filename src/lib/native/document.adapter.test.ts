@@ -54,6 +54,20 @@ test('shareFile replaces path separators in the file name', async () => {
   expect(share.open).toHaveBeenCalledWith(expect.objectContaining({ filenames: ['..-AC-DC.csv'] }));
 });
 
+test('shareFile removes the parameters of the MIME type', async () => {
+  const { documents, share } = createFixture();
+
+  await documents.shareFile({
+    fileName: 'assets.csv',
+    mimeType: 'text/csv; charset=utf-8',
+    bytes: Uint8Array.of(1),
+  });
+
+  expect(share.open).toHaveBeenCalledWith(
+    expect.objectContaining({ urls: ['data:text/csv;base64,AQ=='], type: 'text/csv' })
+  );
+});
+
 test('pickSpreadsheet resolves to null when the user cancels', async () => {
   const { documents, picker } = createFixture();
   picker.pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });

@@ -25,6 +25,11 @@ function sanitizeFileName(fileName: string): string {
   return fileName.replace(/[\\/:*?"<>|]/g, '-');
 }
 
+/** A space is invalid in a data URL, and Android matches a type only without parameters. */
+function removeParameters(mimeType: string): string {
+  return mimeType.replace(/;.*/, '');
+}
+
 export function createNativeDocuments({
   generatePDF,
   share,
@@ -60,7 +65,7 @@ export function createNativeDocuments({
       await shareBase64(`${fileName}.pdf`, 'application/pdf', base64);
     },
     shareFile: ({ fileName, mimeType, bytes }) =>
-      shareBase64(fileName, mimeType, fromByteArray(bytes)),
+      shareBase64(fileName, removeParameters(mimeType), fromByteArray(bytes)),
     async shareText(text) {
       await share.open({ message: text, failOnCancel: false });
       return 'shared';
