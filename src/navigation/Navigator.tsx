@@ -55,7 +55,7 @@ export function Navigator({ screens, initialRouteName, hasSidebar }: NavigatorPr
       initialState={initialState}
       linking={linking}
       theme={theme}
-      documentTitle={{ formatter: options => joinDetails(options?.title, t('appName')) }}
+      documentTitle={{ formatter: options => formatDocumentTitle(options?.title, t('appName')) }}
       onReady={recordRoute}
       onStateChange={recordRoute}>
       <Stack.Navigator
@@ -79,6 +79,10 @@ export function Navigator({ screens, initialRouteName, hasSidebar }: NavigatorPr
       </Stack.Navigator>
     </NavigationContainer>
   );
+}
+
+function formatDocumentTitle(screenTitle: string | undefined, appName: string): string {
+  return joinDetails(screenTitle !== appName && screenTitle, appName);
 }
 
 function renderLayout(
