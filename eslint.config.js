@@ -63,7 +63,7 @@ module.exports = [
       ],
     },
   },
-  { files: ['src/lib/{rfid,printing}/**'], rules: { 'no-bitwise': 'off' } },
+  { files: ['src/lib/{rfid,printing}/**', 'src/lib/bytes.ts'], rules: { 'no-bitwise': 'off' } },
   restrictImports('{web/**/*.{ts,tsx},index.js}', []),
   restrictImports('src/**/*.{ts,tsx}', [NATIVE_IMPORT]),
   restrictImports('src/{components,helpers,i18n,lib,sync,theme}/**/*.{ts,tsx}', [

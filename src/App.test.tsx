@@ -42,6 +42,8 @@ injectNativeStyles();
 jest.useFakeTimers();
 axios.defaults.adapter = createRouteAdapter({});
 
+afterEach(() => jest.spyOn(console, 'error').mockRestore());
+
 function flushUpdates() {
   return act(() => jest.advanceTimersByTimeAsync(100));
 }
@@ -120,5 +122,3 @@ test('a password reset link leads a signed-in user through sign-out to the form'
 
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('admin@example.com');
 });
-
-afterEach(() => jest.spyOn(console, 'error').mockRestore());

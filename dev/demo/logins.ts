@@ -4,7 +4,7 @@ import type { Schema } from '@/lib/api/types';
 
 export const DEMO_PASSWORD = 'gearcall-demo';
 
-export const DEMO_USER_NAMES: Record<Schema<'Role'>, string> = {
+const DEMO_USER_NAMES: Record<Schema<'Role'>, string> = {
   admin: 'Company Admin',
   commercial: 'Sales Desk',
   warehouse: 'Warehouse Operator',

@@ -32,7 +32,7 @@ export const FAKE_HANDHELD: ReaderModel = {
   name: 'Simulated handheld',
   hasTrigger: true,
 };
-export const FAKE_DESK_READER: ReaderModel = {
+const FAKE_DESK_READER: ReaderModel = {
   id: 'simulated-desk-reader',
   name: 'Simulated desk reader',
   hasTrigger: false,
@@ -56,7 +56,6 @@ export interface FakeReaderControls {
   isReading(): boolean;
   /** Returns `null` while disconnected. */
   getPowerDbm(): number | null;
-  getBeepCount(): number;
   setBatteryPercent(percent: number): void;
   setTriggerPressed(isPressed: boolean): void;
   /** Replaces the tags in range. While reading, each is reported ten times a second. */
@@ -77,7 +76,6 @@ export function createFakeReader(): Fake<ReaderPort, FakeReaderControls> {
   let connection: ReaderConnection | null = null;
   let access: BluetoothAccess = 'granted';
   let isReachable = true;
-  let beepCount = 0;
   let nextWriteFailure: ReaderWriteFailure | null = null;
   let isNextTidWrong = false;
 
@@ -93,9 +91,7 @@ export function createFakeReader(): Fake<ReaderPort, FakeReaderControls> {
       startReading: async () => isReading$.next(true),
       stopReading: async () => isReading$.next(false),
       setPower: async () => undefined,
-      async playBeep() {
-        beepCount += 1;
-      },
+      playBeep: null,
       async readMemory(selector, address, wordCount) {
         if (isNextTidWrong && address.bank === 'tid') {
           isNextTidWrong = false;
@@ -160,7 +156,6 @@ export function createFakeReader(): Fake<ReaderPort, FakeReaderControls> {
       isConnected: () => connection !== null,
       isReading: () => isReading$.value,
       getPowerDbm: () => connection?.getPowerDbm() ?? null,
-      getBeepCount: () => beepCount,
       setBatteryPercent: percent => batteryPercent$.next(percent),
       setTriggerPressed: isPressed => isTriggerPressed$.next(isPressed),
       setTags: population.setTags,

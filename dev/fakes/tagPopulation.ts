@@ -1,10 +1,10 @@
+import { decodeHex, encodeHex } from '@/lib/bytes';
 import {
   type MemoryAddress,
   TagAccessError,
   type TagRead,
   type TagSelector,
 } from '@/lib/ports/reader.port';
-import { decodeHex, encodeHex } from '@/lib/rfid/bytes';
 import { computeCcittCrc } from '@/lib/rfid/crc';
 import { getReplyByteCount, HEX_DIGITS_PER_WORD, setEpcLength } from '@/lib/rfid/gen2';
 

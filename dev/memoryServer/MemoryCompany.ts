@@ -12,7 +12,7 @@ export interface MemoryCheck {
   scans: Map<string, Schema<'CheckScan'>>;
 }
 
-export const MEMORY_USER_ID = 'user-1';
+const MEMORY_USER_ID = 'user-1';
 
 /** One company's records. It has no permissions, cases, bulk stock or history. */
 export class MemoryCompany {

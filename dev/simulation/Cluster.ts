@@ -8,7 +8,7 @@ import { listenOnFreePort, TcpProxy } from './TcpProxy';
 type Profile = ServerOptions['profile'];
 
 /** One server process, and the proxy that carries its database connections. */
-export class Instance {
+class Instance {
   readonly databaseProxy: DatabaseProxy;
   port = 0;
   private proxiedDatabaseUrl = '';

@@ -1,4 +1,4 @@
-import { defer, filter, fromEvent, map, NEVER, type Observable, Subject, takeUntil } from 'rxjs';
+import { defer, filter, fromEvent, map, type Observable, Subject, takeUntil } from 'rxjs';
 
 import { createChunkWriter, MIN_CHUNK_SIZE } from '@/lib/bluetooth/createChunkWriter';
 import type {
@@ -47,10 +47,7 @@ async function openTransport(
   { writeCharacteristicUuid, notifyCharacteristicUuid }: GattProfile
 ): Promise<ByteTransport> {
   const characteristic = await service.getCharacteristic(writeCharacteristicUuid);
-  const notifications$ =
-    notifyCharacteristicUuid === null
-      ? NEVER
-      : await startNotifications(service, notifyCharacteristicUuid);
+  const notifications$ = await startNotifications(service, notifyCharacteristicUuid);
   const received$ = new Subject<Uint8Array>();
   notifications$
     .pipe(takeUntil(fromEvent(service.device, 'gattserverdisconnected')))

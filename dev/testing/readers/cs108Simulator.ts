@@ -1,18 +1,12 @@
+import { createView, decodeHex, encodeBigEndian, encodeHex, encodeLittleEndian } from '@/lib/bytes';
 import type { TagRead, TagSelector } from '@/lib/ports/reader.port';
-import {
-  createView,
-  decodeHex,
-  encodeBigEndian,
-  encodeHex,
-  encodeLittleEndian,
-} from '@/lib/rfid/bytes';
 import { computeKermitCrc } from '@/lib/rfid/crc';
 import { CSL_PROFILE } from '@/lib/rfid/drivers/profiles';
 
 import { createPcWord } from '../../fakes/tagPopulation';
 import { attemptAccess, BANKS_BY_CODE, type SimulatorFactory } from './scriptedBluetooth';
 
-const COMMAND_END = decodeHex('02 00 01 80 02 00 00 00 F5 8B 00 00 00 00 00 00');
+const COMMAND_END_HEADER = decodeHex('02 00 01 80 02 00 00 00 F5 8B 00 00');
 const ABORT_REPLY = decodeHex('40 03 BF FC BF FC BF FC');
 const MAX_DATA_SIZE = 118;
 
@@ -61,6 +55,7 @@ export const createCs108Simulator: SimulatorFactory = (population, send) => {
   const registers = new Map<number, number>();
   let sequenceNumber = 0;
   let isInventoryRunning = false;
+  let commandStatus = 0;
 
   const getRegister = (address: number) => registers.get(address) ?? 0;
 
@@ -103,7 +98,7 @@ export const createCs108Simulator: SimulatorFactory = (population, send) => {
         sendPacket(encodeAccessPacket(0x03, failure === 'locked' ? 4 : 3, ''));
       }
     }
-    sendPacket(COMMAND_END);
+    sendPacket([...COMMAND_END_HEADER, ...encodeLittleEndian(commandStatus, 4)]);
   }
 
   function handleRfidCommand(view: DataView) {
@@ -136,6 +131,7 @@ export const createCs108Simulator: SimulatorFactory = (population, send) => {
         });
       }
     },
+    setCommandStatus: status => (commandStatus = status),
     getPowerDbm: () => getRegister(0x706) / 10,
     setTriggerPressed: isPressed => send(encodeFrame(isPressed ? 0xa102 : 0xa103, [])),
   };

@@ -1,5 +1,5 @@
+import { createView, decodeHex, encodeBigEndian, encodeHex } from '@/lib/bytes';
 import type { TagRead, TagSelector } from '@/lib/ports/reader.port';
-import { createView, decodeHex, encodeBigEndian, encodeHex } from '@/lib/rfid/bytes';
 import { computeChecksum, type Delimiters } from '@/lib/rfid/drivers/m100.codec';
 import { NORDIC_UART_PROFILE } from '@/lib/rfid/drivers/profiles';
 import { computeTagCrc } from '@/lib/rfid/gen2';

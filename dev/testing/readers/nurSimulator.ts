@@ -1,5 +1,5 @@
+import { createView, decodeHex, encodeHex, encodeLittleEndian } from '@/lib/bytes';
 import type { TagRead } from '@/lib/ports/reader.port';
-import { createView, decodeHex, encodeHex, encodeLittleEndian } from '@/lib/rfid/bytes';
 import { computeCcittCrc } from '@/lib/rfid/crc';
 import { computeHeaderChecksum } from '@/lib/rfid/drivers/nur.codec';
 import { NORDIC_UART_PROFILE } from '@/lib/rfid/drivers/profiles';

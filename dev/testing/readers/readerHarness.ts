@@ -1,4 +1,3 @@
-import { jest } from '@jest/globals';
 import type { Observable } from 'rxjs';
 
 import { createBluetoothReader } from '@/lib/rfid/bluetoothReader';

@@ -1,8 +1,8 @@
 import { from, Subject } from 'rxjs';
 
+import { encodeHex } from '@/lib/bytes';
 import type { BluetoothDevice, BluetoothPort, GattProfile } from '@/lib/ports/bluetooth.port';
 import { type MemoryBank, TagAccessError, type TagAccessFailure } from '@/lib/ports/reader.port';
-import { encodeHex } from '@/lib/rfid/bytes';
 
 import { createTagPopulation, type TagPopulation } from '../../fakes/tagPopulation';
 
@@ -18,6 +18,8 @@ export interface ReaderSimulator {
   runRound(): void;
   getPowerDbm(): number;
   setTriggerPressed?(isPressed: boolean): void;
+  /** Sets the status with which each later command ends. */
+  setCommandStatus?(status: number): void;
 }
 
 export type SimulatorFactory = (

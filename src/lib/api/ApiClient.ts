@@ -54,7 +54,6 @@ export class ApiClient {
   readonly get = this.defineCall('get');
   readonly post = this.defineCall('post');
   readonly put = this.defineCall('put');
-  readonly patch = this.defineCall('patch');
   readonly delete = this.defineCall('delete');
 
   /** A `POST` that acts once when the user repeats it after a lost response. */

@@ -1,4 +1,5 @@
 import type { ByteTransport } from '@/lib/ports/bluetooth.port';
+import { createTaskQueue } from '@/lib/taskQueue';
 
 /** The payload of the default 23-byte MTU, which every device accepts. */
 export const MIN_CHUNK_SIZE = 20;
@@ -8,16 +9,11 @@ export function createChunkWriter(
   chunkSize: number,
   writeChunk: (chunk: Uint8Array<ArrayBuffer>) => Promise<unknown>
 ): ByteTransport['write'] {
-  let previousWrite: Promise<unknown> = Promise.resolve();
-
-  return bytes => {
-    const write = previousWrite.then(async () => {
+  const enqueue = createTaskQueue();
+  return bytes =>
+    enqueue(async () => {
       for (let offset = 0; offset < bytes.length; offset += chunkSize) {
         await writeChunk(bytes.slice(offset, offset + chunkSize));
       }
     });
-    // Only the caller of a failed write receives its error.
-    previousWrite = write.catch(() => undefined);
-    return write;
-  };
 }

@@ -6,9 +6,8 @@ import type { HtmlDocument } from '@/lib/ports/document.port';
 
 import type { LabeledValue } from './documentBlocks';
 import { renderDocumentStyles } from './documentStyles';
+import { PAPER_SIZES } from './paperSizes';
 
-const A4 = { widthMm: 210, heightMm: 297 };
-const LETTER = { widthMm: 215.9, heightMm: 279.4 };
 /** The currencies of the countries that use Letter paper. */
 const LETTER_CURRENCIES = ['USD', 'CAD', 'MXN', 'CLP', 'COP', 'CRC', 'DOP', 'GTQ', 'PHP'];
 
@@ -37,7 +36,9 @@ export function buildBusinessDocument(
   settings: Schema<'CompanySettings'>,
   content: DocumentContent
 ): HtmlDocument {
-  const pageSize = LETTER_CURRENCIES.includes(settings.currency) ? LETTER : A4;
+  const pageSize = LETTER_CURRENCIES.includes(settings.currency)
+    ? PAPER_SIZES.letter
+    : PAPER_SIZES.a4;
   const issuerName = settings.legal_name || settings.name;
   const page = html`<!doctype html>
     <html lang="${i18n.language}">

@@ -68,32 +68,31 @@ async function openTransport(device: Device, profile: GattProfile): Promise<Byte
   }
 
   const received$ = new Subject<Uint8Array>();
-  const listeners = [device.onDisconnected(endStream)];
+  const listeners = [
+    device.onDisconnected(endStream),
+    device.monitorCharacteristicForService(
+      serviceUuid,
+      notifyCharacteristicUuid,
+      (error, update) => {
+        if (error !== null) {
+          void close();
+        } else if (update?.value) {
+          received$.next(toByteArray(update.value));
+        }
+      }
+    ),
+  ];
+
   function endStream(): void {
     listeners.splice(0).forEach(listener => listener.remove());
     received$.complete();
   }
+
   async function close(): Promise<void> {
     if (listeners.length > 0) {
       endStream();
       await disconnectDevice(device);
     }
-  }
-
-  if (notifyCharacteristicUuid !== null) {
-    listeners.push(
-      device.monitorCharacteristicForService(
-        serviceUuid,
-        notifyCharacteristicUuid,
-        (error, update) => {
-          if (error !== null) {
-            void close();
-          } else if (update?.value) {
-            received$.next(toByteArray(update.value));
-          }
-        }
-      )
-    );
   }
 
   const chunkSize = Math.max(MIN_CHUNK_SIZE, Math.min(device.mtu, MAX_MTU) - ATT_HEADER_SIZE);

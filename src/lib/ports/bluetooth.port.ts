@@ -13,8 +13,7 @@ export interface BluetoothDevice {
 export interface GattProfile {
   serviceUuid: string;
   writeCharacteristicUuid: string;
-  /** `null` for a device that only receives. */
-  notifyCharacteristicUuid: string | null;
+  notifyCharacteristicUuid: string;
 }
 
 /** An ordered byte stream to one device. Chunk boundaries carry no meaning. */

@@ -1,5 +1,5 @@
+import { createView } from '@/lib/bytes';
 import type { Bitmap } from '@/lib/ports/rasterizer.port';
-import { createView } from '@/lib/rfid/bytes';
 
 const BLACK_THRESHOLD = 128;
 

@@ -11,6 +11,7 @@ import {
   timeout,
 } from 'rxjs';
 
+import { concatBytes } from '@/lib/bytes';
 import type { BluetoothPort, ByteTransport } from '@/lib/ports/bluetooth.port';
 import {
   type LabelPrinterPort,
@@ -18,7 +19,6 @@ import {
   PrinterError,
   type PrinterLanguage,
 } from '@/lib/ports/labelPrinter.port';
-import { concatBytes } from '@/lib/rfid/bytes';
 
 import { tsplDriver } from './drivers/tspl.driver';
 import { zplDriver } from './drivers/zpl.driver';

@@ -1,4 +1,5 @@
 import { Html, html } from '@/helpers/html';
+import { PAPER_SIZES } from '@/lib/documents/paperSizes';
 import type { HtmlDocument } from '@/lib/ports/document.port';
 
 import type { Size } from './layouts/labelCanvas';
@@ -7,10 +8,6 @@ import { drawLabel, type LabelContent, LAYOUT_SIZES, type LayoutName } from './l
 export const PAPERS = ['roll', 'a4', 'letter'] as const;
 export type Paper = (typeof PAPERS)[number];
 
-const SHEET_SIZES = {
-  a4: { widthMm: 210, heightMm: 297 },
-  letter: { widthMm: 215.9, heightMm: 279.4 },
-};
 /** Office printers cannot print nearer to the edge. */
 const MIN_SHEET_MARGIN_MM = 5;
 /** A block as high as the page can spill onto a blank page after rounding. */
@@ -26,7 +23,7 @@ export interface PageGrid {
 
 export function getPageGrid(layout: LayoutName, paper: Paper): PageGrid {
   const label = LAYOUT_SIZES[layout];
-  const pageSize = paper === 'roll' ? label : SHEET_SIZES[paper];
+  const pageSize = paper === 'roll' ? label : PAPER_SIZES[paper];
   const marginsMm = paper === 'roll' ? 0 : 2 * MIN_SHEET_MARGIN_MM;
   const columnCount = Math.floor((pageSize.widthMm - marginsMm) / label.widthMm);
   const rowCount = Math.floor((pageSize.heightMm - marginsMm) / label.heightMm);

@@ -11,11 +11,11 @@ import {
 } from 'rxjs';
 
 import type { ByteTransport } from '@/lib/ports/bluetooth.port';
+import { createTaskQueue } from '@/lib/taskQueue';
 
 import { decodeFrames, type FrameParser } from './frameDecoder';
-import { createTaskQueue } from './taskQueue';
 
-export const COMMAND_TIMEOUT_MS = 2000;
+const COMMAND_TIMEOUT_MS = 2000;
 const PROBE_TIMEOUT_MS = 750;
 
 export interface CommandChannel<Frame> {

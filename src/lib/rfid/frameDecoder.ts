@@ -1,6 +1,6 @@
 import { defer, mergeMap, type OperatorFunction } from 'rxjs';
 
-import { concatBytes } from './bytes';
+import { concatBytes } from '@/lib/bytes';
 
 export type ParseResult<Frame> = { frame: Frame; byteCount: number } | 'incomplete' | 'invalid';
 

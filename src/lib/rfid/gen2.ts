@@ -1,6 +1,6 @@
+import { createView, decodeHex, encodeHex } from '@/lib/bytes';
 import type { MemoryBank, TagAccessFailure, TagSelector } from '@/lib/ports/reader.port';
 
-import { createView, decodeHex, encodeHex } from './bytes';
 import { computeCcittCrc } from './crc';
 
 export const BANK_CODES: Record<MemoryBank, number> = { epc: 1, tid: 2 };

@@ -1,10 +1,10 @@
 import { filter, type Observable, ReplaySubject, Subject, takeUntil, TimeoutError } from 'rxjs';
 
 import type { ReaderConnection, ReaderModel, TagRead } from '@/lib/ports/reader.port';
+import { createTaskQueue } from '@/lib/taskQueue';
 
 import { clampPower } from './power';
 import type { DriverSession } from './readerDriver';
-import { createTaskQueue } from './taskQueue';
 
 export interface ReaderLink {
   /** Emits once, also to a late subscriber. */

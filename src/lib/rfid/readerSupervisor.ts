@@ -6,6 +6,8 @@ import {
   type TagRead,
   UnsupportedReaderError,
 } from '@/lib/ports/reader.port';
+import { sleep } from '@/lib/sleep';
+import { createTaskQueue } from '@/lib/taskQueue';
 
 import type { ConnectedReaderState, ConnectionFailure, ReaderState } from './readerState';
 import {
@@ -15,7 +17,6 @@ import {
   type WriteRequest,
   writeTag,
 } from './tagWriter';
-import { createTaskQueue, sleep } from './taskQueue';
 
 const RECONNECT_DELAYS_MS = [500, 1500, 3000];
 export const RECONNECT_ATTEMPT_COUNT = RECONNECT_DELAYS_MS.length;
@@ -48,7 +49,7 @@ export class ReaderSupervisor {
   readonly state$ = this.stateSubject.asObservable();
   /** Continues across reconnections. */
   readonly isTriggerPressed$ = this.triggerSubject.asObservable();
-  /** Failures of starting, stopping, setting the power and beeping, none of which rejects. */
+  /** Failures of starting, stopping and setting the power, none of which rejects. */
   readonly errors$ = this.errorSubject.asObservable();
 
   constructor(private readonly port: ReaderPort) {}
@@ -115,11 +116,6 @@ export class ReaderSupervisor {
   setReadingRequested(isRequested: boolean): void {
     this.isReadingRequested = isRequested;
     this.synchronizeReading();
-  }
-
-  /** Does nothing for a model without a beeper. */
-  playBeep(): Promise<void> {
-    return this.runCommand(async connection => connection.playBeep?.());
   }
 
   identifyTag(): Promise<IdentifyOutcome> {

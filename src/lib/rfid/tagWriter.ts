@@ -1,4 +1,5 @@
 import { type ReaderConnection, TagAccessError, type TagSelector } from '@/lib/ports/reader.port';
+import { sleep } from '@/lib/sleep';
 
 import {
   EPC_WORD_OFFSET,
@@ -8,7 +9,6 @@ import {
   setEpcLength,
 } from './gen2';
 import { getPresetPower } from './power';
-import { sleep } from './taskQueue';
 
 const INVENTORY_DURATION_MS = 600;
 const USUAL_TID_WORD_COUNT = 6;

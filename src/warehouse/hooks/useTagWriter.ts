@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/lib/ports/adapters';
-import { sleep } from '@/lib/rfid/taskQueue';
+import { sleep } from '@/lib/sleep';
 import { useWorkspace } from '@/lib/workspace';
 import { useReaderSupervisor } from '@/scanning/hooks/useReader';
 import type { IndexedAsset } from '@/sync/engine/model';

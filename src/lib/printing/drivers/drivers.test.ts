@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { decodeHex, encodeHex } from '@/lib/rfid/bytes';
+import { decodeHex, encodeHex } from '@/lib/bytes';
 
 import { encodeAscii } from '../printerDriver';
 import { tsplDriver } from './tspl.driver';

@@ -1,6 +1,6 @@
+import { concatBytes } from '@/lib/bytes';
 import type { GattProfile } from '@/lib/ports/bluetooth.port';
 import type { RasterLabel } from '@/lib/ports/labelPrinter.port';
-import { concatBytes } from '@/lib/rfid/bytes';
 
 import { type Band, splitIntoBands } from '../bitmap';
 import { encodeAscii, type PrinterDriver, type PrinterStatus } from '../printerDriver';

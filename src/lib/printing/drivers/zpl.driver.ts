@@ -1,5 +1,5 @@
+import { encodeHex } from '@/lib/bytes';
 import type { RasterLabel } from '@/lib/ports/labelPrinter.port';
-import { encodeHex } from '@/lib/rfid/bytes';
 
 import { type Band, splitIntoBands } from '../bitmap';
 import { encodeAscii, type PrinterDriver, type PrinterStatus } from '../printerDriver';

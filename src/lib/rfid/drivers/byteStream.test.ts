@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { filter, from, map, mergeMap } from 'rxjs';
 
+import { encodeHex } from '@/lib/bytes';
+
 import { encodeCs108Reads } from '../../../../dev/testing/readers/cs108Simulator';
 import { encodeM100Reads } from '../../../../dev/testing/readers/m100Simulator';
 import { encodeNurReads } from '../../../../dev/testing/readers/nurSimulator';
-import { encodeHex } from '../bytes';
 import { decodeFrames } from '../frameDecoder';
 import * as cs108 from './cs108.codec';
 import { decodePackets } from './cs108.packets';

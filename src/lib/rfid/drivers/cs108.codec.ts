@@ -1,5 +1,6 @@
 /** The outer frames of the CSL CS108. RFID data inside them is decoded in `cs108.packets.ts`. */
-import { createView, encodeBigEndian } from '../bytes';
+import { createView, encodeBigEndian } from '@/lib/bytes';
+
 import { computeKermitCrc } from '../crc';
 import type { ParseResult } from '../frameDecoder';
 

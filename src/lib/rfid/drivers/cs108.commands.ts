@@ -1,7 +1,7 @@
 /** The CS108's RFID module is controlled by 8-byte commands, most of which write a register. */
+import { createView, decodeHex, encodeLittleEndian } from '@/lib/bytes';
 import type { MemoryAddress, TagSelector } from '@/lib/ports/reader.port';
 
-import { createView, decodeHex, encodeLittleEndian } from '../bytes';
 import { BANK_CODES, createSelectMask } from '../gen2';
 
 export type RfidCommand = number[];

@@ -2,10 +2,10 @@ import { buffer, filter, map, mergeMap, type Observable, Subject, zip } from 'rx
 
 import type { ByteTransport } from '@/lib/ports/bluetooth.port';
 import { type PowerRange, TagAccessError } from '@/lib/ports/reader.port';
+import { sleep } from '@/lib/sleep';
 
 import { createCommandChannel } from '../commandChannel';
 import type { DriverSession, ReaderDriver } from '../readerDriver';
-import { sleep } from '../taskQueue';
 import {
   type Cs108Frame,
   decodeBatteryPercent,
@@ -37,6 +37,14 @@ const ABORT_DELAY_MS = 2000;
 function assertAccepted({ event, data }: Cs108Frame): void {
   if (data[0] !== 0) {
     throw new Error(`The CS108 rejected event 0x${event.toString(16)} with status ${data[0]}`);
+  }
+}
+
+/** A command ends with a status other than 0 when, for example, the reader is too hot. */
+function assertNoHardwareFault(packets: Cs108Packet[]): void {
+  const status = packets.find(packet => packet.kind === 'command_end')?.status;
+  if (status) {
+    throw new Error(`The CS108 ended a command with status 0x${status.toString(16)}`);
   }
 }
 
@@ -87,6 +95,7 @@ async function openSession(transport: ByteTransport): Promise<DriverSession | nu
     const packets = await runHostCommand(setup, hostCommand);
     const access = packets.find(packet => packet.kind === 'access');
     if (access === undefined) {
+      assertNoHardwareFault(packets);
       throw new TagAccessError('no_tag');
     }
     if (access.failure !== null) {

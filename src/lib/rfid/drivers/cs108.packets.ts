@@ -1,9 +1,9 @@
 /** The packets of the CS108's RFID module, which form a second byte stream inside its frames. */
 import { defer, filter, mergeMap, type Observable } from 'rxjs';
 
+import { concatBytes, createView, encodeHex } from '@/lib/bytes';
 import type { TagAccessFailure, TagRead } from '@/lib/ports/reader.port';
 
-import { concatBytes, createView, encodeHex } from '../bytes';
 import { extractFrames, type ParseResult } from '../frameDecoder';
 import { decodeCheckedEpc, decodeEpc, decodeTagError, getReplyByteCount } from '../gen2';
 import { type Cs108Frame, EVENT } from './cs108.codec';

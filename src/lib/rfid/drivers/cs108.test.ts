@@ -1,5 +1,7 @@
 import { from } from 'rxjs';
 
+import { decodeHex, encodeHex } from '@/lib/bytes';
+
 import {
   createCs108Simulator,
   encodeCs108Data,
@@ -9,7 +11,6 @@ import {
   connectSimulatedReader,
   settle,
 } from '../../../../dev/testing/readers/readerHarness';
-import { decodeHex, encodeHex } from '../bytes';
 import { decodeFrames } from '../frameDecoder';
 import { decodeBatteryPercent, encodeFrame, EVENT, parseFrame } from './cs108.codec';
 import { encodePower, encodeRegisterWrite, encodeWriteSetup, REGISTER } from './cs108.commands';
@@ -130,4 +131,18 @@ test('startReading waits 2 s after an abort', async () => {
   expect(writtenFrames).toEqual([]);
   await jest.advanceTimersByTimeAsync(200);
   expect(writtenFrames).toEqual([START_INVENTORY]);
+});
+
+test('readMemory on an overheated reader rejects with the status, not as a missing tag', async () => {
+  jest.useFakeTimers();
+  const { connection, simulator } = await connectSimulatedReader(createCs108Simulator);
+  simulator.setCommandStatus(0x0305);
+
+  const result = connection.readMemory(
+    { bank: 'tid', value: 'E280' },
+    { bank: 'tid', wordOffset: 0 },
+    6
+  );
+
+  await expect(settle(result)).rejects.toThrow('status 0x305');
 });

@@ -1,4 +1,5 @@
 /** The protocol of the MagicRF M100 family of reader modules. Integers are big-endian. */
+import { createView, decodeHex, encodeBigEndian, encodeHex } from '@/lib/bytes';
 import type {
   MemoryAddress,
   TagAccessFailure,
@@ -6,7 +7,6 @@ import type {
   TagSelector,
 } from '@/lib/ports/reader.port';
 
-import { createView, decodeHex, encodeBigEndian, encodeHex } from '../bytes';
 import type { ParseResult } from '../frameDecoder';
 import { BANK_CODES, createSelectMask, decodeCheckedEpc, decodeTagError } from '../gen2';
 

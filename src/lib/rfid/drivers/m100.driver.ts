@@ -1,9 +1,9 @@
 import { EMPTY, filter, interval, map, type Observable, Subscription } from 'rxjs';
 
+import { createView } from '@/lib/bytes';
 import type { ByteTransport } from '@/lib/ports/bluetooth.port';
 import { TagAccessError } from '@/lib/ports/reader.port';
 
-import { createView } from '../bytes';
 import { createCommandChannel } from '../commandChannel';
 import type { DriverSession, ReaderDriver } from '../readerDriver';
 import {

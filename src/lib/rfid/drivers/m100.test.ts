@@ -1,4 +1,5 @@
-import { decodeHex } from '../bytes';
+import { decodeHex } from '@/lib/bytes';
+
 import {
   COMMAND,
   decodeAccessFailure,

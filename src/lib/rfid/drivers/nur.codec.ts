@@ -1,4 +1,5 @@
 /** The NUR protocol of the Nordic ID EXA handhelds. Integers are little-endian. */
+import { createView, decodeHex, encodeHex, encodeLittleEndian } from '@/lib/bytes';
 import type {
   MemoryAddress,
   TagAccessFailure,
@@ -6,7 +7,6 @@ import type {
   TagSelector,
 } from '@/lib/ports/reader.port';
 
-import { createView, decodeHex, encodeHex, encodeLittleEndian } from '../bytes';
 import { computeCcittCrc } from '../crc';
 import type { ParseResult } from '../frameDecoder';
 import { BANK_CODES, createSelectMask, decodeTagError } from '../gen2';

@@ -13,10 +13,10 @@ import {
   timer,
 } from 'rxjs';
 
+import { encodeHex, encodeLittleEndian } from '@/lib/bytes';
 import type { ByteTransport } from '@/lib/ports/bluetooth.port';
 import { TagAccessError, type TagRead } from '@/lib/ports/reader.port';
 
-import { encodeHex, encodeLittleEndian } from '../bytes';
 import { createCommandChannel } from '../commandChannel';
 import type { DriverSession, ReaderDriver } from '../readerDriver';
 import {

@@ -1,9 +1,10 @@
+import { decodeHex, encodeHex } from '@/lib/bytes';
+
 import {
   createNurSimulator,
   encodeNurNotification,
 } from '../../../../dev/testing/readers/nurSimulator';
 import { connectSimulatedReader, settle } from '../../../../dev/testing/readers/readerHarness';
-import { decodeHex, encodeHex } from '../bytes';
 import {
   COMMAND,
   decodeAccessFailure,

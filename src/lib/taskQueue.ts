@@ -9,7 +9,3 @@ export function createTaskQueue(): TaskQueue {
     return result;
   };
 }
-
-export function sleep(durationMs: number): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, durationMs));
-}
