@@ -13,24 +13,20 @@ import { renderOnPhone } from './renderOnPhone';
 
 /**
  * Renders `screens` in a workspace with fake adapters, starting at the first. Requests go to
- * `routes`, as `createRouteAdapter` describes, or to an in-memory `server`.
+ * `routes`, as `createRouteAdapter` describes, or to an in-memory `server`. Timers are fake.
  */
 export async function renderScreen(
   screens,
   { routes = {}, company = {}, server = undefined } = {}
 ) {
+  // A real timer, such as the sync banner's throttle, could fire between two `act` scopes.
+  jest.useFakeTimers();
   const { adapters, controls } = createFakeAdapters();
   adapters.openSocket = server?.openSocket ?? adapters.openSocket;
   const api =
     server?.api ??
     new ApiClient({ serverUrl: adapters.serverUrl, adapter: createRouteAdapter(routes) });
-  // A finite `gcTime` leaves a timer that keeps Jest from exiting.
-  const queryClient = new QueryClient({
-    defaultOptions: {
-      queries: { retry: false, gcTime: Infinity },
-      mutations: { gcTime: Infinity },
-    },
-  });
+  const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false } } });
   const workspace = { user: USER, company: { ...COMPANY, ...company }, api };
   renderOnPhone(
     <AppProviders adapters={adapters}>
@@ -39,6 +35,6 @@ export async function renderScreen(
       </WorkspaceProviders>
     </AppProviders>
   );
-  await screen.findAllByRole('heading', {}, { timeout: 10_000 });
+  await screen.findAllByRole('heading');
   return { controls };
 }

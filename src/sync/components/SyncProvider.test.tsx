@@ -7,8 +7,6 @@ import { createMemoryServer } from '../../../dev/memoryServer/createMemoryServer
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { setAppState } from '../../../dev/testing/setAppState';
 
-jest.useFakeTimers();
-
 function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
