@@ -17,6 +17,9 @@ const SESSION_SETUP: &str = "
     SET max_parallel_workers_per_gather = 0;
 ";
 
+/// The pool pings a connection when it is released, so one that was just used needs no second ping.
+const MAX_IDLE_WITHOUT_PING: Duration = Duration::from_millis(100);
+
 pub async fn run_migrations(options: &PgConnectOptions) -> anyhow::Result<()> {
     let mut connection = options.connect().await.context("cannot connect to DATABASE_URL")?;
     sqlx::migrate!().run(&mut connection).await?;
@@ -27,6 +30,15 @@ pub fn create_pool(options: PgConnectOptions, max_connections: u32) -> PgPool {
     PgPoolOptions::new()
         .max_connections(max_connections)
         .acquire_timeout(Duration::from_secs(5))
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > MAX_IDLE_WITHOUT_PING {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
         .after_connect(|connection, _| {
             Box::pin(
                 async move { sqlx::raw_sql(SESSION_SETUP).execute(connection).await.map(drop) },

@@ -46,14 +46,13 @@ async fn list_folders(member: Member<can::Read>) -> ApiResult<Json<Page<Folder>>
     let folders = sqlx::query_as!(
         Folder,
         r#"WITH RECURSIVE contributions AS (
-             SELECT folder_id, count(*) AS asset_count FROM assets
-             WHERE deleted_at IS NULL AND folder_id IS NOT NULL GROUP BY folder_id
+             SELECT folder_id, asset_count FROM folder_asset_counts
              UNION ALL
              SELECT folders.parent_id, asset_count FROM contributions
              JOIN folders ON folders.id = folder_id WHERE folders.parent_id IS NOT NULL),
            totals AS (SELECT folder_id, sum(asset_count) AS asset_count FROM contributions GROUP BY folder_id)
            SELECT id AS "id!", name AS "name!", parent_id, revision AS "revision!",
-                  coalesce(asset_count, 0)::bigint AS "asset_count!"
+                  coalesce(asset_count, 0) AS "asset_count!"
            FROM folders LEFT JOIN totals ON folder_id = id
            ORDER BY normalize_text(name), id"#,
     )
@@ -108,9 +107,8 @@ async fn fetch_folder(connection: &mut PgConnection, id: Uuid) -> ApiResult<Fold
     let folder = sqlx::query_as!(
         Folder,
         r#"SELECT id, name, parent_id, revision,
-                  (SELECT count(*) FROM assets
-                   WHERE folder_id = ANY ((SELECT list_folder_subtree($1))::uuid[]) AND deleted_at IS NULL
-                  ) AS "asset_count!"
+                  (SELECT coalesce(sum(asset_count), 0) FROM folder_asset_counts
+                   WHERE folder_id = ANY ((SELECT list_folder_subtree($1))::uuid[])) AS "asset_count!"
            FROM folders WHERE id = $1"#,
         id,
     )

@@ -116,7 +116,8 @@ impl Batch {
         let requested_ids: Vec<_> = entries.iter().map(Entry::id).collect();
         let stored_results = sqlx::query_as!(
             OperationResult,
-            r#"SELECT id, outcome AS "outcome: _", duplicate FROM operation_results WHERE id = ANY ($1)"#,
+            r#"SELECT id, outcome AS "outcome: _", duplicate FROM operation_results
+               WHERE id = ANY ((SELECT $1::uuid[])::uuid[])"#,
             &requested_ids,
         )
         .fetch_all(&mut **transaction)

@@ -16,6 +16,8 @@ use crate::values::{Name, ShortText};
 use crate::{define_integer, define_text, problem};
 
 const MAX_CODES_IN_MESSAGE: usize = 10;
+/// A longer run of digits is not continued.
+const MAX_CODE_NUMBER_DIGITS: i32 = 15;
 
 define_integer!(BatchQuantity, 1..=500);
 define_integer!(CodeNumber, 0..=999_999_999);
@@ -171,13 +173,15 @@ async fn build_preview(
 
 async fn fetch_next_code_number(connection: &mut PgConnection, prefix: &str) -> ApiResult<i64> {
     // ':' follows '9', so the range holds the codes that continue with a digit.
-    // A regular expression in place of ltrim takes several times as long.
     let number = sqlx::query_scalar!(
         r#"SELECT coalesce(max(suffix::bigint), 0) + 1 AS "number!"
-           FROM (SELECT substr(code_key, length($1) + 1) AS suffix FROM assets
-                 WHERE code_key >= $1 || '0' AND code_key < $1 || ':' AND deleted_at IS NULL) codes
-           WHERE ltrim(suffix, '0123456789') = '' AND octet_length(suffix) <= 15"#,
+           FROM generate_series(length($1) + 1, length($1) + $2) AS total_length, LATERAL (
+             SELECT substr(code_key, length($1) + 1) AS suffix FROM asset_codes
+             WHERE code_length = total_length AND code_key >= $1 || '0' AND code_key < $1 || ':'
+               AND substr(code_key, length($1) + 1) ~ '^[0-9]+$'
+             ORDER BY code_key DESC LIMIT 1) AS highest"#,
         build_code_key(prefix),
+        MAX_CODE_NUMBER_DIGITS,
     )
     .fetch_one(connection)
     .await?;

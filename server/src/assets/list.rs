@@ -78,7 +78,7 @@ pub async fn list_assets(
 }
 
 /// The number of assets in each status.
-#[derive(Default, Serialize, ToSchema)]
+#[derive(Serialize, ToSchema)]
 pub struct AssetCounts {
     total: i64,
     warehouse: i64,
@@ -90,22 +90,17 @@ pub struct AssetCounts {
 #[utoipa::path(get, path = "/assets/counts", responses((status = OK, body = AssetCounts)))]
 pub async fn count_assets(member: Member<can::Read>) -> ApiResult<Json<AssetCounts>> {
     let mut transaction = member.begin_read().await?;
-    let groups = sqlx::query!(
-        r#"SELECT status AS "status: AssetStatus", count(*) AS "asset_count!"
-           FROM assets WHERE deleted_at IS NULL GROUP BY status"#,
+    let counts = sqlx::query_as!(
+        AssetCounts,
+        r#"SELECT coalesce(sum(warehouse_count + event_count + maintenance_count + lost_count), 0) AS "total!",
+                  coalesce(sum(warehouse_count), 0) AS "warehouse!",
+                  coalesce(sum(event_count), 0) AS "event!",
+                  coalesce(sum(maintenance_count), 0) AS "maintenance!",
+                  coalesce(sum(lost_count), 0) AS "lost!"
+           FROM model_asset_counts"#,
     )
-    .fetch_all(&mut *transaction)
+    .fetch_one(&mut *transaction)
     .await?;
-    let mut counts = AssetCounts::default();
-    for group in groups {
-        counts.total += group.asset_count;
-        match group.status {
-            AssetStatus::Warehouse => counts.warehouse = group.asset_count,
-            AssetStatus::Event => counts.event = group.asset_count,
-            AssetStatus::Maintenance => counts.maintenance = group.asset_count,
-            AssetStatus::Lost => counts.lost = group.asset_count,
-        }
-    }
     Ok(Json(counts))
 }
 

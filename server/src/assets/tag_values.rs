@@ -67,6 +67,9 @@ pub async fn resolve_tag_values(
     connection: &mut PgConnection,
     tag_values: &[&str],
 ) -> ApiResult<Vec<Option<Uuid>>> {
+    if tag_values.is_empty() {
+        return Ok(Vec::new());
+    }
     let link_ids: Vec<_> = tag_values.iter().map(|value| parse_label_link(value)).collect();
     let code_keys: Vec<_> = tag_values.iter().map(|value| build_code_key(value)).collect();
     let hex_tags: Vec<_> =
@@ -77,7 +80,7 @@ pub async fn resolve_tag_values(
            (SELECT id FROM assets WHERE code_key = tag.code_key AND deleted_at IS NULL),
            (SELECT id FROM assets WHERE rfid_epc = tag.hex_tag AND deleted_at IS NULL),
            (SELECT id FROM assets WHERE nfc_uid = tag.hex_tag AND deleted_at IS NULL))
-         FROM unnest($1::uuid[], $2::text[], $3::text[])
+         FROM unnest((SELECT $1::uuid[]), (SELECT $2::text[]), (SELECT $3::text[]))
            WITH ORDINALITY AS tag (link_id, code_key, hex_tag, tag_index)
          ORDER BY tag_index",
         &link_ids as _,

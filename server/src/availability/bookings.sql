@@ -5,19 +5,16 @@ WITH open_events AS MATERIALIZED (
   WHERE status NOT IN ('closed', 'cancelled') AND start_at < $3 AND end_at > $2
     AND id IS DISTINCT FROM $4
 ),
--- An asset can be moved to an event without being on its pick list.
-reserved_assets AS (
-  SELECT event_id, asset_id, model_id
-  FROM pick_items,
-    LATERAL (SELECT model_id FROM assets WHERE id = asset_id AND deleted_at IS NULL OFFSET 0) AS asset
+tagged_units AS (
+  SELECT event_id, model_id, item_count FROM pick_counts
   WHERE event_id = ANY (ARRAY(SELECT id FROM open_events)) AND released_at IS NULL
-    AND ($1::uuid IS NULL OR asset_id IN (SELECT id FROM assets WHERE model_id = $1 AND deleted_at IS NULL))
-  UNION
-  SELECT current_event_id, id, model_id FROM assets
-  WHERE current_event_id = ANY (ARRAY(SELECT id FROM open_events))
+  UNION ALL
+  SELECT event_id, model_id, 1
+  FROM open_events,
+    LATERAL (SELECT * FROM unreserved_event_assets WHERE event_id = open_events.id OFFSET 0) AS unreserved
 ),
 demands AS (
-  SELECT event_id, model_id, count(*) AS quantity FROM reserved_assets GROUP BY event_id, model_id
+  SELECT event_id, model_id, sum(item_count) AS quantity FROM tagged_units GROUP BY event_id, model_id
   UNION ALL
   SELECT event_id, model_id, greatest(picked_quantity - returned_quantity - lost_quantity, out_quantity)
   FROM pick_quantities JOIN open_events ON open_events.id = event_id
@@ -52,5 +49,5 @@ bookings AS (
 SELECT model_id AS "model_id!", event_id AS "event_id!", name AS "event_name!",
   quantity AS "quantity!", start_at AS "start_at!", end_at
 FROM bookings
-WHERE quantity > 0 AND ($1 IS NULL OR model_id = $1)
+WHERE quantity > 0 AND ($1::uuid IS NULL OR model_id = $1)
 ORDER BY start_at, event_id

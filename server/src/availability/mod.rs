@@ -139,11 +139,10 @@ pub async fn fetch_availability(
     excluded_event_id: Option<Uuid>,
 ) -> ApiResult<Vec<ModelAvailability>> {
     let models = sqlx::query!(
-        r#"SELECT id, name, coalesce(bulk_quantity, (
-                    SELECT count(*) FROM assets
-                    WHERE model_id = models.id AND status IN ('warehouse', 'event')
-                      AND deleted_at IS NULL)) AS "usable_count!"
-           FROM models WHERE $1::uuid IS NULL OR id = $1 ORDER BY name_key"#,
+        r#"SELECT id AS "id!", name AS "name!",
+                  coalesce(bulk_quantity, warehouse_count + event_count, 0)::bigint AS "usable_count!"
+           FROM models LEFT JOIN model_asset_counts ON model_id = id
+           WHERE $1::uuid IS NULL OR id = $1 ORDER BY name_key"#,
         model_id,
     )
     .fetch_all(&mut *connection)

@@ -54,7 +54,8 @@ impl CheckContext {
             r#"SELECT id, kind AS "kind: _", status AS "status: _", event_id,
                       (SELECT status IN ('closed', 'cancelled') FROM events WHERE id = event_id)
                         IS TRUE AS "is_event_closed!"
-               FROM checks WHERE id = coalesce((SELECT check_id FROM check_aliases WHERE id = $1), $1)"#,
+               FROM checks
+               WHERE id = (SELECT coalesce((SELECT check_id FROM check_aliases WHERE id = $1), $1))"#,
             id,
         )
         .fetch_optional(connection)

@@ -81,7 +81,7 @@ impl ScanSet {
             StoredScan,
             r#"SELECT item_id, asset_id, tag_value, outcome AS "outcome: _", resolution AS "resolution: _",
                       user_id, device_id, source AS "source: _", via_case_id, at, last_read_at, revision
-               FROM (SELECT DISTINCT unnest($2::uuid[]) AS id) AS requested,
+               FROM (SELECT DISTINCT unnest((SELECT $2::uuid[])) AS id) AS requested,
                LATERAL (SELECT * FROM check_scans WHERE check_id = $1 AND item_id = requested.id LIMIT 1) AS scan"#,
             check_id,
             item_ids,
@@ -155,12 +155,15 @@ pub async fn fetch_asset_facts(
     check: CheckContext,
     asset_ids: &[Uuid],
 ) -> ApiResult<HashMap<Uuid, AssetFacts>> {
+    if asset_ids.is_empty() {
+        return Ok(HashMap::new());
+    }
     let rows = sqlx::query!(
         r#"SELECT id, status AS "status: AssetStatus", status_observed_at,
                   (current_event_id = $3) IS TRUE AS "is_at_check_event!",
                   (SELECT is_expected FROM check_items WHERE check_id = $2 AND asset_id = assets.id)
                     IS TRUE AS "is_expected!"
-           FROM assets WHERE id = ANY ($1) AND deleted_at IS NULL"#,
+           FROM assets WHERE id = ANY ((SELECT $1::uuid[])::uuid[]) AND deleted_at IS NULL"#,
         asset_ids,
         check.id,
         check.event_id,

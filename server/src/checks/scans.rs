@@ -197,16 +197,21 @@ async fn identify_reads(
     check: CheckContext,
     reads: &[Read<'_>],
 ) -> ApiResult<Subjects> {
-    let tag_values: Vec<_> = reads.iter().map(|read| read.tag_value).collect();
-    let resolved_ids = resolve_tag_values(connection, &tag_values).await?;
-    let candidate_ids: Vec<_> =
-        reads.iter().map(|read| read.asset_id).chain(resolved_ids.clone()).flatten().collect();
-    let assets = fetch_asset_facts(connection, check, &candidate_ids).await?;
-    let asset_ids: Vec<_> = (reads.iter().zip(resolved_ids))
-        .map(|(read, resolved_id)| {
-            read.asset_id.filter(|id| assets.contains_key(id)).or(resolved_id)
-        })
+    let given_ids: Vec<_> = reads.iter().filter_map(|read| read.asset_id).collect();
+    let mut assets = fetch_asset_facts(connection, check, &given_ids).await?;
+    let known_ids: Vec<_> =
+        reads.iter().map(|read| read.asset_id.filter(|id| assets.contains_key(id))).collect();
+
+    let tag_values: Vec<_> = (reads.iter().zip(&known_ids))
+        .filter_map(|(read, known_id)| known_id.is_none().then_some(read.tag_value))
         .collect();
+    let resolved_ids = resolve_tag_values(connection, &tag_values).await?;
+    let found_ids: Vec<_> = resolved_ids.iter().flatten().copied().collect();
+    assets.extend(fetch_asset_facts(connection, check, &found_ids).await?);
+
+    let mut resolved_ids = resolved_ids.into_iter();
+    let asset_ids: Vec<_> =
+        known_ids.into_iter().map(|id| id.or_else(|| resolved_ids.next().flatten())).collect();
     let item_ids =
         reads.iter().zip(&asset_ids).map(|(read, &id)| build_item_id(id, read.tag_value)).collect();
     Ok(Subjects { asset_ids, item_ids, assets })

@@ -5,12 +5,12 @@ use std::sync::Arc;
 
 use anyhow::Context;
 use axum::body::Bytes;
-use image::codecs::jpeg::JpegEncoder;
-use image::error::{LimitError, LimitErrorKind};
+use image::error::{EncodingError, LimitError, LimitErrorKind};
 use image::{
-    DynamicImage, ImageDecoder, ImageError, ImageReader, ImageResult, Limits, Pixel, Rgb, RgbImage,
-    Rgba,
+    DynamicImage, ImageDecoder, ImageError, ImageFormat, ImageReader, ImageResult, Limits, Pixel,
+    Rgb, RgbImage, Rgba,
 };
+use jpeg_encoder::{ColorType, Encoder};
 use tokio::sync::Semaphore;
 
 use crate::error::{ApiError, ApiResult};
@@ -104,6 +104,10 @@ fn remove_transparency(image: DynamicImage) -> DynamicImage {
 
 fn encode_jpeg(image: &DynamicImage) -> ImageResult<Vec<u8>> {
     let mut jpeg = Vec::new();
-    image.write_with_encoder(JpegEncoder::new_with_quality(&mut jpeg, JPEG_QUALITY))?;
+    // Each dimension is at most IMAGE_MAX_DIMENSION.
+    let (width, height) = (image.width() as u16, image.height() as u16);
+    Encoder::new(&mut jpeg, JPEG_QUALITY)
+        .encode(image.as_bytes(), width, height, ColorType::Rgb)
+        .map_err(|error| ImageError::Encoding(EncodingError::new(ImageFormat::Jpeg.into(), error)))?;
     Ok(jpeg)
 }

@@ -1,6 +1,6 @@
 -- $1: the event. $2, $5: the model ids and their quantities. $3, $4: the event's window.
 WITH RECURSIVE usable AS NOT MATERIALIZED (
-  SELECT id, model_id, parent_case_id, is_case, status, code_key,
+  SELECT id, model_id, parent_case_id, is_case, deleted_at, status, code_key,
     -- An asset that is out must be due back before the start, and not be overdue.
     (status = 'warehouse' OR (SELECT end_at > now() AND end_at <= $3 FROM events WHERE id = current_event_id))
     AND (SELECT true FROM reservations
@@ -8,12 +8,12 @@ WITH RECURSIVE usable AS NOT MATERIALIZED (
          LIMIT 1) IS NULL AS is_free
   FROM assets WHERE status IN ('warehouse', 'event') AND deleted_at IS NULL
 ),
--- Sorting first means that is_free is computed only until the quantity is met.
+-- The order is that of the model's index, so units are read only until the quantity is met.
 loose_units AS (
   SELECT unit.* FROM unnest($2::uuid[], $5::integer[]) AS demand (model_id, quantity), LATERAL (
     SELECT * FROM (
       SELECT * FROM usable WHERE model_id = demand.model_id AND parent_case_id IS NULL AND NOT is_case
-      ORDER BY status = 'event', code_key OFFSET 0) AS sorted
+      ORDER BY deleted_at, status DESC, code_key OFFSET 0) AS sorted
     WHERE is_free LIMIT quantity) AS unit
 ),
 units_and_cases AS (

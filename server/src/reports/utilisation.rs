@@ -66,12 +66,19 @@ pub(super) async fn get_utilisation_report(
              SELECT id AS event_id, status AS event_status,
                     greatest(start_at, $1) AS start_at, least(end_at, $2) AS end_at
              FROM events WHERE start_at < $2 AND end_at > $1 AND status <> 'cancelled'),
+           owned_picks AS (
+             SELECT event_id, model_id, released_at, is_unused, item_count FROM pick_counts
+             WHERE event_id = ANY (ARRAY(SELECT event_id FROM windows))
+             UNION ALL
+             -- OFFSET 0 forces a lookup by asset.
+             SELECT event_id, model_id, released_at, is_unused, -1
+             FROM assets, LATERAL (SELECT * FROM pick_items WHERE asset_id = assets.id OFFSET 0) AS item
+             WHERE deleted_at IS NOT NULL OR (deleted_at IS NULL AND status = 'lost')),
            bookings AS (
-             SELECT model_id, event_id, sum(least(end_at, released_at) - start_at) AS duration
-             FROM windows JOIN pick_items USING (event_id) JOIN assets ON assets.id = asset_id
+             SELECT model_id, event_id, sum((least(end_at, released_at) - start_at) * item_count) AS duration
+             FROM windows JOIN owned_picks USING (event_id)
              WHERE NOT is_unused AND least(end_at, released_at) > start_at
-               AND deleted_at IS NULL AND status <> 'lost'
-             GROUP BY model_id, event_id
+             GROUP BY model_id, event_id HAVING sum(item_count) > 0
              UNION ALL
              SELECT model_id, event_id, (end_at - start_at) * CASE event_status
                WHEN 'closed' THEN dispatched_quantity
@@ -81,13 +88,13 @@ pub(super) async fn get_utilisation_report(
              SELECT model_id, count(*) AS event_count, extract(epoch FROM sum(duration)) AS seconds
              FROM bookings WHERE duration > '0' GROUP BY model_id),
            stock AS (
-             SELECT model_id, count(*) AS unit_count FROM assets
-             WHERE deleted_at IS NULL AND status <> 'lost' GROUP BY model_id
-             UNION ALL
-             SELECT id, bulk_quantity FROM models WHERE bulk_quantity > 0)
-           SELECT id, name, unit_count AS "unit_count!", coalesce(event_count, 0) AS "event_count!",
-                  coalesce(seconds, 0) AS "booked_seconds!"
-           FROM stock JOIN models ON models.id = model_id LEFT JOIN usage USING (model_id)
+             SELECT id, name, name_key,
+                    coalesce(bulk_quantity, warehouse_count + event_count + maintenance_count) AS unit_count
+             FROM models LEFT JOIN model_asset_counts ON model_id = id)
+           SELECT id AS "id!", name AS "name!", unit_count::bigint AS "unit_count!",
+                  coalesce(event_count, 0) AS "event_count!", coalesce(seconds, 0) AS "booked_seconds!"
+           FROM stock LEFT JOIN usage ON model_id = id
+           WHERE unit_count > 0
            ORDER BY name_key"#,
         instants.start,
         instants.end,

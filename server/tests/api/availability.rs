@@ -135,6 +135,18 @@ async fn units_in_maintenance_or_lost_are_not_usable(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn a_unit_at_an_event_counts_once_whether_picked_or_not(pool: PgPool) {
+    let (app, admin, asset_ids) = start_with_stock(pool).await;
+    let event_id = admin.create_event("2100-06-01T00:00:00Z", "2100-06-03T00:00:00Z").await;
+    admin.add_pick_items(&event_id, &asset_ids[..2]).await;
+    let sql = "UPDATE assets SET status = 'event', current_event_id = (SELECT id FROM events)
+               WHERE code IN ('Par-0002', 'Par-0003')";
+    execute_sql(&app, sql).await;
+
+    assert_eq!(get_available_count(&admin, JUNE_1_TO_5).await, 7);
+}
+
+#[sqlx::test]
 async fn an_overdue_unit_stays_unavailable(pool: PgPool) {
     let (app, admin, _) = start_with_stock(pool).await;
     book_units(&admin, 6, "2020-06-01", "2020-06-02").await;

@@ -8,6 +8,7 @@ mod checks;
 mod clients;
 mod companies;
 mod company_settings;
+mod derived_tables;
 mod events;
 mod every_route;
 mod exports;

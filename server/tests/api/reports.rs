@@ -77,6 +77,23 @@ async fn utilisation_leaves_out_a_cancelled_event(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn utilisation_leaves_out_the_bookings_of_a_lost_unit(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let admin = app.create_company().await;
+    let asset_ids = admin.create_assets("Par", 3).await;
+    let event_id = admin.create_event("2026-03-01T00:00:00Z", "2026-03-20T00:00:00Z").await;
+    admin.add_pick_items(&event_id, &asset_ids[..2]).await;
+    admin.move_asset(&asset_ids[0], "lost").await;
+
+    let report = get_report(&admin, "utilisation", FIRST_TEN_DAYS).await;
+
+    assert_eq!(
+        select_fields(&report["models"], &["unit_count", "utilisation_percent"]),
+        json!([[2, "50.0"]])
+    );
+}
+
+#[sqlx::test]
 async fn utilisation_includes_bulk_stock(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;

@@ -83,6 +83,19 @@ async fn sequence_continues_after_the_highest_number_of_the_prefix(pool: PgPool)
 }
 
 #[sqlx::test]
+async fn sequence_compares_numbers_of_different_lengths_by_value(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let admin = app.create_company().await;
+    for code in ["MH-9999", "MH-10004", "MH-000012"] {
+        create_asset(&admin, json!({ "code": code })).await;
+    }
+
+    let batch = admin.post("/assets/batch", build_batch(1)).await.expect_ok();
+
+    assert_eq!(collect_field(&batch["items"], "code"), ["MH-10005"]);
+}
+
+#[sqlx::test]
 async fn batch_with_a_collision_lists_the_duplicates_and_saves_nothing(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;

@@ -1,0 +1,90 @@
+//! The tables that triggers derive from assets and pick items always equal a recount.
+
+use serde_json::json;
+use sqlx::{PgExecutor, PgPool};
+
+use crate::support::ResponseExt;
+use crate::support::scanning::Job;
+
+const LAST_MIGRATION_OF_FIRST_RELEASE: i64 = 71;
+
+async fn assert_equal_to_recount(executor: impl PgExecutor<'_>) {
+    let query = sqlx::query_scalar::<_, String>(include_str!("stale_tables.sql"));
+    assert_eq!(query.fetch_all(executor).await.unwrap(), [""; 0]);
+}
+
+#[sqlx::test]
+async fn follow_a_dispatch_and_a_partial_return(pool: PgPool) {
+    let job = Job::dispatched(pool, 3).await;
+
+    job.admin.run_check("return", &job.event_id, &job.asset_ids[..2]).await;
+
+    assert_equal_to_recount(&job.app.owner_pool).await;
+}
+
+#[sqlx::test]
+async fn follow_an_asset_that_is_picked_again_after_its_return(pool: PgPool) {
+    let job = Job::dispatched(pool, 2).await;
+    job.admin.move_asset(&job.asset_ids[0], "warehouse").await;
+
+    job.admin.add_pick_items(&job.event_id, &job.asset_ids).await;
+
+    assert_equal_to_recount(&job.app.owner_pool).await;
+}
+
+#[sqlx::test]
+async fn follow_a_change_of_model_folder_and_code(pool: PgPool) {
+    let job = Job::plan(pool, 2).await;
+    let folder_id = job.admin.create_folder("Lighting", None).await;
+    let asset = job.admin.get_asset(&job.asset_ids[0]).await;
+
+    let body = json!({ "model": "Wash", "code": "WS-1", "folder_id": folder_id });
+    job.admin.put(&format!("/assets/{}", job.asset_ids[0]), &asset, body).await.expect_ok();
+
+    assert_equal_to_recount(&job.app.owner_pool).await;
+}
+
+#[sqlx::test]
+async fn follow_the_deletion_of_a_picked_asset(pool: PgPool) {
+    let job = Job::plan(pool, 2).await;
+
+    job.admin.delete(&format!("/assets/{}", job.asset_ids[0])).await.expect_ok();
+
+    assert_equal_to_recount(&job.app.owner_pool).await;
+}
+
+#[sqlx::test]
+async fn follow_the_cancellation_of_an_event(pool: PgPool) {
+    let job = Job::plan(pool, 2).await;
+
+    job.admin.post(&format!("/events/{}/cancel", job.event_id), json!({})).await.expect_ok();
+
+    assert_equal_to_recount(&job.app.owner_pool).await;
+}
+
+#[sqlx::test]
+async fn follow_the_deletion_of_an_event(pool: PgPool) {
+    let job = Job::plan(pool, 2).await;
+
+    job.admin.delete(&format!("/events/{}", job.event_id)).await.expect_ok();
+
+    assert_equal_to_recount(&job.app.owner_pool).await;
+}
+
+#[sqlx::test(migrations = false)]
+async fn are_filled_by_the_upgrade_from_the_first_release(pool: PgPool) {
+    const BECOME_OWNER: &str = "RESET ALL; SET ROLE gearcall_test_owner";
+    let connection = &mut *pool.acquire().await.unwrap();
+    for sql in [include_str!("create_owner.sql"), BECOME_OWNER] {
+        sqlx::raw_sql(sql).execute(&mut *connection).await.unwrap();
+    }
+    sqlx::migrate!().run_to(LAST_MIGRATION_OF_FIRST_RELEASE, &mut *connection).await.unwrap();
+    for sql in ["RESET ROLE", include_str!("first_release_rows.sql"), BECOME_OWNER] {
+        sqlx::raw_sql(sql).execute(&mut *connection).await.unwrap();
+    }
+
+    sqlx::migrate!().run(&mut *connection).await.unwrap();
+
+    sqlx::raw_sql("RESET ROLE").execute(&mut *connection).await.unwrap();
+    assert_equal_to_recount(connection).await;
+}

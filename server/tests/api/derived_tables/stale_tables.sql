@@ -1,0 +1,25 @@
+-- Returns the name of a derived table for each row in which it differs from a recount.
+WITH live_assets AS (SELECT * FROM assets WHERE deleted_at IS NULL),
+expected AS (
+  SELECT 'model_asset_counts' AS table_name, (model_id, status, count(*))::text AS content
+  FROM live_assets GROUP BY model_id, status
+  UNION ALL
+  SELECT 'folder_asset_counts', (folder_id, count(*))::text
+  FROM live_assets WHERE folder_id IS NOT NULL GROUP BY folder_id
+  UNION ALL
+  SELECT 'asset_codes', (company_id, code_key)::text FROM live_assets
+  UNION ALL
+  SELECT 'pick_counts', (event_id, model_id, released_at, is_unused, count(*))::text
+  FROM pick_items JOIN assets ON id = asset_id GROUP BY event_id, model_id, released_at, is_unused),
+stored AS (
+  SELECT 'model_asset_counts', (model_id, status, asset_count)::text
+  FROM model_asset_counts, LATERAL (VALUES ('warehouse', warehouse_count), ('event', event_count),
+    ('maintenance', maintenance_count), ('lost', lost_count)) AS counts (status, asset_count)
+  WHERE asset_count <> 0
+  UNION ALL
+  SELECT 'folder_asset_counts', (folder_id, asset_count)::text FROM folder_asset_counts WHERE asset_count <> 0
+  UNION ALL
+  SELECT 'asset_codes', (company_id, code_key)::text FROM asset_codes
+  UNION ALL
+  SELECT 'pick_counts', (event_id, model_id, released_at, is_unused, item_count)::text FROM pick_counts)
+SELECT table_name FROM ((TABLE expected EXCEPT TABLE stored) UNION (TABLE stored EXCEPT TABLE expected)) AS differences
