@@ -127,6 +127,16 @@ test('write splits the bytes to fit the negotiated MTU', async () => {
   expect(chunks.map(chunk => chunk.length)).toEqual([100, 100, 50]);
 });
 
+test('write sends no more bytes at a time than the profile allows', async () => {
+  const { bluetooth, characteristic } = createFixture({ mtu: 103 });
+  const { transport } = await bluetooth.connect('reader', [{ ...PROFILE, maxChunkSize: 20 }]);
+
+  await transport.write(new Uint8Array(50));
+
+  const chunks = characteristic.writeWithResponse.mock.calls.map(([value]) => toByteArray(value));
+  expect(chunks.map(chunk => chunk.length)).toEqual([20, 20, 10]);
+});
+
 test('received$ emits decoded notifications until the link drops', async () => {
   const { bluetooth, listeners } = createFixture();
   const { transport } = await bluetooth.connect('reader', [PROFILE]);

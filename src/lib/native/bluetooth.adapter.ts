@@ -59,6 +59,11 @@ async function disconnectDevice(device: Device): Promise<void> {
   await device.cancelConnection().catch(() => undefined);
 }
 
+function getChunkSize({ mtu }: Device, { maxChunkSize = Infinity }: GattProfile): number {
+  const payloadSize = Math.max(MIN_CHUNK_SIZE, Math.min(mtu, MAX_MTU) - ATT_HEADER_SIZE);
+  return Math.min(payloadSize, maxChunkSize);
+}
+
 async function openTransport(device: Device, profile: GattProfile): Promise<ByteTransport> {
   const { serviceUuid, writeCharacteristicUuid, notifyCharacteristicUuid } = profile;
   const characteristics = await device.characteristicsForService(serviceUuid);
@@ -95,11 +100,10 @@ async function openTransport(device: Device, profile: GattProfile): Promise<Byte
     }
   }
 
-  const chunkSize = Math.max(MIN_CHUNK_SIZE, Math.min(device.mtu, MAX_MTU) - ATT_HEADER_SIZE);
   return {
     received$,
     // An acknowledged write gives flow control, which a printer's small buffer needs.
-    write: createChunkWriter(chunkSize, chunk =>
+    write: createChunkWriter(getChunkSize(device, profile), chunk =>
       target.isWritableWithResponse
         ? target.writeWithResponse(fromByteArray(chunk))
         : target.writeWithoutResponse(fromByteArray(chunk))

@@ -14,6 +14,8 @@ export interface GattProfile {
   serviceUuid: string;
   writeCharacteristicUuid: string;
   notifyCharacteristicUuid: string;
+  /** The most bytes in one write, where that can be fewer than the MTU allows. */
+  maxChunkSize?: number;
 }
 
 /** An ordered byte stream to one device. Chunk boundaries carry no meaning. */
