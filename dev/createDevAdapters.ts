@@ -1,19 +1,34 @@
 import type { Adapters } from '@/lib/ports/adapters';
 
-import { createFakeCamera } from './fakes/camera.fake';
-import { createFakeConnectivity } from './fakes/connectivity.fake';
-import { createFakeDocuments } from './fakes/document.fake';
-import type { FakeControls } from './fakes/fakeAdapters';
-import { createFakeFeedback } from './fakes/feedback.fake';
-import { createFakeKeyboard } from './fakes/keyboard.fake';
-import { createFakePrinter } from './fakes/labelPrinter.fake';
-import { createFakeNfc } from './fakes/nfc.fake';
-import { createFakeReader } from './fakes/reader.fake';
+import { createFakeCamera, type FakeCameraControls } from './fakes/camera.fake';
+import { createFakeConnectivity, type FakeConnectivityControls } from './fakes/connectivity.fake';
+import { createFakeDocuments, type FakeDocumentControls } from './fakes/document.fake';
+import { createFakeFeedback, type FakeFeedbackControls } from './fakes/feedback.fake';
+import { createFakeKeyboard, type FakeKeyboardControls } from './fakes/keyboard.fake';
+import { createFakePrinter, type FakePrinterControls } from './fakes/labelPrinter.fake';
+import { createFakeNfc, type FakeNfcControls } from './fakes/nfc.fake';
+import { createFakeReader, type FakeReaderControls } from './fakes/reader.fake';
 
-export type DevControls = Omit<FakeControls, 'device' | 'photos'>;
+type ReplacedName = 'camera' | 'nfc' | 'printer' | 'reader';
+/** The fake of each of these also calls the platform's adapter, when there is one. */
+type WrappedName = 'connectivity' | 'documents' | 'feedback' | 'keyboard';
+
+type PlatformAdapters = Omit<Adapters, ReplacedName | WrappedName> &
+  Partial<Pick<Adapters, WrappedName>>;
+
+export interface DevControls {
+  connectivity: FakeConnectivityControls;
+  feedback: FakeFeedbackControls;
+  documents: FakeDocumentControls;
+  camera: FakeCameraControls;
+  nfc: FakeNfcControls;
+  reader: FakeReaderControls;
+  keyboard: FakeKeyboardControls;
+  printer: FakePrinterControls;
+}
 
 /** Replaces the scanning and printing hardware of `platformAdapters` with fakes, and records its output. */
-export function createDevAdapters(platformAdapters: Adapters): {
+export function createDevAdapters(platformAdapters: PlatformAdapters): {
   adapters: Adapters;
   controls: DevControls;
 } {
