@@ -41,7 +41,7 @@
         android:allowBackup="false"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
-        android:supportsRtl="true">
+        android:supportsRtl="false">
         <!-- `navigation` keeps the activity alive when a keyboard-mode reader connects. -->
         <activity
             android:name=".MainActivity"
