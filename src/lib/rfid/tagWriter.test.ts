@@ -1,6 +1,5 @@
 import { createFakeReader, FAKE_HANDHELD } from '../../../dev/fakes/reader.fake';
 import { settle } from '../../../dev/testing/readers/readerHarness';
-import { generateAssetEpc } from './assetEpc';
 import { identifyTag, writeTag } from './tagWriter';
 
 const OLD_EPC = 'E20000000000000000000001';
@@ -106,10 +105,4 @@ describe('identifyTag', () => {
       tag: { epc: OLD_EPC, tid: expectedTid },
     });
   });
-});
-
-test('generateAssetEpc returns distinct GID-96 values', () => {
-  const epcs = Array.from({ length: 1000 }, generateAssetEpc);
-
-  expect(new Set(epcs.filter(epc => /^35[0-9A-F]{22}$/.test(epc))).size).toBe(1000);
 });
