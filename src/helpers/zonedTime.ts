@@ -4,6 +4,8 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
+import { resolveTimeZone } from './resolveTimeZone';
+
 dayjs.extend(utc);
 
 const DATE_FORMAT = 'YYYY-MM-DD';
@@ -59,7 +61,7 @@ function getPartsFormat(timeZone: string): Intl.DateTimeFormat {
   const format =
     formatsByTimeZone.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: resolveTimeZone(timeZone),
       hourCycle: 'h23',
       year: 'numeric',
       month: '2-digit',
