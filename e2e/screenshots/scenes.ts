@@ -117,7 +117,7 @@ export const SCENES: Scenes = {
     progress: [
       ...IMPORT_REVIEW,
       holdWrites,
-      stubResponse('**/imports/*-*', { saved_count: 12_000, total_count: 20_000 }),
+      stubResponse(/\/imports\/[\w-]{36}$/, { saved_count: 12_000, total_count: 20_000 }),
       press('transfer:import.review.submit'),
     ],
     done: [

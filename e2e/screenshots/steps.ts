@@ -49,9 +49,9 @@ export function waitForText(key: string): Step {
   return async page => expect(page.getByText(await translate(page, key)).last()).toBeVisible();
 }
 
-/** Answers the requests for `urlGlob` with `json`, so that the demo company stays unchanged. */
-export function stubResponse(urlGlob: string, json: unknown): Step {
-  return page => page.route(urlGlob, route => route.fulfill({ json }));
+/** Answers the requests for `url` with `json`, so that the demo company stays unchanged. */
+export function stubResponse(url: string | RegExp, json: unknown): Step {
+  return page => page.route(url, route => route.fulfill({ json }));
 }
 
 /** Leaves every later write unanswered. */

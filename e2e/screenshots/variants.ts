@@ -26,8 +26,7 @@ export const VARIANTS: Record<string, Variant> = {
   portuguese: { device: { locale: 'pt-BR' } },
   spanish: { device: { locale: 'es-ES' } },
   desk: { device: { viewport: DESK_VIEWPORT } },
-  // A browser's `fontScale` is always 1, so the width selects the compact layout instead.
-  'large-text': { device: { viewport: { width: 374, height: 812 } }, intercept: doubleFontSizes },
+  'large-text': { intercept: doubleFontSizes },
   'long-names': { intercept: lengthenNames },
 };
 
@@ -35,14 +34,16 @@ export function isApiRequest(url: URL) {
   return !url.pathname.startsWith('/app');
 }
 
-/** Unlike a phone, this also doubles the text that has a lower `maxFontSizeMultiplier`. */
+/**
+ * A browser has no font scale, so this doubles the style sheet's sizes and the constant `fontScale`
+ * of react-native-web. Unlike a phone, it also doubles text with a lower `maxFontSizeMultiplier`.
+ */
 function doubleFontSizes(context: BrowserContext) {
-  return context.route('**/*.css', async route => {
+  return context.route('**/*.{css,js}', async route => {
     const response = await route.fetch();
-    const body = (await response.text()).replace(
-      /(font-size|line-height):([\d.]+)px/g,
-      (_, property, size) => `${property}:${2 * size}px`
-    );
+    const body = (await response.text())
+      .replace(/(font-size|line-height):([\d.]+)px/g, (_, name, size) => `${name}:${2 * size}px`)
+      .replaceAll('fontScale:1,', 'fontScale:2,');
     await route.fulfill({ response, body });
   });
 }
