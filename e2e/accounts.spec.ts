@@ -92,3 +92,12 @@ test('the browser tab names the open screen', async ({ admin, openDevice }) => {
 
   await expect(page).toHaveTitle('Fleet · Gearcall');
 });
+
+test('the browser tab names a signed-out screen', async ({ page }) => {
+  await page.goto('');
+  await expect(page).toHaveTitle('Sign in · Gearcall');
+
+  await pressButton(page, 'Forgot password?');
+
+  await expect(page).toHaveTitle('Reset your password · Gearcall');
+});

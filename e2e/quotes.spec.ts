@@ -21,7 +21,7 @@ test('acceptance 11: a field user opens a quote and its price fields are read-on
 
   await pressButton(page, /Harbour Arts Trust/);
 
-  await expect(getField(page, 'Equipment discount')).not.toBeEditable();
+  await expect(getField(page, 'Discount')).not.toBeEditable();
   await expect(getField(page, 'Tax')).not.toBeEditable();
   await pressButton(page, /Spot 700 Profile/);
   await expect(getField(page, 'Price per day')).toHaveValue('19.99');
@@ -44,7 +44,7 @@ test('the total of 444.46 agrees in the editor, the API, the PDF and the receiva
   await getField(page, 'Quantity').fill('7');
   await getField(page, 'Price per day').fill('19.99');
   await pressButton(page, 'Add to quote');
-  await getField(page, 'Equipment discount').fill('12.5');
+  await getField(page, 'Discount').fill('12.5');
   await getField(page, 'Tax').fill('21');
   await expect(getVisibleText(page, '$444.46')).toHaveCount(2);
 
@@ -151,4 +151,36 @@ test('duplicating a quote opens the copy as a draft', async ({ admin, openDevice
 
   await expect(page.getByRole('heading', { name: 'Quote 0002' })).toBeVisible();
   await expect(getVisibleText(page, /^Draft · /)).toBeVisible();
+});
+
+test('a quote of 500 lines mounts only the lines near the screen', async ({
+  admin,
+  openDevice,
+}) => {
+  const lines = Array.from({ length: 500 }, (_, index) => ({
+    description: `Crew shift ${index + 1}`,
+    qty: 1,
+    days: 1,
+    unit_price: '10',
+  }));
+  const page = await openDevice(admin, `quote/${(await createQuote(admin, { lines })).id}`);
+
+  const lineRows = page.getByRole('button', { name: /^Crew shift/ });
+
+  await expect(lineRows.first()).toBeVisible();
+  expect(await lineRows.count()).toBeLessThan(50);
+});
+
+test('an approved quote does not offer to go back to draft or sent', async ({
+  admin,
+  openDevice,
+}) => {
+  const quote = await createQuote(admin);
+  await approveQuote(admin, quote);
+  const page = await openDevice(admin, `quote/${quote.id}`);
+
+  await pressButton(page, 'More actions');
+
+  await expect(page.getByRole('button', { name: 'Duplicate' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Back to draft|Mark sent/ })).toHaveCount(0);
 });

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TextInputProps } from 'react-native';
 import { z } from 'zod';
 
 import type { FieldProps } from '@/components/form/Field';
 import { passwordSchema } from '@/components/form/fieldSchemas';
 import { TextField } from '@/components/form/TextField';
+import type { ReturnKeyProps } from '@/components/form/useSaveForm';
 import { i18n } from '@/i18n/i18n';
 import { LIMITS } from '@/lib/api/generated/limits';
 
 type PasswordFieldProps<Values extends FieldValues, Input> = FieldProps<Values, Input> &
-  Pick<TextInputProps, 'enterKeyHint' | 'onSubmitEditing'>;
+  ReturnKeyProps;
 
 export const currentPasswordSchema = z
   .string()

@@ -17,7 +17,7 @@ export function AcceptInvitePage({ navigation }: ScreenProps<'AcceptInvite'>): R
   const [invite, setInvite] = useState<OpenInvite | null>(null);
 
   if (serverUrl === null) {
-    return <ServerForm onSaved={() => undefined} />;
+    return <ServerForm />;
   }
   if (invite === null) {
     return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateCompany } from '@/auth/hooks/useAuthActions';
+import { FieldSet } from '@/components/form/FieldSet';
 import { CurrencyField, TimeZoneField } from '@/components/form/RegionFields';
 import { SaveFooter } from '@/components/form/SaveFooter';
 import { TextField } from '@/components/form/TextField';
@@ -24,9 +25,17 @@ export function CreateCompanyPage({ navigation }: ScreenProps<'CreateCompany'>):
       title={t('createCompany.title')}
       subtitle={t('createCompany.subtitle')}
       onBack={navigation.goBack}>
-      <TextField control={form.control} name="name" kind="name" label={t('fields.companyName')} />
-      <TimeZoneField control={form.control} name="time_zone" label={t('fields.timeZone')} />
-      <CurrencyField control={form.control} name="currency" label={t('fields.currency')} />
+      <FieldSet form={form} className="gap-4">
+        <TextField
+          control={form.control}
+          name="name"
+          kind="name"
+          icon="business-outline"
+          label={t('fields.companyName')}
+        />
+        <TimeZoneField control={form.control} name="time_zone" label={t('fields.timeZone')} />
+        <CurrencyField control={form.control} name="currency" label={t('fields.currency')} />
+      </FieldSet>
       <SaveFooter form={form} submitLabel={t('createCompany.submit')} />
     </AuthLayout>
   );

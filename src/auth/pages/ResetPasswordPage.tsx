@@ -35,19 +35,13 @@ export function ResetPasswordPage({
       subtitle={t('reset.subtitle')}
       links={[newCodeLink]}
       onBack={navigation.goBack}>
-      <EmailField
-        control={form.control}
-        name="email"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('code')}
-      />
+      <EmailField control={form.control} name="email" {...form.getNextKeyProps('code')} />
       <CodeField
         control={form.control}
         name="code"
         label={t('reset.code')}
         placeholder="XXXX-XXXX"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...form.getNextKeyProps('password')}
       />
       <NewPasswordField
         control={form.control}

@@ -43,13 +43,12 @@ export function SignInPage({ navigation }: ScreenProps<'SignIn'>): ReactElement 
     links.push({ label: t('server.change'), onPress: () => setIsEditingServer(true) });
   }
   return (
-    <AuthLayout title={t('common:appName')} subtitle={t('tagline')} links={links}>
-      <EmailField
-        control={form.control}
-        name="email"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+    <AuthLayout
+      title={t('common:appName')}
+      subtitle={t('tagline')}
+      screenTitle={t('signIn.submit')}
+      links={links}>
+      <EmailField control={form.control} name="email" {...form.getNextKeyProps('password')} />
       <CurrentPasswordField
         control={form.control}
         name="password"

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { EmailField } from '@/auth/components/EmailField';
 import { NewPasswordField, newPasswordSchema } from '@/auth/components/PasswordFields';
 import { useSignUp } from '@/auth/hooks/useAuthActions';
 import { emailSchema, textSchema } from '@/components/form/fieldSchemas';
+import { FieldSet } from '@/components/form/FieldSet';
 import { CurrencyField, TimeZoneField } from '@/components/form/RegionFields';
 import { SaveFooter } from '@/components/form/SaveFooter';
 import { TextField } from '@/components/form/TextField';
@@ -43,51 +43,34 @@ export function SignUpPage({ navigation }: ScreenProps<'SignUp'>): ReactElement 
       title={t('createCompany.title')}
       subtitle={t('createCompany.subtitle')}
       onBack={navigation.goBack}>
-      <TextField
-        control={control}
-        name="name"
-        kind="name"
-        icon="business-outline"
-        label={t('fields.companyName')}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('userName')}
-      />
-      <View className="flex-row gap-3">
-        <TimeZoneField
+      <FieldSet form={form} className="gap-4">
+        <TextField
           control={control}
-          name="time_zone"
-          label={t('fields.timeZone')}
-          className="flex-[2]"
+          name="name"
+          kind="name"
+          icon="business-outline"
+          label={t('fields.companyName')}
+          {...form.getNextKeyProps('userName')}
         />
-        <CurrencyField
+        <TimeZoneField control={control} name="time_zone" label={t('fields.timeZone')} />
+        <CurrencyField control={control} name="currency" label={t('fields.currency')} />
+        <TextField
           control={control}
-          name="currency"
-          label={t('fields.currency')}
-          className="min-w-24 flex-1"
+          name="userName"
+          kind="name"
+          icon="person-outline"
+          label={t('fields.userName')}
+          autoComplete="name"
+          {...form.getNextKeyProps('email')}
         />
-      </View>
-      <TextField
-        control={control}
-        name="userName"
-        kind="name"
-        icon="person-outline"
-        label={t('fields.userName')}
-        autoComplete="name"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('email')}
-      />
-      <EmailField
-        control={control}
-        name="email"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <NewPasswordField
-        control={control}
-        name="password"
-        label={t('fields.password')}
-        onSubmitEditing={form.submit}
-      />
+        <EmailField control={control} name="email" {...form.getNextKeyProps('password')} />
+        <NewPasswordField
+          control={control}
+          name="password"
+          label={t('fields.password')}
+          onSubmitEditing={form.submit}
+        />
+      </FieldSet>
       <SaveFooter form={form} submitLabel={t('createCompany.submit')} />
     </AuthLayout>
   );

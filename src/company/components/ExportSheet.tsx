@@ -8,6 +8,7 @@ import { Chip } from '@/components/common/Chips';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
+import { Field } from '@/components/form/Field';
 import { getPresetPeriod, type PeriodPreset } from '@/components/period/periods';
 import { useFormatter } from '@/i18n/useFormatter';
 
@@ -46,8 +47,7 @@ export function ExportSheet({ dataset, onClose }: ExportSheetProps): ReactElemen
         />
       }>
       <Text color="muted">{t(`datasets.${dataset}.description`)}</Text>
-      <View className="gap-1.5">
-        <Text variant="label">{t('export.format')}</Text>
+      <Field label={t('export.format')}>
         <SegmentedControl<FileFormat>
           segments={[
             { value: 'xlsx', label: 'Excel (.xlsx)' },
@@ -56,10 +56,9 @@ export function ExportSheet({ dataset, onClose }: ExportSheetProps): ReactElemen
           value={format}
           onChange={setFormat}
         />
-      </View>
+      </Field>
       {DATED_DATASETS.includes(dataset) && (
-        <View className="gap-1.5">
-          <Text variant="label">{t('reports:period.title')}</Text>
+        <Field label={t('reports:period.title')}>
           <View className="flex-row flex-wrap gap-x-2">
             {PRESETS.map(option => (
               <Chip
@@ -70,7 +69,7 @@ export function ExportSheet({ dataset, onClose }: ExportSheetProps): ReactElemen
               />
             ))}
           </View>
-        </View>
+        </Field>
       )}
     </Sheet>
   );

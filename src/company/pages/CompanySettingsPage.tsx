@@ -7,9 +7,9 @@ import { showToast } from '@/components/common/overlay.store';
 import { Section } from '@/components/common/Section';
 import {
   choiceSchema,
-  decimalSchema,
   emailSchema,
   optionalSchema,
+  percentSchema,
   textSchema,
 } from '@/components/form/fieldSchemas';
 import { FormPage } from '@/components/form/FormPage';
@@ -22,8 +22,6 @@ import { LIMITS } from '@/lib/api/generated/limits';
 import type { Schema } from '@/lib/api/types';
 import { useAppNavigation } from '@/navigation/routes';
 
-const PERCENT_FRACTION_DIGITS = 4;
-
 const schema = z.object({
   name: textSchema(LIMITS.Name),
   time_zone: choiceSchema(),
@@ -33,9 +31,7 @@ const schema = z.object({
   address: textSchema(LIMITS.LongText),
   phone: textSchema(LIMITS.ShortText),
   email: optionalSchema(emailSchema()),
-  default_tax_percent: optionalSchema(decimalSchema(PERCENT_FRACTION_DIGITS)).transform(
-    percent => percent ?? '0'
-  ),
+  default_tax_percent: percentSchema(),
   quote_terms: textSchema(LIMITS.LongText),
 });
 
@@ -95,15 +91,28 @@ function SettingsForm({ settings }: { settings: Schema<'CompanySettings'> }): Re
           kind="name"
           label={t('settings.legalName')}
           hint={t('settings.legalNameHint')}
+          {...form.getNextKeyProps('tax_id')}
         />
-        <TextField control={control} name="tax_id" kind="code" label={t('settings.taxId')} />
+        <TextField
+          control={control}
+          name="tax_id"
+          kind="code"
+          label={t('settings.taxId')}
+          {...form.getNextKeyProps('address')}
+        />
         <TextField
           control={control}
           name="address"
           kind="multiline"
           label={t('settings.address')}
         />
-        <TextField control={control} name="phone" kind="phone" label={t('settings.phone')} />
+        <TextField
+          control={control}
+          name="phone"
+          kind="phone"
+          label={t('settings.phone')}
+          {...form.getNextKeyProps('email')}
+        />
         <TextField control={control} name="email" kind="email" label={t('fields.email')} />
       </Section>
       <Section title={t('settings.quotes')}>

@@ -10,7 +10,7 @@ export interface FieldProps<Values extends FieldValues, Input> {
   name: Path<Values>;
   label: string;
   hint?: string;
-  /** For layout, such as `flex-1` in a row of fields. */
+  /** For layout. Fields of equal width go in a `FieldRow` instead. */
   className?: string;
 }
 

@@ -3,9 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { Sheet } from '@/components/common/Sheet';
 
 import { confirmDiscard } from './discardGuard';
+import { FieldSet } from './FieldSet';
 import { SaveFooter, type SaveFooterProps } from './SaveFooter';
 
-interface FormSheetProps extends SaveFooterProps {
+interface FormSheetProps extends Pick<SaveFooterProps, 'form' | 'submitLabel'> {
   title: string;
   onClose: () => void;
   children: ReactNode;
@@ -30,7 +31,7 @@ export function FormSheet({
       title={title}
       onClose={requestClose}
       footer={<SaveFooter form={form} submitLabel={submitLabel} />}>
-      {children}
+      <FieldSet form={form}>{children}</FieldSet>
     </Sheet>
   );
 }

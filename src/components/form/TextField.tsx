@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useContext, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
@@ -10,6 +10,7 @@ import { Text } from '@/components/common/Text';
 import { usePalette } from '@/theme/PaletteScope';
 
 import { Field, type FieldProps, getFrameClassName } from './Field';
+import { FieldLockContext } from './FieldSet';
 
 /** The keyboard and autofill settings for each kind of content. */
 const KINDS = {
@@ -53,6 +54,7 @@ export function Input(props: InputProps): ReactElement {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const isLocked = useContext(FieldLockContext);
   return (
     <View className={getFrameClassName({ hasError, isFocused, isReadOnly: props.readOnly })}>
       {leading}
@@ -65,8 +67,10 @@ export function Input(props: InputProps): ReactElement {
         aria-label={label}
         placeholderTextColor={usePalette().muted}
         secureTextEntry={kind === 'password' && !isRevealed}
+        maxFontSizeMultiplier={2}
         {...KINDS[kind]}
         {...inputProps}
+        readOnly={props.readOnly || isLocked}
         onFocus={() => setIsFocused(true)}
         onBlur={event => {
           setIsFocused(false);

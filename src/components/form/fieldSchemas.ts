@@ -11,6 +11,8 @@ interface Limits {
   max: number;
 }
 
+export const PERCENT_FRACTION_DIGITS = 4;
+
 const REQUIRED = { error: () => i18n.t('validation.required') };
 
 export function textSchema({ min, max }: Limits): z.ZodString {
@@ -53,9 +55,17 @@ export function decimalSchema(maxFractionDigits: number): z.ZodType<string, stri
     .transform(text => parseDecimalInput(text, i18n.language))
     .pipe(
       z.string({ error: () => i18n.t('validation.number') }).refine(hasAllowedDigits, {
-        error: () => i18n.t('validation.decimals', { max: maxFractionDigits }),
+        error: () => i18n.t('validation.decimals', { count: maxFractionDigits }),
       })
     );
+}
+
+/** Outputs a decimal string from 0 to 100. A blank field is 0. */
+export function percentSchema(): z.ZodType<string, string> {
+  const percent = decimalSchema(PERCENT_FRACTION_DIGITS).refine(value => Number(value) <= 100, {
+    error: () => i18n.t('validation.percent'),
+  });
+  return optionalSchema(percent).transform(value => value ?? '0');
 }
 
 /** For a picker or date field, which holds `''` until something is chosen. */

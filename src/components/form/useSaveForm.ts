@@ -8,6 +8,7 @@ import {
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
 import type { z } from 'zod';
 
 import { ApiError, hasErrorCode } from '@/lib/api/ApiError';
@@ -30,8 +31,16 @@ export interface SaveState {
   saveError: unknown;
 }
 
+export type ReturnKeyProps = Pick<
+  TextInputProps,
+  'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'
+>;
+
 export type SaveForm<Values extends FieldValues, Input> = UseFormReturn<Values, unknown, Input> &
-  SaveState;
+  SaveState & {
+    /** Returns the props of a text field whose return key moves on to the field `name`. */
+    getNextKeyProps: (name: Path<Values>) => ReturnKeyProps;
+  };
 
 /** A form that keeps its input when saving fails, and shows the server's errors under its fields. */
 export function useSaveForm<Values extends FieldValues, Input, Result>(
@@ -42,16 +51,18 @@ export function useSaveForm<Values extends FieldValues, Input, Result>(
     resolver: zodResolver(schema),
     defaultValues: initialValues as DefaultValues<Values>,
   });
-  const { isDirty, isSubmitting, dirtyFields } = form.formState;
+  const { isDirty, dirtyFields } = form.formState;
   const [baseRevision, setBaseRevision] = useState(revision);
+  const [isSaving, setIsSaving] = useState(false);
+  const [rejectedField, setRejectedField] = useState<Path<Values>>();
   const [saveError, setSaveError] = useState<unknown>(null);
-  const [supersededRevision, setSupersededRevision] = useState<number | null>(null);
+  const [conflictRevision, setConflictRevision] = useState<number | null>(null);
   const [saved, setSaved] = useState<{ result: Result } | null>(null);
   const isSaveRunning = useRef(false);
 
-  // An untouched form follows the record. An edited one does so only after its own save, or after
-  // the user has been told of a conflict, and keeps the fields that they changed.
-  const canRebase = !isDirty || supersededRevision === baseRevision;
+  // An untouched form follows the record. An edited one does so only after the user has been told
+  // of a conflict, and keeps the fields that they changed.
+  const canRebase = !isDirty || conflictRevision === baseRevision;
   const rebase = useEffectEvent(() => {
     // `keepDirtyValues` works only in a component that reads `dirtyFields`.
     form.reset(initialValues, { keepDirtyValues: Object.keys(dirtyFields).length > 0 });
@@ -71,32 +82,37 @@ export function useSaveForm<Values extends FieldValues, Input, Result>(
     }
   }, [saved]);
 
+  // A phone cannot focus a field until the render that unlocks it.
+  const { setFocus } = form;
+  useEffect(() => {
+    if (rejectedField) {
+      setFocus(rejectedField);
+    }
+  }, [rejectedField, setFocus]);
+
   function showError(error: unknown): void {
     const messages = Object.entries((error instanceof ApiError && error.problem?.fields) || {});
     const fieldMessages = messages.filter(([name]) => get(form.getValues(), name) !== undefined);
     for (const [name, message] of fieldMessages) {
-      form.setError(name as Path<Values>, { message }, { shouldFocus: true });
+      form.setError(name as Path<Values>, { message });
     }
+    setRejectedField(fieldMessages[0]?.[0] as Path<Values> | undefined);
     setSaveError(fieldMessages.length === 0 ? error : null);
-    setSupersededRevision(hasErrorCode(error, 'edit_conflict') ? baseRevision : null);
+    setConflictRevision(hasErrorCode(error, 'edit_conflict') ? baseRevision : null);
   }
 
   async function saveInput(input: Input): Promise<void> {
+    setIsSaving(true);
     setSaveError(null);
-    const submittedValues = form.getValues();
+    setRejectedField(undefined);
     try {
       const result = await save(input, baseRevision);
-      // Input that arrived during the request stays unsaved. A new record's form closes instead,
-      // because saving it again would create a second record.
-      const hasNewInput =
-        options.revision !== undefined &&
-        JSON.stringify(form.getValues()) !== JSON.stringify(submittedValues);
-      form.reset(submittedValues, { keepValues: hasNewInput });
-      setSupersededRevision(hasNewInput ? baseRevision : null);
+      form.reset(form.getValues());
       setSaved({ result });
     } catch (error) {
       showError(error);
     }
+    setIsSaving(false);
   }
 
   async function submit(): Promise<void> {
@@ -108,5 +124,13 @@ export function useSaveForm<Values extends FieldValues, Input, Result>(
     }
   }
 
-  return { ...form, submit, isSaving: isSubmitting, isDirty, saveError };
+  function getNextKeyProps(name: Path<Values>): ReturnKeyProps {
+    return {
+      enterKeyHint: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => setFocus(name),
+    };
+  }
+
+  return { ...form, submit, isSaving, isDirty, saveError, getNextKeyProps };
 }

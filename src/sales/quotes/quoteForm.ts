@@ -8,6 +8,7 @@ import {
   decimalSchema,
   integerSchema,
   optionalSchema,
+  percentSchema,
   textSchema,
 } from '@/components/form/fieldSchemas';
 import { formatDecimalInput } from '@/helpers/decimalInput';
@@ -16,14 +17,8 @@ import { LIMITS } from '@/lib/api/generated/limits';
 import type { Schema } from '@/lib/api/types';
 
 import { countQuoteDays, type DraftLine, getLineTitle, isServiceLine } from './quoteLines';
-import { PERCENT_FRACTION_DIGITS, type QuoteAmounts } from './quoteText';
+import type { QuoteAmounts } from './quoteText';
 import { calculateQuoteTotals } from './quoteTotals';
-
-const percentSchema = optionalSchema(
-  decimalSchema(PERCENT_FRACTION_DIGITS).refine(percent => Number(percent) <= 100, {
-    error: () => i18n.t('quotes:percentRange'),
-  })
-).transform(percent => percent ?? '0');
 
 export const jobSchema = z
   .object({
@@ -49,8 +44,8 @@ export const quoteSchema = z
     client_id: z.string().min(1, { error: () => i18n.t('quotes:clientRequired') }),
     job: z.custom<Job>(),
     lines: z.custom<DraftLine[]>(),
-    discount_percent: percentSchema,
-    tax_percent: percentSchema,
+    discount_percent: percentSchema(),
+    tax_percent: percentSchema(),
     notes: textSchema(LIMITS.LongText),
   })
   .transform(({ job, ...fields }): Schema<'QuoteInput'> => ({ ...fields, ...job }));
@@ -91,8 +86,8 @@ export function calculateAmounts(
   minorUnitDigits: number
 ): QuoteAmounts {
   const percents = {
-    discount_percent: percentSchema.catch('0').parse(values.discount_percent),
-    tax_percent: percentSchema.catch('0').parse(values.tax_percent),
+    discount_percent: percentSchema().catch('0').parse(values.discount_percent),
+    tax_percent: percentSchema().catch('0').parse(values.tax_percent),
   };
   const lines = values.lines.map(line => ({ ...line, is_service: isServiceLine(line) }));
   return { ...percents, ...calculateQuoteTotals({ ...percents, lines }, minorUnitDigits) };

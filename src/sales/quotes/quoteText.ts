@@ -1,5 +1,6 @@
 // Wording that the editor, the lists and the PDF share.
 
+import { PERCENT_FRACTION_DIGITS } from '@/components/form/fieldSchemas';
 import type { Formatter } from '@/i18n/createFormatter';
 import { i18n } from '@/i18n/i18n';
 import type { Schema } from '@/lib/api/types';
@@ -7,8 +8,6 @@ import type { LabeledValue } from '@/lib/documents/documentBlocks';
 
 import type { LineStock } from './quoteLines';
 import type { QuoteTotals } from './quoteTotals';
-
-export const PERCENT_FRACTION_DIGITS = 4;
 
 export type QuoteAmounts = QuoteTotals & Pick<Schema<'Quote'>, 'discount_percent' | 'tax_percent'>;
 
@@ -42,8 +41,8 @@ export function listAmountRows(amounts: QuoteAmounts, formatter: Formatter): Lab
   ];
 }
 
-/** Says how many units of `model` are missing, and which events have them. */
-export function describeShortage(model: string, stock: LineStock, formatter: Formatter): string {
+/** Says how many units are missing, and which events have them. */
+export function describeShortage(stock: LineStock, formatter: Formatter): string {
   const bookings = stock.bookings.map(({ quantity, event_name: event, end_at }) =>
     end_at === null
       ? i18n.t('quotes:stock.overdue', { count: quantity, event })
@@ -54,7 +53,6 @@ export function describeShortage(model: string, stock: LineStock, formatter: For
         })
   );
   const summary = i18n.t('quotes:stock.shortage', {
-    model,
     count: stock.shortCount,
     usableCount: stock.usableCount,
   });

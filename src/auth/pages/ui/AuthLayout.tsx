@@ -7,10 +7,13 @@ import { IconButton } from '@/components/common/Button';
 import { Logo } from '@/components/common/Logo';
 import type { LabeledAction } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
+import { useScreenTitle } from '@/navigation/useScreenTitle';
 
 interface AuthLayoutProps {
   title: string;
   subtitle: string;
+  /** Names the browser's tab. Defaults to `title`. */
+  screenTitle?: string;
   /** The content of the card. */
   children: ReactNode;
   links?: LabeledAction[];
@@ -22,10 +25,12 @@ interface AuthLayoutProps {
 export function AuthLayout({
   title,
   subtitle,
+  screenTitle = title,
   children,
   links = [],
   onBack,
 }: AuthLayoutProps): ReactElement {
+  useScreenTitle(screenTitle);
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (

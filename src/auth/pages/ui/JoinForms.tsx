@@ -84,8 +84,7 @@ export function JoinWithSignUpForm({ invite }: JoinFormProps): ReactElement {
         icon="person-outline"
         label={t('fields.userName')}
         autoComplete="name"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...form.getNextKeyProps('password')}
       />
       <NewPasswordField
         control={form.control}

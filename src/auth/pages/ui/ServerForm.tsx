@@ -24,7 +24,7 @@ const schema = z.object({
 });
 
 /** Asks for the server's address, in a build that has none configured. */
-export function ServerForm({ onSaved }: { onSaved: () => void }): ReactElement {
+export function ServerForm({ onSaved }: { onSaved?: () => void }): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const { serverUrl, setServerUrl } = useSession();
   const form = useSaveForm({
@@ -34,7 +34,10 @@ export function ServerForm({ onSaved }: { onSaved: () => void }): ReactElement {
     onSaved,
   });
   return (
-    <AuthLayout title={t('common:appName')} subtitle={t('tagline')}>
+    <AuthLayout
+      title={t('common:appName')}
+      subtitle={t('tagline')}
+      screenTitle={t('server.address')}>
       <TextField
         control={form.control}
         name="address"

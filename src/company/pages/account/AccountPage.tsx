@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RoleCard } from '@/auth/components/RoleCard';
+import { SignOutButton } from '@/auth/components/SignOutButton';
 import { Avatar } from '@/components/common/Avatar';
 import { Card, RowGroup } from '@/components/common/Card';
 import { Row } from '@/components/common/Row';
@@ -47,6 +48,7 @@ export function AccountPage(): ReactElement {
       <Section title={t('account.roleIn', { company: company.name })}>
         <RoleCard memberRole={company.role} />
       </Section>
+      <SignOutButton />
       <RowGroup className="mt-3">
         <Row
           title={t('account.delete')}

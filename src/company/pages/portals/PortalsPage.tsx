@@ -15,6 +15,7 @@ import { ActionSheet, type MenuAction } from '@/components/common/ActionSheet';
 import { Button } from '@/components/common/Button';
 import { askConfirmation } from '@/components/common/overlay.store';
 import { EmptyState } from '@/components/common/States';
+import { useDeleteAction } from '@/components/common/useDeleteAction';
 import { Page } from '@/components/layout/Page';
 import { QueryList } from '@/components/list/QueryList';
 
@@ -32,15 +33,20 @@ export function PortalsPage(): ReactElement {
   const attachment = useAttachPortal();
   const replacement = useReplaceCredential();
   const revocation = useRevokeCredential();
-  const deletion = useDeletePortal();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
+  const deleteAction = useDeleteAction(useDeletePortal(), {
+    record: sheet?.type === 'actions' ? sheet.portal : undefined,
+    label: t('delete.action'),
+    message: t('delete.message'),
+    onDeleted: closeSheet,
+  });
   const openForm = (): void => setSheet({ type: 'form' });
   const showCredential = (credential: PortalCredential | null): void =>
     setSheet(credential && { type: 'credential', credential });
 
   function listActions({ id, name, check_id, has_credential }: Portal): (MenuAction | false)[] {
-    const confirmAction = (action: 'replace' | 'revoke' | 'delete'): Promise<boolean> =>
+    const confirmAction = (action: 'replace' | 'revoke'): Promise<boolean> =>
       askConfirmation({
         title: t(`${action}.title`, { name }),
         message: t(`${action}.message`),
@@ -71,12 +77,7 @@ export function PortalsPage(): ReactElement {
         isDestructive: true,
         onPress: async () => (await confirmAction('revoke')) && revocation.mutate(id),
       },
-      {
-        icon: 'trash-outline',
-        label: t('delete.action'),
-        isDestructive: true,
-        onPress: async () => (await confirmAction('delete')) && deletion.mutate(id),
-      },
+      deleteAction,
     ];
   }
 

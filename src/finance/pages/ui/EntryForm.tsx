@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 
 import { Card } from '@/components/common/Card';
 import { showToast } from '@/components/common/overlay.store';
 import { useDeleteAction } from '@/components/common/useDeleteAction';
 import { DateField } from '@/components/form/DateField';
+import { FieldRow } from '@/components/form/FieldRow';
 import { choiceSchema, decimalSchema, textSchema } from '@/components/form/fieldSchemas';
 import { FormPage } from '@/components/form/FormPage';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { useSaveForm } from '@/components/form/useSaveForm';
-import { ENTRY_KINDS } from '@/finance/entries';
+import { ENTRY_KINDS, getEntryTitle } from '@/finance/entries';
 import { useDeleteEntry, useSaveEntry } from '@/finance/hooks/useFinance';
 import { formatDecimalInput } from '@/helpers/decimalInput';
 import { useFormatter } from '@/i18n/useFormatter';
@@ -65,7 +65,7 @@ export function EntryForm({ entry, eventId }: EntryFormProps): ReactElement {
   const { control } = form;
 
   const deleteAction = useDeleteAction(useDeleteEntry(), {
-    record: entry && { id: entry.id, name: entry.description || t(`kind.${entry.kind}`) },
+    record: entry && { id: entry.id, name: getEntryTitle(entry) },
     label: t('deletion.action'),
     message: t('deletion.message', { amount: entry && formatMoney(entry.amount) }),
     onConfirmed: () => form.reset(),
@@ -75,23 +75,22 @@ export function EntryForm({ entry, eventId }: EntryFormProps): ReactElement {
   return (
     <FormPage title={t(entry ? 'entry' : 'new')} menu={[deleteAction]} form={form}>
       <SegmentedField control={control} name="kind" label={t('fields.kind')} segments={segments} />
-      <TextField control={control} name="description" label={t('fields.description')} />
-      <View className="flex-row gap-3">
+      <TextField
+        control={control}
+        name="description"
+        label={t('fields.description')}
+        {...form.getNextKeyProps('amount')}
+      />
+      <FieldRow>
         <TextField
           control={control}
           name="amount"
           kind="decimal"
           label={t('fields.amount')}
           suffix={company.currency}
-          className="flex-1"
         />
-        <DateField
-          control={control}
-          name="due_date"
-          label={t('fields.dueDate')}
-          className="flex-1"
-        />
-      </View>
+        <DateField control={control} name="due_date" label={t('fields.dueDate')} />
+      </FieldRow>
       <EventField control={control} name="event_id" label={t('fields.event')} />
       <Card>
         <SwitchField

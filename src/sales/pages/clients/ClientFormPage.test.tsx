@@ -28,6 +28,16 @@ test('a field error of the server is shown', async () => {
   expect(await screen.findByText('Enter a valid address.')).toBeOnTheScreen();
 });
 
+test('the fields are read-only during a save', async () => {
+  const routes = { 'POST /clients': () => new Promise(() => undefined) };
+  await renderScreen({ ClientForm: ClientFormPage }, { routes });
+
+  saveClient('Beacon Hall');
+
+  await screen.findByRole('button', { name: 'Save', busy: true });
+  expect(screen.getByLabelText('City')).toHaveProp('readOnly', true);
+});
+
 test('a save without a connection keeps the input and offers a retry', async () => {
   await renderScreen({ ClientForm: ClientFormPage });
 

@@ -79,12 +79,42 @@ function ClientForm({ client }: { client?: Schema<'Client'> }): ReactElement {
   return (
     <FormPage title={t(client ? 'edit' : 'new')} subtitle={client?.name} form={form}>
       <SegmentedField control={control} name="kind" label={t('fields.kind')} segments={segments} />
-      <TextField control={control} name="name" kind="name" label={t('fields.name')} />
-      <TextField control={control} name="tax_id" kind="code" label={t('fields.tax_id')} />
-      <TextField control={control} name="phone" kind="phone" label={t('fields.phone')} />
-      <TextField control={control} name="email" kind="email" label={t('fields.email')} />
+      <TextField
+        control={control}
+        name="name"
+        kind="name"
+        label={t('fields.name')}
+        {...form.getNextKeyProps('tax_id')}
+      />
+      <TextField
+        control={control}
+        name="tax_id"
+        kind="code"
+        label={t('fields.tax_id')}
+        {...form.getNextKeyProps('phone')}
+      />
+      <TextField
+        control={control}
+        name="phone"
+        kind="phone"
+        label={t('fields.phone')}
+        {...form.getNextKeyProps('email')}
+      />
+      <TextField
+        control={control}
+        name="email"
+        kind="email"
+        label={t('fields.email')}
+        {...form.getNextKeyProps('address')}
+      />
       <TextField control={control} name="address" kind="multiline" label={t('fields.address')} />
-      <TextField control={control} name="city" kind="name" label={t('fields.city')} />
+      <TextField
+        control={control}
+        name="city"
+        kind="name"
+        label={t('fields.city')}
+        {...form.getNextKeyProps('notes')}
+      />
       <TextField control={control} name="notes" kind="multiline" label={t('fields.notes')} />
       <PhotoField control={control} name="photo" label={t('fields.photo')} />
       {client && (

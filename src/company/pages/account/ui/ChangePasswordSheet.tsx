@@ -37,8 +37,7 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }): React
         name="current_password"
         label={t('fields.currentPassword')}
         hint={t('account.forgotPasswordHint')}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('new_password')}
+        {...form.getNextKeyProps('new_password')}
       />
       <NewPasswordField
         control={form.control}

@@ -1,16 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PortalCredential } from '@/company/hooks/usePortals';
+import { useShareText } from '@/company/hooks/useShareText';
 import { Button, IconButton } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
-import { showToast } from '@/components/common/overlay.store';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
-import { useAdapters } from '@/lib/ports/adapters';
 
 const FIELDS = ['url', 'username', 'password'] as const;
 
@@ -22,11 +20,7 @@ interface CredentialSheetProps {
 /** Shows what to enter in the reader. */
 export function CredentialSheet({ credential, onClose }: CredentialSheetProps): ReactElement {
   const { t } = useTranslation(['portals', 'common']);
-  const { documents } = useAdapters();
-  const sharing = useMutation({
-    mutationFn: (text: string) => documents.shareText(text),
-    onSuccess: result => result === 'copied' && showToast(t('credential.copied')),
-  });
+  const shareText = useShareText();
   return (
     <Sheet
       title={t('credential.title', { name: credential.portal.name })}
@@ -48,7 +42,7 @@ export function CredentialSheet({ credential, onClose }: CredentialSheetProps): 
               icon="copy-outline"
               variant="plain"
               label={t('credential.copy', { field: t(`credential.${field}`) })}
-              onPress={() => sharing.mutate(credential[field])}
+              onPress={() => shareText(credential[field])}
             />
           </View>
         ))}

@@ -9,7 +9,7 @@ import { TextField } from '@/components/form/TextField';
 import { useSaveForm } from '@/components/form/useSaveForm';
 import { LIMITS } from '@/lib/api/generated/limits';
 
-const PORTAL_SCHEMA = z.object({ name: textSchema(LIMITS.Name) });
+const schema = z.object({ name: textSchema(LIMITS.Name) });
 
 interface PortalFormSheetProps {
   /** Absent for a new portal. */
@@ -22,7 +22,7 @@ interface PortalFormSheetProps {
 export function PortalFormSheet({ portal, onSaved, onClose }: PortalFormSheetProps): ReactElement {
   const { t } = useTranslation('portals');
   const form = useSaveForm({
-    schema: PORTAL_SCHEMA,
+    schema,
     initialValues: { name: portal?.name ?? '' },
     revision: portal?.revision,
     save: useSavePortal(portal?.id),

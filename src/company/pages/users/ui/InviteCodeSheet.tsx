@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useShareText } from '@/company/hooks/useShareText';
 import type { IssuedInvite } from '@/company/hooks/useUsers';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
-import { showToast } from '@/components/common/overlay.store';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { useFormatter } from '@/i18n/useFormatter';
-import { useAdapters } from '@/lib/ports/adapters';
 
 interface InviteCodeSheetProps {
   invite: IssuedInvite;
@@ -19,19 +18,8 @@ interface InviteCodeSheetProps {
 /** Shows a code that was just issued. The server cannot show it again. */
 export function InviteCodeSheet({ invite, onClose }: InviteCodeSheetProps): ReactElement {
   const { t } = useTranslation(['company', 'common']);
-  const { documents } = useAdapters();
+  const shareText = useShareText();
   const { formatDate, toDate } = useFormatter();
-
-  async function shareCode(): Promise<void> {
-    try {
-      if ((await documents.shareText(invite.code)) === 'copied') {
-        showToast(t('invite.copied'));
-      }
-    } catch {
-      showToast(t('invite.copyFailed'), 'warning');
-    }
-  }
-
   return (
     <Sheet
       title={t('invite.codeTitle')}
@@ -55,7 +43,7 @@ export function InviteCodeSheet({ invite, onClose }: InviteCodeSheetProps): Reac
           size="small"
           icon="copy-outline"
           label={t('invite.copy')}
-          onPress={shareCode}
+          onPress={() => shareText(invite.code)}
         />
       </Card>
       <Text variant="detail" color="muted">

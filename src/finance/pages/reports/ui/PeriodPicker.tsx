@@ -10,6 +10,7 @@ import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
 import { DateField } from '@/components/form/DateField';
+import { FieldRow } from '@/components/form/FieldRow';
 import { choiceSchema } from '@/components/form/fieldSchemas';
 import { FormSheet } from '@/components/form/FormSheet';
 import { useSaveForm } from '@/components/form/useSaveForm';
@@ -98,20 +99,10 @@ function PeriodSheet({ period, preset, onChange, onClose }: PeriodSheetProps): R
         ))}
       </RowGroup>
       <Section title={t('period.custom')}>
-        <View className="flex-row gap-3">
-          <DateField
-            className="flex-1"
-            control={form.control}
-            name="start_date"
-            label={t('period.from')}
-          />
-          <DateField
-            className="flex-1"
-            control={form.control}
-            name="end_date"
-            label={t('period.to')}
-          />
-        </View>
+        <FieldRow>
+          <DateField control={form.control} name="start_date" label={t('period.from')} />
+          <DateField control={form.control} name="end_date" label={t('period.to')} />
+        </FieldRow>
       </Section>
     </FormSheet>
   );

@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { DateField } from '@/components/form/DateField';
+import { FieldRow } from '@/components/form/FieldRow';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
 import { useSaveForm } from '@/components/form/useSaveForm';
@@ -38,16 +38,17 @@ export function JobSheet({ job, onApply, onClose }: JobSheetProps): ReactElement
       form={form}
       submitLabel={t('common:actions.done')}
       onClose={onClose}>
-      <View className="flex-row gap-3">
-        <DateField
-          control={control}
-          name="start_date"
-          label={t('job.startDate')}
-          className="flex-1"
-        />
-        <DateField control={control} name="end_date" label={t('job.endDate')} className="flex-1" />
-      </View>
-      <TextField control={control} name="venue" kind="name" label={t('job.venue')} />
+      <FieldRow>
+        <DateField control={control} name="start_date" label={t('job.startDate')} />
+        <DateField control={control} name="end_date" label={t('job.endDate')} />
+      </FieldRow>
+      <TextField
+        control={control}
+        name="venue"
+        kind="name"
+        label={t('job.venue')}
+        {...form.getNextKeyProps('name')}
+      />
       <TextField
         control={control}
         name="name"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AmountWithPill } from '@/components/common/AmountWithPill';
 import { Pill } from '@/components/common/Pill';
@@ -9,6 +10,8 @@ import { useFormatter } from '@/i18n/useFormatter';
 import { useWorkspace } from '@/lib/workspace';
 import { type DraftLine, getLineTitle, type LineStock } from '@/sales/quotes/quoteLines';
 import { calculateLineTotal } from '@/sales/quotes/quoteTotals';
+
+import { StockNotice } from './StockNotice';
 
 interface LineRowProps {
   line: DraftLine;
@@ -29,13 +32,23 @@ export function LineRow({ line, stock, onPress }: LineRowProps): ReactElement {
   const subHire =
     line.sub_hired_qty > 0 &&
     joinDetails(t('line.subHired', { count: line.sub_hired_qty }), line.supplier);
+  // A shortage that no event causes is explained by the pill alone.
+  const hasCompetingEvents = stock && stock.shortCount > 0 && stock.bookings.length > 0;
   return (
-    <Row
-      title={getLineTitle(line)}
-      subtitle={subHire ? `${price}\n${subHire}` : price}
-      trailing={<AmountWithPill amount={total} pill={stock && <StockPill stock={stock} />} />}
-      onPress={onPress}
-    />
+    <>
+      {' '}
+      <Row
+        title={getLineTitle(line)}
+        subtitle={subHire ? `${price}\n${subHire}` : price}
+        trailing={<AmountWithPill amount={total} pill={stock && <StockPill stock={stock} />} />}
+        onPress={onPress}
+      />
+      {hasCompetingEvents && (
+        <View className="px-3.5 pb-3">
+          <StockNotice stock={stock} />
+        </View>
+      )}
+    </>
   );
 }
 

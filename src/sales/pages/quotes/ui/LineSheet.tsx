@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { ValueRow } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
+import { FieldRow } from '@/components/form/FieldRow';
 import { FormSheet } from '@/components/form/FormSheet';
 import { StepperField } from '@/components/form/StepperField';
 import { TextField } from '@/components/form/TextField';
@@ -70,7 +70,7 @@ export function LineSheet({
     label: string,
     limits: { min: number; max: number }
   ): ReactElement {
-    const props = { ...fieldProps, name, label, className: 'flex-1' };
+    const props = { ...fieldProps, name, label };
     return isReadOnly ? <TextField {...props} /> : <StepperField {...props} limits={limits} />;
   }
 
@@ -90,15 +90,18 @@ export function LineSheet({
           autoFocus={!onRemove}
         />
       )}
-      <View className="flex-row gap-3">
+      <FieldRow>
         {renderCountField('qty', t('line.quantity'), LIMITS.QuoteQuantity)}
         {renderCountField('days', t('line.days'), LIMITS.QuoteDayCount)}
-      </View>
-      {stock && (
-        <StockNotice
-          model={model}
-          stock={stock}
-          onSubHire={isReadOnly ? undefined : subHireShortage}
+      </FieldRow>
+      {stock && <StockNotice stock={stock} />}
+      {stock && stock.shortCount > 0 && !isReadOnly && (
+        <Button
+          variant="outline"
+          size="small"
+          icon="swap-horizontal-outline"
+          label={t('line.subHireShortage')}
+          onPress={() => subHireShortage(stock.shortCount)}
         />
       )}
       <TextField
@@ -109,22 +112,15 @@ export function LineSheet({
         suffix={currency}
       />
       {!isService && (
-        <View className="flex-row gap-3">
+        <FieldRow>
           <TextField
             {...fieldProps}
             name="sub_hired_qty"
             kind="integer"
             label={t('line.subHiredQuantity')}
-            className="flex-1"
           />
-          <TextField
-            {...fieldProps}
-            name="supplier"
-            kind="name"
-            label={t('line.supplier')}
-            className="flex-1"
-          />
-        </View>
+          <TextField {...fieldProps} name="supplier" kind="name" label={t('line.supplier')} />
+        </FieldRow>
       )}
       <Card>
         <ValueRow label={t('line.total')}>

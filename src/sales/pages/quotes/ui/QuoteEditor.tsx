@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { showToast } from '@/components/common/overlay.store';
 import { useDiscardGuard } from '@/components/form/discardGuard';
+import { FieldSet } from '@/components/form/FieldSet';
 import { TextField } from '@/components/form/TextField';
 import { useSaveForm } from '@/components/form/useSaveForm';
-import { ScrollPage } from '@/components/layout/Page';
+import { Page } from '@/components/layout/Page';
 import { joinDetails } from '@/helpers/text';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
@@ -56,8 +57,30 @@ export function QuoteEditor({ quote, initialValues }: QuoteEditorProps): ReactEl
   });
   const { headerActions, menu, footerButtons } = useQuoteActions(quote, form.isDirty);
 
+  const header = (
+    <>
+      {!canEdit && <Notice tone="neutral" icon="lock-closed-outline" message={t('readOnly')} />}
+      {quote?.status === 'approved' && form.isDirty && (
+        <Notice tone="info" message={t('updatesEvent')} />
+      )}
+      <QuoteOverview control={control} savedClient={quote?.client} isReadOnly={!canEdit} />
+    </>
+  );
+  const pricingAndNotes = (
+    <>
+      <QuotePricing control={control} isReadOnly={!canEdit} />
+      <TextField
+        control={control}
+        name="notes"
+        kind="multiline"
+        label={t('notes')}
+        readOnly={!canEdit}
+      />
+    </>
+  );
   return (
-    <ScrollPage
+    <Page
+      isNarrow
       title={quote ? formatQuoteTitle(quote.number) : t('new')}
       subtitle={
         quote &&
@@ -72,25 +95,16 @@ export function QuoteEditor({ quote, initialValues }: QuoteEditorProps): ReactEl
           buttons={footerButtons}
         />
       }>
-      {!canEdit && <Notice tone="neutral" icon="lock-closed-outline" message={t('readOnly')} />}
-      {quote?.status === 'approved' && form.isDirty && (
-        <Notice tone="info" message={t('updatesEvent')} />
-      )}
-      <QuoteOverview control={control} savedClient={quote?.client} isReadOnly={!canEdit} />
-      <QuoteLines
-        control={control}
-        dayCount={countQuoteDays(job)}
-        availability={availability}
-        isReadOnly={!canEdit}
-      />
-      <QuotePricing control={control} isReadOnly={!canEdit} />
-      <TextField
-        control={control}
-        name="notes"
-        kind="multiline"
-        label={t('notes')}
-        readOnly={!canEdit}
-      />
-    </ScrollPage>
+      <FieldSet form={form} className="flex-1">
+        <QuoteLines
+          control={control}
+          dayCount={countQuoteDays(job)}
+          availability={availability}
+          isReadOnly={!canEdit}
+          header={header}
+          footer={pricingAndNotes}
+        />
+      </FieldSet>
+    </Page>
   );
 }

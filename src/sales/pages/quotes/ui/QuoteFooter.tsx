@@ -11,7 +11,7 @@ import type { SaveState } from '@/components/form/useSaveForm';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { QuoteControl } from '@/sales/quotes/quoteForm';
 
-import { useQuoteAmounts } from './QuotePricing';
+import { useQuoteAmounts } from './useQuoteAmounts';
 
 interface QuoteFooterProps {
   form: SaveState & { control: QuoteControl };

@@ -1,13 +1,13 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { RowGroup } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import type { QueryState } from '@/components/common/QueryContent';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
+import { CardList } from '@/components/list/CardList';
 import type { Schema } from '@/lib/api/types';
 import type { QuoteControl } from '@/sales/quotes/quoteForm';
 import {
@@ -16,17 +16,16 @@ import {
   createLine,
   createModelLine,
   type DraftLine,
-  getLineTitle,
   isServiceLine,
   type LineStock,
   linkModelByName,
   locateLine,
 } from '@/sales/quotes/quoteLines';
+import { listQuoteRows, type QuoteRow } from '@/sales/quotes/quoteRows';
 import { ModelPickerSheet } from '@/warehouse/components/ModelPickerSheet';
 
 import { LineRow, StockPill } from './LineRow';
 import { LineSheet } from './LineSheet';
-import { StockNotice } from './StockNotice';
 
 interface QuoteLinesProps {
   control: QuoteControl;
@@ -34,6 +33,9 @@ interface QuoteLinesProps {
   dayCount: number;
   availability: QueryState<AvailabilityByModel>;
   isReadOnly: boolean;
+  /** The fields above and below the lines, which scroll with them. */
+  header: ReactNode;
+  footer: ReactNode;
 }
 
 /** A new line has no `index`. */
@@ -47,6 +49,8 @@ export function QuoteLines({
   dayCount,
   availability,
   isReadOnly,
+  header,
+  footer,
 }: QuoteLinesProps): ReactElement {
   const { t } = useTranslation(['quotes', 'common']);
   const { field } = useController({ control, name: 'lines' });
@@ -87,77 +91,69 @@ export function QuoteLines({
     );
   }
 
-  const rows = lines.map((line, index) => ({ line, index, stock: findStock(line, lines) }));
-  // A shortage that no event causes is explained by its line's pill alone.
-  const shortagesByModel = new Map(
-    rows.flatMap(({ line, stock }) =>
-      stock?.shortCount && stock.bookings.length > 0 ? [[getLineTitle(line), stock] as const] : []
-    )
-  );
-
   function renderModelStock(model: Schema<'Model'>): ReactElement | undefined {
     const stock = findStock(createModelLine(model, dayCount), []);
     return stock && <StockPill stock={stock} />;
   }
 
-  function renderRows(isService: boolean): ReactElement {
-    const matchingRows = rows.filter(({ line }) => isServiceLine(line) === isService);
-    return (
-      <RowGroup>
-        {matchingRows.map(({ line, index, stock }) => (
+  function renderRow(row: QuoteRow): ReactElement {
+    switch (row.type) {
+      case 'line':
+        return (
           <LineRow
-            key={index}
-            line={line}
-            stock={stock}
-            onPress={() => setOpenLine({ line, index })}
+            line={row.line}
+            stock={findStock(row.line, lines)}
+            onPress={() => setOpenLine(row)}
           />
-        ))}
-        {matchingRows.length === 0 && (
+        );
+      case 'placeholder':
+        return (
           <Text color="muted" className="p-3.5">
-            {t(isService ? 'noServices' : 'noEquipment')}
+            {t(row.group === 'services' ? 'noServices' : 'noEquipment')}
           </Text>
-        )}
-        {!isService && !isReadOnly && (
+        );
+      case 'addOtherModel':
+        return (
           <Button
             variant="link"
             size="small"
             label={t('addOtherModel')}
             onPress={() => openBlankLine({ model: '', days: dayCount })}
           />
-        )}
-      </RowGroup>
-    );
+        );
+    }
+  }
+
+  function renderGroupHeader({ group }: QuoteRow): ReactElement {
+    const addAction =
+      group === 'services'
+        ? { label: t('addService'), onPress: () => openBlankLine({ model: null, days: 1 }) }
+        : { label: t('addLine'), onPress: () => setIsPickingModel(true) };
+    return <Section title={t(group)} action={!isReadOnly && addAction} />;
   }
 
   return (
     <>
-      <Section
-        title={t('equipment')}
-        action={!isReadOnly && { label: t('addLine'), onPress: () => setIsPickingModel(true) }}>
-        {renderRows(false)}
-        {[...shortagesByModel].map(([model, stock]) => (
-          <StockNotice key={model} model={model} stock={stock} />
-        ))}
-        {availability.error && (
-          <Notice
-            tone="neutral"
-            message={t('stock.unknown')}
-            action={{ label: t('common:actions.retry'), onPress: availability.refetch }}
-          />
-        )}
-      </Section>
-      {(!isReadOnly || lines.some(isServiceLine)) && (
-        <Section
-          title={t('services')}
-          action={
-            !isReadOnly && {
-              label: t('addService'),
-              onPress: () => openBlankLine({ model: null, days: 1 }),
-            }
-          }>
-          {renderRows(true)}
-        </Section>
-      )}
+      <CardList
+        items={listQuoteRows(lines, isReadOnly)}
+        getKey={row => row.key}
+        getGroup={row => row.group}
+        renderGroupHeader={renderGroupHeader}
+        renderRow={renderRow}
+        header={
+          <>
+            {header}
+            {availability.error && (
+              <Notice
+                tone="neutral"
+                message={t('stock.unknown')}
+                action={{ label: t('common:actions.retry'), onPress: availability.refetch }}
+              />
+            )}
+          </>
+        }
+        footer={footer}
+      />
       {isPickingModel && (
         <ModelPickerSheet
           renderTrailing={renderModelStock}

@@ -9,7 +9,7 @@ import { joinDetails } from '@/helpers/text';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
 import { useAppNavigation } from '@/navigation/routes';
-import { ClientPickerSheet } from '@/sales/components/ClientField';
+import { ClientPickerSheet } from '@/sales/components/ClientPickerSheet';
 import { ClientRow } from '@/sales/components/ClientRow';
 import { useClient } from '@/sales/hooks/useClients';
 import type { Job, QuoteControl } from '@/sales/quotes/quoteForm';

@@ -6,28 +6,13 @@ import { useFormatter } from '@/i18n/useFormatter';
 import type { LineStock } from '@/sales/quotes/quoteLines';
 import { describeShortage } from '@/sales/quotes/quoteText';
 
-interface StockNoticeProps {
-  model: string;
-  stock: LineStock;
-  onSubHire?: (shortCount: number) => void;
-}
-
-export function StockNotice({ model, stock, onSubHire }: StockNoticeProps): ReactElement {
+export function StockNotice({ stock }: { stock: LineStock }): ReactElement {
   const { t } = useTranslation('quotes');
   const formatter = useFormatter();
   const { shortCount, freeCount, usableCount } = stock;
-  if (shortCount === 0) {
-    return (
-      <Notice tone="success" message={t('stock.freeOnDates', { count: freeCount, usableCount })} />
-    );
-  }
-  return (
-    <Notice
-      tone="warning"
-      message={describeShortage(model, stock, formatter)}
-      action={
-        onSubHire && { label: t('line.subHireShortage'), onPress: () => onSubHire(shortCount) }
-      }
-    />
+  return shortCount === 0 ? (
+    <Notice tone="success" message={t('stock.freeOnDates', { count: freeCount, usableCount })} />
+  ) : (
+    <Notice tone="warning" message={describeShortage(stock, formatter)} />
   );
 }

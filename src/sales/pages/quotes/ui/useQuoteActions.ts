@@ -64,6 +64,9 @@ export function useQuoteActions(
   const requireSaved = (action: () => unknown) => () =>
     isDirty ? showToast(t('saveFirst'), 'warning') : action();
   const setStatus = (status: Status): void => statusChange.mutate({ id, status });
+  // A quote with an event is not reopened. It can be marked lost once the event is cancelled.
+  const canChangeTo = (status: Status): boolean =>
+    canEdit && status !== quote.status && (eventId === null || status === 'lost');
   const sharePdf = (): void =>
     shareDocument(settings => buildQuoteDocument(quote, settings.quote_terms, formatter));
 
@@ -117,8 +120,7 @@ export function useQuoteActions(
       },
       ...STATUS_ACTIONS.map(
         ({ status, icon }) =>
-          canEdit &&
-          status !== quote.status && {
+          canChangeTo(status) && {
             icon,
             label: t(`actions.${status}`),
             onPress: requireSaved(() => setStatus(status)),
