@@ -32,3 +32,18 @@ test('a search without a match names the query', async ({ admin, openDevice }) =
 
   await expect(getVisibleText(page, 'Nothing matches “zenith”.')).toBeVisible();
 });
+
+test('search finds assets without a connection', async ({ admin, openDevice }) => {
+  const body = { model: 'Spot case', code: 'CASE-1', is_case: true };
+  const page = await openDevice(admin, `assets/${(await admin.api.post('/assets', { body })).id}`);
+  // A case reads as empty only once the device has its whole index.
+  await expect(getVisibleText(page, 'This case is empty')).toBeVisible();
+  await page.context().setOffline(true);
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Search');
+
+  await page.getByRole('searchbox').fill('spot');
+
+  await expect(page.getByRole('button', { name: /^Spot case CASE-1/ })).toBeVisible();
+  await expect(getVisibleText(page, 'only assets are searched')).toBeVisible();
+});

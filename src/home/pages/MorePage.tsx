@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SignOutButton } from '@/auth/components/SignOutButton';
 import { useSession } from '@/auth/hooks/useSession';
 import { Avatar } from '@/components/common/Avatar';
-import { Button } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
 import type { IconName } from '@/components/common/Icon';
-import { askConfirmation } from '@/components/common/overlay.store';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Tile } from '@/components/common/Tile';
@@ -21,23 +20,11 @@ import { PreferenceRows } from './ui/PreferenceRows';
 const BUSINESS_DESTINATIONS = ['Quotes', 'Finance', 'Reports', 'Staff', 'Fleet'] as const;
 
 export function MorePage({ navigation }: ScreenProps<'More'>): ReactElement {
-  const { t } = useTranslation(['home', 'common', 'auth']);
+  const { t } = useTranslation(['home', 'common']);
   const { user, company } = useWorkspace();
-  const { selectCompany, signOut } = useSession();
+  const { selectCompany } = useSession();
   const canManageAssets = usePermission('manage_assets');
   const canAdminister = usePermission('administer');
-
-  async function confirmSignOut(): Promise<void> {
-    const confirmation = {
-      title: t('auth:signOut.title'),
-      message: t('auth:signOut.message'),
-      confirmLabel: t('auth:signOut.action'),
-    };
-    if (await askConfirmation(confirmation)) {
-      await signOut();
-    }
-  }
-
   return (
     <ScrollPage title={t('common:destinations.More')} subtitle={company.name}>
       <RowGroup>
@@ -139,13 +126,7 @@ export function MorePage({ navigation }: ScreenProps<'More'>): ReactElement {
         </RowGroup>
         <PreferenceRows />
       </Section>
-      <Button
-        variant="outline"
-        icon="log-out-outline"
-        label={t('auth:signOut.action')}
-        onPress={confirmSignOut}
-        className="mt-3"
-      />
+      <SignOutButton />
     </ScrollPage>
   );
 }

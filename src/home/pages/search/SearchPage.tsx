@@ -1,13 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '@/components/common/Notice';
 import { QueryContent } from '@/components/common/QueryContent';
 import { SearchField } from '@/components/common/SearchField';
-import { EmptyState, NoMatchState } from '@/components/common/States';
+import { EmptyState } from '@/components/common/States';
 import { ScrollPage } from '@/components/layout/Page';
 import { useDebouncedValue } from '@/helpers/useDebouncedValue';
 import { useSearch } from '@/home/hooks/useSearch';
 
+import { NoResults } from './ui/NoResults';
 import { SearchResults } from './ui/SearchResults';
 
 export function SearchPage(): ReactElement {
@@ -26,13 +28,14 @@ export function SearchPage(): ReactElement {
           placeholder={t('search.placeholder')}
         />
       }>
+      {query.isOffline && <Notice tone="neutral" message={t('search.offline')} />}
       {search ? (
         <QueryContent query={query}>
           {results =>
             Object.values(results).some(group => group.items.length > 0) ? (
               <SearchResults results={results} />
             ) : (
-              <NoMatchState search={search} onClear={() => setText('')} />
+              <NoResults search={search} onClear={() => setText('')} />
             )
           }
         </QueryContent>

@@ -8,12 +8,15 @@ import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
 import { useAppNavigation } from '@/navigation/routes';
 import { useIsDesk } from '@/theme/useIsDesk';
+import { useIsSingleColumn } from '@/theme/useIsSingleColumn';
 import { ASSET_STATUSES, type AssetStatus, STATUS_STYLES } from '@/warehouse/helpers/assetSummary';
 
 export function StatusCounts({ counts }: { counts: Schema<'AssetCounts'> }): ReactElement {
-  const rows = useIsDesk()
-    ? [ASSET_STATUSES]
-    : [ASSET_STATUSES.slice(0, 2), ASSET_STATUSES.slice(2)];
+  const phoneColumnCount = useIsSingleColumn() ? 1 : 2;
+  const columnCount = useIsDesk() ? ASSET_STATUSES.length : phoneColumnCount;
+  const rows = Array.from({ length: ASSET_STATUSES.length / columnCount }, (_, index) =>
+    ASSET_STATUSES.slice(index * columnCount, (index + 1) * columnCount)
+  );
   return (
     <View className="gap-3">
       {rows.map(statuses => (

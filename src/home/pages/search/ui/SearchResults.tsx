@@ -14,6 +14,8 @@ import type { Schema } from '@/lib/api/types';
 import { useAppNavigation } from '@/navigation/routes';
 import { QuoteStatusPill } from '@/sales/components/QuoteRow';
 import { formatQuoteNumber } from '@/sales/quotes/quoteText';
+import { useIndexedAsset } from '@/sync/hooks/useAssetIndex';
+import { AssetTile } from '@/warehouse/components/AssetRow';
 import { AssetStatusPill } from '@/warehouse/components/AssetStatusPill';
 
 const DETAIL_ROUTES = {
@@ -34,6 +36,7 @@ export function SearchResults({ results }: { results: Schema<'SearchResults'> })
         describe={asset => ({
           title: asset.name,
           subtitle: asset.code,
+          leading: <AssetMatchTile id={asset.id} />,
           trailing: <AssetStatusPill status={asset.status} />,
         })}
       />
@@ -71,10 +74,15 @@ export function SearchResults({ results }: { results: Schema<'SearchResults'> })
   );
 }
 
+/** A match has no photo, so it comes from the device's index. */
+function AssetMatchTile({ id }: { id: string }): ReactElement {
+  return <AssetTile asset={useIndexedAsset(id) ?? { photo_url: null, is_case: false }} />;
+}
+
 interface ResultGroupProps<Item> {
   kind: keyof typeof DETAIL_ROUTES;
   group: { items: Item[]; has_more: boolean };
-  describe: (item: Item) => Pick<RowProps, 'title' | 'subtitle' | 'trailing'>;
+  describe: (item: Item) => Pick<RowProps, 'title' | 'subtitle' | 'leading' | 'trailing'>;
 }
 
 function ResultGroup<Item extends { id: string }>({
@@ -93,8 +101,8 @@ function ResultGroup<Item extends { id: string }>({
         {group.items.map(item => (
           <Row
             key={item.id}
-            {...describe(item)}
             leading={<Tile icon={DESTINATIONS[kind].icon} />}
+            {...describe(item)}
             onPress={() => navigation.navigate(DETAIL_ROUTES[kind], { id: item.id })}
           />
         ))}
