@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Period } from '@/components/period/periods';
 import { getLossReport, getRevenueReport, getUtilisationReport } from '@/finance/api/reports.api';
@@ -24,6 +24,8 @@ export function useUtilisationReport(
   return useQuery({
     queryKey: ['utilisationReport', period, order],
     queryFn: () => getUtilisationReport(api, { ...period, order }),
+    // The control that changes `order` is part of the report, and must not vanish when pressed.
+    placeholderData: keepPreviousData,
     meta: { topics: ['pick_list.updated', 'event.updated', 'model.updated'] },
   });
 }

@@ -12,7 +12,10 @@ import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
 import { useAppNavigation } from '@/navigation/routes';
 
-import { BarRow, FigureCard, Footnote, Legend } from './ChartParts';
+import { BarRow } from './BarRow';
+import { FigureCard } from './FigureCard';
+import { Footnote } from './Footnote';
+import { Legend } from './Legend';
 
 type EventLosses = Schema<'EventLosses'>;
 

@@ -9,7 +9,7 @@ import type { Schema } from '@/lib/api/types';
 import { usePalette } from '@/theme/PaletteScope';
 
 import { listAxisTicks } from './axis';
-import { Legend } from './ChartParts';
+import { Legend } from './Legend';
 
 const HEIGHT = 220;
 const INSETS = { top: 10, bottom: 24, left: 48 };

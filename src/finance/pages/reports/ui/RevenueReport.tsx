@@ -14,7 +14,8 @@ import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
 import type { ColorName } from '@/theme/palette';
 
-import { FigureCard, Footnote } from './ChartParts';
+import { FigureCard } from './FigureCard';
+import { Footnote } from './Footnote';
 import { RevenueChart } from './RevenueChart';
 
 type Figures = Schema<'RevenueFigures'>;

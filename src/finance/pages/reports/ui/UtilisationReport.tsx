@@ -12,7 +12,9 @@ import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
 import { useAppNavigation } from '@/navigation/routes';
 
-import { BarRow, FigureCard, Footnote } from './ChartParts';
+import { BarRow } from './BarRow';
+import { FigureCard } from './FigureCard';
+import { Footnote } from './Footnote';
 
 export function UtilisationReport({ period }: { period: Period }): ReactElement {
   const { t } = useTranslation('reports');
