@@ -6,6 +6,7 @@ import {
   holdWrites,
   press,
   pressText,
+  reload,
   search,
   type Step,
   stubResponse,
@@ -25,7 +26,26 @@ const SAVING = [holdWrites, save];
 const STOCK_CSV =
   'Code,Name,Folder,Price,Quantity\nFG-1,Fogger,Effects,45,\n,XLR 5 m,Cables,1,600\n';
 const IMPORT_REVIEW = [uploadCsv(STOCK_CSV), proceed];
-const INVITE = { email: 'crew@example.com', role: 'field', company_name: 'Northlight Rental' };
+const INVITE = {
+  id: 'invite',
+  email: 'crew@example.com',
+  role: 'field',
+  company_name: 'Northlight Rental',
+  expires_at: '2100-06-01T00:00:00Z',
+};
+const PENDING_INVITE = [stubResponse('**/invites', { items: [INVITE] }), reload];
+const PORTAL = {
+  id: 'portal',
+  name: 'Loading dock 1',
+  has_credential: true,
+  check_id: null,
+  check_kind: null,
+};
+const PORTAL_ACTIONS = [
+  stubResponse(/(?<!app)\/portals$/, { items: [PORTAL] }),
+  reload,
+  pressText(PORTAL.name),
+];
 
 export const SIGNED_OUT_SCENES: Scenes = {
   'sign-in': { invalid: [press('auth:signIn.submit')] },
@@ -75,7 +95,6 @@ export const SCENES: Scenes = {
   },
   quote: {
     line: [pressText('Hazer 1500')],
-    shortage: [pressText('Hazer 1500'), fill('quotes:line.quantity', '12')],
     menu: [openMenu],
     approval: [press('quotes:actions.approve')],
   },
@@ -91,13 +110,13 @@ export const SCENES: Scenes = {
   users: {
     invite: [press('company:invite.title')],
     member: [pressText('Sales Desk')],
+    pending: [...PENDING_INVITE, pressText(INVITE.email)],
     'invite-code': [
       press('company:invite.title'),
       fill('company:fields.email', INVITE.email),
       stubResponse('**/invites', {
         ...INVITE,
         code: '7K2M-9QXD-4HTW-B6RN',
-        expires_at: '2100-06-01T00:00:00Z',
         is_mail_queued: true,
         items: [],
       }),
@@ -109,7 +128,21 @@ export const SCENES: Scenes = {
     password: [press('company:account.changePassword')],
     delete: [press('company:account.delete')],
   },
-  portals: { new: [press('portals:new')] },
+  portals: {
+    new: [press('portals:new')],
+    actions: PORTAL_ACTIONS,
+    credential: [
+      ...PORTAL_ACTIONS,
+      stubResponse('**/credential', {
+        portal: PORTAL,
+        url: 'https://gear.example.com/portal-reads',
+        username: '0d9c5f0e-6f1b-4c53-9a43-2f6f1f0b7a11',
+        password: 'mJ4sXq0cR7vYb2LwT9eKd5HnA1uZp8Gf',
+      }),
+      press('portals:replace.action'),
+      press('portals:replace.action'),
+    ],
+  },
   import: {
     columns: [uploadCsv(STOCK_CSV), waitForText('transfer:import.columns.title')],
     review: IMPORT_REVIEW,

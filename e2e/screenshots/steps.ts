@@ -54,6 +54,8 @@ export function stubResponse(url: string | RegExp, json: unknown): Step {
   return page => page.route(url, route => route.fulfill({ json }));
 }
 
+export const reload: Step = page => page.reload();
+
 /** Leaves every later write unanswered. */
 export const holdWrites: Step = page =>
   page.route(isApiRequest, route => (route.request().method() === 'GET' ? route.fallback() : null));
