@@ -23,6 +23,10 @@ internal_error:
   en: "Something went wrong on the server. Try again."
   pt-BR: "Algo deu errado no servidor. Tente de novo."
   es: "Algo falló en el servidor. Inténtalo de nuevo."
+cursor_sort_mismatch:
+  en: "The cursor belongs to another sort order. Start again from the first page."
+  pt-BR: "O cursor pertence a outra ordenação. Recomece pela primeira página."
+  es: "El cursor pertenece a otro orden. Vuelve a empezar por la primera página."
 invalid_cursor:
   en: "The cursor is not from this list."
   pt-BR: "O cursor não é desta lista."

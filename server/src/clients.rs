@@ -8,7 +8,9 @@ use uuid::Uuid;
 
 use crate::access::{Member, WriteResult, WriteTransaction, can};
 use crate::error::{ApiError, ApiResult, ConstraintExt};
-use crate::http::{ApiRouter, Cursor, Json, Page, PageSize, Path, Query};
+use crate::http::{
+    ApiRouter, Json, Page, Path, Query, SortField, SortPosition, SortedPageQuery, begin_sorted_read,
+};
 use crate::live::Topic;
 use crate::problem;
 use crate::values::{Email, ExpectedRevision, LongText, Name, PhotoUrl, ShortText};
@@ -74,42 +76,63 @@ struct ClientFilter {
     kind: Option<ClientKind>,
     city: Option<ShortText>,
     active: Option<bool>,
-    cursor: Option<Cursor>,
-    limit: Option<PageSize>,
 }
 
-/// Lists clients by name.
-#[utoipa::path(get, path = "/clients", params(ClientFilter), responses((status = OK, body = Page<Client>)))]
+#[derive(Clone, Copy, Default, PartialEq, Deserialize, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "text", rename_all = "snake_case")]
+enum ClientSortField {
+    #[default]
+    Name,
+    City,
+    Email,
+    /// Inactive clients follow the active ones of both kinds.
+    Kind,
+}
+
+impl SortField for ClientSortField {}
+
+/// Lists clients, by default by name.
+#[utoipa::path(get, path = "/clients", params(ClientFilter, SortedPageQuery<ClientSortField>), responses((status = OK, body = Page<Client>)))]
 async fn list_clients(
     member: Member<can::Read>,
     Query(filter): Query<ClientFilter>,
+    Query(page_query): Query<SortedPageQuery<ClientSortField>>,
 ) -> ApiResult<Json<Page<Client>>> {
-    let page_size = filter.limit.unwrap_or_default();
-    let (after_name, after_id) = Cursor::decode::<(Name, Uuid)>(filter.cursor.as_ref())?.unzip();
-    let mut transaction = member.begin_read().await?;
-    let clients = sqlx::query_as!(
-        Client,
-        r#"SELECT id, kind AS "kind: _", name, tax_id, email, phone, address, city, notes,
-                  photo_id AS "photo_url: _", active, revision
-           FROM clients
-           WHERE (sort_name, id) > ((SELECT normalize_text($1)), $2)
-             AND search_text LIKE (SELECT build_search_pattern($3))
-             AND ($4::text IS NULL OR kind = $4)
-             AND ($5::text IS NULL OR normalize_text(city) = (SELECT normalize_text($5)))
-             AND ($6::boolean IS NULL OR active = $6)
-           ORDER BY sort_name, id
-           LIMIT $7"#,
-        after_name.as_deref().unwrap_or_default(),
-        after_id.unwrap_or_default(),
+    let request = page_query.validate()?;
+    let mut transaction = begin_sorted_read(&member).await?;
+    let positions = sqlx::query_as!(
+        SortPosition,
+        r#"SELECT id, sort_key AS "sort_key!"
+           FROM clients, LATERAL (SELECT CASE $1
+             WHEN 'name' THEN sort_name
+             WHEN 'city' THEN sort_city
+             WHEN 'email' THEN sort_email
+             WHEN 'kind' THEN sort_kind
+           END) AS keys (sort_key)
+           WHERE is_after_cursor(sort_key, id, $2, $3, $4)
+             AND ($6 = '' OR search_text LIKE (SELECT build_search_pattern($6)))
+             AND ($7::text IS NULL OR kind = $7)
+             AND ($8::text IS NULL OR normalize_text(city) = (SELECT normalize_text($8)))
+             AND ($9::boolean IS NULL OR active = $9)
+           ORDER BY CASE WHEN $2 THEN sort_key END DESC, CASE WHEN $2 THEN id END DESC,
+                    sort_key, id
+           LIMIT $5"#,
+        request.sort_field as _,
+        request.is_descending,
+        request.cursor_key(),
+        request.cursor_id(),
+        request.fetch_count(),
         filter.search.as_deref().unwrap_or_default(),
         filter.kind as _,
         filter.city.as_deref(),
         filter.active,
-        page_size.fetch_count(),
     )
     .fetch_all(&mut *transaction)
     .await?;
-    Ok(Json(Page::new(clients, page_size, |client| (client.name.clone(), client.id))))
+    let page = request.build_id_page(&positions);
+    let clients = fetch_clients(&mut transaction, &page.items).await?;
+    Ok(Json(page.with_items(clients)))
 }
 
 #[derive(Serialize, ToSchema)]
@@ -182,16 +205,21 @@ async fn delete_client(
 }
 
 pub async fn fetch_client(connection: &mut PgConnection, id: Uuid) -> ApiResult<Client> {
-    let client = sqlx::query_as!(
+    fetch_clients(connection, &[id]).await?.pop().ok_or(ApiError::NotFound)
+}
+
+/// Returns the clients in the order of `ids`.
+async fn fetch_clients(connection: &mut PgConnection, ids: &[Uuid]) -> ApiResult<Vec<Client>> {
+    let clients = sqlx::query_as!(
         Client,
         r#"SELECT id, kind AS "kind: _", name, tax_id, email, phone, address, city, notes,
                   photo_id AS "photo_url: _", active, revision
-           FROM clients WHERE id = $1"#,
-        id,
+           FROM clients WHERE id = ANY ($1) ORDER BY array_position($1, id)"#,
+        ids,
     )
-    .fetch_one(connection)
+    .fetch_all(connection)
     .await?;
-    Ok(client)
+    Ok(clients)
 }
 
 async fn save_client(

@@ -8,7 +8,9 @@ use uuid::Uuid;
 
 use crate::access::{Member, WriteResult, WriteTransaction, can};
 use crate::error::{ApiError, ApiResult, ConstraintExt};
-use crate::http::{ApiRouter, Cursor, Json, Page, PageSize, Path, Query};
+use crate::http::{
+    ApiRouter, Json, Page, Path, Query, SortField, SortPosition, SortedPageQuery, begin_sorted_read,
+};
 use crate::live::Topic;
 use crate::problem;
 use crate::values::{ExpectedRevision, Name, ShortText};
@@ -48,37 +50,57 @@ struct StaffFilter {
     /// Matches any part of the name, role or phone.
     search: Option<ShortText>,
     active: Option<bool>,
-    cursor: Option<Cursor>,
-    limit: Option<PageSize>,
 }
 
-/// Lists staff by name.
-#[utoipa::path(get, path = "/staff", params(StaffFilter), responses((status = OK, body = Page<StaffMember>)))]
+#[derive(Clone, Copy, Default, PartialEq, Deserialize, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "text", rename_all = "snake_case")]
+enum StaffSortField {
+    #[default]
+    Name,
+    Role,
+    /// Active, inactive.
+    Status,
+}
+
+impl SortField for StaffSortField {}
+
+/// Lists staff, by default by name.
+#[utoipa::path(get, path = "/staff", params(StaffFilter, SortedPageQuery<StaffSortField>), responses((status = OK, body = Page<StaffMember>)))]
 async fn list_staff(
     member: Member<can::Read>,
     Query(filter): Query<StaffFilter>,
+    Query(page_query): Query<SortedPageQuery<StaffSortField>>,
 ) -> ApiResult<Json<Page<StaffMember>>> {
-    let page_size = filter.limit.unwrap_or_default();
-    let (after_name, after_id) = Cursor::decode::<(Name, Uuid)>(filter.cursor.as_ref())?.unzip();
-    let mut transaction = member.begin_read().await?;
-    let staff = sqlx::query_as!(
-        StaffMember,
-        "SELECT id, name, role, phone, active, revision
-         FROM staff_members
-         WHERE (sort_name, id) > ((SELECT normalize_text($1)), $2)
-           AND normalize_text(concat_ws(E'\n', name, role, phone)) LIKE (SELECT build_search_pattern($3))
-           AND ($4::boolean IS NULL OR active = $4)
-         ORDER BY sort_name, id
-         LIMIT $5",
-        after_name.as_deref().unwrap_or_default(),
-        after_id.unwrap_or_default(),
+    let request = page_query.validate()?;
+    let mut transaction = begin_sorted_read(&member).await?;
+    let positions = sqlx::query_as!(
+        SortPosition,
+        r#"SELECT id, sort_key AS "sort_key!"
+           FROM staff_members, LATERAL (SELECT CASE $1
+             WHEN 'name' THEN sort_name
+             WHEN 'role' THEN join_sort_keys(build_sort_key(role), sort_name)
+             WHEN 'status' THEN join_sort_keys((NOT active)::text, sort_name)
+           END) AS keys (sort_key)
+           WHERE is_after_cursor(sort_key, id, $2, $3, $4)
+             AND normalize_text(concat_ws(E'\n', name, role, phone)) LIKE (SELECT build_search_pattern($6))
+             AND ($7::boolean IS NULL OR active = $7)
+           ORDER BY CASE WHEN $2 THEN sort_key END DESC, CASE WHEN $2 THEN id END DESC,
+                    sort_key, id
+           LIMIT $5"#,
+        request.sort_field as _,
+        request.is_descending,
+        request.cursor_key(),
+        request.cursor_id(),
+        request.fetch_count(),
         filter.search.as_deref().unwrap_or_default(),
         filter.active,
-        page_size.fetch_count(),
     )
     .fetch_all(&mut *transaction)
     .await?;
-    Ok(Json(Page::new(staff, page_size, |person| (person.name.clone(), person.id))))
+    let page = request.build_id_page(&positions);
+    let staff = fetch_staff(&mut transaction, &page.items).await?;
+    Ok(Json(page.with_items(staff)))
 }
 
 #[utoipa::path(get, path = "/staff/{id}", responses((status = OK, body = StaffMember)))]
@@ -132,14 +154,20 @@ async fn delete_staff_member(
 }
 
 pub async fn fetch_staff_member(connection: &mut PgConnection, id: Uuid) -> ApiResult<StaffMember> {
-    let person = sqlx::query_as!(
+    fetch_staff(connection, &[id]).await?.pop().ok_or(ApiError::NotFound)
+}
+
+/// Returns the staff members in the order of `ids`.
+async fn fetch_staff(connection: &mut PgConnection, ids: &[Uuid]) -> ApiResult<Vec<StaffMember>> {
+    let staff = sqlx::query_as!(
         StaffMember,
-        "SELECT id, name, role, phone, active, revision FROM staff_members WHERE id = $1",
-        id,
+        "SELECT id, name, role, phone, active, revision
+         FROM staff_members WHERE id = ANY ($1) ORDER BY array_position($1, id)",
+        ids,
     )
-    .fetch_one(connection)
+    .fetch_all(connection)
     .await?;
-    Ok(person)
+    Ok(staff)
 }
 
 async fn save_staff_member(

@@ -8,7 +8,9 @@ use uuid::Uuid;
 
 use crate::access::{Member, WriteResult, WriteTransaction, can};
 use crate::error::{ApiError, ApiResult, ConstraintExt};
-use crate::http::{ApiRouter, Cursor, Json, Page, PageSize, Path, Query};
+use crate::http::{
+    ApiRouter, Json, Page, Path, Query, SortField, SortPosition, SortedPageQuery, begin_sorted_read,
+};
 use crate::live::Topic;
 use crate::values::{ExpectedRevision, ShortText};
 use crate::{define_integer, define_text, problem};
@@ -51,36 +53,59 @@ struct VehicleFilter {
     /// Matches any part of the plate or model.
     search: Option<ShortText>,
     active: Option<bool>,
-    cursor: Option<Cursor>,
-    limit: Option<PageSize>,
 }
 
-/// Lists vehicles by plate.
-#[utoipa::path(get, path = "/vehicles", params(VehicleFilter), responses((status = OK, body = Page<Vehicle>)))]
+#[derive(Clone, Copy, Default, PartialEq, Deserialize, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "text", rename_all = "snake_case")]
+enum VehicleSortField {
+    #[default]
+    Plate,
+    Model,
+    CapacityKg,
+    /// Active, inactive.
+    Status,
+}
+
+impl SortField for VehicleSortField {}
+
+/// Lists vehicles, by default by plate.
+#[utoipa::path(get, path = "/vehicles", params(VehicleFilter, SortedPageQuery<VehicleSortField>), responses((status = OK, body = Page<Vehicle>)))]
 async fn list_vehicles(
     member: Member<can::Read>,
     Query(filter): Query<VehicleFilter>,
+    Query(page_query): Query<SortedPageQuery<VehicleSortField>>,
 ) -> ApiResult<Json<Page<Vehicle>>> {
-    let page_size = filter.limit.unwrap_or_default();
-    let after_plate = Cursor::decode::<VehiclePlate>(filter.cursor.as_ref())?;
-    let mut transaction = member.begin_read().await?;
-    let vehicles = sqlx::query_as!(
-        Vehicle,
-        "SELECT id, plate, model, capacity_kg, active, revision
-         FROM vehicles
-         WHERE plate_key > (SELECT normalize_text($1))
-           AND normalize_text(plate || E'\n' || model) LIKE (SELECT build_search_pattern($2))
-           AND ($3::boolean IS NULL OR active = $3)
-         ORDER BY plate_key
-         LIMIT $4",
-        after_plate.as_deref().unwrap_or_default(),
+    let request = page_query.validate()?;
+    let mut transaction = begin_sorted_read(&member).await?;
+    let positions = sqlx::query_as!(
+        SortPosition,
+        r#"SELECT id, sort_key AS "sort_key!"
+           FROM vehicles, LATERAL (SELECT CASE $1
+             WHEN 'plate' THEN plate_key
+             WHEN 'model' THEN join_sort_keys(build_sort_key(model), plate_key)
+             WHEN 'capacity_kg' THEN join_sort_keys(build_sort_key(capacity_kg::numeric), plate_key)
+             WHEN 'status' THEN join_sort_keys((NOT active)::text, plate_key)
+           END) AS keys (sort_key)
+           WHERE is_after_cursor(sort_key, id, $2, $3, $4)
+             AND normalize_text(plate || E'\n' || model) LIKE (SELECT build_search_pattern($6))
+             AND ($7::boolean IS NULL OR active = $7)
+           ORDER BY CASE WHEN $2 THEN sort_key END DESC, CASE WHEN $2 THEN id END DESC,
+                    sort_key, id
+           LIMIT $5"#,
+        request.sort_field as _,
+        request.is_descending,
+        request.cursor_key(),
+        request.cursor_id(),
+        request.fetch_count(),
         filter.search.as_deref().unwrap_or_default(),
         filter.active,
-        page_size.fetch_count(),
     )
     .fetch_all(&mut *transaction)
     .await?;
-    Ok(Json(Page::new(vehicles, page_size, |vehicle| vehicle.plate.clone())))
+    let page = request.build_id_page(&positions);
+    let vehicles = fetch_vehicles(&mut transaction, &page.items).await?;
+    Ok(Json(page.with_items(vehicles)))
 }
 
 #[utoipa::path(get, path = "/vehicles/{id}", responses((status = OK, body = Vehicle)))]
@@ -131,14 +156,20 @@ async fn delete_vehicle(
 }
 
 pub async fn fetch_vehicle(connection: &mut PgConnection, id: Uuid) -> ApiResult<Vehicle> {
-    let vehicle = sqlx::query_as!(
+    fetch_vehicles(connection, &[id]).await?.pop().ok_or(ApiError::NotFound)
+}
+
+/// Returns the vehicles in the order of `ids`.
+async fn fetch_vehicles(connection: &mut PgConnection, ids: &[Uuid]) -> ApiResult<Vec<Vehicle>> {
+    let vehicles = sqlx::query_as!(
         Vehicle,
-        "SELECT id, plate, model, capacity_kg, active, revision FROM vehicles WHERE id = $1",
-        id,
+        "SELECT id, plate, model, capacity_kg, active, revision
+         FROM vehicles WHERE id = ANY ($1) ORDER BY array_position($1, id)",
+        ids,
     )
-    .fetch_one(connection)
+    .fetch_all(connection)
     .await?;
-    Ok(vehicle)
+    Ok(vehicles)
 }
 
 async fn save_vehicle(

@@ -11,8 +11,9 @@ use super::presence::{Participant, list_participants};
 use super::{CheckContext, CheckKind, CheckStatus};
 use crate::access::{Member, can};
 use crate::error::{ApiError, ApiResult};
-use crate::http::{Cursor, Json, Page, PageSize, Path, Query};
-use crate::values::Timestamp;
+use crate::http::{
+    Json, Page, Path, Query, SortField, SortPosition, SortedPageQuery, begin_sorted_read,
+};
 
 #[derive(Serialize, ToSchema)]
 pub struct CheckHeader {
@@ -66,41 +67,63 @@ pub(super) struct CheckFilter {
     #[param(inline)]
     kind: Option<CheckKind>,
     event_id: Option<Uuid>,
-    cursor: Option<Cursor>,
-    limit: Option<PageSize>,
 }
 
-/// Lists checks, the latest first.
-#[utoipa::path(get, path = "/checks", params(CheckFilter), responses((status = OK, body = Page<Check>)))]
+#[derive(Clone, Copy, Default, PartialEq, Deserialize, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "text", rename_all = "snake_case")]
+pub(super) enum CheckSortField {
+    #[default]
+    StartedAt,
+    /// The name of the event, or of an inventory's folder.
+    Subject,
+    Kind,
+}
+
+impl SortField for CheckSortField {
+    const IS_DESCENDING_BY_DEFAULT: bool = true;
+}
+
+/// Lists checks, by default the latest first.
+#[utoipa::path(get, path = "/checks", params(CheckFilter, SortedPageQuery<CheckSortField>), responses((status = OK, body = Page<Check>)))]
 pub(super) async fn list_checks(
     member: Member<can::Read>,
     Query(filter): Query<CheckFilter>,
+    Query(page_query): Query<SortedPageQuery<CheckSortField>>,
 ) -> ApiResult<Json<Page<Check>>> {
-    let page_size = filter.limit.unwrap_or_default();
-    let (before_time, before_id) =
-        Cursor::decode::<(Timestamp, Uuid)>(filter.cursor.as_ref())?.unzip();
-    let mut transaction = member.begin_read().await?;
-    let ids = sqlx::query_scalar!(
-        "SELECT id FROM checks
-         WHERE (started_at, id) < (coalesce($1, 'infinity'::timestamptz), $2)
-           AND ($3::text IS NULL OR status = $3)
-           AND ($4::boolean IS NULL OR (status = 'open') = $4)
-           AND ($5::text IS NULL OR kind = $5)
-           AND ($6::uuid IS NULL OR event_id = $6)
-         ORDER BY started_at DESC, id DESC
-         LIMIT $7",
-        before_time.map(Timestamp::get),
-        before_id.unwrap_or_default(),
+    let request = page_query.validate()?;
+    let mut transaction = begin_sorted_read(&member).await?;
+    let positions = sqlx::query_as!(
+        SortPosition,
+        r#"SELECT checks.id, sort_key AS "sort_key!"
+           FROM checks LEFT JOIN events ON events.id = event_id, LATERAL (SELECT CASE $1
+             WHEN 'started_at' THEN checks.sort_start
+             WHEN 'subject' THEN coalesce(events.sort_name, sort_folder)
+             WHEN 'kind' THEN sort_kind
+           END) AS keys (sort_key)
+           WHERE is_after_cursor(sort_key, checks.id, $2, $3, $4)
+             AND ($6::text IS NULL OR checks.status = $6)
+             AND ($7::boolean IS NULL OR (checks.status = 'open') = $7)
+             AND ($8::text IS NULL OR kind = $8)
+             AND ($9::uuid IS NULL OR event_id = $9)
+           ORDER BY CASE WHEN $2 THEN sort_key END DESC, CASE WHEN $2 THEN checks.id END DESC,
+                    sort_key, checks.id
+           LIMIT $5"#,
+        request.sort_field as _,
+        request.is_descending,
+        request.cursor_key(),
+        request.cursor_id(),
+        request.fetch_count(),
         filter.status as _,
         filter.is_open,
         filter.kind as _,
         filter.event_id,
-        page_size.fetch_count(),
     )
     .fetch_all(&mut *transaction)
     .await?;
-    let checks = fetch_checks(&mut transaction, &ids).await?;
-    Ok(Json(Page::new(checks, page_size, |check| (check.header.started_at, check.header.id))))
+    let page = request.build_id_page(&positions);
+    let checks = fetch_checks(&mut transaction, &page.items).await?;
+    Ok(Json(page.with_items(checks)))
 }
 
 #[utoipa::path(get, path = "/checks/{id}", responses((status = OK, body = CheckDetail)))]
@@ -148,7 +171,7 @@ async fn fetch_checks(connection: &mut PgConnection, ids: &[Uuid]) -> ApiResult<
                    FROM check_bulk_counts
                    WHERE check_id = id AND counted_quantity < final_expected_quantity
                      AND (kind <> 'inventory' OR counted_quantity > 0)) AS "missing_bulk!"
-           FROM checks WHERE id = ANY ($1) ORDER BY started_at DESC, id DESC"#,
+           FROM checks WHERE id = ANY ($1) ORDER BY array_position($1, id)"#,
         ids,
     )
     .fetch_all(connection)
@@ -163,7 +186,7 @@ async fn fetch_checks(connection: &mut PgConnection, ids: &[Uuid]) -> ApiResult<
     Ok(checks.collect())
 }
 
-/// Returns the latest check first.
+/// Returns the checks in the order of `ids`.
 pub async fn fetch_check_headers(
     connection: &mut PgConnection,
     ids: &[Uuid],
@@ -173,7 +196,7 @@ pub async fn fetch_check_headers(
         r#"SELECT id, kind AS "kind: _", status AS "status: _", event_id,
                   (SELECT name FROM events WHERE id = event_id) AS event_name,
                   folder_id, folder_name, started_by, started_at, finished_at
-           FROM checks WHERE id = ANY ($1) ORDER BY started_at DESC, id DESC"#,
+           FROM checks WHERE id = ANY ($1) ORDER BY array_position($1, id)"#,
         ids,
     )
     .fetch_all(connection)

@@ -56,7 +56,7 @@ pub(super) async fn delete_event(
         })?;
     if let Some(quote_id) = event.quote_id {
         sqlx::query!(
-            "UPDATE quotes SET status = 'sent', revision = get_write_revision()
+            "UPDATE quotes SET status = 'sent', status_changed_at = now(), revision = get_write_revision()
              WHERE id = $1 AND status = 'approved'",
             quote_id,
         )

@@ -6,7 +6,9 @@ use uuid::Uuid;
 
 use crate::access::{Member, can};
 use crate::error::{ApiError, ApiResult};
-use crate::http::{Cursor, Json, Page, PageSize, Path, Query};
+use crate::http::{
+    Json, Page, Path, Query, SortField, SortPosition, SortedPageQuery, begin_sorted_read,
+};
 use crate::problem;
 use crate::values::{ShortText, Timestamp};
 
@@ -66,44 +68,65 @@ pub(super) struct EventFilter {
     client_id: Option<Uuid>,
     /// Matches any part of the name, venue or client name.
     search: Option<ShortText>,
-    /// Lists the latest start first.
-    descending: Option<bool>,
-    cursor: Option<Cursor>,
-    limit: Option<PageSize>,
 }
 
-/// Lists events by start.
-#[utoipa::path(get, path = "/events", params(EventFilter), responses((status = OK, body = Page<Event>)))]
+#[derive(Clone, Copy, Default, PartialEq, Deserialize, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "text", rename_all = "snake_case")]
+pub(super) enum EventSortField {
+    #[default]
+    StartAt,
+    Name,
+    Client,
+    Venue,
+    /// Planned, live, dispatched, returned, closed, cancelled.
+    Status,
+}
+
+impl SortField for EventSortField {}
+
+/// Lists events, by default the earliest start first.
+#[utoipa::path(get, path = "/events", params(EventFilter, SortedPageQuery<EventSortField>), responses((status = OK, body = Page<Event>)))]
 pub(super) async fn list_events(
     member: Member<can::Read>,
     Query(filter): Query<EventFilter>,
+    Query(page_query): Query<SortedPageQuery<EventSortField>>,
 ) -> ApiResult<Json<Page<Event>>> {
-    let page_size = filter.limit.unwrap_or_default();
-    let (after_start, after_id) =
-        Cursor::decode::<(Timestamp, Uuid)>(filter.cursor.as_ref())?.unzip();
-    let mut transaction = member.begin_read().await?;
-    let ids = sqlx::query_scalar!(
-        "SELECT events.id
-         FROM events JOIN clients ON clients.id = events.client_id
-         WHERE end_at > coalesce($1::timestamptz, '-infinity')
-           AND start_at < coalesce($2::timestamptz, 'infinity')
-           AND end_at <= coalesce($3::timestamptz, 'infinity')
-           AND ($4::text IS NULL OR get_event_status(status, start_at) = $4)
-           AND ($5::boolean IS NULL OR $5 = (status NOT IN ('closed', 'cancelled')))
-           AND ($6::boolean IS NULL OR $6 = (
-             end_at <= now() AND status NOT IN ('closed', 'cancelled')
-             AND (SELECT true FROM assets WHERE current_event_id = events.id
-                  UNION ALL
-                  SELECT true FROM pick_quantities WHERE event_id = events.id AND out_quantity > 0
-                  LIMIT 1) IS NOT NULL))
-           AND ($7::uuid IS NULL OR client_id = $7)
-           AND ($8 = '' OR normalize_text(concat_ws(E'\n', events.name, venue, clients.name))
-                           LIKE (SELECT build_search_pattern($8)))
-           AND ($10::timestamptz IS NULL OR CASE
-             WHEN $9 THEN (start_at, events.id) < ($10, $11) ELSE (start_at, events.id) > ($10, $11) END)
-         ORDER BY CASE WHEN $9 THEN start_at END DESC, CASE WHEN $9 THEN events.id END DESC,
-                  start_at, events.id
-         LIMIT $12",
+    let request = page_query.validate()?;
+    let mut transaction = begin_sorted_read(&member).await?;
+    let positions = sqlx::query_as!(
+        SortPosition,
+        r#"SELECT events.id, sort_key AS "sort_key!"
+           FROM events JOIN clients ON clients.id = client_id, LATERAL (SELECT CASE $1
+             WHEN 'start_at' THEN sort_start
+             WHEN 'name' THEN events.sort_name
+             WHEN 'client' THEN clients.sort_name
+             WHEN 'venue' THEN sort_venue
+             WHEN 'status' THEN sort_status
+           END) AS keys (sort_key)
+           WHERE is_after_cursor(sort_key, events.id, $2, $3, $4)
+             AND ($6::timestamptz IS NULL OR end_at > $6)
+             AND ($7::timestamptz IS NULL OR start_at < $7)
+             AND ($8::timestamptz IS NULL OR end_at <= $8)
+             AND ($9::text IS NULL OR get_event_status(status, start_at) = $9)
+             AND ($10::boolean IS NULL OR $10 = (status NOT IN ('closed', 'cancelled')))
+             AND ($11::boolean IS NULL OR $11 = (
+               end_at <= now() AND status NOT IN ('closed', 'cancelled')
+               AND (SELECT true FROM assets WHERE current_event_id = events.id
+                    UNION ALL
+                    SELECT true FROM pick_quantities WHERE event_id = events.id AND out_quantity > 0
+                    LIMIT 1) IS NOT NULL))
+             AND ($12::uuid IS NULL OR client_id = $12)
+             AND ($13 = '' OR normalize_text(concat_ws(E'\n', events.name, venue, clients.name))
+                              LIKE (SELECT build_search_pattern($13)))
+           ORDER BY CASE WHEN $2 THEN sort_key END DESC, CASE WHEN $2 THEN events.id END DESC,
+                    sort_key, events.id
+           LIMIT $5"#,
+        request.sort_field as _,
+        request.is_descending,
+        request.cursor_key(),
+        request.cursor_id(),
+        request.fetch_count(),
         filter.from.map(Timestamp::get),
         filter.to.map(Timestamp::get),
         filter.ended_by.map(Timestamp::get),
@@ -112,15 +135,12 @@ pub(super) async fn list_events(
         filter.overdue,
         filter.client_id,
         filter.search.as_deref().unwrap_or_default(),
-        filter.descending.unwrap_or_default(),
-        after_start.map(Timestamp::get),
-        after_id,
-        page_size.fetch_count(),
     )
     .fetch_all(&mut *transaction)
     .await?;
-    let events = fetch_events(&mut transaction, &ids).await?;
-    Ok(Json(Page::new(events, page_size, |event| (event.start_at, event.id))))
+    let page = request.build_id_page(&positions);
+    let events = fetch_events(&mut transaction, &page.items).await?;
+    Ok(Json(page.with_items(events)))
 }
 
 #[utoipa::path(get, path = "/events/{id}", responses((status = OK, body = Event)))]

@@ -1,7 +1,6 @@
 //! Receivables and payables.
 
 use chrono::NaiveDate;
-use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use utoipa::{IntoParams, ToSchema};
@@ -9,8 +8,10 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use crate::access::{Member, WriteResult, WriteTransaction, can};
-use crate::error::{ApiResult, ConstraintExt};
-use crate::http::{ApiRouter, Cursor, Json, Page, PageSize, Path, Query};
+use crate::error::{ApiError, ApiResult, ConstraintExt};
+use crate::http::{
+    ApiRouter, Json, Page, Path, Query, SortField, SortPosition, SortedPageQuery, begin_sorted_read,
+};
 use crate::live::Topic;
 use crate::values::{CalendarDate, ExpectedRevision, Money, ShortText};
 
@@ -21,7 +22,7 @@ pub fn router() -> ApiRouter {
         .routes(routes!(set_finance_entry_payment))
 }
 
-#[derive(Clone, Copy, Deserialize, Serialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, Debug, Deserialize, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "text", rename_all = "snake_case")]
 enum FinanceEntryKind {
@@ -48,36 +49,6 @@ pub struct FinanceEntry {
     revision: i64,
 }
 
-struct EntryRow {
-    id: Uuid,
-    kind: FinanceEntryKind,
-    description: String,
-    amount: Decimal,
-    due_date: NaiveDate,
-    paid_date: Option<NaiveDate>,
-    event_id: Option<Uuid>,
-    event_name: Option<String>,
-    revision: i64,
-}
-
-impl EntryRow {
-    fn into_entry<P>(self, member: &Member<P>) -> FinanceEntry {
-        FinanceEntry {
-            id: self.id,
-            kind: self.kind,
-            description: self.description,
-            amount: member.currency.round(self.amount),
-            due_date: self.due_date,
-            paid: self.paid_date.is_some(),
-            paid_date: self.paid_date,
-            is_overdue: self.paid_date.is_none() && self.due_date < member.today(),
-            event_id: self.event_id,
-            event_name: self.event_name,
-            revision: self.revision,
-        }
-    }
-}
-
 #[derive(Deserialize, Serialize, ToSchema)]
 struct FinanceEntryInput {
     kind: FinanceEntryKind,
@@ -99,49 +70,73 @@ struct FinanceEntryFilter {
     event_id: Option<Uuid>,
     paid: Option<bool>,
     overdue: Option<bool>,
-    cursor: Option<Cursor>,
-    limit: Option<PageSize>,
 }
 
-/// Lists entries by due date, earliest first.
-#[utoipa::path(get, path = "/finance/entries", params(FinanceEntryFilter), responses((status = OK, body = Page<FinanceEntry>)))]
+#[derive(Clone, Copy, Default, PartialEq, Deserialize, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "text", rename_all = "snake_case")]
+enum FinanceEntrySortField {
+    #[default]
+    DueDate,
+    Description,
+    Event,
+    Kind,
+    /// Overdue, open, paid.
+    Status,
+    /// A payable counts as negative.
+    Amount,
+}
+
+impl SortField for FinanceEntrySortField {}
+
+/// Lists entries, by default the earliest due date first.
+#[utoipa::path(get, path = "/finance/entries", params(FinanceEntryFilter, SortedPageQuery<FinanceEntrySortField>), responses((status = OK, body = Page<FinanceEntry>)))]
 async fn list_finance_entries(
     member: Member<can::ReadFinance>,
     Query(filter): Query<FinanceEntryFilter>,
+    Query(page_query): Query<SortedPageQuery<FinanceEntrySortField>>,
 ) -> ApiResult<Json<Page<FinanceEntry>>> {
-    let page_size = filter.limit.unwrap_or_default();
-    let (after_date, after_id) =
-        Cursor::decode::<(CalendarDate, Uuid)>(filter.cursor.as_ref())?.unzip();
-    let mut transaction = member.begin_read().await?;
-    let entries = sqlx::query_as!(
-        EntryRow,
-        r#"SELECT id, kind AS "kind: _", description, amount, due_date, paid_date, event_id,
-                  (SELECT name FROM events WHERE events.id = event_id) AS event_name, revision
-           FROM finance_entries
-           WHERE (due_date, id) > (coalesce($1::date, '-infinity'), $2)
-             AND (search_text LIKE (SELECT build_search_pattern($3))
-                  OR event_id IN (SELECT id FROM events
-                                  WHERE normalize_text(name) LIKE (SELECT build_search_pattern($3))))
-             AND ($4::text IS NULL OR kind = $4)
-             AND ($5::uuid IS NULL OR event_id = $5)
-             AND ($6::boolean IS NULL OR paid = $6)
-             AND ($7::boolean IS NULL OR (NOT paid AND due_date < $8) = $7)
-           ORDER BY due_date, id
-           LIMIT $9"#,
-        after_date.map(CalendarDate::get),
-        after_id.unwrap_or_default(),
+    let request = page_query.validate()?;
+    let mut transaction = begin_sorted_read(&member).await?;
+    let positions = sqlx::query_as!(
+        SortPosition,
+        r#"SELECT entries.id, sort_key AS "sort_key!"
+           FROM finance_entries AS entries LEFT JOIN events ON events.id = event_id, LATERAL (SELECT CASE $1
+             WHEN 'due_date' THEN sort_due_date
+             WHEN 'description' THEN sort_description
+             WHEN 'event' THEN coalesce(events.sort_name, build_sort_key(''))
+             WHEN 'kind' THEN sort_kind
+             WHEN 'status' THEN entries.sort_status
+             WHEN 'amount' THEN sort_amount
+           END) AS keys (sort_key)
+           WHERE is_after_cursor(sort_key, entries.id, $2, $3, $4)
+             AND ($6 = '' OR search_text LIKE (SELECT build_search_pattern($6))
+                          OR event_id IN (SELECT id FROM events
+                                          WHERE sort_name LIKE (SELECT build_search_pattern($6))))
+             AND ($7::text IS NULL OR kind = $7)
+             AND ($8::uuid IS NULL OR event_id = $8)
+             AND ($9::boolean IS NULL OR paid = $9)
+             AND ($10::boolean IS NULL OR (NOT paid AND due_date < $11) = $10)
+           ORDER BY CASE WHEN $2 THEN sort_key END DESC, CASE WHEN $2 THEN entries.id END DESC,
+                    sort_key, entries.id
+           LIMIT $5"#,
+        request.sort_field as _,
+        request.is_descending,
+        request.cursor_key(),
+        request.cursor_id(),
+        request.fetch_count(),
         filter.search.as_deref().unwrap_or_default(),
         filter.kind as _,
         filter.event_id,
         filter.paid,
         filter.overdue,
         member.today(),
-        page_size.fetch_count(),
     )
-    .map(|row| row.into_entry(&member))
     .fetch_all(&mut *transaction)
     .await?;
-    Ok(Json(Page::new(entries, page_size, |entry| (entry.due_date, entry.id))))
+    let page = request.build_id_page(&positions);
+    let entries = fetch_entries(&mut transaction, &member, &page.items).await?;
+    Ok(Json(page.with_items(entries)))
 }
 
 #[utoipa::path(get, path = "/finance/entries/{id}", responses((status = OK, body = FinanceEntry)))]
@@ -223,17 +218,38 @@ pub async fn fetch_entry<P: Sync>(
     member: &Member<P>,
     id: Uuid,
 ) -> ApiResult<FinanceEntry> {
-    let row = sqlx::query_as!(
-        EntryRow,
-        r#"SELECT id, kind AS "kind: _", description, amount, due_date, paid_date, event_id,
-                  (SELECT name FROM events WHERE events.id = event_id) AS event_name, revision
-           FROM finance_entries
-           WHERE id = $1"#,
-        id,
+    fetch_entries(connection, member, &[id]).await?.pop().ok_or(ApiError::NotFound)
+}
+
+/// Returns the entries in the order of `ids`.
+async fn fetch_entries<P: Sync>(
+    connection: &mut PgConnection,
+    member: &Member<P>,
+    ids: &[Uuid],
+) -> ApiResult<Vec<FinanceEntry>> {
+    let today = member.today();
+    let entries = sqlx::query!(
+        r#"SELECT id, kind AS "kind: FinanceEntryKind", description, amount, due_date, paid, paid_date,
+                  event_id, (SELECT name FROM events WHERE events.id = event_id) AS event_name, revision
+           FROM finance_entries WHERE id = ANY ($1) ORDER BY array_position($1, id)"#,
+        ids,
     )
-    .fetch_one(connection)
+    .map(|row| FinanceEntry {
+        id: row.id,
+        kind: row.kind,
+        description: row.description,
+        amount: member.currency.round(row.amount),
+        due_date: row.due_date,
+        paid: row.paid,
+        paid_date: row.paid_date,
+        is_overdue: !row.paid && row.due_date < today,
+        event_id: row.event_id,
+        event_name: row.event_name,
+        revision: row.revision,
+    })
+    .fetch_all(connection)
     .await?;
-    Ok(row.into_entry(member))
+    Ok(entries)
 }
 
 async fn save_entry(

@@ -3,6 +3,7 @@
 mod extract;
 mod openapi;
 mod pagination;
+mod sorting;
 mod web;
 
 use axum::Router;
@@ -21,6 +22,7 @@ use utoipa_axum::routes;
 
 pub use self::extract::{Json, Path, Query, get_header};
 pub use self::pagination::{Cursor, Page, PageSize};
+pub use self::sorting::{SortField, SortPosition, SortedPageQuery, begin_sorted_read};
 use crate::error::{ApiError, ApiResult};
 use crate::language::set_request_language;
 use crate::state::AppState;

@@ -47,6 +47,18 @@ impl Cursor {
             .map(Some)
             .map_err(|_| ApiError::Invalid(problem!("invalid_cursor").on_field("cursor")))
     }
+
+    /// Decodes a cursor that was encoded from `(order, key)`, and rejects one of another `order`.
+    pub fn decode_sorted<Order: DeserializeOwned + PartialEq, Key: DeserializeOwned>(
+        cursor: Option<&Self>,
+        order: Order,
+    ) -> ApiResult<Option<Key>> {
+        let (cursor_order, key) = Self::decode::<(Order, Key)>(cursor)?.unzip();
+        if cursor_order.is_some_and(|cursor_order| cursor_order != order) {
+            return Err(ApiError::Invalid(problem!("cursor_sort_mismatch").on_field("cursor")));
+        }
+        Ok(key)
+    }
 }
 
 #[derive(Serialize, ToSchema)]
@@ -73,5 +85,10 @@ impl<T> Page<T> {
     /// Wraps a list that is short enough to return whole.
     pub fn complete(items: Vec<T>) -> Self {
         Self { items, next_cursor: None }
+    }
+
+    /// Replaces the items, such as ids by their records, and keeps the cursor.
+    pub fn with_items<Item>(self, items: Vec<Item>) -> Page<Item> {
+        Page { items, next_cursor: self.next_cursor }
     }
 }

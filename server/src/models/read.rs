@@ -6,8 +6,10 @@ use uuid::Uuid;
 use super::Weight;
 use crate::access::{Member, can};
 use crate::error::{ApiError, ApiResult};
-use crate::http::{Cursor, Json, Page, PageSize, Path, Query};
-use crate::values::{Currency, Money, Name, PhotoUrl, ShortText};
+use crate::http::{
+    Json, Page, Path, Query, SortField, SortPosition, SortedPageQuery, begin_sorted_read,
+};
+use crate::values::{Currency, Money, PhotoUrl, ShortText};
 
 #[derive(Serialize, ToSchema)]
 pub struct Model {
@@ -48,36 +50,65 @@ pub struct ModelFilter {
     active: Option<bool>,
     /// `true` for models counted by quantity, `false` for those with tagged assets.
     is_bulk: Option<bool>,
-    cursor: Option<Cursor>,
-    limit: Option<PageSize>,
 }
 
-/// Lists models by name.
-#[utoipa::path(get, path = "/models", params(ModelFilter), responses((status = OK, body = Page<Model>)))]
+#[derive(Clone, Copy, Default, PartialEq, Deserialize, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "text", rename_all = "snake_case")]
+pub enum ModelSortField {
+    #[default]
+    Name,
+    /// Counted by quantity, tagged, inactive.
+    Tracking,
+    /// `counts.total`.
+    Total,
+    DayRate,
+}
+
+impl SortField for ModelSortField {}
+
+/// Lists models, by default by name.
+#[utoipa::path(get, path = "/models", params(ModelFilter, SortedPageQuery<ModelSortField>), responses((status = OK, body = Page<Model>)))]
 pub async fn list_models(
     member: Member<can::Read>,
     Query(filter): Query<ModelFilter>,
+    Query(page_query): Query<SortedPageQuery<ModelSortField>>,
 ) -> ApiResult<Json<Page<Model>>> {
-    let page_size = filter.limit.unwrap_or_default();
-    let after_name = Cursor::decode::<Name>(filter.cursor.as_ref())?;
-    let mut transaction = member.begin_read().await?;
-    let ids = sqlx::query_scalar!(
-        "SELECT id FROM models
-         WHERE name_key > (SELECT normalize_text($1))
-           AND name_key LIKE (SELECT build_search_pattern($2))
-           AND ($3::boolean IS NULL OR active = $3)
-           AND ($4::boolean IS NULL OR (bulk_quantity IS NOT NULL) = $4)
-         ORDER BY name_key LIMIT $5",
-        after_name.as_deref().unwrap_or_default(),
+    let request = page_query.validate()?;
+    let mut transaction = begin_sorted_read(&member).await?;
+    let positions = sqlx::query_as!(
+        SortPosition,
+        r#"SELECT id, sort_key AS "sort_key!"
+           FROM models, LATERAL (SELECT CASE $1
+             WHEN 'name' THEN name_key
+             WHEN 'tracking' THEN join_sort_keys(
+               CASE WHEN NOT active THEN '3' WHEN bulk_quantity IS NULL THEN '2' ELSE '1' END, name_key)
+             WHEN 'total' THEN join_sort_keys(build_sort_key(coalesce(bulk_quantity, (
+               SELECT count(*) FROM assets WHERE model_id = models.id AND deleted_at IS NULL
+             ))::numeric), name_key)
+             WHEN 'day_rate' THEN join_sort_keys(build_sort_key(day_rate), name_key)
+           END) AS keys (sort_key)
+           WHERE is_after_cursor(sort_key, id, $2, $3, $4)
+             AND ($6 = '' OR name_key LIKE (SELECT build_search_pattern($6)))
+             AND ($7::boolean IS NULL OR active = $7)
+             AND ($8::boolean IS NULL OR (bulk_quantity IS NOT NULL) = $8)
+           ORDER BY CASE WHEN $2 THEN sort_key END DESC, CASE WHEN $2 THEN id END DESC,
+                    sort_key, id
+           LIMIT $5"#,
+        request.sort_field as _,
+        request.is_descending,
+        request.cursor_key(),
+        request.cursor_id(),
+        request.fetch_count(),
         filter.search.as_deref().unwrap_or_default(),
         filter.active,
         filter.is_bulk,
-        page_size.fetch_count(),
     )
     .fetch_all(&mut *transaction)
     .await?;
-    let models = fetch_models(&mut transaction, member.currency, &ids).await?;
-    Ok(Json(Page::new(models, page_size, |model| model.name.clone())))
+    let page = request.build_id_page(&positions);
+    let models = fetch_models(&mut transaction, member.currency, &page.items).await?;
+    Ok(Json(page.with_items(models)))
 }
 
 #[utoipa::path(get, path = "/models/{id}", responses((status = OK, body = Model)))]
@@ -94,6 +125,7 @@ pub async fn fetch_model(
     fetch_models(connection, currency, &[id]).await?.pop().ok_or(ApiError::NotFound)
 }
 
+/// Returns the models in the order of `ids`.
 async fn fetch_models(
     connection: &mut PgConnection,
     currency: Currency,
@@ -113,7 +145,7 @@ async fn fetch_models(
                       FROM assets WHERE model_id = models.id AND deleted_at IS NULL) tagged,
              LATERAL (SELECT coalesce(sum(out_quantity), 0) AS event FROM pick_quantities
                       WHERE model_id = models.id AND out_quantity > 0) bulk
-           WHERE id = ANY ($1) ORDER BY name_key"#,
+           WHERE id = ANY ($1) ORDER BY array_position($1, id)"#,
         ids,
     )
     .fetch_all(connection)

@@ -33,5 +33,6 @@ mod quotes;
 mod reports;
 mod requests;
 mod search;
+mod sorting;
 mod support;
 mod sync;

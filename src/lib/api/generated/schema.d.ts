@@ -453,7 +453,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Lists checks, the latest first. */
+        /** Lists checks, by default the latest first. */
         get: operations["list_checks"];
         put?: never;
         /** Starts a check, or joins the open one of the same kind and event or folder. */
@@ -705,7 +705,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Lists clients by name. */
+        /** Lists clients, by default by name. */
         get: operations["list_clients"];
         put?: never;
         post: operations["create_client"];
@@ -842,7 +842,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Lists events by start. */
+        /** Lists events, by default the earliest start first. */
         get: operations["list_events"];
         put?: never;
         post: operations["create_event"];
@@ -1058,7 +1058,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Lists entries by due date, earliest first. */
+        /** Lists entries, by default the earliest due date first. */
         get: operations["list_finance_entries"];
         put?: never;
         post: operations["create_finance_entry"];
@@ -1371,7 +1371,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Lists models by name. */
+        /** Lists models, by default by name. */
         get: operations["list_models"];
         put?: never;
         post: operations["create_model"];
@@ -1531,7 +1531,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Lists quotes, newest first. */
+        /** Lists quotes, by default the newest first. */
         get: operations["list_quotes"];
         put?: never;
         /** Creates a draft with the company's next number. */
@@ -1717,7 +1717,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Lists staff by name. */
+        /** Lists staff, by default by name. */
         get: operations["list_staff"];
         put?: never;
         post: operations["create_staff_member"];
@@ -1786,7 +1786,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Lists vehicles by plate. */
+        /** Lists vehicles, by default by plate. */
         get: operations["list_vehicles"];
         put?: never;
         post: operations["create_vehicle"];
@@ -5052,12 +5052,16 @@ export interface operations {
     list_checks: {
         parameters: {
             query?: {
+                /** @description Requires the `sort` and `descending` of the request that returned it. */
                 cursor?: components["schemas"]["Cursor"];
+                /** @description Defaults to `false` when `sort` is present. */
+                descending?: boolean;
                 event_id?: string;
                 /** @description `false` lists the finished and the cancelled checks. */
                 is_open?: boolean;
                 kind?: "dispatch" | "return" | "inventory";
                 limit?: components["schemas"]["PageSize"];
+                sort?: "started_at" | "subject" | "kind";
                 status?: "open" | "finished" | "cancelled";
             };
             header?: never;
@@ -5579,11 +5583,15 @@ export interface operations {
             query?: {
                 active?: boolean;
                 city?: components["schemas"]["ShortText"];
+                /** @description Requires the `sort` and `descending` of the request that returned it. */
                 cursor?: components["schemas"]["Cursor"];
+                /** @description Defaults to `false` when `sort` is present. */
+                descending?: boolean;
                 kind?: components["schemas"]["ClientKind"];
                 limit?: components["schemas"]["PageSize"];
                 /** @description Matches any part of the name, tax ID, email, phone or city. */
                 search?: components["schemas"]["ShortText"];
+                sort?: "name" | "city" | "email" | "kind";
             };
             header?: never;
             path?: never;
@@ -6020,8 +6028,9 @@ export interface operations {
         parameters: {
             query?: {
                 client_id?: string;
+                /** @description Requires the `sort` and `descending` of the request that returned it. */
                 cursor?: components["schemas"]["Cursor"];
-                /** @description Lists the latest start first. */
+                /** @description Defaults to `false` when `sort` is present. */
                 descending?: boolean;
                 /** @description Keeps the events that ended at or before this instant. */
                 ended_by?: components["schemas"]["Timestamp"];
@@ -6034,6 +6043,7 @@ export interface operations {
                 overdue?: boolean;
                 /** @description Matches any part of the name, venue or client name. */
                 search?: components["schemas"]["ShortText"];
+                sort?: "start_at" | "name" | "client" | "venue" | "status";
                 status?: components["schemas"]["EventStatus"];
                 /** @description Keeps the events that start before this instant. */
                 to?: components["schemas"]["Timestamp"];
@@ -6611,7 +6621,10 @@ export interface operations {
     list_finance_entries: {
         parameters: {
             query?: {
+                /** @description Requires the `sort` and `descending` of the request that returned it. */
                 cursor?: components["schemas"]["Cursor"];
+                /** @description Defaults to `false` when `sort` is present. */
+                descending?: boolean;
                 event_id?: string;
                 kind?: components["schemas"]["FinanceEntryKind"];
                 limit?: components["schemas"]["PageSize"];
@@ -6619,6 +6632,7 @@ export interface operations {
                 paid?: boolean;
                 /** @description Matches any part of the description or of the event's name. */
                 search?: components["schemas"]["ShortText"];
+                sort?: "due_date" | "description" | "event" | "kind" | "status" | "amount";
             };
             header?: never;
             path?: never;
@@ -7397,12 +7411,16 @@ export interface operations {
         parameters: {
             query?: {
                 active?: boolean;
+                /** @description Requires the `sort` and `descending` of the request that returned it. */
                 cursor?: components["schemas"]["Cursor"];
+                /** @description Defaults to `false` when `sort` is present. */
+                descending?: boolean;
                 /** @description `true` for models counted by quantity, `false` for those with tagged assets. */
                 is_bulk?: boolean;
                 limit?: components["schemas"]["PageSize"];
                 /** @description Matches any part of the name. */
                 search?: components["schemas"]["ShortText"];
+                sort?: "name" | "tracking" | "total" | "day_rate";
             };
             header?: never;
             path?: never;
@@ -7908,10 +7926,14 @@ export interface operations {
         parameters: {
             query?: {
                 client_id?: string;
+                /** @description Requires the `sort` and `descending` of the request that returned it. */
                 cursor?: components["schemas"]["Cursor"];
+                /** @description Defaults to `false` when `sort` is present. */
+                descending?: boolean;
                 limit?: components["schemas"]["PageSize"];
                 /** @description Matches any part of the number, name, venue or client's name. */
                 search?: components["schemas"]["ShortText"];
+                sort?: "number" | "client" | "name" | "start_date" | "status" | "total";
                 status?: components["schemas"]["QuoteStatus"];
             };
             header?: never;
@@ -8324,10 +8346,14 @@ export interface operations {
         parameters: {
             query?: {
                 active?: boolean;
+                /** @description Requires the `sort` and `descending` of the request that returned it. */
                 cursor?: components["schemas"]["Cursor"];
+                /** @description Defaults to `false` when `sort` is present. */
+                descending?: boolean;
                 limit?: components["schemas"]["PageSize"];
                 /** @description Matches any part of the name, role or phone. */
                 search?: components["schemas"]["ShortText"];
+                sort?: "name" | "role" | "status";
             };
             header?: never;
             path?: never;
@@ -8545,10 +8571,14 @@ export interface operations {
         parameters: {
             query?: {
                 active?: boolean;
+                /** @description Requires the `sort` and `descending` of the request that returned it. */
                 cursor?: components["schemas"]["Cursor"];
+                /** @description Defaults to `false` when `sort` is present. */
+                descending?: boolean;
                 limit?: components["schemas"]["PageSize"];
                 /** @description Matches any part of the plate or model. */
                 search?: components["schemas"]["ShortText"];
+                sort?: "plate" | "model" | "capacity_kg" | "status";
             };
             header?: never;
             path?: never;
