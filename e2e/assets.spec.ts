@@ -140,7 +140,7 @@ test('the desk table sorts by a column', async ({ admin, openDevice }) => {
   await createAssets(admin, 1, { model: 'Beam', codePrefix: 'B-' });
   const page = await openDevice(admin, 'assets', { viewport: DESK_VIEWPORT });
 
-  await page.getByRole('button', { name: 'Name', exact: true }).click();
+  await pressButton(page, 'Sort by Name');
 
   const getTop = async code => (await getAssetRow(page, code).boundingBox()).y;
   await expect.poll(async () => (await getTop('B-0001')) < (await getTop('A-0001'))).toBe(true);

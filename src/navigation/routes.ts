@@ -3,6 +3,9 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import type { Schema } from '@/lib/api/types';
 
+/** The sort and the filters of a list page, which validates them with `useRouteParams`. */
+type ListParams = Record<string, string | undefined> | undefined;
+
 /** Every screen and its parameters, which are ids and filters that fit in a URL. */
 export type RouteParams = {
   SignIn: undefined;
@@ -18,12 +21,14 @@ export type RouteParams = {
   Search: undefined;
   PendingOperations: undefined;
 
-  Assets: { folderId?: string; modelId?: string; status?: Schema<'AssetStatus'> } | undefined;
+  Assets:
+    | { folderId?: string; modelId?: string; status?: Schema<'AssetStatus'>; sort?: string }
+    | undefined;
   Asset: { id: string };
   AssetForm: { id?: string; folderId?: string; code?: string } | undefined;
   BatchRegister: { folderId?: string; model?: string } | undefined;
   PackCase: { id: string };
-  Models: undefined;
+  Models: ListParams;
   Model: { id: string };
   ModelForm: { id?: string; tracking?: 'bulk' } | undefined;
 
@@ -34,31 +39,31 @@ export type RouteParams = {
   ReaderSettings: undefined;
   PrinterSettings: undefined;
 
-  Checks: undefined;
+  Checks: ListParams;
   CheckSession: { id: string };
   CheckReport: { id: string };
   StartInventory: undefined;
 
-  Events: undefined;
+  Events: ListParams;
   Event: { id: string };
   EventForm: { id?: string; clientId?: string } | undefined;
   EventCrew: { eventId: string };
   PickList: { eventId: string };
   PickListScan: { eventId: string };
-  Staff: undefined;
-  Fleet: undefined;
+  Staff: ListParams;
+  Fleet: ListParams;
 
-  Clients: undefined;
+  Clients: ListParams;
   Client: { id: string };
   ClientForm: { id?: string } | undefined;
-  Quotes: undefined;
+  Quotes: ListParams;
   Quote: { id?: string; clientId?: string } | undefined;
 
-  Finance: undefined;
+  Finance: ListParams;
   FinanceEntry: { id?: string; eventId?: string } | undefined;
   Reports: undefined;
 
-  Users: undefined;
+  Users: ListParams;
   CompanySettings: undefined;
   Account: undefined;
   Portals: undefined;

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { clsx } from 'clsx';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRefreshControl } from '@/components/common/useRefreshControl';
@@ -19,6 +19,11 @@ export interface CardListProps<Item> {
   placeholder?: ReactNode;
   /** How far beyond the screen rows are mounted, in points. */
   drawDistance?: number;
+  /** The first row continues a card that is drawn above the list. */
+  isAttachedAbove?: boolean;
+  /** The list scrolls to the top when this changes. */
+  scrollResetKey?: string;
+  onContentWidthChange?: (width: number) => void;
   onRefresh?: () => unknown;
   onEndReached?: () => void;
 }
@@ -29,6 +34,10 @@ const KEEP_SCROLL_OFFSET = { disabled: true };
 export function CardList<Item>(props: CardListProps<Item>): ReactElement {
   const { items, getKey, renderRow, getGroup, renderGroupHeader, header, footer, placeholder } =
     props;
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [props.scrollResetKey]);
 
   function isGroupEdge(item: Item, neighbor: Item | undefined): boolean {
     return neighbor === undefined || getGroup?.(neighbor) !== getGroup?.(item);
@@ -42,8 +51,9 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
         {isFirst && renderGroupHeader?.(item)}
         <View
           className={clsx(
-            'overflow-hidden border-x border-t border-border bg-card',
-            isFirst && 'rounded-t-xl',
+            'overflow-hidden border-x border-border bg-card',
+            !isFirst && 'border-t',
+            isFirst && !props.isAttachedAbove && 'rounded-t-xl border-t',
             isLast && 'rounded-b-xl border-b'
           )}>
           {renderRow(item)}
@@ -54,6 +64,7 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={renderItem}
@@ -65,7 +76,8 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       drawDistance={props.drawDistance}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      onContentSizeChange={props.onContentWidthChange}
+      contentContainerStyle={props.isAttachedAbove ? styles.attachedContent : styles.content}
     />
   );
 }
@@ -73,4 +85,5 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
 const styles = StyleSheet.create({
   // The bottom padding clears the raised Scan button.
   content: { paddingHorizontal: 16, paddingTop: 12, paddingBottom: 32 },
+  attachedContent: { paddingHorizontal: 16, paddingBottom: 4 },
 });

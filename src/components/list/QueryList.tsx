@@ -5,7 +5,7 @@ import { Skeleton } from '@/components/common/States';
 import { useIsDesk } from '@/theme/useIsDesk';
 
 import { CardList, type CardListProps } from './CardList';
-import { TableHeader, type TableLayout, TableRow } from './Table';
+import { Table, type TableLayout } from './Table';
 
 /** The result of `usePagedQuery`, or of a `useQuery` whose data is an array. */
 export interface ListQuery<Item> extends QueryState<Item[]> {
@@ -21,6 +21,7 @@ interface QueryListProps<Item> extends Pick<
   query: ListQuery<Item>;
   /** An `EmptyState`, or a `NoMatchState` while a search or filter applies. */
   empty: ReactNode;
+  /** Replaces the rows and the header at a desk. */
   table?: TableLayout<Item>;
 }
 
@@ -29,29 +30,24 @@ export function QueryList<Item extends { id: string }>({
   query,
   empty,
   table,
-  ...listProps
+  ...cardProps
 }: QueryListProps<Item>): ReactElement {
   const isDesk = useIsDesk();
-  const tableProps = isDesk &&
-    table && {
-      getGroup: undefined,
-      renderGroupHeader: () => <TableHeader table={table} />,
-      renderRow: (item: Item) => <TableRow table={table} item={item} />,
-    };
-  return (
-    <CardList
-      {...listProps}
-      {...tableProps}
-      items={query.data ?? []}
-      getKey={item => item.id}
-      placeholder={<QueryContent query={query}>{() => empty}</QueryContent>}
-      footer={query.isFetchingNextPage && <Skeleton rowCount={2} />}
-      onRefresh={query.refetch}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage) {
-          query.fetchNextPage?.();
-        }
-      }}
-    />
+  const listProps = {
+    items: query.data ?? [],
+    getKey: (item: Item) => item.id,
+    placeholder: <QueryContent query={query}>{() => empty}</QueryContent>,
+    footer: query.isFetchingNextPage && <Skeleton rowCount={2} />,
+    onRefresh: query.refetch,
+    onEndReached: () => {
+      if (query.hasNextPage && !query.isFetchingNextPage) {
+        query.fetchNextPage?.();
+      }
+    },
+  };
+  return isDesk && table ? (
+    <Table {...listProps} table={table} />
+  ) : (
+    <CardList {...listProps} {...cardProps} />
   );
 }

@@ -1,8 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { clsx } from 'clsx';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
-import { Icon } from '@/components/common/Icon';
-import { Text } from '@/components/common/Text';
+import { CardList, type CardListProps } from './CardList';
+import { TableHeader, TableRow } from './TableRows';
+import type { Selection } from './useSelection';
+
+export interface ColumnSort {
+  /** `null` unless the list is sorted by this column. */
+  direction: 'ascending' | 'descending' | null;
+  onPress: () => void;
+}
 
 export interface Column<Item> {
   title: string;
@@ -11,100 +19,59 @@ export interface Column<Item> {
   /** A string is shown as one line of text. */
   render: (item: Item) => ReactNode;
   isNumeric?: boolean;
-  /** Makes the title a button. `direction` is set on the column that the list is sorted by. */
-  sort?: { direction: 'ascending' | 'descending' | null; onPress: () => void };
+  /** Makes the title a button. */
+  sort?: ColumnSort;
+}
+
+export interface TableSelection<Item> extends Selection {
+  /** Names a row's checkbox. */
+  getName: (item: Item) => string;
+  /** Shown above the column titles while a row is selected. */
+  bar: ReactNode;
 }
 
 /** How a list is shown at desk width. */
 export interface TableLayout<Item> {
   columns: Column<Item>[];
-  onPressRow: (item: Item) => void;
-  /** A 44-point control before each row, such as a checkbox. */
-  renderRowControl?: (item: Item) => ReactNode;
+  onPressRow?: (item: Item) => void;
+  selection?: TableSelection<Item>;
 }
 
-export function TableHeader<Item>({ table }: { table: TableLayout<Item> }): ReactElement {
-  return (
-    <View className="flex-row">
-      {table.renderRowControl && <View className="w-11" />}
-      <View className="min-h-11 flex-1 flex-row items-center gap-4 px-4">
-        {table.columns.map(column => (
-          <Cell key={column.title} column={column}>
-            <ColumnTitle column={column} />
-          </Cell>
-        ))}
-      </View>
-    </View>
-  );
-}
-
-export function TableRow<Item>({
-  table,
-  item,
-}: {
+interface TableProps<Item> extends Omit<CardListProps<Item>, 'renderRow'> {
   table: TableLayout<Item>;
-  item: Item;
-}): ReactElement {
-  return (
-    <View className="flex-row items-center">
-      {table.renderRowControl?.(item)}
-      <Pressable
-        role="button"
-        onPress={() => table.onPressRow(item)}
-        className="min-h-[52px] flex-1 flex-row items-center gap-4 px-4 hover:bg-track/50 active:bg-track">
-        {table.columns.map((column, index) => {
-          const content = column.render(item);
-          return (
-            <Cell key={column.title} column={column}>
-              {typeof content === 'string' ? (
-                <Text variant={index === 0 ? 'row' : 'body'} numberOfLines={1}>
-                  {content}
-                </Text>
-              ) : (
-                content
-              )}
-            </Cell>
-          );
-        })}
-      </Pressable>
-    </View>
-  );
 }
 
-function Cell<Item>({
-  column,
-  children,
-}: {
-  column: Column<Item>;
-  children: ReactNode;
-}): ReactElement {
+/** The column titles stay above the scrolling rows, so they keep the focus when the order changes. */
+export function Table<Item extends { id: string }>({
+  table,
+  ...listProps
+}: TableProps<Item>): ReactElement {
+  // A browser's scrollbar makes the rows narrower than the table.
+  const [listWidth, setListWidth] = useState<number>();
+  const hasRows = listProps.items.length > 0;
+  const bar = table.selection && table.selection.ids.size > 0 && table.selection.bar;
+  const orderKey = table.columns.map(column => column.sort?.direction).join();
   return (
-    <View
-      className={column.isNumeric ? 'items-end' : 'items-stretch'}
-      style={{ flex: column.weight }}>
-      {children}
-    </View>
-  );
-}
-
-function ColumnTitle<Item>({ column: { title, sort } }: { column: Column<Item> }): ReactElement {
-  const label = (
-    <Text variant="pill" color={sort?.direction ? 'foreground' : 'muted'} numberOfLines={1}>
-      {title}
-    </Text>
-  );
-  if (!sort) {
-    return label;
-  }
-  return (
-    <Pressable
-      role="button"
-      onPress={sort.onPress}
-      className="min-h-11 flex-row items-center gap-1">
-      {label}
-      {sort.direction && (
-        <Icon name={sort.direction === 'ascending' ? 'arrow-up' : 'arrow-down'} size={12} />
+    <View className="flex-1">
+      {(hasRows || bar) && (
+        <View className="px-4 pt-3" style={{ maxWidth: listWidth }}>
+          <View
+            className={clsx(
+              'overflow-hidden border border-border bg-card',
+              hasRows ? 'rounded-t-xl' : 'rounded-xl'
+            )}>
+            {bar}
+            {hasRows && <TableHeader table={table} items={listProps.items} />}
+          </View>
+        </View>
       )}
-    </Pressable>
+      <CardList
+        {...listProps}
+        scrollResetKey={orderKey}
+        isAttachedAbove={hasRows}
+        onContentWidthChange={setListWidth}
+        renderRow={item => <TableRow table={table} item={item} />}
+      />
+    </View>
   );
 }

@@ -2,41 +2,45 @@ import { useState } from 'react';
 
 import { useDebouncedValue } from '@/helpers/useDebouncedValue';
 
-interface ListFilter<Filter> {
+import { type ParamSchemas, type ParsedParams, useRouteParams } from './useRouteParams';
+
+export interface ListSearch {
   /** The text of the search field. */
   search: string;
   setSearch: (search: string) => void;
-  filter: Partial<Filter>;
-  setFilter: (filter: Partial<Filter>) => void;
-  /** `filter` and the debounced search, for the list's query. */
-  parameters: Partial<Filter> & { search: string };
+  /** The search for the list's query. */
+  debouncedSearch: string;
   isFiltered: boolean;
   clearFilters: () => void;
 }
 
-/** The search and filter state of a list page. An `undefined` property filters nothing. */
-export function useListFilter<Filter extends object>(
-  initialFilter: Partial<Filter> = {}
-): ListFilter<Filter> {
+export interface ListFilter<Schemas extends ParamSchemas> extends ListSearch {
+  /** An `undefined` property filters nothing. */
+  filter: ParsedParams<Schemas>;
+  changeFilter: (changes: ParsedParams<Schemas>) => void;
+}
+
+/** The search of a list page, and its filters, which are URL parameters. */
+export function useListFilter<Schemas extends ParamSchemas>(schemas: Schemas): ListFilter<Schemas> {
   const [search, setSearch] = useState('');
-  const [filter, setFilter] = useState(initialFilter);
+  const [filter, changeFilter] = useRouteParams(schemas);
   const debouncedSearch = useDebouncedValue(search);
-  const hasFilter = Object.values(filter).some(value => value !== undefined);
   return {
     search,
     setSearch,
+    debouncedSearch,
     filter,
-    setFilter,
-    parameters: { ...filter, search: debouncedSearch },
-    isFiltered: hasFilter || Boolean(search || debouncedSearch),
+    changeFilter,
+    isFiltered: Boolean(search || debouncedSearch) || Object.values(filter).some(Boolean),
     clearFilters() {
       setSearch('');
-      setFilter({});
+      const entries = Object.keys(schemas).map(name => [name, undefined]);
+      changeFilter(Object.fromEntries(entries));
     },
   };
 }
 
 /** The placeholder data of a query belongs to its previous filter, so it does not count. */
-export function isEmptyResult(query: { data?: unknown[]; isPlaceholderData: boolean }): boolean {
+export function isEmptyResult(query: { data?: unknown[]; isPlaceholderData?: boolean }): boolean {
   return query.data?.length === 0 && !query.isPlaceholderData;
 }

@@ -2,20 +2,20 @@ import type { ReactElement } from 'react';
 
 import { Row } from '@/components/common/Row';
 import { Tile } from '@/components/common/Tile';
+import type { RowOverrides } from '@/components/list/phoneSelection';
 import { useEventFormatter } from '@/events/hooks/useEventFormatter';
 import { joinDetails } from '@/helpers/text';
 import type { Schema } from '@/lib/api/types';
 
 import { EventStatusPill } from './EventStatusPill';
 
-interface EventRowProps {
+interface EventRowProps extends RowOverrides {
   event: Schema<'Event'>;
   /** Shows today's hours in place of the dates. */
   isToday?: boolean;
-  onPress: () => void;
 }
 
-export function EventRow({ event, isToday, onPress }: EventRowProps): ReactElement {
+export function EventRow({ event, isToday, ...overrides }: EventRowProps): ReactElement {
   const { formatDates, formatOverdue, formatToday } = useEventFormatter();
   const schedule = isToday ? formatToday(event) : formatDates(event);
   return (
@@ -34,7 +34,7 @@ export function EventRow({ event, isToday, onPress }: EventRowProps): ReactEleme
         )
       }
       trailing={<EventStatusPill event={event} />}
-      onPress={onPress}
+      {...overrides}
     />
   );
 }

@@ -8,6 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import type { ListOrder } from '@/components/list/useListSort';
 import {
   createEvent,
   endEvent,
@@ -26,6 +27,7 @@ import { useApi, useWorkspace } from '@/lib/workspace';
 
 type Event = Schema<'Event'>;
 export type EventFilter = QueryOf<'/events'>;
+export type EventSortField = NonNullable<EventFilter['sort']>;
 export type { EventEnding };
 
 /** An event's counts follow its pick list, its assets and its checks. */
@@ -37,25 +39,31 @@ export const EVENT_TOPICS: Topic[] = [
   'client.updated',
 ];
 
-export function useEvents(filter: EventFilter): PagedQuery<Event> {
+export function useEvents(
+  filter: EventFilter,
+  { isEnabled = true }: { isEnabled?: boolean } = {}
+): PagedQuery<Event> {
   const api = useApi();
   return usePagedQuery({
     queryKey: ['events', filter],
     fetchPage: cursor => listEvents(api, { ...filter, cursor }),
     meta: { topics: EVENT_TOPICS, isTransient: Boolean(filter.search) },
+    enabled: isEnabled,
   });
 }
 
-/** The overdue events, then those that end today or later. */
-export function useAgenda(): PagedQuery<Event> {
+/** The overdue events, then those that end today or later. Each part is sorted by `order`. */
+export function useAgenda(
+  order: ListOrder<EventSortField> = { sort: 'start_at', descending: false }
+): PagedQuery<Event> {
   const api = useApi();
   const timeZone = useWorkspace().company.time_zone;
   const getTodayStart = (): string => getDayStart(getToday(timeZone), timeZone);
-  const overdueQuery = useEvents({ overdue: true });
+  const overdueQuery = useEvents({ overdue: true, ...order });
   const query = usePagedQuery({
     // The key has no date, so that a device that is offline overnight still finds its copy.
-    queryKey: ['events', 'agenda'],
-    fetchPage: cursor => listEvents(api, { from: getTodayStart(), cursor }),
+    queryKey: ['events', 'agenda', order],
+    fetchPage: cursor => listEvents(api, { from: getTodayStart(), ...order, cursor }),
     meta: { topics: EVENT_TOPICS },
   });
   if (query.data === undefined) {

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { Pill } from '@/components/common/Pill';
 import { Row } from '@/components/common/Row';
+import type { RowOverrides } from '@/components/list/phoneSelection';
 import { type EntryState, getEntryState, getEntryTitle, getSignedAmount } from '@/finance/entries';
 import { useMarkEntryPaid } from '@/finance/hooks/useFinance';
 import { useFormatter } from '@/i18n/useFormatter';
@@ -31,7 +32,7 @@ export function EntryStatePill({ entry }: EntryProps): ReactElement {
   return <Pill tone={STATE_TONES[state]} label={t(`state.${state}`)} />;
 }
 
-export function PaidCheckbox({ entry }: EntryProps): ReactElement {
+function PaidCheckbox({ entry }: EntryProps): ReactElement {
   const { t } = useTranslation('finance');
   const markPaid = useMarkEntryPaid();
   if (entry.paid) {
@@ -55,7 +56,8 @@ export function PaidCheckbox({ entry }: EntryProps): ReactElement {
 export function EntryRow({
   entry,
   showsEvent,
-}: EntryProps & { showsEvent?: boolean }): ReactElement {
+  ...overrides
+}: EntryProps & RowOverrides & { showsEvent?: boolean }): ReactElement {
   const { t } = useTranslation('finance');
   const navigation = useAppNavigation();
   const { formatDate } = useFormatter();
@@ -70,6 +72,7 @@ export function EntryRow({
       }
       action={canEdit && <PaidCheckbox entry={entry} />}
       onPress={() => navigation.push('FinanceEntry', { id: entry.id })}
+      {...overrides}
     />
   );
 }

@@ -1,26 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { useExportAction } from '@/company/hooks/useExportAction';
 import { Button } from '@/components/common/Button';
-import { Chip, ChipRow } from '@/components/common/Chips';
-import { SearchField } from '@/components/common/SearchField';
-import { EmptyState, NoMatchState } from '@/components/common/States';
-import { Page } from '@/components/layout/Page';
-import { QueryList } from '@/components/list/QueryList';
+import { EmptyState } from '@/components/common/States';
+import { ChoiceChips } from '@/components/list/ChoiceChips';
+import { ListPage } from '@/components/list/ListPage';
 import { useListFilter } from '@/components/list/useListFilter';
+import { useListSort } from '@/components/list/useListSort';
 import { EntryRow } from '@/finance/components/EntryRow';
-import { ENTRY_KINDS, type EntryState } from '@/finance/entries';
+import { ENTRY_KINDS, type EntryState, getEntryTitle } from '@/finance/entries';
+import { useEntryBulkActions } from '@/finance/hooks/useEntryBulkActions';
 import { type EntryFilter, useEntries, useFinanceSummary } from '@/finance/hooks/useFinance';
-import type { Schema } from '@/lib/api/types';
 import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { FinanceOverview } from './ui/FinanceOverview';
-import { useEntryTable } from './ui/useEntryTable';
+import { useEntryColumns } from './ui/useEntryColumns';
 
 const STATES = ['open', 'overdue', 'paid'] as const;
-const STATE_FILTERS: Record<EntryState, EntryFilter> = {
+const FILTERS = { state: z.enum([...STATES, 'all']), kind: z.enum(ENTRY_KINDS) };
+const STATE_FILTERS: Record<EntryState | 'all', EntryFilter> = {
+  all: {},
   open: { paid: false },
   overdue: { overdue: true },
   paid: { paid: true },
@@ -29,39 +31,40 @@ const STATE_FILTERS: Record<EntryState, EntryFilter> = {
 export function FinancePage({ navigation }: ScreenProps<'Finance'>): ReactElement {
   const { t } = useTranslation('finance');
   const canEdit = usePermission('edit_finance');
-  const table = useEntryTable();
   const { exportAction, exportSheet } = useExportAction('finance');
-  const { search, setSearch, filter, setFilter, parameters, clearFilters } = useListFilter<{
-    state: EntryState;
-    kind: Schema<'FinanceEntryKind'>;
-  }>({ state: 'open' });
-  const { state, kind } = filter;
-  const query = useEntries({ ...(state && STATE_FILTERS[state]), kind, search: parameters.search });
+  const listFilter = useListFilter(FILTERS);
+  const { filter, changeFilter, debouncedSearch } = listFilter;
+  const { state = 'open', kind } = filter;
+  const sort = useListSort(['due_date', 'description', 'event', 'kind', 'status', 'amount']);
+  const query = useEntries({
+    search: debouncedSearch,
+    kind,
+    ...STATE_FILTERS[state],
+    ...sort.order,
+  });
   const summary = useFinanceSummary();
   const hasNoEntries = useEntries({ limit: 1 }).data?.length === 0;
   const openNewEntry = (): void => navigation.push('FinanceEntry');
 
-  const header = (
+  function showAll(): void {
+    listFilter.setSearch('');
+    changeFilter({ state: 'all', kind: undefined });
+  }
+
+  const chips = (
     <>
-      {summary.data && <FinanceOverview summary={summary.data} />}
-      <ChipRow>
-        {STATES.map(value => (
-          <Chip
-            key={value}
-            label={t(`state.${value}`)}
-            isSelected={value === state}
-            onPress={() => setFilter({ kind, state: value === state ? undefined : value })}
-          />
-        ))}
-        {ENTRY_KINDS.map(value => (
-          <Chip
-            key={value}
-            label={t(`kind.${value}`)}
-            isSelected={value === kind}
-            onPress={() => setFilter({ state, kind: value === kind ? undefined : value })}
-          />
-        ))}
-      </ChipRow>
+      <ChoiceChips
+        values={STATES}
+        value={state === 'all' ? undefined : state}
+        getLabel={value => t(`state.${value}`)}
+        onChange={value => changeFilter({ state: value ?? 'all' })}
+      />
+      <ChoiceChips
+        values={ENTRY_KINDS}
+        value={kind}
+        getLabel={value => t(`kind.${value}`)}
+        onChange={value => changeFilter({ kind: value })}
+      />
     </>
   );
   const emptyState = (
@@ -70,25 +73,24 @@ export function FinancePage({ navigation }: ScreenProps<'Finance'>): ReactElemen
     </EmptyState>
   );
   return (
-    <Page
+    <ListPage
       title={t('title')}
       actions={[
         canEdit && { icon: 'add', label: t('new'), isPrimary: true, onPress: openNewEntry },
       ]}
       menu={[exportAction]}
-      headerContent={
-        !hasNoEntries && (
-          <SearchField value={search} onChange={setSearch} placeholder={t('search')} />
-        )
-      }>
-      <QueryList
-        query={{ ...query, refetch: () => Promise.all([query.refetch(), summary.refetch()]) }}
-        header={!hasNoEntries && header}
-        renderRow={entry => <EntryRow entry={entry} showsEvent />}
-        table={table}
-        empty={hasNoEntries ? emptyState : <NoMatchState search={search} onClear={clearFilters} />}
-      />
+      query={{ ...query, refetch: () => Promise.all([query.refetch(), summary.refetch()]) }}
+      // The default state is a filter too.
+      listFilter={{ ...listFilter, isFiltered: !hasNoEntries, clearFilters: showAll }}
+      searchPlaceholder={t('search')}
+      summary={summary.data && <FinanceOverview summary={summary.data} />}
+      chips={chips}
+      columns={useEntryColumns(sort)}
+      renderRow={(entry, overrides) => <EntryRow entry={entry} showsEvent {...overrides} />}
+      onOpen={({ id }) => navigation.push('FinanceEntry', { id })}
+      bulk={{ actions: useEntryBulkActions(), getName: getEntryTitle }}
+      empty={emptyState}>
       {exportSheet}
-    </Page>
+    </ListPage>
   );
 }

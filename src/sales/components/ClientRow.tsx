@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Pill } from '@/components/common/Pill';
 import { Row } from '@/components/common/Row';
+import type { RowOverrides } from '@/components/list/phoneSelection';
 import { PhotoTile } from '@/components/photos/Photo';
 import { joinDetails } from '@/helpers/text';
 import type { Schema } from '@/lib/api/types';
@@ -16,11 +17,8 @@ export function ClientTile({ client, size }: { client: Client; size?: number }):
 
 export function ClientRow({
   client,
-  onPress,
-}: {
-  client: Client;
-  onPress: () => void;
-}): ReactElement {
+  ...overrides
+}: { client: Client } & RowOverrides): ReactElement {
   const { t } = useTranslation('clients');
   return (
     <Row
@@ -28,7 +26,7 @@ export function ClientRow({
       subtitle={joinDetails(t(`kinds.${client.kind}`), client.city)}
       leading={<ClientTile client={client} />}
       trailing={client.active ? undefined : <Pill label={t('inactive')} />}
-      onPress={onPress}
+      {...overrides}
     />
   );
 }

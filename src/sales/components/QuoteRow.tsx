@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AmountWithPill } from '@/components/common/AmountWithPill';
 import { Pill } from '@/components/common/Pill';
 import { Row } from '@/components/common/Row';
+import type { RowOverrides } from '@/components/list/phoneSelection';
 import { joinDetails } from '@/helpers/text';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
@@ -23,12 +24,12 @@ export function QuoteStatusPill({ status }: { status: Schema<'QuoteStatus'> }): 
   return <Pill tone={STATUS_TONES[status]} label={t(`status.${status}`)} />;
 }
 
-interface QuoteRowProps {
+interface QuoteRowProps extends RowOverrides {
   quote: Schema<'QuoteSummary'>;
   showsClient?: boolean;
 }
 
-export function QuoteRow({ quote, showsClient }: QuoteRowProps): ReactElement {
+export function QuoteRow({ quote, showsClient, ...overrides }: QuoteRowProps): ReactElement {
   const navigation = useAppNavigation();
   const { formatDateRange } = useFormatter();
   const numberAndDates = joinDetails(
@@ -44,6 +45,7 @@ export function QuoteRow({ quote, showsClient }: QuoteRowProps): ReactElement {
         <AmountWithPill amount={quote.total} pill={<QuoteStatusPill status={quote.status} />} />
       }
       onPress={() => navigation.push('Quote', { id: quote.id })}
+      {...overrides}
     />
   );
 }

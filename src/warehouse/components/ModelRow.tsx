@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Pill } from '@/components/common/Pill';
 import { Row } from '@/components/common/Row';
+import type { RowOverrides } from '@/components/list/phoneSelection';
 import { PhotoTile } from '@/components/photos/Photo';
 import { joinDetails } from '@/helpers/text';
 import { useFormatter } from '@/i18n/useFormatter';
@@ -15,13 +16,12 @@ function ModelTile({ model, size }: { model: Model; size?: number }): ReactEleme
   return <PhotoTile photoUrl={model.photo_url} icon={icon} size={size} />;
 }
 
-interface ModelRowProps {
+interface ModelRowProps extends RowOverrides {
   model: Model;
   trailing?: ReactNode;
-  onPress: () => void;
 }
 
-export function ModelRow({ model, trailing, onPress }: ModelRowProps): ReactElement {
+export function ModelRow({ model, trailing, ...overrides }: ModelRowProps): ReactElement {
   const { t } = useTranslation('assets');
   const { formatMoney } = useFormatter();
   return (
@@ -34,7 +34,7 @@ export function ModelRow({ model, trailing, onPress }: ModelRowProps): ReactElem
       )}
       leading={<ModelTile model={model} />}
       trailing={model.active ? trailing : <Pill label={t('models.inactive')} />}
-      onPress={onPress}
+      {...overrides}
     />
   );
 }

@@ -1,17 +1,19 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { z } from 'zod';
 
 import { OpenChecksSection } from '@/checks/components/OpenChecksSection';
 import { Button } from '@/components/common/Button';
-import { Chip, ChipRow } from '@/components/common/Chips';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { EmptyState, NoMatchState } from '@/components/common/States';
-import { Page } from '@/components/layout/Page';
-import { QueryList } from '@/components/list/QueryList';
+import { EmptyState } from '@/components/common/States';
+import { ChoiceChips } from '@/components/list/ChoiceChips';
+import { ListPage } from '@/components/list/ListPage';
 import type { Column } from '@/components/list/Table';
+import { useListFilter } from '@/components/list/useListFilter';
+import { type ListSort, useListSort } from '@/components/list/useListSort';
+import { useRouteParams } from '@/components/list/useRouteParams';
 import { useFormatter } from '@/i18n/useFormatter';
-import type { Schema } from '@/lib/api/types';
+import type { QueryOf, Schema } from '@/lib/api/types';
 import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
 import { useOpenChecks } from '@/sync/hooks/useChecks';
@@ -21,15 +23,17 @@ import { CheckResultPill, CheckRow, useOpenCheck } from '../../components/CheckR
 import { getCheckSubject, listOperatorNames } from '../../helpers/report';
 import { useCheckList } from '../../hooks/useCheckList';
 
-const KINDS = ['dispatch', 'return', 'inventory'] as const;
+const TAB_PARAMS = { tab: z.enum(['open', 'past']) };
+const FILTERS = { kind: z.enum(['dispatch', 'return', 'inventory']) };
 
 export function ChecksPage({ navigation }: ScreenProps<'Checks'>): ReactElement {
   const { t } = useTranslation(['checkReports', 'checks', 'common']);
   const canRunInventory = usePermission('manage_assets');
-  const [tab, setTab] = useState<'open' | 'past'>('open');
-  const [kind, setKind] = useState<Schema<'CheckKind'>>();
-  const query = useCheckList({ is_open: tab === 'open', kind });
-  const table = { columns: useColumns(), onPressRow: useOpenCheck() };
+  const [{ tab = 'open' }, changeParams] = useRouteParams(TAB_PARAMS);
+  const listFilter = useListFilter(FILTERS);
+  const { filter, changeFilter, isFiltered } = listFilter;
+  const sort = useListSort(['started_at', 'subject', 'kind'], { isDescendingByDefault: true });
+  const query = useCheckList({ is_open: tab === 'open', kind: filter.kind, ...sort.order });
   // The device keeps every open check, including those that it started without a connection.
   const hasStoredChecks = useOpenChecks().length > 0;
   const showsStoredChecks = !useSyncStatus().isOnline && tab === 'open' && hasStoredChecks;
@@ -49,7 +53,7 @@ export function ChecksPage({ navigation }: ScreenProps<'Checks'>): ReactElement 
     </EmptyState>
   );
   return (
-    <Page
+    <ListPage
       title={t('common:destinations.Checks')}
       actions={[
         canRunInventory && {
@@ -59,56 +63,57 @@ export function ChecksPage({ navigation }: ScreenProps<'Checks'>): ReactElement 
           onPress: startInventory,
         },
       ]}
-      headerContent={
+      // The stored checks take the place of the server's list and of its filter.
+      query={showsStoredChecks ? { ...query, data: [], isPlaceholderData: false } : query}
+      listFilter={{ ...listFilter, isFiltered: isFiltered && !showsStoredChecks }}
+      empty={showsStoredChecks ? <OpenChecksSection /> : emptyState}
+      tabs={
         <SegmentedControl
-          isOnHeader
           value={tab}
-          onChange={setTab}
-          segments={[
-            { value: 'open', label: t('list.open') },
-            { value: 'past', label: t('list.past') },
-          ]}
+          onChange={value => changeParams({ tab: value })}
+          segments={TAB_PARAMS.tab.options.map(value => ({ value, label: t(`list.${value}`) }))}
         />
-      }>
-      {showsStoredChecks ? (
-        <ScrollView>
-          <View className="px-4 py-3">
-            <OpenChecksSection />
-          </View>
-        </ScrollView>
-      ) : (
-        <QueryList
-          query={query}
-          header={
-            (kind !== undefined || query.data?.length !== 0) && (
-              <ChipRow>
-                {[undefined, ...KINDS].map(option => (
-                  <Chip
-                    key={option ?? 'all'}
-                    label={t(option ? `checks:kinds.${option}` : 'list.all')}
-                    isSelected={option === kind}
-                    onPress={() => setKind(option)}
-                  />
-                ))}
-              </ChipRow>
-            )
-          }
-          renderRow={check => <CheckRow check={check} />}
-          table={table}
-          empty={kind ? <NoMatchState search="" onClear={() => setKind(undefined)} /> : emptyState}
+      }
+      chips={
+        <ChoiceChips
+          allLabel={t('list.all')}
+          values={FILTERS.kind.options}
+          value={filter.kind}
+          getLabel={kind => t(`checks:kinds.${kind}`)}
+          onChange={kind => changeFilter({ kind })}
         />
-      )}
-    </Page>
+      }
+      columns={useColumns(sort)}
+      renderRow={check => <CheckRow check={check} />}
+      onOpen={useOpenCheck()}
+    />
   );
 }
 
-function useColumns(): Column<Schema<'Check'>>[] {
+function useColumns({
+  getColumnSort,
+}: ListSort<NonNullable<QueryOf<'/checks'>['sort']>>): Column<Schema<'Check'>>[] {
   const { t } = useTranslation(['checkReports', 'checks']);
   const { formatDateTime } = useFormatter();
   return [
-    { title: t('list.subject'), weight: 3, render: check => getCheckSubject(check, t) },
-    { title: t('list.kind'), weight: 1.5, render: check => t(`checks:kinds.${check.kind}`) },
-    { title: t('document.started'), weight: 2, render: check => formatDateTime(check.started_at) },
+    {
+      title: t('list.subject'),
+      weight: 3,
+      sort: getColumnSort('subject'),
+      render: check => getCheckSubject(check, t),
+    },
+    {
+      title: t('list.kind'),
+      weight: 1.5,
+      sort: getColumnSort('kind'),
+      render: check => t(`checks:kinds.${check.kind}`),
+    },
+    {
+      title: t('document.started'),
+      weight: 2,
+      sort: getColumnSort('started_at'),
+      render: check => formatDateTime(check.started_at),
+    },
     { title: t('list.operators'), weight: 3, render: check => listOperatorNames(check).join(', ') },
     {
       title: t('document.result'),

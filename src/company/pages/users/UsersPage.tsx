@@ -1,84 +1,78 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  type Invite,
-  type IssuedInvite,
-  type Member,
-  type Users,
-  useUsers,
-} from '@/company/hooks/useUsers';
+import { listUserEntries, type UserEntry } from '@/company/helpers/userEntries';
+import { useUserBulkActions } from '@/company/hooks/useUserBulkActions';
+import { type IssuedInvite, useUsers } from '@/company/hooks/useUsers';
+import { ActionSheet } from '@/components/common/ActionSheet';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
-import { QueryContent } from '@/components/common/QueryContent';
 import { Section } from '@/components/common/Section';
-import { Page } from '@/components/layout/Page';
-import { CardList } from '@/components/list/CardList';
+import { ListPage } from '@/components/list/ListPage';
+import { useListFilter } from '@/components/list/useListFilter';
+import { useListSort } from '@/components/list/useListSort';
+import { useIsDesk } from '@/theme/useIsDesk';
 
 import { InviteCodeSheet } from './ui/InviteCodeSheet';
 import { InviteRow } from './ui/InviteRow';
 import { InviteSheet } from './ui/InviteSheet';
 import { MemberRow } from './ui/MemberRow';
 import { MemberSheet } from './ui/MemberSheet';
+import { useInviteMenu } from './ui/useInviteMenu';
+import { useUserColumns } from './ui/useUserColumns';
 
-type ListItem =
-  { group: 'invites'; record: Invite } | { group: 'members' | 'deactivated'; record: Member };
-
-function buildListItems({ members, invites }: Users): ListItem[] {
-  return [
-    ...invites.map((record): ListItem => ({ group: 'invites', record })),
-    ...members.map((record): ListItem => ({
-      group: record.active ? 'members' : 'deactivated',
-      record,
-    })),
-  ];
-}
+const GROUP_NAMES = { invited: 'invites', active: 'members', deactivated: 'deactivated' } as const;
 
 export function UsersPage(): ReactElement {
   const { t } = useTranslation('company');
+  const isDesk = useIsDesk();
   const query = useUsers();
+  const sort = useListSort(['status', 'name', 'email', 'role']);
   const [isInviting, setIsInviting] = useState(false);
   const [issuedInvite, setIssuedInvite] = useState<IssuedInvite | null>(null);
-  const [editedMemberId, setEditedMemberId] = useState<string | null>(null);
+  const [openedId, setOpenedId] = useState<string | null>(null);
+  const { getActions, busyInviteId } = useInviteMenu(setIssuedInvite);
 
-  const items = query.data ? buildListItems(query.data) : [];
-  const activeCount = items.filter(item => item.group === 'members').length;
-  const editedMember = query.data?.members.find(member => member.id === editedMemberId);
-  const isOnlyUser = items.length === 1;
-
-  function renderRow({ group, record }: ListItem): ReactElement {
-    return group === 'invites' ? (
-      <InviteRow key={record.id} invite={record} onResent={setIssuedInvite} />
-    ) : (
-      <MemberRow member={record} onPress={() => setEditedMemberId(record.id)} />
-    );
-  }
+  const entries = query.data && listUserEntries(query.data, sort.order);
+  const activeCount = query.data?.members.filter(member => member.active).length;
+  const openedEntry = entries?.find(entry => entry.id === openedId);
+  const isOnlyUser = entries?.length === 1;
+  const closeEntry = (): void => setOpenedId(null);
+  const inviteAction = {
+    icon: 'person-add-outline',
+    label: t(isOnlyUser ? 'invite.first' : 'invite.title'),
+    onPress: () => setIsInviting(true),
+  } as const;
+  const statusGroups = {
+    getGroup: (entry: UserEntry) => entry.status,
+    renderGroupHeader: (entry: UserEntry) => (
+      <Section title={t(`users.groups.${GROUP_NAMES[entry.status]}`)} />
+    ),
+  };
 
   return (
-    <Page
-      isNarrow
+    <ListPage
       title={t('users.title')}
       subtitle={query.data && t('users.activeCount', { count: activeCount })}
-      footer={
-        <Button
-          icon="person-add-outline"
-          label={t(isOnlyUser ? 'invite.first' : 'invite.title')}
-          onPress={() => setIsInviting(true)}
-          className="flex-1"
-        />
-      }>
-      <CardList
-        items={items}
-        getKey={item => item.record.id}
-        getGroup={item => item.group}
-        renderGroupHeader={item => <Section title={t(`users.groups.${item.group}`)} />}
-        renderRow={renderRow}
-        placeholder={<QueryContent query={query}>{() => null}</QueryContent>}
-        footer={
-          isOnlyUser && <Notice tone="accent" icon="people-outline" message={t('users.onlyUser')} />
-        }
-        onRefresh={query.refetch}
-      />
+      actions={[isDesk && { ...inviteAction, isPrimary: true }]}
+      footer={!isDesk && <Button {...inviteAction} className="flex-1" />}
+      query={{ data: entries, error: query.error, refetch: query.refetch }}
+      listFilter={useListFilter({})}
+      summary={
+        isOnlyUser && <Notice tone="accent" icon="people-outline" message={t('users.onlyUser')} />
+      }
+      columns={useUserColumns(sort)}
+      {...(sort.order.sort === 'status' && statusGroups)}
+      renderRow={(entry, overrides) =>
+        entry.status === 'invited' ? (
+          <InviteRow invite={entry} isBusy={entry.id === busyInviteId} {...overrides} />
+        ) : (
+          <MemberRow member={entry} {...overrides} />
+        )
+      }
+      onOpen={({ id }) => id !== busyInviteId && setOpenedId(id)}
+      bulk={{ actions: useUserBulkActions(), getName: entry => entry.name }}
+      empty={null}>
       {isInviting && (
         <InviteSheet
           onClose={() => setIsInviting(false)}
@@ -91,9 +85,16 @@ export function UsersPage(): ReactElement {
       {issuedInvite && (
         <InviteCodeSheet invite={issuedInvite} onClose={() => setIssuedInvite(null)} />
       )}
-      {editedMember && (
-        <MemberSheet member={editedMember} onClose={() => setEditedMemberId(null)} />
+      {openedEntry?.status === 'invited' && (
+        <ActionSheet
+          title={openedEntry.email}
+          actions={getActions(openedEntry)}
+          onClose={closeEntry}
+        />
       )}
-    </Page>
+      {openedEntry && openedEntry.status !== 'invited' && (
+        <MemberSheet member={openedEntry} onClose={closeEntry} />
+      )}
+    </ListPage>
   );
 }

@@ -5,19 +5,19 @@ import { useExportAction } from '@/company/hooks/useExportAction';
 import type { MenuAction } from '@/components/common/ActionSheet';
 import { Button } from '@/components/common/Button';
 import { Pill } from '@/components/common/Pill';
-import { SearchField } from '@/components/common/SearchField';
-import { EmptyState, NoMatchState } from '@/components/common/States';
-import { Page } from '@/components/layout/Page';
-import { QueryList } from '@/components/list/QueryList';
+import { EmptyState } from '@/components/common/States';
+import { ListPage } from '@/components/list/ListPage';
 import type { Column } from '@/components/list/Table';
-import { isEmptyResult, useListFilter } from '@/components/list/useListFilter';
+import { useListFilter } from '@/components/list/useListFilter';
+import { type ListSort, useListSort } from '@/components/list/useListSort';
 import type { Schema } from '@/lib/api/types';
 import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
 import { ClientRow } from '@/sales/components/ClientRow';
+import { useClientBulkActions } from '@/sales/hooks/useClientBulkActions';
 import { type ClientFilter, useClients } from '@/sales/hooks/useClients';
 
-import { ClientFilterChips } from './ui/ClientFilterChips';
+import { CLIENT_FILTERS, ClientFilterChips } from './ui/ClientFilterChips';
 
 type Client = Schema<'Client'>;
 
@@ -25,14 +25,17 @@ export function ClientsPage({ navigation }: ScreenProps<'Clients'>): ReactElemen
   const { t } = useTranslation(['clients', 'common']);
   const canEdit = usePermission('edit_sales');
   const canImport = usePermission('administer');
-  const columns = useColumns();
   const { exportAction, exportSheet } = useExportAction('clients');
-  const { search, setSearch, filter, setFilter, parameters, isFiltered, clearFilters } =
-    useListFilter<ClientFilter>();
-  const query = useClients(parameters);
-  const hasNoClients = !isFiltered && isEmptyResult(query);
-
-  const openClient = ({ id }: Client): void => navigation.navigate('Client', { id });
+  const listFilter = useListFilter(CLIENT_FILTERS);
+  const sort = useListSort(['name', 'city', 'email', 'kind']);
+  const { kind, city, status } = listFilter.filter;
+  const query = useClients({
+    search: listFilter.debouncedSearch,
+    kind,
+    city,
+    active: status && status === 'active',
+    ...sort.order,
+  });
   const openForm = (): void => navigation.navigate('ClientForm');
 
   const importAction: MenuAction | false = canImport && {
@@ -49,37 +52,52 @@ export function ClientsPage({ navigation }: ScreenProps<'Clients'>): ReactElemen
     </EmptyState>
   );
   return (
-    <Page
+    <ListPage
       title={t('common:destinations.Clients')}
       actions={[canEdit && { icon: 'add', label: t('new'), isPrimary: true, onPress: openForm }]}
       menu={[importAction, exportAction]}
-      headerContent={
-        !hasNoClients && (
-          <SearchField value={search} onChange={setSearch} placeholder={t('searchPlaceholder')} />
-        )
-      }>
-      <QueryList
-        query={query}
-        header={!hasNoClients && <ClientFilterChips filter={filter} onChange={setFilter} />}
-        renderRow={client => <ClientRow client={client} onPress={() => openClient(client)} />}
-        table={{ columns, onPressRow: openClient }}
-        empty={hasNoClients ? emptyState : <NoMatchState search={search} onClear={clearFilters} />}
-      />
+      query={query}
+      listFilter={listFilter}
+      searchPlaceholder={t('searchPlaceholder')}
+      chips={<ClientFilterChips {...listFilter} />}
+      columns={useColumns(sort)}
+      renderRow={(client, overrides) => <ClientRow client={client} {...overrides} />}
+      onOpen={({ id }) => navigation.navigate('Client', { id })}
+      bulk={{ actions: useClientBulkActions(), getName: client => client.name }}
+      empty={emptyState}>
       {exportSheet}
-    </Page>
+    </ListPage>
   );
 }
 
-function useColumns(): Column<Client>[] {
+function useColumns({
+  getColumnSort,
+}: ListSort<NonNullable<ClientFilter['sort']>>): Column<Client>[] {
   const { t } = useTranslation('clients');
   return [
-    { title: t('fields.name'), weight: 3, render: client => client.name },
-    { title: t('fields.city'), weight: 2, render: client => client.city },
-    { title: t('fields.email'), weight: 3, render: client => client.email ?? '' },
+    {
+      title: t('fields.name'),
+      weight: 3,
+      sort: getColumnSort('name'),
+      render: client => client.name,
+    },
+    {
+      title: t('fields.city'),
+      weight: 2,
+      sort: getColumnSort('city'),
+      render: client => client.city,
+    },
+    {
+      title: t('fields.email'),
+      weight: 3,
+      sort: getColumnSort('email'),
+      render: client => client.email ?? '',
+    },
     { title: t('fields.phone'), weight: 2, render: client => client.phone },
     {
       title: t('fields.kind'),
       weight: 1.5,
+      sort: getColumnSort('kind'),
       render: client =>
         client.active ? (
           <Pill tone="accent" label={t(`kinds.${client.kind}`)} />

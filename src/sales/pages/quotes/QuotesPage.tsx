@@ -1,48 +1,47 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { useExportAction } from '@/company/hooks/useExportAction';
 import { Button } from '@/components/common/Button';
-import { Chip, ChipRow } from '@/components/common/Chips';
-import { SearchField } from '@/components/common/SearchField';
-import { EmptyState, NoMatchState } from '@/components/common/States';
-import { Page } from '@/components/layout/Page';
-import { QueryList } from '@/components/list/QueryList';
+import { EmptyState } from '@/components/common/States';
+import { ChoiceChips } from '@/components/list/ChoiceChips';
+import { ListPage } from '@/components/list/ListPage';
 import type { Column } from '@/components/list/Table';
-import { isEmptyResult, useListFilter } from '@/components/list/useListFilter';
+import { useListFilter } from '@/components/list/useListFilter';
+import { type ListSort, useListSort } from '@/components/list/useListSort';
 import { joinDetails } from '@/helpers/text';
 import { useFormatter } from '@/i18n/useFormatter';
-import type { Schema } from '@/lib/api/types';
+import type { QueryOf, Schema } from '@/lib/api/types';
 import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
 import { QuoteRow, QuoteStatusPill } from '@/sales/components/QuoteRow';
+import { useQuoteBulkActions } from '@/sales/hooks/useQuoteBulkActions';
 import { useQuotes } from '@/sales/hooks/useQuotes';
-import { formatQuoteNumber } from '@/sales/quotes/quoteText';
+import { formatQuoteNumber, formatQuoteTitle } from '@/sales/quotes/quoteText';
 
-const STATUS_FILTERS = [undefined, 'draft', 'sent', 'approved', 'lost'] as const;
+const FILTERS = { status: z.enum(['draft', 'sent', 'approved', 'lost']) };
 
 export function QuotesPage({ navigation }: ScreenProps<'Quotes'>): ReactElement {
   const { t } = useTranslation('quotes');
   const canEdit = usePermission('edit_sales');
-  const columns = useColumns();
   const { exportAction, exportSheet } = useExportAction('quotes');
-  const { search, setSearch, filter, setFilter, parameters, isFiltered, clearFilters } =
-    useListFilter<{ status: Schema<'QuoteStatus'> }>();
-  const query = useQuotes(parameters);
-  const hasNoQuotes = !isFiltered && isEmptyResult(query);
+  const listFilter = useListFilter(FILTERS);
+  const { filter, changeFilter, debouncedSearch } = listFilter;
+  const sort = useListSort(['number', 'client', 'name', 'start_date', 'status', 'total'], {
+    isDescendingByDefault: true,
+  });
+  const query = useQuotes({ search: debouncedSearch, status: filter.status, ...sort.order });
   const openNewQuote = (): void => navigation.push('Quote');
 
   const chips = (
-    <ChipRow>
-      {STATUS_FILTERS.map(status => (
-        <Chip
-          key={status ?? 'all'}
-          label={status ? t(`status.${status}`) : t('all')}
-          isSelected={status === filter.status}
-          onPress={() => setFilter({ status })}
-        />
-      ))}
-    </ChipRow>
+    <ChoiceChips
+      allLabel={t('all')}
+      values={FILTERS.status.options}
+      value={filter.status}
+      getLabel={status => t(`status.${status}`)}
+      onChange={status => changeFilter({ status })}
+    />
   );
   const emptyState = (
     <EmptyState icon="document-text-outline" title={t('empty.title')} message={t('empty.message')}>
@@ -50,46 +49,71 @@ export function QuotesPage({ navigation }: ScreenProps<'Quotes'>): ReactElement 
     </EmptyState>
   );
   return (
-    <Page
+    <ListPage
       title={t('title')}
       actions={[
         canEdit && { icon: 'add', label: t('new'), isPrimary: true, onPress: openNewQuote },
       ]}
       menu={[exportAction]}
-      headerContent={
-        !hasNoQuotes && (
-          <SearchField value={search} onChange={setSearch} placeholder={t('search')} />
-        )
-      }>
-      <QueryList
-        query={query}
-        header={!hasNoQuotes && chips}
-        renderRow={quote => <QuoteRow quote={quote} showsClient />}
-        table={{ columns, onPressRow: ({ id }) => navigation.push('Quote', { id }) }}
-        empty={hasNoQuotes ? emptyState : <NoMatchState search={search} onClear={clearFilters} />}
-      />
+      query={query}
+      listFilter={listFilter}
+      searchPlaceholder={t('search')}
+      chips={chips}
+      columns={useColumns(sort)}
+      renderRow={(quote, overrides) => <QuoteRow quote={quote} showsClient {...overrides} />}
+      onOpen={({ id }) => navigation.push('Quote', { id })}
+      bulk={{
+        actions: useQuoteBulkActions(),
+        getName: quote => joinDetails(formatQuoteTitle(quote.number), quote.client_name),
+      }}
+      empty={emptyState}>
       {exportSheet}
-    </Page>
+    </ListPage>
   );
 }
 
-function useColumns(): Column<Schema<'QuoteSummary'>>[] {
+function useColumns({
+  getColumnSort,
+}: ListSort<NonNullable<QueryOf<'/quotes'>['sort']>>): Column<Schema<'QuoteSummary'>>[] {
   const { t } = useTranslation('quotes');
   const { formatDateRange, formatMoney } = useFormatter();
   return [
-    { title: t('columns.number'), weight: 1, render: quote => formatQuoteNumber(quote.number) },
-    { title: t('client'), weight: 3.4, render: quote => quote.client_name },
-    { title: t('columns.job'), weight: 4.4, render: quote => joinDetails(quote.name, quote.venue) },
+    {
+      title: t('columns.number'),
+      weight: 1.3,
+      sort: getColumnSort('number'),
+      render: quote => formatQuoteNumber(quote.number),
+    },
+    {
+      title: t('client'),
+      weight: 3.4,
+      sort: getColumnSort('client'),
+      render: quote => quote.client_name,
+    },
+    {
+      title: t('columns.job'),
+      weight: 4,
+      sort: getColumnSort('name'),
+      render: quote => joinDetails(quote.name, quote.venue),
+    },
     {
       title: t('columns.dates'),
       weight: 2.4,
+      sort: getColumnSort('start_date'),
       render: quote => formatDateRange(quote.start_date, quote.end_date),
     },
     {
       title: t('columns.status'),
-      weight: 1.5,
+      weight: 1.7,
+      sort: getColumnSort('status'),
       render: quote => <QuoteStatusPill status={quote.status} />,
     },
-    { title: t('total'), weight: 1.8, isNumeric: true, render: quote => formatMoney(quote.total) },
+    {
+      title: t('total'),
+      weight: 1.9,
+      sort: getColumnSort('total'),
+      isNumeric: true,
+      render: quote => formatMoney(quote.total),
+    },
   ];
 }

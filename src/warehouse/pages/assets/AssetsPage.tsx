@@ -4,9 +4,12 @@ import { View } from 'react-native';
 
 import { ChipRow } from '@/components/common/Chips';
 import { NoMatchState } from '@/components/common/States';
-import type { HeaderProps } from '@/components/layout/Header';
 import { Page } from '@/components/layout/Page';
+import { DeskToolbar } from '@/components/list/DeskToolbar';
+import { useSelectionHeader } from '@/components/list/phoneSelection';
 import { QueryList } from '@/components/list/QueryList';
+import { isEmptyResult } from '@/components/list/useListFilter';
+import { useListSort } from '@/components/list/useListSort';
 import { joinDetails } from '@/helpers/text';
 import { useDebouncedValue } from '@/helpers/useDebouncedValue';
 import type { ScreenProps } from '@/navigation/routes';
@@ -18,44 +21,45 @@ import { useAssetList } from '@/warehouse/hooks/useAssetList';
 import { useAssetCounts } from '@/warehouse/hooks/useAssets';
 import { useFolder } from '@/warehouse/hooks/useFolders';
 
+import { AssetBulkActions } from './ui/AssetBulkActions';
 import { AssetFilterChips } from './ui/AssetFilterChips';
 import { AssetListRow } from './ui/AssetListRow';
 import { AssetSearchField } from './ui/AssetSearchField';
 import { FolderBreadcrumb, FolderPanel, SubfolderRows } from './ui/FolderNavigation';
 import { NoAssetsState } from './ui/NoAssetsState';
-import { SelectionBar, useCanSelect } from './ui/SelectionBar';
+import { useAssetSelection, useCanSelect } from './ui/useAssetSelection';
 import { useAssetsHeader } from './ui/useAssetsHeader';
-import { type AssetOrder, useAssetTable } from './ui/useAssetTable';
-import { useSelection } from './ui/useSelection';
+import { useAssetTable } from './ui/useAssetTable';
 
 export function AssetsPage({ route, navigation }: ScreenProps<'Assets'>): ReactElement {
   const params = route.params ?? {};
   const { folderId, modelId, status } = params;
-  const { t } = useTranslation(['assets', 'common']);
+  const { t } = useTranslation();
   const isDesk = useIsDesk();
   const canSelect = useCanSelect();
   const folder = useFolder(folderId);
   const subtitle = useSubtitle(folder);
   const [search, setSearch] = useState('');
-  const [order, setOrder] = useState<AssetOrder>({ sort: 'code', descending: false });
+  const sort = useListSort(['code', 'name', 'status']);
   const [movingAssetId, setMovingAssetId] = useState<string>();
   const debouncedSearch = useDebouncedValue(search);
   const filter = { folder_id: folderId, model_id: modelId, status, search: debouncedSearch };
-  const list = useAssetList({ ...filter, ...order });
-  const selection = useSelection(filter);
-  const table = useAssetTable(order, setOrder, selection);
+  const list = useAssetList({ ...filter, ...sort.order });
+  const selection = useAssetSelection(filter);
+  const { activeHeader, startAction } = useSelectionHeader(selection);
+  const table = useAssetTable(sort, selection);
   // A link can name a folder that no longer exists, and only "Show all" leads out of it.
   const isFiltered = Boolean(
     search || debouncedSearch || status || modelId || (folderId && !folder)
   );
-  const isEmpty = !isFiltered && list.data?.length === 0 && !list.isPlaceholderData;
+  const isEmpty = !isFiltered && isEmptyResult(list);
   const hasNoAssets = isEmpty && folderId === undefined;
 
   const openFolder = (id: string | undefined): void => navigation.setParams({ folderId: id });
   const { sheet, openNewFolder, ...headerActions } = useAssetsHeader({
     folder,
     onOpenFolder: openFolder,
-    onSelect: canSelect && !isEmpty ? selection.start : undefined,
+    selectAction: canSelect && !isEmpty && startAction,
   });
 
   useHardwareBack(selection.isActive || folderId !== undefined, () =>
@@ -67,21 +71,6 @@ export function AssetsPage({ route, navigation }: ScreenProps<'Assets'>): ReactE
     navigation.setParams({ folderId: undefined, modelId: undefined, status: undefined });
   }
 
-  const isSelectingOnPhone = selection.isActive && !isDesk;
-  const header: HeaderProps = isSelectingOnPhone
-    ? {
-        title: t('selection.count', { count: selection.ids.size }),
-        subtitle,
-        actions: [
-          {
-            icon: 'checkmark-done-outline',
-            label: t('selection.all'),
-            onPress: selection.selectAll,
-          },
-          { icon: 'close', label: t('selection.end'), onPress: selection.end },
-        ],
-      }
-    : { title: t('common:destinations.Assets'), subtitle, ...headerActions };
   const searchField = <AssetSearchField value={search} onChange={setSearch} />;
   const chips = <AssetFilterChips params={params} onChange={navigation.setParams} />;
   const phoneListHeader = (
@@ -93,23 +82,20 @@ export function AssetsPage({ route, navigation }: ScreenProps<'Assets'>): ReactE
   );
   return (
     <Page
-      {...header}
+      title={t('destinations.Assets')}
+      subtitle={subtitle}
+      {...headerActions}
+      {...activeHeader}
       headerContent={!isDesk && !hasNoAssets && searchField}
-      footer={isSelectingOnPhone && <SelectionBar selection={selection} />}>
+      footer={activeHeader && <AssetBulkActions selection={selection} />}>
       <View className="flex-1 flex-row">
         {isDesk && <FolderPanel folder={folder} onOpen={openFolder} onCreate={openNewFolder} />}
         <View className="flex-1">
-          {isDesk && !hasNoAssets && (
-            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 px-4 pt-3">
-              <View className="min-w-[280px] flex-1">{searchField}</View>
-              <View className="max-w-full flex-row flex-wrap gap-x-2">{chips}</View>
-            </View>
-          )}
-          {isDesk && selection.ids.size > 0 && <SelectionBar selection={selection} />}
+          {isDesk && !hasNoAssets && <DeskToolbar searchField={searchField} chips={chips} />}
           <QueryList
             query={list}
             table={table}
-            header={!isDesk && phoneListHeader}
+            header={phoneListHeader}
             renderRow={asset => (
               <AssetListRow
                 asset={asset}

@@ -1,29 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { Button } from '@/components/common/Button';
-import { Chip, ChipRow } from '@/components/common/Chips';
 import { Pill } from '@/components/common/Pill';
-import { SearchField } from '@/components/common/SearchField';
-import { EmptyState, NoMatchState } from '@/components/common/States';
-import { Page } from '@/components/layout/Page';
-import { QueryList } from '@/components/list/QueryList';
+import { EmptyState } from '@/components/common/States';
+import { ChoiceChips } from '@/components/list/ChoiceChips';
+import { ListPage } from '@/components/list/ListPage';
 import type { Column } from '@/components/list/Table';
-import { isEmptyResult, useListFilter } from '@/components/list/useListFilter';
+import { useListFilter } from '@/components/list/useListFilter';
+import { type ListSort, useListSort } from '@/components/list/useListSort';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
 import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
 import { ModelRow } from '@/warehouse/components/ModelRow';
+import { useModelBulkActions } from '@/warehouse/hooks/useModelBulkActions';
 import { type ModelFilter, useModels } from '@/warehouse/hooks/useModels';
 
 type Model = Schema<'Model'>;
 
-const FILTER_NAMES = ['all', 'tagged', 'bulk', 'inactive'] as const;
-type FilterName = (typeof FILTER_NAMES)[number];
+const FILTERS = { show: z.enum(['tagged', 'bulk', 'inactive']) };
 
-const FILTERS: Record<FilterName, ModelFilter> = {
-  all: {},
+const MODEL_FILTERS: Record<z.infer<typeof FILTERS.show>, ModelFilter> = {
   tagged: { is_bulk: false },
   bulk: { is_bulk: true },
   inactive: { active: false },
@@ -32,28 +31,24 @@ const FILTERS: Record<FilterName, ModelFilter> = {
 export function ModelsPage({ navigation }: ScreenProps<'Models'>): ReactElement {
   const { t } = useTranslation('assets');
   const canCreate = usePermission('manage_assets');
-  const columns = useColumns();
-  const { search, setSearch, filter, setFilter, parameters, isFiltered, clearFilters } =
-    useListFilter<ModelFilter>();
-  const query = useModels(parameters);
-  const hasNoModels = !isFiltered && isEmptyResult(query);
-
-  const openModel = ({ id }: Model): void => navigation.navigate('Model', { id });
+  const listFilter = useListFilter(FILTERS);
+  const { filter, changeFilter, debouncedSearch } = listFilter;
+  const sort = useListSort(['name', 'tracking', 'total', 'day_rate']);
+  const query = useModels({
+    search: debouncedSearch,
+    ...(filter.show && MODEL_FILTERS[filter.show]),
+    ...sort.order,
+  });
   const openForm = (): void => navigation.navigate('ModelForm');
 
   const chips = (
-    <ChipRow>
-      {FILTER_NAMES.map(name => (
-        <Chip
-          key={name}
-          label={t(`models.filters.${name}`)}
-          isSelected={
-            FILTERS[name].is_bulk === filter.is_bulk && FILTERS[name].active === filter.active
-          }
-          onPress={() => setFilter(FILTERS[name])}
-        />
-      ))}
-    </ChipRow>
+    <ChoiceChips
+      allLabel={t('models.filters.all')}
+      values={FILTERS.show.options}
+      value={filter.show}
+      getLabel={show => t(`models.filters.${show}`)}
+      onChange={show => changeFilter({ show })}
+    />
   );
   const emptyState = (
     <EmptyState
@@ -64,32 +59,27 @@ export function ModelsPage({ navigation }: ScreenProps<'Models'>): ReactElement 
     </EmptyState>
   );
   return (
-    <Page
+    <ListPage
       title={t('models.title')}
       actions={[
         canCreate && { icon: 'add', label: t('models.new'), isPrimary: true, onPress: openForm },
       ]}
-      headerContent={
-        !hasNoModels && (
-          <SearchField
-            value={search}
-            onChange={setSearch}
-            placeholder={t('models.searchPlaceholder')}
-          />
-        )
-      }>
-      <QueryList
-        query={query}
-        header={!hasNoModels && chips}
-        renderRow={model => <ModelRow model={model} onPress={() => openModel(model)} />}
-        table={{ columns, onPressRow: openModel }}
-        empty={hasNoModels ? emptyState : <NoMatchState search={search} onClear={clearFilters} />}
-      />
-    </Page>
+      query={query}
+      listFilter={listFilter}
+      searchPlaceholder={t('models.searchPlaceholder')}
+      chips={chips}
+      columns={useColumns(sort)}
+      renderRow={(model, overrides) => <ModelRow model={model} {...overrides} />}
+      onOpen={({ id }) => navigation.navigate('Model', { id })}
+      bulk={{ actions: useModelBulkActions(), getName: model => model.name }}
+      empty={emptyState}
+    />
   );
 }
 
-function useColumns(): Column<Model>[] {
+function useColumns({
+  getColumnSort,
+}: ListSort<NonNullable<ModelFilter['sort']>>): Column<Model>[] {
   const { t } = useTranslation('assets');
   const { formatMoney, formatNumber } = useFormatter();
   const countColumn = (title: string, count: keyof Model['counts']): Column<Model> => ({
@@ -99,10 +89,16 @@ function useColumns(): Column<Model>[] {
     render: model => formatNumber(model.counts[count]),
   });
   return [
-    { title: t('fields.name'), weight: 4, render: model => model.name },
+    {
+      title: t('fields.name'),
+      weight: 4,
+      sort: getColumnSort('name'),
+      render: model => model.name,
+    },
     {
       title: t('models.tracking'),
       weight: 1.8,
+      sort: getColumnSort('tracking'),
       render: model =>
         model.active ? (
           <Pill
@@ -113,12 +109,13 @@ function useColumns(): Column<Model>[] {
           <Pill label={t('models.inactive')} />
         ),
     },
-    countColumn(t('models.fields.total'), 'total'),
+    { ...countColumn(t('models.fields.total'), 'total'), sort: getColumnSort('total') },
     countColumn(t('statuses.warehouse'), 'warehouse'),
     countColumn(t('statuses.event'), 'event'),
     {
       title: t('models.fields.day_rate'),
       weight: 1.6,
+      sort: getColumnSort('day_rate'),
       isNumeric: true,
       render: model => formatMoney(model.day_rate),
     },

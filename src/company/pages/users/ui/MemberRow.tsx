@@ -5,16 +5,14 @@ import type { Member } from '@/company/hooks/useUsers';
 import { Avatar } from '@/components/common/Avatar';
 import { Pill } from '@/components/common/Pill';
 import { Row } from '@/components/common/Row';
+import type { RowOverrides } from '@/components/list/phoneSelection';
 import { useWorkspace } from '@/lib/workspace';
 import { useIsCompact } from '@/theme/useIsCompact';
 
 export function MemberRow({
   member,
-  onPress,
-}: {
-  member: Member;
-  onPress: () => void;
-}): ReactElement {
+  ...overrides
+}: { member: Member } & RowOverrides): ReactElement {
   const { t } = useTranslation(['company', 'common']);
   const isCurrentUser = member.id === useWorkspace().user.id;
   const isCompact = useIsCompact();
@@ -26,7 +24,7 @@ export function MemberRow({
       subtitle={isCompact ? `${roleName}\n${member.email}` : member.email}
       leading={<Avatar name={member.name} />}
       trailing={!isCompact && <Pill label={roleName} tone={member.active ? 'accent' : 'neutral'} />}
-      onPress={onPress}
+      {...overrides}
     />
   );
 }

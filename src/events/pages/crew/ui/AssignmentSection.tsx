@@ -17,17 +17,17 @@ import type { Schema } from '@/lib/api/types';
 
 import type { RosterKind, RosterRecord } from './rosterKind';
 
-interface AssignmentSectionProps<Item extends RosterRecord> {
+interface AssignmentSectionProps<Item extends RosterRecord, SortField extends string> {
   eventId: string;
   crew: Schema<'EventCrew'>;
-  kind: RosterKind<Item>;
+  kind: RosterKind<Item, SortField>;
   assigned: Item[];
   canEdit: boolean;
 }
 
 /** The staff or the vehicles of an event. */
-export function AssignmentSection<Item extends RosterRecord>(
-  props: AssignmentSectionProps<Item>
+export function AssignmentSection<Item extends RosterRecord, SortField extends string>(
+  props: AssignmentSectionProps<Item, SortField>
 ): ReactElement {
   const { eventId, crew, kind, assigned, canEdit } = props;
   const { t } = useTranslation('events');
@@ -117,19 +117,19 @@ export function AssignmentSection<Item extends RosterRecord>(
   );
 }
 
-interface AssignmentSheetProps<Item extends RosterRecord> {
-  kind: RosterKind<Item>;
+interface AssignmentSheetProps<Item extends RosterRecord, SortField extends string> {
+  kind: RosterKind<Item, SortField>;
   renderRow: (record: Item) => ReactElement;
   onCreated: (record: Item) => void;
   onClose: () => void;
 }
 
-function AssignmentSheet<Item extends RosterRecord>({
+function AssignmentSheet<Item extends RosterRecord, SortField extends string>({
   kind,
   renderRow,
   onCreated,
   onClose,
-}: AssignmentSheetProps<Item>): ReactElement {
+}: AssignmentSheetProps<Item, SortField>): ReactElement {
   const { t } = useTranslation(['events', 'common']);
   const { useList, FormSheet } = kind;
   const [search, setSearch] = useState('');

@@ -4,29 +4,31 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Pill } from '@/components/common/Pill';
 import { Row } from '@/components/common/Row';
-import { SearchField } from '@/components/common/SearchField';
-import { EmptyState, NoMatchState } from '@/components/common/States';
-import { Page } from '@/components/layout/Page';
-import { QueryList } from '@/components/list/QueryList';
-import { isEmptyResult, useListFilter } from '@/components/list/useListFilter';
+import { EmptyState } from '@/components/common/States';
+import { ListPage } from '@/components/list/ListPage';
+import { useListFilter } from '@/components/list/useListFilter';
+import { useListSort } from '@/components/list/useListSort';
 import { usePermission } from '@/lib/workspace';
 
 import type { RosterKind, RosterRecord } from './rosterKind';
 
-export function RosterPage<Item extends RosterRecord>({
+export function RosterPage<Item extends RosterRecord, SortField extends string>({
   title,
   kind,
 }: {
   title: string;
-  kind: RosterKind<Item>;
+  kind: RosterKind<Item, SortField>;
 }): ReactElement {
   const { t } = useTranslation('events');
-  const { useList, FormSheet } = kind;
+  const { useList, useBulkActions, FormSheet } = kind;
   const canEdit = usePermission('edit_sales');
-  const { search, setSearch, parameters, isFiltered, clearFilters } = useListFilter();
+  const listFilter = useListFilter({});
+  const { order, getColumnSort } = useListSort<SortField | 'status'>([
+    ...kind.sortFields,
+    'status',
+  ]);
   const [form, setForm] = useState<{ record?: Item } | null>(null);
-  const query = useList(parameters);
-  const hasNoRecords = !isFiltered && isEmptyResult(query);
+  const query = useList({ search: listFilter.debouncedSearch, ...order });
   const openNewForm = (): void => setForm({});
   const renderStatus = ({ active }: Item): ReactElement => (
     <Pill
@@ -36,7 +38,7 @@ export function RosterPage<Item extends RosterRecord>({
   );
 
   return (
-    <Page
+    <ListPage
       title={title}
       actions={[
         canEdit && {
@@ -46,48 +48,35 @@ export function RosterPage<Item extends RosterRecord>({
           onPress: openNewForm,
         },
       ]}
-      headerContent={
-        !hasNoRecords && (
-          <SearchField
-            value={search}
-            onChange={setSearch}
-            placeholder={t(`${kind.name}.searchPlaceholder`)}
-          />
-        )
+      query={query}
+      listFilter={listFilter}
+      searchPlaceholder={t(`${kind.name}.searchPlaceholder`)}
+      columns={[
+        ...kind.getColumns(getColumnSort),
+        {
+          title: t('fields.status'),
+          weight: 1.3,
+          sort: getColumnSort('status'),
+          render: renderStatus,
+        },
+      ]}
+      renderRow={(record, overrides) => (
+        <Row
+          {...kind.describe(record)}
+          trailing={record.active ? undefined : renderStatus(record)}
+          {...overrides}
+        />
+      )}
+      onOpen={canEdit ? record => setForm({ record }) : undefined}
+      bulk={{ actions: useBulkActions(), getName: record => kind.describe(record).title }}
+      empty={
+        <EmptyState
+          icon={kind.icon}
+          title={t(`${kind.name}.emptyTitle`)}
+          message={t(`${kind.name}.emptyMessage`)}>
+          {canEdit && <Button label={t(`${kind.name}.create`)} onPress={openNewForm} />}
+        </EmptyState>
       }>
-      <QueryList
-        query={query}
-        renderRow={record => (
-          <Row
-            {...kind.describe(record)}
-            trailing={record.active ? undefined : renderStatus(record)}
-            onPress={canEdit ? () => setForm({ record }) : undefined}
-          />
-        )}
-        table={
-          canEdit
-            ? {
-                columns: [
-                  ...kind.columns,
-                  { title: t('fields.status'), weight: 1, render: renderStatus },
-                ],
-                onPressRow: record => setForm({ record }),
-              }
-            : undefined
-        }
-        empty={
-          hasNoRecords ? (
-            <EmptyState
-              icon={kind.icon}
-              title={t(`${kind.name}.emptyTitle`)}
-              message={t(`${kind.name}.emptyMessage`)}>
-              {canEdit && <Button label={t(`${kind.name}.create`)} onPress={openNewForm} />}
-            </EmptyState>
-          ) : (
-            <NoMatchState search={search} onClear={clearFilters} />
-          )
-        }
-      />
       {form && (
         <FormSheet
           // The list's copy is the latest revision, which the form needs after an edit conflict.
@@ -95,6 +84,6 @@ export function RosterPage<Item extends RosterRecord>({
           onClose={() => setForm(null)}
         />
       )}
-    </Page>
+    </ListPage>
   );
 }

@@ -11,6 +11,7 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
 import { useSaveForm } from '@/components/form/useSaveForm';
 import { useSaveStaffMember, useStaff } from '@/events/hooks/useCrew';
+import { useStaffBulkActions } from '@/events/hooks/useCrewBulkActions';
 import { LIMITS } from '@/lib/api/generated/limits';
 import type { Schema } from '@/lib/api/types';
 
@@ -26,7 +27,7 @@ const schema = z.object({
   active: z.boolean(),
 });
 
-export function useStaffKind(): RosterKind<StaffMember> {
+export function useStaffKind(): RosterKind<StaffMember, 'name' | 'role'> {
   const { t } = useTranslation('events');
   return {
     name: 'staff',
@@ -44,11 +45,23 @@ export function useStaffKind(): RosterKind<StaffMember> {
         />
       ) : undefined,
     }),
-    columns: [
-      { title: t('staff.name'), weight: 3, render: person => person.name },
-      { title: t('staff.role'), weight: 3, render: person => person.role },
+    sortFields: ['name', 'role'],
+    getColumns: getColumnSort => [
+      {
+        title: t('staff.name'),
+        weight: 3,
+        sort: getColumnSort('name'),
+        render: person => person.name,
+      },
+      {
+        title: t('staff.role'),
+        weight: 3,
+        sort: getColumnSort('role'),
+        render: person => person.role,
+      },
       { title: t('staff.phone'), weight: 2, render: person => person.phone },
     ],
+    useBulkActions: useStaffBulkActions,
     FormSheet: StaffFormSheet,
   };
 }

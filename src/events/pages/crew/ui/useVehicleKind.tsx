@@ -9,6 +9,7 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
 import { useSaveForm } from '@/components/form/useSaveForm';
 import { useSaveVehicle, useVehicles } from '@/events/hooks/useCrew';
+import { useVehicleBulkActions } from '@/events/hooks/useCrewBulkActions';
 import { useEventFormatter } from '@/events/hooks/useEventFormatter';
 import { joinDetails } from '@/helpers/text';
 import { LIMITS } from '@/lib/api/generated/limits';
@@ -26,7 +27,7 @@ const schema = z.object({
   active: z.boolean(),
 });
 
-export function useVehicleKind(): RosterKind<Vehicle> {
+export function useVehicleKind(): RosterKind<Vehicle, 'plate' | 'model' | 'capacity_kg'> {
   const { t } = useTranslation('events');
   const { formatWeight } = useEventFormatter();
   return {
@@ -38,15 +39,28 @@ export function useVehicleKind(): RosterKind<Vehicle> {
       subtitle: t('vehicles.carries', { weight: formatWeight(vehicle.capacity_kg) }),
       leading: <Tile icon="bus-outline" />,
     }),
-    columns: [
-      { title: t('vehicles.plate'), weight: 2, render: vehicle => vehicle.plate },
-      { title: t('vehicles.model'), weight: 4, render: vehicle => vehicle.model },
+    sortFields: ['plate', 'model', 'capacity_kg'],
+    getColumns: getColumnSort => [
+      {
+        title: t('vehicles.plate'),
+        weight: 2,
+        sort: getColumnSort('plate'),
+        render: vehicle => vehicle.plate,
+      },
+      {
+        title: t('vehicles.model'),
+        weight: 4,
+        sort: getColumnSort('model'),
+        render: vehicle => vehicle.model,
+      },
       {
         title: t('vehicles.capacity'),
         weight: 2,
+        sort: getColumnSort('capacity_kg'),
         render: vehicle => formatWeight(vehicle.capacity_kg),
       },
     ],
+    useBulkActions: useVehicleBulkActions,
     FormSheet: VehicleFormSheet,
   };
 }

@@ -1,61 +1,68 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
-import { Chip, ChipRow } from '@/components/common/Chips';
+import { Chip } from '@/components/common/Chips';
 import { OptionSheet } from '@/components/list/OptionSheet';
 import { PickerSheet } from '@/components/list/PickerSheet';
-import type { EventFilter } from '@/events/hooks/useEvents';
+import type { ListFilter } from '@/components/list/useListFilter';
 import { useDebouncedValue } from '@/helpers/useDebouncedValue';
 import { ClientRow } from '@/sales/components/ClientRow';
 import { useClient, useClients } from '@/sales/hooks/useClients';
 
-const STATUSES = ['planned', 'dispatched', 'live', 'returned', 'closed', 'cancelled'] as const;
+export const EVENT_FILTERS = {
+  overdue: z.literal('true'),
+  status: z.enum(['planned', 'dispatched', 'live', 'returned', 'closed', 'cancelled']),
+  clientId: z.uuid(),
+};
 
-interface EventFilterChipsProps {
-  filter: EventFilter;
-  onChange: (filter: EventFilter) => void;
-}
-
-export function EventFilterChips({ filter, onChange }: EventFilterChipsProps): ReactElement {
+export function EventFilterChips({
+  filter,
+  changeFilter,
+}: ListFilter<typeof EVENT_FILTERS>): ReactElement {
   const { t } = useTranslation('events');
   const [openSheet, setOpenSheet] = useState<'status' | 'client' | null>(null);
-  const client = useClient(filter.client_id).data;
-  const change = (fields: EventFilter): void => onChange({ ...filter, ...fields });
+  const client = useClient(filter.clientId).data;
   const closeSheet = (): void => setOpenSheet(null);
   return (
-    <ChipRow>
+    <>
       <Chip
         label={t('overdue')}
-        isSelected={filter.overdue === true}
-        onPress={() => change({ overdue: filter.overdue ? undefined : true })}
+        isSelected={filter.overdue !== undefined}
+        onPress={() => changeFilter({ overdue: filter.overdue ? undefined : 'true' })}
       />
       <Chip
         label={filter.status ? t(`statuses.${filter.status}`) : t('fields.status')}
         icon={filter.status ? 'close' : 'chevron-down'}
         isSelected={filter.status !== undefined}
-        onPress={() => (filter.status ? change({ status: undefined }) : setOpenSheet('status'))}
+        onPress={() =>
+          filter.status ? changeFilter({ status: undefined }) : setOpenSheet('status')
+        }
       />
       <Chip
         label={client?.name ?? t('fields.client')}
-        icon={filter.client_id ? 'close' : 'chevron-down'}
-        isSelected={filter.client_id !== undefined}
+        icon={filter.clientId ? 'close' : 'chevron-down'}
+        isSelected={filter.clientId !== undefined}
         onPress={() =>
-          filter.client_id ? change({ client_id: undefined }) : setOpenSheet('client')
+          filter.clientId ? changeFilter({ clientId: undefined }) : setOpenSheet('client')
         }
       />
       {openSheet === 'status' && (
         <OptionSheet
           title={t('fields.status')}
-          options={STATUSES.map(value => ({ value, label: t(`statuses.${value}`) }))}
+          options={EVENT_FILTERS.status.options.map(value => ({
+            value,
+            label: t(`statuses.${value}`),
+          }))}
           value={filter.status}
-          onSelect={status => change({ status })}
+          onSelect={status => changeFilter({ status })}
           onClose={closeSheet}
         />
       )}
       {openSheet === 'client' && (
-        <ClientFilterSheet onSelect={id => change({ client_id: id })} onClose={closeSheet} />
+        <ClientFilterSheet onSelect={clientId => changeFilter({ clientId })} onClose={closeSheet} />
       )}
-    </ChipRow>
+    </>
   );
 }
 

@@ -1,52 +1,51 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
-import { Chip, ChipRow } from '@/components/common/Chips';
+import { Chip } from '@/components/common/Chips';
+import { ChoiceChips } from '@/components/list/ChoiceChips';
 import { OptionSheet } from '@/components/list/OptionSheet';
+import type { ListFilter } from '@/components/list/useListFilter';
+import { LIMITS } from '@/lib/api/generated/limits';
 import { CLIENT_KINDS } from '@/sales/clientKinds';
-import { type ClientFilter, useClientCities } from '@/sales/hooks/useClients';
+import { useClientCities } from '@/sales/hooks/useClients';
 
-interface ClientFilterChipsProps {
-  filter: ClientFilter;
-  onChange: (filter: ClientFilter) => void;
-}
+export const CLIENT_FILTERS = {
+  kind: z.enum(CLIENT_KINDS),
+  city: z.string().min(1).max(LIMITS.ShortText.max),
+  status: z.enum(['active', 'inactive']),
+};
 
-export function ClientFilterChips({ filter, onChange }: ClientFilterChipsProps): ReactElement {
+export function ClientFilterChips({
+  filter,
+  changeFilter,
+}: ListFilter<typeof CLIENT_FILTERS>): ReactElement {
   const { t } = useTranslation('clients');
   const cities = useClientCities().data ?? [];
   const [isChoosingCity, setIsChoosingCity] = useState(false);
-
-  function toggle<Key extends keyof ClientFilter>(key: Key, value: ClientFilter[Key]): void {
-    onChange({ ...filter, [key]: filter[key] === value ? undefined : value });
-  }
-
   return (
-    <ChipRow>
-      {CLIENT_KINDS.map(kind => (
-        <Chip
-          key={kind}
-          label={t(`kinds.${kind}`)}
-          isSelected={filter.kind === kind}
-          onPress={() => toggle('kind', kind)}
-        />
-      ))}
+    <>
+      <ChoiceChips
+        values={CLIENT_KINDS}
+        value={filter.kind}
+        getLabel={kind => t(`kinds.${kind}`)}
+        onChange={kind => changeFilter({ kind })}
+      />
       {cities.length > 0 && (
         <Chip
           label={filter.city ?? t('fields.city')}
           icon={filter.city ? 'close' : 'chevron-down'}
           isSelected={filter.city !== undefined}
-          onPress={() => (filter.city ? toggle('city', filter.city) : setIsChoosingCity(true))}
+          onPress={() =>
+            filter.city ? changeFilter({ city: undefined }) : setIsChoosingCity(true)
+          }
         />
       )}
-      <Chip
-        label={t('fields.active')}
-        isSelected={filter.active === true}
-        onPress={() => toggle('active', true)}
-      />
-      <Chip
-        label={t('inactive')}
-        isSelected={filter.active === false}
-        onPress={() => toggle('active', false)}
+      <ChoiceChips
+        values={CLIENT_FILTERS.status.options}
+        value={filter.status}
+        getLabel={status => t(status === 'active' ? 'fields.active' : 'inactive')}
+        onChange={status => changeFilter({ status })}
       />
       {isChoosingCity && (
         <OptionSheet
@@ -57,10 +56,10 @@ export function ClientFilterChips({ filter, onChange }: ClientFilterChipsProps):
             description: t('count', { count: city.client_count }),
           }))}
           value={filter.city}
-          onSelect={city => toggle('city', city)}
+          onSelect={city => changeFilter({ city })}
           onClose={() => setIsChoosingCity(false)}
         />
       )}
-    </ChipRow>
+    </>
   );
 }

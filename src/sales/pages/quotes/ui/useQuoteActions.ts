@@ -19,14 +19,9 @@ import {
 import { buildQuoteDocument } from '@/sales/quotes/quoteDocument';
 import { countStockUnits } from '@/sales/quotes/quoteLines';
 import { formatQuoteTitle } from '@/sales/quotes/quoteText';
+import { STATUS_ACTIONS } from '@/sales/quotes/statusActions';
 
 type Status = Schema<'UnapprovedQuoteStatus'>;
-
-const STATUS_ACTIONS = [
-  { status: 'sent', icon: 'paper-plane-outline' },
-  { status: 'draft', icon: 'create-outline' },
-  { status: 'lost', icon: 'close-circle-outline' },
-] as const;
 
 /** The status that the bottom bar offers beside Approve. */
 const NEXT_STATUSES = { draft: 'sent', sent: 'lost', lost: 'draft', approved: 'draft' } as const;

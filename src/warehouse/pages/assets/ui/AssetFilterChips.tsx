@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/common/Chips';
+import { ChoiceChips } from '@/components/list/ChoiceChips';
 import type { RouteParams } from '@/navigation/routes';
 import { ASSET_STATUSES } from '@/warehouse/helpers/assetSummary';
 import { useModel } from '@/warehouse/hooks/useModels';
 
-export type AssetsParams = NonNullable<RouteParams['Assets']>;
+type AssetsParams = NonNullable<RouteParams['Assets']>;
 
 interface AssetFilterChipsProps {
   params: AssetsParams;
@@ -26,14 +27,13 @@ export function AssetFilterChips({ params, onChange }: AssetFilterChipsProps): R
           onPress={() => onChange({ modelId: undefined })}
         />
       )}
-      {[undefined, ...ASSET_STATUSES].map(status => (
-        <Chip
-          key={status ?? 'all'}
-          label={t(status ? `statuses.${status}` : 'all')}
-          isSelected={status === params.status}
-          onPress={() => onChange({ status })}
-        />
-      ))}
+      <ChoiceChips
+        allLabel={t('all')}
+        values={ASSET_STATUSES}
+        value={params.status}
+        getLabel={status => t(`statuses.${status}`)}
+        onChange={status => onChange({ status })}
+      />
     </>
   );
 }

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Icon } from '@/components/common/Icon';
+import { getSelectionOverrides } from '@/components/list/phoneSelection';
 import { SwipeRow } from '@/components/list/SwipeRow';
+import type { Selection } from '@/components/list/useSelection';
 import { usePermission } from '@/lib/workspace';
 import { useAppNavigation } from '@/navigation/routes';
 import { AssetRow } from '@/warehouse/components/AssetRow';
 import type { AssetSummary } from '@/warehouse/helpers/assetSummary';
 
-import { useCanSelect } from './SelectionBar';
-import type { Selection } from './useSelection';
+import { useCanSelect } from './useAssetSelection';
 
 interface AssetListRowProps {
   asset: AssetSummary;
@@ -26,24 +25,10 @@ export function AssetListRow({ asset, selection, onMove }: AssetListRowProps): R
   const canMove = usePermission('scan') && !selection.isActive;
   const canPrint = usePermission('manage_assets') && !selection.isActive;
   const { id } = asset;
-  const isSelected = selection.ids.has(id);
-  const toggle = (): void => selection.toggle(id);
-  const selectionMark = (
-    <View
-      role="img"
-      aria-label={t(isSelected ? 'selection.selected' : 'selection.notSelected')}
-      className="h-10 w-10 items-center justify-center">
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={26}
-        color={isSelected ? 'accent-text' : 'muted'}
-      />
-    </View>
-  );
   return (
     <SwipeRow
       recordId={id}
-      onPress={selection.isActive ? toggle : () => navigation.navigate('Asset', { id })}
+      onPress={() => navigation.navigate('Asset', { id })}
       actions={[
         canMove && {
           icon: 'swap-horizontal-outline',
@@ -61,9 +46,8 @@ export function AssetListRow({ asset, selection, onMove }: AssetListRowProps): R
       {handlePress => (
         <AssetRow
           asset={asset}
-          leading={selection.isActive ? selectionMark : undefined}
           onPress={handlePress}
-          onLongPress={canSelect ? toggle : undefined}
+          {...(canSelect && getSelectionOverrides(selection, id))}
         />
       )}
     </SwipeRow>

@@ -17,8 +17,7 @@ import { FolderFormSheet } from './FolderFormSheet';
 interface AssetsHeaderOptions {
   folder: Folder | undefined;
   onOpenFolder: (folderId: string | undefined) => void;
-  /** Absent when there is nothing to select. */
-  onSelect: (() => void) | undefined;
+  selectAction: MenuAction | false;
 }
 
 interface AssetsHeader extends Pick<HeaderProps, 'actions' | 'menu'> {
@@ -31,7 +30,7 @@ interface AssetsHeader extends Pick<HeaderProps, 'actions' | 'menu'> {
 export function useAssetsHeader({
   folder,
   onOpenFolder,
-  onSelect,
+  selectAction,
 }: AssetsHeaderOptions): AssetsHeader {
   const { t } = useTranslation('assets');
   const navigation = useAppNavigation();
@@ -114,16 +113,7 @@ export function useAssetsHeader({
         onPress: () => setSheetName('add'),
       },
     ],
-    menu: [
-      onSelect !== undefined && {
-        icon: 'checkmark-circle-outline',
-        label: t('selection.start'),
-        onPress: onSelect,
-      },
-      models,
-      ...folderActions,
-      ...transfers,
-    ],
+    menu: [selectAction, models, ...folderActions, ...transfers],
   };
   const sheets = {
     add: (

@@ -1,23 +1,15 @@
 import { clsx } from 'clsx';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { IconButton } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
-import { QueryList } from '@/components/list/QueryList';
 import { EventStatusPill, getEventTone } from '@/events/components/EventStatusPill';
-import {
-  DAYS_PER_WEEK,
-  getDaysFilter,
-  getWeekSpan,
-  getWeekStart,
-  isEventOpen,
-} from '@/events/helpers/schedule';
+import { DAYS_PER_WEEK, getWeekSpan, getWeekStart, isEventOpen } from '@/events/helpers/schedule';
 import { useEventFormatter } from '@/events/hooks/useEventFormatter';
-import { useEvents } from '@/events/hooks/useEvents';
 import { joinDetails } from '@/helpers/text';
-import { addDays, getToday } from '@/helpers/zonedTime';
+import { addDays } from '@/helpers/zonedTime';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
 import { useWorkspace } from '@/lib/workspace';
@@ -25,51 +17,41 @@ import { useAppNavigation } from '@/navigation/routes';
 import { usePalette } from '@/theme/PaletteScope';
 import { TONES } from '@/theme/tones';
 
-import type { EventViewProps } from './EventLists';
+interface WeekHeaderProps {
+  weekStart: string;
+  onChange: (weekStart: string) => void;
+}
 
-/** A timeline of one week, with a bar under each event for the days on which its gear is away. */
-export function WeekList({ header, empty }: EventViewProps): ReactElement {
+export function WeekHeader({ weekStart, onChange }: WeekHeaderProps): ReactElement {
   const { t } = useTranslation('events');
-  const { formatDateRange } = useFormatter();
-  const timeZone = useWorkspace().company.time_zone;
-  const currentWeekStart = getWeekStart(getToday(timeZone));
-  const [weekStart, setWeekStart] = useState(currentWeekStart);
-  const query = useEvents(getDaysFilter(weekStart, DAYS_PER_WEEK, timeZone));
+  const { formatDateRange, getToday } = useFormatter();
+  const currentWeekStart = getWeekStart(getToday());
   return (
-    <QueryList
-      // The previous week's events would be drawn against the new week's days.
-      query={query.isPlaceholderData ? { ...query, data: undefined } : query}
-      header={
-        <>
-          {header}
-          <View className="flex-row items-center gap-2">
-            <Text role="heading" aria-level={2} variant="section" className="flex-1">
-              {formatDateRange(weekStart, addDays(weekStart, DAYS_PER_WEEK - 1))}
-            </Text>
-            {weekStart !== currentWeekStart && (
-              <IconButton
-                icon="today-outline"
-                label={t('week.current')}
-                onPress={() => setWeekStart(currentWeekStart)}
-              />
-            )}
-            <IconButton
-              icon="chevron-back"
-              label={t('week.previous')}
-              onPress={() => setWeekStart(addDays(weekStart, -DAYS_PER_WEEK))}
-            />
-            <IconButton
-              icon="chevron-forward"
-              label={t('week.next')}
-              onPress={() => setWeekStart(addDays(weekStart, DAYS_PER_WEEK))}
-            />
-          </View>
-          <DayHeadings weekStart={weekStart} />
-        </>
-      }
-      renderRow={event => <WeekRow event={event} weekStart={weekStart} />}
-      empty={empty}
-    />
+    <>
+      <View className="flex-row items-center gap-2">
+        <Text role="heading" aria-level={2} variant="section" className="flex-1">
+          {formatDateRange(weekStart, addDays(weekStart, DAYS_PER_WEEK - 1))}
+        </Text>
+        {weekStart !== currentWeekStart && (
+          <IconButton
+            icon="today-outline"
+            label={t('week.current')}
+            onPress={() => onChange(currentWeekStart)}
+          />
+        )}
+        <IconButton
+          icon="chevron-back"
+          label={t('week.previous')}
+          onPress={() => onChange(addDays(weekStart, -DAYS_PER_WEEK))}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label={t('week.next')}
+          onPress={() => onChange(addDays(weekStart, DAYS_PER_WEEK))}
+        />
+      </View>
+      <DayHeadings weekStart={weekStart} />
+    </>
   );
 }
 
@@ -105,7 +87,8 @@ function DayHeadings({ weekStart }: { weekStart: string }): ReactElement {
   );
 }
 
-function WeekRow({
+/** An event with a bar for the days of the week on which its gear is away. */
+export function WeekRow({
   event,
   weekStart,
 }: {
