@@ -150,7 +150,7 @@ test('assigning a booked person and a small van warns on the event', async ({
 
   await pressButton(page, 'No crew assigned');
   await pressButton(page, 'Assign crew');
-  await pressButton(page, /Head rigger/);
+  await page.getByRole('checkbox', { name: 'Head rigger' }).click();
   await pressButton(page, 'Done');
   await pressButton(page, 'Assign vehicles');
   await pressButton(page, 'New vehicle');

@@ -23,10 +23,10 @@ export function Chip({ label, isSelected, onPress, icon }: ChipProps): ReactElem
       className="min-h-11 justify-center active:opacity-70">
       <View
         className={clsx(
-          'min-h-9 min-w-11 flex-row items-center justify-center gap-1 rounded-full border px-3.5',
+          'min-h-9 min-w-11 max-w-[280px] flex-row items-center justify-center gap-1 rounded-full border px-3.5',
           isSelected ? 'border-primary bg-primary' : 'border-border bg-card'
         )}>
-        <Text variant="label" color={color} numberOfLines={1}>
+        <Text variant="label" color={color} numberOfLines={1} className="shrink">
           {label}
         </Text>
         {icon && <Icon name={icon} size={14} color={color} />}

@@ -41,6 +41,7 @@ function RenderErrorMessage({
     <View role="main" className="flex-1 bg-background">
       <EmptyState
         icon="alert-circle-outline"
+        tone="danger"
         title={t('errors.screenFailed')}
         message={t('errors.unexpected')}>
         <Button label={t('actions.retry')} onPress={onRetry} />

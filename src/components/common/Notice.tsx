@@ -33,16 +33,19 @@ export function Notice({ message, tone, icon = ICONS[tone], action }: NoticeProp
   return (
     <View
       role={tone === 'danger' || tone === 'warning' ? 'alert' : 'status'}
-      className={clsx('min-h-11 flex-row items-center gap-2.5 rounded-xl px-3.5', tintClassName)}>
+      className={clsx(
+        'min-h-11 flex-row flex-wrap content-center items-center gap-x-2.5 rounded-xl px-3.5',
+        tintClassName
+      )}>
       <Icon name={icon} color={color} />
-      <Text variant="label" color={color} className="flex-1 py-2.5">
+      <Text variant="label" color={color} className="grow basis-[55%] py-2.5">
         {message}
       </Text>
       {action && (
         <Pressable
           role="button"
           onPress={() => action.onPress()}
-          className="min-h-11 min-w-11 items-end justify-center active:opacity-70">
+          className="ml-auto min-h-11 min-w-11 max-w-full items-end justify-center active:opacity-70">
           <Text variant="row" color={color}>
             {action.label}
           </Text>

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PaletteScope, usePalette } from '@/theme/PaletteScope';
@@ -10,6 +10,7 @@ import { Notice } from './Notice';
 import {
   answerConfirmation,
   type Confirmation,
+  hideToast,
   type Toast,
   useOverlayStore,
 } from './overlay.store';
@@ -46,16 +47,24 @@ export function OverlayHost(): ReactElement | null {
 function ToastView({ toast }: { toast: Toast }): ReactElement {
   const bottom = useSafeAreaInsets().bottom + TOAST_BOTTOM_OFFSET;
   useEffect(() => {
-    const timer = setTimeout(() => useOverlayStore.setState({ toast: null }), TOAST_DURATION_MS);
+    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
+  const { action } = toast;
+  const closingAction = action && {
+    label: action.label,
+    onPress() {
+      hideToast();
+      action.onPress();
+    },
+  };
   return (
     <View
-      pointerEvents={toast.action ? 'box-none' : 'none'}
+      pointerEvents={action ? 'box-none' : 'none'}
       className="absolute inset-x-4 items-center"
       style={{ bottom }}>
       <View className="w-full max-w-[480px] rounded-xl border border-input-border bg-card">
-        <Notice {...toast} />
+        <Notice {...toast} action={closingAction} />
       </View>
     </View>
   );
@@ -81,12 +90,16 @@ function ConfirmationDialog({ confirmation }: { confirmation: Confirmation }): R
       <PaletteScope
         palette={usePalette()}
         className="flex-1 items-center justify-center bg-ink/60 p-6">
-        <View className="w-full max-w-[400px] gap-2 rounded-2xl border border-border bg-card p-5">
-          <Text role="heading" aria-level={2} variant="title">
-            {title}
-          </Text>
-          <Text color="muted">{message}</Text>
-          <View className="mt-3 flex-col-reverse gap-2">
+        <View className="max-h-[90%] w-full max-w-[400px] rounded-2xl border border-border bg-card p-5">
+          <ScrollView alwaysBounceVertical={false}>
+            <Text role="heading" aria-level={2} variant="title">
+              {title}
+            </Text>
+            <Text color="muted" className="mt-2">
+              {message}
+            </Text>
+          </ScrollView>
+          <View className="mt-5 flex-col-reverse gap-2">
             <Button variant="outline" label={cancelLabel} onPress={cancel} />
             <Button
               variant={isDestructive ? 'danger' : 'primary'}

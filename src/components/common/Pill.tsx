@@ -9,8 +9,8 @@ import { Text } from './Text';
 export function Pill({ label, tone = 'neutral' }: { label: string; tone?: Tone }): ReactElement {
   const { color, tintClassName } = TONES[tone];
   return (
-    <View className="flex-row">
-      <View className={clsx('rounded-full px-2.5 py-1', tintClassName)}>
+    <View className="max-w-full flex-row">
+      <View className={clsx('shrink rounded-full px-2.5 py-1', tintClassName)}>
         <Text variant="pill" color={color} numberOfLines={1}>
           {label}
         </Text>

@@ -18,6 +18,13 @@ interface QueryContentProps<Data> {
   children: (data: Data) => ReactNode;
   /** For one section of a page: a short skeleton and a one-line error. */
   isCompact?: boolean;
+  /** Replaces the skeleton of rows. */
+  skeleton?: ReactNode;
+}
+
+/** Returns the query's data, unless it is the cached copy of a record that was since deleted. */
+export function getExistingData<Data>({ data, error }: QueryState<Data>): Data | undefined {
+  return hasErrorCode(error, 'not_found') ? undefined : data;
 }
 
 /** Shows the query's data, cached data included, or else its loading or error state. */
@@ -25,13 +32,15 @@ export function QueryContent<Data>({
   query,
   children,
   isCompact,
+  skeleton,
 }: QueryContentProps<Data>): ReactNode {
   const { t } = useTranslation();
-  if (query.data !== undefined && !hasErrorCode(query.error, 'not_found')) {
-    return children(query.data);
+  const data = getExistingData(query);
+  if (data !== undefined) {
+    return children(data);
   }
   if (query.error === null) {
-    return <Skeleton rowCount={isCompact ? 2 : 6} />;
+    return skeleton ?? <Skeleton rowCount={isCompact ? 2 : 6} />;
   }
   return isCompact ? (
     <Notice

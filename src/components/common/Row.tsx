@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { ColorName } from '@/theme/palette';
+import { useIsSingleColumn } from '@/theme/useIsSingleColumn';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -17,38 +18,55 @@ export interface RowProps {
   trailing?: ReactNode;
   /** A control of its own, which stands outside the row's pressable area. */
   action?: ReactNode;
+  /** Makes a pressable row a checkbox. */
+  isChecked?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
 }
 
+/** `trailing` and `action` wrap below the text when they would leave it too little width. */
 export function Row(props: RowProps): ReactElement {
-  const { title, subtitle, titleColor, leading, trailing, action, onPress, onLongPress } = props;
-  const className = 'min-h-[52px] flex-1 flex-row items-center gap-3 px-3.5 py-3';
+  const {
+    title,
+    subtitle,
+    titleColor,
+    leading,
+    trailing,
+    action,
+    isChecked,
+    onPress,
+    onLongPress,
+  } = props;
+  const isSingleColumn = useIsSingleColumn();
+  const className = clsx(
+    'min-h-[52px] flex-row items-center gap-3 px-3.5 py-3',
+    isSingleColumn ? 'grow basis-[75%]' : 'flex-1'
+  );
+  const lineCount = isSingleColumn ? 3 : 2;
   const content = (
     <>
       {leading}
-      <View className="flex-1 gap-0.5">
-        <Text variant="row" color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="detail" color="muted" numberOfLines={2}>
-            {subtitle}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className={clsx('grow gap-0.5', isSingleColumn ? 'basis-[70%]' : 'basis-[45%]')}>
+          <Text variant="row" color={titleColor} numberOfLines={lineCount}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="detail" color="muted" numberOfLines={lineCount}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing === undefined ? <DefaultTrailing {...props} /> : trailing}
       </View>
-      {trailing === undefined && onPress && !action ? (
-        <Icon name="chevron-forward" color="muted" />
-      ) : (
-        trailing
-      )}
     </>
   );
   return (
-    <View className="flex-row items-center">
+    <View className={clsx('flex-row items-center', isSingleColumn && 'flex-wrap justify-end')}>
       {onPress ? (
         <Pressable
-          role="button"
+          role={isChecked === undefined ? 'button' : 'checkbox'}
+          aria-checked={isChecked}
           onPress={() => onPress()}
           onLongPress={onLongPress}
           className={clsx(className, 'hover:bg-track/50 active:bg-track')}>
@@ -57,31 +75,61 @@ export function Row(props: RowProps): ReactElement {
       ) : (
         <View className={className}>{content}</View>
       )}
-      {action ? <View className="pr-3.5">{action}</View> : null}
+      {action ? <View className={clsx('pr-3.5', isSingleColumn && 'py-2')}>{action}</View> : null}
     </View>
   );
 }
 
-interface ValueRowProps {
-  label: string;
-  /** A string is shown as selectable text. */
-  children: ReactNode;
+function DefaultTrailing({ action, isChecked, onPress }: RowProps): ReactElement | null {
+  if (isChecked !== undefined) {
+    return (
+      <Icon
+        name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+        size={24}
+        color={isChecked ? 'accent-text' : 'muted'}
+      />
+    );
+  }
+  return onPress && !action ? <Icon name="chevron-forward" color="muted" /> : null;
 }
 
-/** One field of a record: its label on the left and its value on the right. */
-export function ValueRow({ label, children }: ValueRowProps): ReactElement {
-  return (
-    <View className="min-h-[46px] flex-row items-center justify-between gap-4 px-3.5">
-      <Text color="muted" className="max-w-[55%] py-2.5">
+interface ValueRowProps {
+  label: string;
+  /** A string is shown as selectable text, or as a link when the row has `onPress`. */
+  children: ReactNode;
+  onPress?: () => void;
+}
+
+/** One field of a record. Its value is on the right, or below the label when it is too long. */
+export function ValueRow({ label, children, onPress }: ValueRowProps): ReactElement {
+  const className =
+    'min-h-[46px] flex-row flex-wrap content-center items-center justify-between gap-x-4 px-3.5 py-2.5';
+  const content = (
+    <>
+      <Text color="muted" className="max-w-full">
         {label}
       </Text>
       {typeof children === 'string' ? (
-        <Text selectable className="flex-1 py-2.5 text-right">
+        <Text
+          selectable={!onPress}
+          variant={onPress ? 'row' : 'body'}
+          color={onPress ? 'accent-text' : 'foreground'}
+          className="max-w-full">
           {children}
         </Text>
       ) : (
         children
       )}
-    </View>
+    </>
+  );
+  return onPress ? (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className={clsx(className, 'hover:bg-track/50 active:bg-track')}>
+      {content}
+    </Pressable>
+  ) : (
+    <View className={className}>{content}</View>
   );
 }

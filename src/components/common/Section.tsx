@@ -16,16 +16,16 @@ interface SectionProps {
 export function Section({ title, summary, action, children }: SectionProps): ReactElement {
   return (
     <View>
-      <View className="min-h-11 flex-row items-center gap-3">
-        <Text role="heading" aria-level={2} variant="section" className="flex-1 py-2">
+      <View className="min-h-11 flex-row flex-wrap content-center items-center gap-x-3">
+        <Text role="heading" aria-level={2} variant="section" className="mr-auto max-w-full py-2">
           {title}
         </Text>
         {summary ? (
-          <Text variant="label" color="muted">
+          <Text variant="label" color="muted" className="max-w-full">
             {summary}
           </Text>
         ) : null}
-        {action && <Button {...action} variant="link" size="small" />}
+        {action && <Button {...action} variant="link" size="small" className="max-w-full" />}
       </View>
       <View className="gap-3">{children}</View>
     </View>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { ColorName } from '@/theme/palette';
+import { useIsSingleColumn } from '@/theme/useIsSingleColumn';
 
 import { Text } from './Text';
 
@@ -25,10 +26,14 @@ export function SegmentedControl<Value extends string>(
 ): ReactElement {
   const { segments, value, onChange, isOnHeader } = props;
   const idleColor = isOnHeader ? 'on-header-muted' : 'muted';
+  const isSingleColumn = useIsSingleColumn();
   return (
     <View
       role="tablist"
-      className={clsx('flex-row rounded-xl', isOnHeader ? 'bg-on-header/10' : 'bg-track')}>
+      className={clsx(
+        'flex-row flex-wrap rounded-xl',
+        isOnHeader ? 'bg-on-header/10' : 'bg-track'
+      )}>
       {segments.map(segment => {
         const isSelected = segment.value === value;
         return (
@@ -37,7 +42,10 @@ export function SegmentedControl<Value extends string>(
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(segment.value)}
-            className="min-h-11 flex-1 p-[3px] active:opacity-70">
+            className={clsx(
+              'min-h-11 p-[3px] active:opacity-70',
+              isSingleColumn ? 'max-w-full grow' : 'flex-1'
+            )}>
             <View
               className={clsx('grow justify-center rounded-[9px] px-1', isSelected && 'bg-thumb')}>
               <Text

@@ -3,33 +3,37 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/i18n/getErrorMessage';
-import { isUnreachable } from '@/lib/api/ApiError';
+import { hasErrorCode, isUnreachable } from '@/lib/api/ApiError';
 
 import { Button } from './Button';
 import { RowGroup } from './Card';
-import { Icon, type IconName } from './Icon';
+import { HeroIcon, type HeroTone } from './HeroIcon';
+import type { IconName } from './Icon';
 import { Text } from './Text';
 
 interface EmptyStateProps {
   icon: IconName;
+  tone?: HeroTone;
   title: string;
   message: string;
   /** Buttons. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  tone,
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
     <View className="w-full max-w-[380px] grow items-center justify-center self-center px-4 py-10">
-      <View className="rounded-full bg-accent/10 p-5">
-        <View className="rounded-full bg-accent/15 p-6">
-          <Icon name={icon} size={44} color="accent-text" />
-        </View>
-      </View>
-      <Text role="heading" aria-level={2} variant="title" className="mt-5 text-center">
+      <HeroIcon name={icon} tone={tone} />
+      <Text role="heading" aria-level={2} variant="title" className="mt-5 max-w-full text-center">
         {title}
       </Text>
-      <Text color="muted" className="mt-2 text-center">
+      <Text color="muted" className="mt-2 max-w-full text-center">
         {message}
       </Text>
       <View className="mt-5 gap-3 self-stretch">{children}</View>
@@ -63,10 +67,21 @@ export function ErrorState({
   onRetry: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  if (hasErrorCode(error, 'not_found')) {
+    return (
+      <EmptyState
+        icon="help-circle-outline"
+        tone="neutral"
+        title={t('errors.notFound')}
+        message={t('errors.notFoundMessage')}
+      />
+    );
+  }
   const isOffline = isUnreachable(error);
   return (
     <EmptyState
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      tone={isOffline ? 'neutral' : 'danger'}
       title={t(isOffline ? 'errors.cannotConnect' : 'errors.loadFailed')}
       message={isOffline ? t('errors.notCached') : getErrorMessage(error)}>
       <Button variant="outline" label={t('actions.retry')} onPress={onRetry} />
@@ -90,6 +105,21 @@ export function Skeleton({ rowCount = 6 }: { rowCount?: number }): ReactElement 
           </View>
         ))}
       </RowGroup>
+    </View>
+  );
+}
+
+/** Placeholders in the shape of labelled fields. */
+export function FormSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('states.loading')} className="gap-4">
+      {Array.from({ length: 5 }, (_, index) => (
+        <View key={index} className="gap-2">
+          <View className="h-3 w-1/4 rounded bg-track" />
+          <View className="h-[46px] rounded-xl border border-border bg-card" />
+        </View>
+      ))}
     </View>
   );
 }

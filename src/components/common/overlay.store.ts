@@ -39,6 +39,10 @@ export function showToast(
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+  useOverlayStore.setState({ toast: null });
+}
+
 /** Opens a dialog, for actions that are hard to undo. Resolves to whether the user confirmed. */
 export function askConfirmation(confirmation: Confirmation): Promise<boolean> {
   answerConfirmation(false);

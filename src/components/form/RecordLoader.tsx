@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { QueryContent, type QueryState } from '@/components/common/QueryContent';
+import { FormSkeleton } from '@/components/common/States';
 import { ScrollPage } from '@/components/layout/Page';
 
 interface RecordLoaderProps<Data> {
@@ -21,7 +22,9 @@ export function RecordLoader<Data>({
   }
   return (
     <ScrollPage isClosable title={title}>
-      <QueryContent query={query}>{() => null}</QueryContent>
+      <QueryContent query={query} skeleton={<FormSkeleton />}>
+        {() => null}
+      </QueryContent>
     </ScrollPage>
   );
 }

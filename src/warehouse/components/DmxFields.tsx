@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
+import { FieldRow } from '@/components/form/FieldRow';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import type { DmxValues } from '@/warehouse/helpers/dmxSchema';
@@ -30,7 +31,7 @@ export function DmxFields<Values extends { dmx: DmxValues }, Input>({
       <SwitchField control={control} name={getPath('isEnabled')} label={label} />
       {isEnabled ? (
         <View className="gap-3 px-3.5 pb-3.5">
-          <View className="flex-row gap-2">
+          <FieldRow>
             {NUMBER_FIELDS.map(field => (
               <TextField
                 key={field}
@@ -38,10 +39,9 @@ export function DmxFields<Values extends { dmx: DmxValues }, Input>({
                 name={getPath(field)}
                 kind="integer"
                 label={t(`dmx.${field}`)}
-                className="flex-1"
               />
             ))}
-          </View>
+          </FieldRow>
           {children}
         </View>
       ) : null}

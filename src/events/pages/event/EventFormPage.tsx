@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { showToast } from '@/components/common/overlay.store';
 import { Text } from '@/components/common/Text';
 import { DateField } from '@/components/form/DateField';
+import { FieldRow } from '@/components/form/FieldRow';
 import { FormPage } from '@/components/form/FormPage';
 import { RecordLoader } from '@/components/form/RecordLoader';
 import { TextField } from '@/components/form/TextField';
@@ -67,21 +67,15 @@ function EventForm({
       <TextField control={control} name="name" kind="name" label={t('fields.name')} />
       <ClientField control={control} name="client_id" label={t('fields.client')} />
       {(['start', 'end'] as const).map(edge => (
-        <View key={edge} className="flex-row gap-2">
-          <DateField
-            control={control}
-            name={`${edge}.date`}
-            label={t(`fields.${edge}`)}
-            className="flex-[4]"
-          />
+        <FieldRow key={edge}>
+          <DateField control={control} name={`${edge}.date`} label={t(`fields.${edge}`)} />
           <DateField
             control={control}
             name={`${edge}.time`}
             mode="time"
             label={t(`fields.${edge}Time`)}
-            className="flex-[3]"
           />
-        </View>
+        </FieldRow>
       ))}
       <Text variant="detail" color="muted">
         {t('form.timeZone', { timeZone: timeZone.replace(/_/g, ' ') })}

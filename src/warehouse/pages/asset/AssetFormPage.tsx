@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { showToast } from '@/components/common/overlay.store';
 import { Section } from '@/components/common/Section';
+import { FieldRow } from '@/components/form/FieldRow';
 import { FormPage } from '@/components/form/FormPage';
 import { RecordLoader } from '@/components/form/RecordLoader';
 import { SwitchField } from '@/components/form/SwitchField';
@@ -66,21 +66,10 @@ function AssetForm({ asset }: { asset: Partial<Schema<'Asset'>> }): ReactElement
         placeholder={t('form.sameAsModel')}
       />
       <FolderField control={control} name="folder_id" label={t('fields.folder')} />
-      <View className="flex-row gap-3">
-        <TextField
-          control={control}
-          name="serial"
-          kind="code"
-          label={t('fields.serial')}
-          className="flex-1"
-        />
-        <TextField
-          control={control}
-          name="shelf_location"
-          label={t('fields.shelf_location')}
-          className="flex-1"
-        />
-      </View>
+      <FieldRow>
+        <TextField control={control} name="serial" kind="code" label={t('fields.serial')} />
+        <TextField control={control} name="shelf_location" label={t('fields.shelf_location')} />
+      </FieldRow>
       <PhotoField
         control={control}
         name="photo"

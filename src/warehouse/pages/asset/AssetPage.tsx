@@ -2,12 +2,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '@/components/common/QueryContent';
+import { getExistingData, QueryContent } from '@/components/common/QueryContent';
 import { useDeleteAction } from '@/components/common/useDeleteAction';
 import { ScrollPage } from '@/components/layout/Page';
 import { AddToPickListSheet } from '@/events/components/AddToPickListSheet';
 import { joinDetails } from '@/helpers/text';
-import { hasErrorCode } from '@/lib/api/ApiError';
 import { invalidateTopics } from '@/lib/query/invalidation';
 import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
@@ -28,7 +27,7 @@ export function AssetPage({ route, navigation }: ScreenProps<'Asset'>): ReactEle
   const { t } = useTranslation(['assets', 'common']);
   const queryClient = useQueryClient();
   const query = useLiveAsset(id);
-  const asset = hasErrorCode(query.error, 'not_found') ? undefined : query.data;
+  const asset = getExistingData(query);
   const isAvailable = asset?.status === 'warehouse' || asset?.status === 'event';
   const folder = useFolderPath(asset?.folder_id).pop();
   const canMove = usePermission('scan');

@@ -1,13 +1,13 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Section } from '@/components/common/Section';
+import { FieldRow } from '@/components/form/FieldRow';
 import { integerSchema, optionalSchema, textSchema } from '@/components/form/fieldSchemas';
 import { FormPage } from '@/components/form/FormPage';
 import { StepperField } from '@/components/form/StepperField';
@@ -98,13 +98,12 @@ function BatchForm({ folderId, model = '', onSaved }: BatchFormProps): ReactElem
       form={form}
       submitLabel={sequence && t('batch.save', { count: sequence.quantity })}>
       <ModelNameField control={control} name="model" label={t('fields.model')} />
-      <View className="flex-row gap-3">
+      <FieldRow>
         <StepperField
           control={control}
           name="quantity"
           label={t('batch.quantity')}
           limits={LIMITS.BatchQuantity}
-          className="flex-1"
         />
         <TextField
           control={control}
@@ -112,25 +111,18 @@ function BatchForm({ folderId, model = '', onSaved }: BatchFormProps): ReactElem
           kind="code"
           label={t('batch.codePrefix')}
           placeholder={t('batch.codePrefixExample')}
-          className="flex-1"
         />
-      </View>
-      <View className="flex-row gap-3">
-        <FolderField
-          control={control}
-          name="folder_id"
-          label={t('fields.folder')}
-          className="flex-1"
-        />
+      </FieldRow>
+      <FieldRow>
+        <FolderField control={control} name="folder_id" label={t('fields.folder')} />
         <TextField
           control={control}
           name="start_number"
           kind="integer"
           label={t('batch.startNumber')}
           placeholder={t('batch.nextFree')}
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
       <DmxFields control={control} label={t('batch.dmx')}>
         {patches.length > 0 && <DmxBars patches={patches} />}
       </DmxFields>

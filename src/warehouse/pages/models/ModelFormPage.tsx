@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { showToast } from '@/components/common/overlay.store';
+import { FieldRow } from '@/components/form/FieldRow';
 import { FormPage } from '@/components/form/FormPage';
 import { RecordLoader } from '@/components/form/RecordLoader';
 import { SwitchField } from '@/components/form/SwitchField';
@@ -84,14 +84,13 @@ function ModelForm({ model, startsAsBulk }: ModelFormProps): ReactElement {
         suffix={currency}
         label={t('models.fields.replacement_value')}
       />
-      <View className="flex-row gap-3">
+      <FieldRow>
         <TextField
           {...detailProps}
           name="weight_kg"
           kind="decimal"
           suffix="kg"
           label={t('models.fields.weight_kg')}
-          className="flex-1"
         />
         <TextField
           {...detailProps}
@@ -99,9 +98,8 @@ function ModelForm({ model, startsAsBulk }: ModelFormProps): ReactElement {
           kind="integer"
           suffix="W"
           label={t('models.fields.watts')}
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
       {canEditDetails && (
         <PhotoField control={control} name="photo" label={t('fields.photo_url')} />
       )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
-import { QueryContent } from '@/components/common/QueryContent';
+import { getExistingData, QueryContent } from '@/components/common/QueryContent';
 import { Row, ValueRow } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
@@ -28,46 +28,53 @@ export function ModelPage({ route, navigation }: ScreenProps<'Model'>): ReactEle
   const { id } = route.params;
   const { t } = useTranslation(['assets', 'common']);
   const query = useModel(id);
+  const model = getExistingData(query);
   const canManageAssets = usePermission('manage_assets');
   const canEditRate = usePermission('edit_sales');
   const deleteAction = useDeleteAction(useDeleteModel(), {
-    record: query.data,
+    record: model,
     message: t('models.deleteMessage'),
     onDeleted: navigation.goBack,
   });
   return (
     <ScrollPage
-      title={query.data?.name ?? t('fields.model')}
-      subtitle={query.data && t('models.owned', { count: query.data.counts.total })}
+      title={model?.name ?? t('fields.model')}
+      subtitle={model && t('models.owned', { count: model.counts.total })}
       actions={[
-        (canManageAssets || canEditRate) && {
-          icon: 'create-outline',
-          label: t('common:actions.edit'),
-          onPress: () => navigation.navigate('ModelForm', { id }),
-        },
+        (canManageAssets || canEditRate) &&
+          model !== undefined && {
+            icon: 'create-outline',
+            label: t('common:actions.edit'),
+            onPress: () => navigation.navigate('ModelForm', { id }),
+          },
       ]}
       menu={[deleteAction]}
       onRefresh={query.refetch}>
-      <QueryContent query={query}>
-        {model => (
-          <>
-            {!model.active && <Notice tone="neutral" message={t('models.inactiveNotice')} />}
-            {model.photo_url && <Photo photoUrl={model.photo_url} label={model.name} />}
-            <ModelFields model={model} />
-            <ModelStock model={model} />
-            <ModelAvailabilityChart modelId={id} />
-            {canManageAssets && model.bulk_quantity === null && (
-              <Button
-                variant="outline"
-                icon="add"
-                label={t('models.registerUnits')}
-                onPress={() => navigation.navigate('BatchRegister', { model: model.name })}
-              />
-            )}
-          </>
-        )}
-      </QueryContent>
+      <QueryContent query={query}>{data => <ModelDetails model={data} />}</QueryContent>
     </ScrollPage>
+  );
+}
+
+function ModelDetails({ model }: { model: Model }): ReactElement {
+  const { t } = useTranslation('assets');
+  const navigation = useAppNavigation();
+  const canManageAssets = usePermission('manage_assets');
+  return (
+    <>
+      {!model.active && <Notice tone="neutral" message={t('models.inactiveNotice')} />}
+      {model.photo_url ? <Photo photoUrl={model.photo_url} label={model.name} /> : null}
+      <ModelFields model={model} />
+      <ModelStock model={model} />
+      <ModelAvailabilityChart modelId={model.id} />
+      {canManageAssets && model.bulk_quantity === null && (
+        <Button
+          variant="outline"
+          icon="add"
+          label={t('models.registerUnits')}
+          onPress={() => navigation.navigate('BatchRegister', { model: model.name })}
+        />
+      )}
+    </>
   );
 }
 

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
-import { Icon } from '@/components/common/Icon';
 import { Row, type RowProps } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { EmptyState } from '@/components/common/States';
@@ -79,13 +78,7 @@ export function AssignmentSection<Item extends RosterRecord, SortField extends s
       <Row
         {...describe(record)}
         action={undefined}
-        trailing={
-          <Icon
-            name={isAssigned ? 'checkmark-circle' : 'ellipse-outline'}
-            size={24}
-            color={isAssigned ? 'accent-text' : 'muted'}
-          />
-        }
+        isChecked={isAssigned}
         onPress={() => assign(record, !isAssigned)}
       />
     );

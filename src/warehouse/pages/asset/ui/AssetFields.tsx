@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 
 import { RowGroup } from '@/components/common/Card';
 import { ValueRow } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
+import { joinDetails } from '@/helpers/text';
 import { usePermission } from '@/lib/workspace';
 import { useAppNavigation } from '@/navigation/routes';
 import type { AssetSummary } from '@/warehouse/helpers/assetSummary';
@@ -12,6 +12,7 @@ import { formatChannelRange, getDmxPatch } from '@/warehouse/helpers/dmx';
 import { formatFolderPath } from '@/warehouse/helpers/folderTree';
 import { useAssetView } from '@/warehouse/hooks/useAssetView';
 import { useFolderPath } from '@/warehouse/hooks/useFolderPath';
+import type { TagMethod } from '@/warehouse/tagging/model';
 
 export function AssetFields({ asset }: { asset: AssetSummary }): ReactElement {
   const { t } = useTranslation('assets');
@@ -32,17 +33,17 @@ export function AssetFields({ asset }: { asset: AssetSummary }): ReactElement {
   return (
     <RowGroup>
       {asset.name !== asset.model && <ValueRow label={t('fields.name')}>{asset.name}</ValueRow>}
-      <LinkRow
+      <ValueRow
         label={t('fields.model')}
-        value={asset.model}
-        onPress={() => navigation.push('Model', { id: asset.model_id })}
-      />
+        onPress={() => navigation.push('Model', { id: asset.model_id })}>
+        {asset.model}
+      </ValueRow>
       {parentCase && (
-        <LinkRow
+        <ValueRow
           label={t('fields.packedIn')}
-          value={`${parentCase.name} · ${parentCase.code}`}
-          onPress={() => navigation.push('Asset', { id: parentCase.id })}
-        />
+          onPress={() => navigation.push('Asset', { id: parentCase.id })}>
+          {joinDetails(parentCase.name, parentCase.code)}
+        </ValueRow>
       )}
       {textFields.map(({ label, value }) =>
         value ? (
@@ -58,32 +59,8 @@ export function AssetFields({ asset }: { asset: AssetSummary }): ReactElement {
   );
 }
 
-function LinkRow({
-  label,
-  value,
-  onPress,
-}: {
-  label: string;
-  value: string;
-  onPress: () => void;
-}): ReactElement {
-  return (
-    <ValueRow label={label}>
-      <Pressable
-        role="button"
-        aria-label={`${label}: ${value}`}
-        onPress={() => onPress()}
-        className="min-h-11 flex-1 justify-center py-2.5 active:opacity-70">
-        <Text variant="row" color="accent-text" className="text-right">
-          {value}
-        </Text>
-      </Pressable>
-    </ValueRow>
-  );
-}
-
 interface TagRowProps {
-  method: 'rfid' | 'nfc';
+  method: TagMethod;
   value: string | null | undefined;
   assetId: string;
 }
@@ -93,31 +70,28 @@ function TagRow({ method, value, assetId }: TagRowProps): ReactElement {
   const navigation = useAppNavigation();
   const canWrite = usePermission('manage_assets');
   const label = t(`history.sources.${method}`);
-  if (!value && canWrite) {
-    return (
-      <LinkRow
-        label={label}
-        value={t('detail.writeTag')}
-        onPress={() => navigation.navigate('WriteTags', { assetIds: [assetId], method })}
-      />
-    );
+  if (value) {
+    return <TagValueRow label={label} value={value} />;
   }
-  return <TagValueRow label={label} value={value} />;
+  return canWrite ? (
+    <ValueRow
+      label={label}
+      onPress={() => navigation.navigate('WriteTags', { assetIds: [assetId], method })}>
+      {t('detail.writeTag')}
+    </ValueRow>
+  ) : (
+    <ValueRow label={label}>
+      <Text color="muted">{t('detail.noTag')}</Text>
+    </ValueRow>
+  );
 }
 
-function TagValueRow({
-  label,
-  value,
-}: { label: string } & Pick<TagRowProps, 'value'>): ReactElement {
-  const { t } = useTranslation('assets');
+/** Uses a smaller size, in which a 24-digit EPC fits beside its label. */
+function TagValueRow({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <ValueRow label={label}>
-      <Text
-        selectable
-        variant="detail"
-        color={value ? 'foreground' : 'muted'}
-        className="flex-1 py-2.5 text-right">
-        {value ?? t('detail.noTag')}
+      <Text selectable variant="detail" className="max-w-full">
+        {value}
       </Text>
     </ValueRow>
   );

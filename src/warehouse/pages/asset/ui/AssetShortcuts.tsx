@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -7,6 +8,7 @@ import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { usePermission } from '@/lib/workspace';
 import { useAppNavigation } from '@/navigation/routes';
+import { useIsSingleColumn } from '@/theme/useIsSingleColumn';
 
 export function AssetShortcuts({
   assetId,
@@ -26,7 +28,7 @@ export function AssetShortcuts({
       label: t('actions.find'),
       onPress: () => navigation.navigate('FindItem', { assetId }),
     },
-    canScan && { icon: 'swap-horizontal-outline', label: t('actions.moveTo'), onPress: onMove },
+    canScan && { icon: 'swap-horizontal-outline', label: t('actions.move'), onPress: onMove },
     canManage && {
       icon: 'print-outline',
       label: t('actions.label'),
@@ -42,18 +44,22 @@ export function AssetShortcuts({
     return null;
   }
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {shortcuts.map(shortcut => shortcut && <Shortcut key={shortcut.label} {...shortcut} />)}
     </View>
   );
 }
 
 function Shortcut({ icon, label, onPress }: MenuAction): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
   return (
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className="min-h-16 flex-1 items-center gap-1 rounded-xl border border-border bg-card px-1 py-2.5  active:opacity-70">
+      className={clsx(
+        'min-h-16 items-center gap-1 rounded-xl border border-border bg-card px-1 py-2.5 active:opacity-70',
+        isSingleColumn ? 'grow basis-[40%]' : 'flex-1'
+      )}>
       <Icon name={icon} size={22} />
       <Text variant="pill" className="text-center">
         {label}

@@ -2,8 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
-import { Icon, type IconName } from '@/components/common/Icon';
+import { HeroIcon } from '@/components/common/HeroIcon';
+import type { IconName } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
+import { useIsCompact } from '@/theme/useIsCompact';
 
 interface BatchCardProps {
   icon: IconName;
@@ -21,20 +23,18 @@ export function BatchCard({
   message,
   children,
 }: BatchCardProps): ReactElement {
+  // On a small screen the icon would push the outcome of a write out of view.
+  const hasIcon = !useIsCompact();
   return (
     <Card className="gap-3 p-4">
       <View className="items-center gap-1">
-        <View className="mb-2 rounded-full bg-accent/10 p-4">
-          <View className="rounded-full bg-accent/15 p-5">
-            <Icon name={icon} size={44} color="accent-text" />
-          </View>
-        </View>
+        {hasIcon && <HeroIcon name={icon} />}
         <Text
           role="heading"
           aria-level={2}
           aria-live="polite"
           variant="figure"
-          className="max-w-full text-center">
+          className="mt-1 max-w-full text-center">
           {title}
         </Text>
         {subtitle ? (
