@@ -14,12 +14,13 @@ export interface MemoryCheck {
 
 const MEMORY_USER_ID = 'user-1';
 
-/** One company's records. It has no permissions, cases, bulk stock or history. */
+/** One company's records. It has no permissions, cases, bulk counts or history. */
 export class MemoryCompany {
   revision = 0;
   epoch = createUuid();
   readonly assets = new Map<string, IndexedAsset>();
   readonly events = new Map<string, Schema<'EventInput'> & { assetIds: string[] }>();
+  readonly bulkModels: Pick<Schema<'Model'>, 'id' | 'name' | 'counts'>[] = [];
   /** By id and by alias. */
   readonly checks = new Map<string, MemoryCheck>();
   readonly changes$ = new Subject<Schema<'Change'>>();

@@ -48,6 +48,8 @@ export function createMemoryRoutes(company: MemoryCompany): MemoryRoutes {
       sync_epoch: company.epoch,
     }),
 
+    'GET /models': () => ({ items: company.bulkModels, next_cursor: null }),
+
     'POST /clients': () => ({ id: createUuid() }),
     'POST /events': ({ body }: MemoryRequest<Schema<'EventInput'>>) =>
       company.write('event.updated', [], () => {

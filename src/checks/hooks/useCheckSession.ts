@@ -14,7 +14,7 @@ import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
 
 import { getRequiredPermission } from '../helpers/getRequiredPermission';
 
-/** An update is two renders, because the rows of the Missing list are deferred. */
+/** Five updates a second read as continuous, and leave most of a slow phone's time to the reader. */
 const MIN_UPDATE_INTERVAL_MS = 200;
 
 export interface LastScan extends Scan {
@@ -28,6 +28,7 @@ export interface CheckSession {
   /** The user's role may scan in a check of this kind. */
   canOperate: boolean;
   lastScan: LastScan | null;
+  canScanWhileLoading(tagValue: string): boolean;
   recordScan(scan: Scan): Tone;
   undoScan(entry: CheckEntry): void;
   /** Returns the contents of the case that could leave or return with it and are not counted yet. */
@@ -35,17 +36,14 @@ export interface CheckSession {
   countContents(caseId: string, source: ScanSource): void;
 }
 
-/** Joins the check, and renders the screen at most 10 times a second however fast tags arrive. */
+/** Joins the check, and renders the screen at most five times a second however fast tags arrive. */
 export function useCheckSession(checkId: string): CheckSession {
   const engine = useSyncEngine();
   const { checks, checkActions, assets } = engine;
   const { permissions } = useWorkspace().company;
   const [lastScan$] = useState(() => new BehaviorSubject<LastScan | null>(null));
   useRenderOnChange(
-    useMemo(
-      () => merge(checks.changed$, engine.statusChanged$, lastScan$),
-      [checks, engine, lastScan$]
-    ),
+    useMemo(() => merge(checks.changed$, lastScan$), [checks, lastScan$]),
     { minIntervalMs: MIN_UPDATE_INTERVAL_MS }
   );
 
@@ -58,8 +56,8 @@ export function useCheckSession(checkId: string): CheckSession {
   );
 
   function listUncountedContents(caseId: string): IndexedAsset[] {
-    return assets
-      .listCaseContents(caseId)
+    // An index that is still loading has only some of the contents.
+    return (engine.isReady() ? assets.listCaseContents(caseId) : [])
       .filter(({ id }) => !check?.tally.counted.has(id) && !check?.tally.uncounted.has(id))
       .filter(isUsable);
   }
@@ -69,6 +67,7 @@ export function useCheckSession(checkId: string): CheckSession {
     canOperate,
     lastScan: lastScan$.value,
     listUncountedContents,
+    canScanWhileLoading: tagValue => engine.canScanWhileLoading(checkId, tagValue),
     recordScan(scan) {
       const { outcome, duplicate } = checkActions.recordScan(checkId, scan);
       // A reader passes over counted tags all the time, which must not hide the last result.

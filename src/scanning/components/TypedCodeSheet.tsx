@@ -6,7 +6,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { Field } from '@/components/form/Field';
 import { Input } from '@/components/form/TextField';
 import { LIMITS } from '@/lib/api/generated/limits';
-import { useResolveTag } from '@/sync/hooks/useAssetIndex';
+import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
 
 import type { Scanner } from '../hooks/useScanner';
 
@@ -18,13 +18,13 @@ interface TypedCodeSheetProps {
 /** Scans an item by its printed code. A typing mistake stays here and is never recorded. */
 export function TypedCodeSheet({ scanner, onClose }: TypedCodeSheetProps): ReactElement {
   const { t } = useTranslation('scanning');
-  const resolveTag = useResolveTag();
+  const engine = useSyncEngine();
   const [code, setCode] = useState('');
-  const [isUnknown, setIsUnknown] = useState(false);
+  const [problem, setProblem] = useState<'unknown' | 'stillLoading' | null>(null);
 
   function submit(): void {
-    if (resolveTag(code) === undefined) {
-      setIsUnknown(true);
+    if (engine.assets.resolveTag(code) === undefined) {
+      setProblem(engine.isReady() ? 'unknown' : 'stillLoading');
       return;
     }
     onClose();
@@ -36,19 +36,19 @@ export function TypedCodeSheet({ scanner, onClose }: TypedCodeSheetProps): React
       title={t('typed.title')}
       onClose={onClose}
       footer={<Button className="flex-1" label={t('typed.submit')} onPress={submit} />}>
-      <Field label={t('typed.label')} error={isUnknown ? t('typed.unknown') : undefined}>
+      <Field label={t('typed.label')} error={problem ? t(`typed.${problem}`) : undefined}>
         <Input
           autoFocus
           kind="code"
           label={t('typed.label')}
           value={code}
           maxLength={LIMITS.TagValue.max}
-          hasError={isUnknown}
+          hasError={problem !== null}
           returnKeyType="done"
           submitBehavior="submit"
           onChangeText={text => {
             setCode(text);
-            setIsUnknown(false);
+            setProblem(null);
           }}
           onSubmitEditing={submit}
         />

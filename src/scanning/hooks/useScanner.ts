@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
-import { delayWhen, groupBy, map, mergeMap, type Observable, Subject, throttleTime } from 'rxjs';
+import { groupBy, map, mergeMap, Subject, throttleTime } from 'rxjs';
 
 import { useAdapters } from '@/lib/ports/adapters';
 import type { Tone } from '@/lib/ports/feedback.port';
@@ -8,7 +8,7 @@ import type { NfcTag } from '@/lib/ports/nfc.port';
 import type { Scan } from '@/sync/engine/model';
 import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
 
-import { createScanStream } from '../stream/scanStream';
+import { createScanStream, type TagResolver } from '../stream/scanStream';
 import { useReaderConfig, useReaderSupervisor } from './useReader';
 
 /** A burst of tags sounds as a run of separate beeps. */
@@ -20,6 +20,8 @@ export type PanelSource = 'camera' | 'nfc' | 'reader';
 export interface ScannerOptions {
   /** Runs for each read, up to 1,000 times a second. Returns the tone to play, or `null`. */
   onScan: (scan: Scan) => Tone | null;
+  /** Accepts a tag before the whole index is loaded. Any other waits for that. */
+  canScanWhileLoading?: (tagValue: string) => boolean;
   initialSource?: PanelSource | null;
   isEnabled?: boolean;
 }
@@ -38,7 +40,7 @@ export interface Scanner {
 
 /** Delivers the scans of every source to `onScan` while the screen is focused. */
 export function useScanner(options: ScannerOptions): Scanner {
-  const { onScan, initialSource = null, isEnabled = true } = options;
+  const { onScan, canScanWhileLoading, initialSource = null, isEnabled = true } = options;
   const { device, feedback } = useAdapters();
   const engine = useSyncEngine();
   const supervisor = useReaderSupervisor();
@@ -57,21 +59,21 @@ export function useScanner(options: ScannerOptions): Scanner {
     isAudible: readerConfig.beep,
   }));
 
+  const canResolve = useEffectEvent(
+    (tagValue: string) => engine.isReady() || (canScanWhileLoading?.(tagValue) ?? false)
+  );
+
   useEffect(() => {
     if (!isActive) {
       return;
     }
-    // Reads wait for the index, so that none is lost or reported as unknown during a start.
-    const waitForIndex = <Value>(values$: Observable<Value>): Observable<Value> =>
-      values$.pipe(delayWhen(() => engine.waitUntilReady()));
-    const sources = {
-      cameraCodes$: waitForIndex(inputs.cameraCodes$),
-      nfcTags$: waitForIndex(inputs.nfcTags$),
-      keyboardText$: waitForIndex(inputs.keyboardText$),
-      typedCodes$: waitForIndex(inputs.typedCodes$),
-      readerReads$: waitForIndex(supervisor.observeReads()),
+    const sources = { ...inputs, readerReads$: supervisor.observeReads() };
+    const resolver: TagResolver = {
+      canResolve: tagValue => canResolve(tagValue),
+      waitUntilReady: () => engine.waitUntilReady(),
+      resolveTag: tagValue => engine.assets.resolveTag(tagValue),
     };
-    const subscription = createScanStream(sources, tagValue => engine.assets.resolveTag(tagValue))
+    const subscription = createScanStream(sources, resolver)
       .pipe(
         map(scan => handleScan(scan)),
         groupBy(({ tone }) => tone),

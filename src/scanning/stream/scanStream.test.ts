@@ -5,7 +5,7 @@ import { createScanStream, REPEAT_WINDOW_MS } from './scanStream';
 const EPC = '3074257BF7194E4000001A85';
 const LABEL_LINK = 'https://gearcall.example.com/a/0194f0aa-7c1e-7000-8000-00000000000a';
 
-function collectScans(assetsByTag = {}) {
+function collectScans(assetsByTag = {}, canResolve = () => true) {
   const sources = {
     cameraCodes$: new Subject(),
     nfcTags$: new Subject(),
@@ -14,8 +14,13 @@ function collectScans(assetsByTag = {}) {
     typedCodes$: new Subject(),
   };
   const scans = [];
-  createScanStream(sources, tagValue => assetsByTag[tagValue]).subscribe(scan => scans.push(scan));
-  return { ...sources, scans };
+  const ready$ = new Subject();
+  createScanStream(sources, {
+    canResolve,
+    waitUntilReady: () => ready$,
+    resolveTag: tagValue => assetsByTag[tagValue],
+  }).subscribe(scan => scans.push(scan));
+  return { ...sources, ready$, scans };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -74,4 +79,24 @@ test('an EPC from a keyboard-mode reader is an RFID scan', () => {
   keyboardText$.next(`${EPC.toLowerCase()}\n`);
 
   expect(scans).toMatchObject([{ source: 'rfid', tagValue: EPC }]);
+});
+
+test('a read during the loading of the index resolves when the index is ready', () => {
+  const assetsByTag = {};
+  const { readerReads$, ready$, scans } = collectScans(assetsByTag, () => false);
+  readerReads$.next({ epc: EPC });
+
+  assetsByTag[EPC] = { id: 'a' };
+  ready$.next();
+
+  expect(scans).toMatchObject([{ asset: { id: 'a' } }]);
+});
+
+test('a read that waits for the index does not delay one that resolves', () => {
+  const { cameraCodes$, scans } = collectScans({}, tagValue => tagValue === 'MH-0002');
+
+  cameraCodes$.next('MH-0001');
+  cameraCodes$.next('MH-0002');
+
+  expect(scans).toMatchObject([{ tagValue: 'MH-0002' }]);
 });

@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n/i18n';
 
-import type { Rejection } from '../engine/operationQueue';
+import type { Rejection } from '../engine/operations';
 
 const WORDED_CODES = [
   'superseded',

@@ -1,6 +1,7 @@
 import { createFakeStorage } from '../../../dev/fakes/storage.fake';
 import { AssetIndex } from './assetIndex';
 import { OperationQueue } from './operationQueue';
+import { QueueStorage } from './queueStorage';
 import { RecordStore } from './recordStore';
 import { searchAssets } from './searchAssets';
 
@@ -12,7 +13,7 @@ function createAsset(id, fields = {}) {
 }
 
 function createIndex(assets) {
-  const queue = new OperationQueue(new RecordStore(createFakeStorage(), 'queue/'));
+  const queue = new OperationQueue(new QueueStorage(new RecordStore(createFakeStorage(), '')));
   const index = new AssetIndex(queue);
   index.applyChanges(assets);
   return { index, queue };

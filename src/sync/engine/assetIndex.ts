@@ -9,6 +9,7 @@ import type { MoveOperation } from './operations';
 export class AssetIndex {
   private table = new AssetTable();
   private movedAssets = new Map<string, IndexedAsset>();
+  private hasQueuedMoves = false;
 
   /** Emits the ids of the assets that changed, or `null` when any may have. */
   readonly changed$ = new Subject<string[] | null>();
@@ -39,6 +40,11 @@ export class AssetIndex {
   resolveTag(tagValue: string): IndexedAsset | undefined {
     const asset = this.table.resolveTag(tagValue);
     return asset && this.getAsset(asset.id);
+  }
+
+  /** Returns whether a queued move may include the asset through a case that it is packed in. */
+  mayMoveWithCase(asset: IndexedAsset): boolean {
+    return this.hasQueuedMoves && Boolean(asset.parent_case_id);
   }
 
   /** Returns what is packed in the case, at every depth and in any status. */
@@ -83,6 +89,7 @@ export class AssetIndex {
   private rebuildOverlay(): string[] {
     const previousIds = [...this.movedAssets.keys()];
     this.movedAssets = new Map();
+    this.hasQueuedMoves = false;
     for (const operation of this.queue.iterateActive()) {
       if (operation.type === 'move') {
         this.overlayMove(operation);
@@ -93,6 +100,7 @@ export class AssetIndex {
 
   /** Predicts the server's decision. Returns the ids of the assets that move. */
   private overlayMove(move: MoveOperation): string[] {
+    this.hasQueuedMoves = true;
     const target = this.getAsset(move.asset_id);
     if (target === undefined) {
       return [];

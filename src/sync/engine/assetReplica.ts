@@ -2,6 +2,7 @@ import type { QueryOf, Schema } from '@/lib/api/types';
 
 import type { AssetIndex } from './assetIndex';
 import type { IndexedAsset } from './model';
+import type { PinnedAssets } from './pinnedAssets';
 import { NO_REVISION, type SegmentLog } from './segmentLog';
 import { yieldToEventLoop } from './timeSlicing';
 
@@ -17,8 +18,14 @@ export class AssetReplica {
 
   constructor(
     private readonly index: AssetIndex,
-    private readonly log: SegmentLog<IndexedAsset>
+    private readonly log: SegmentLog<IndexedAsset>,
+    private readonly pinned: PinnedAssets
   ) {}
+
+  /** Precedes `load`, which takes time in proportion to the company. */
+  async loadPinned(): Promise<void> {
+    await this.indexAssets(await this.pinned.load());
+  }
 
   async load(): Promise<void> {
     this.revision = await this.log.load(rows => this.index.applyChanges(rows));
@@ -32,12 +39,8 @@ export class AssetReplica {
     // The next page can continue the revision of this page's last row.
     const lastRevision = items[items.length - 1]?.revision ?? revision;
     const toRevision = Math.max(this.revision, next_cursor === null ? revision : lastRevision - 1);
-    for (let start = 0; start < items.length; start += ASSETS_PER_TASK) {
-      if (start > 0) {
-        await yieldToEventLoop();
-      }
-      this.index.applyChanges(items.slice(start, start + ASSETS_PER_TASK));
-    }
+    await this.indexAssets(items);
+    await this.pinned.applyChanges(items);
     await this.log.append({ fromRevision: this.revision, toRevision, rows: items });
     this.revision = toRevision;
     this.cursor = next_cursor;
@@ -46,10 +49,25 @@ export class AssetReplica {
     }
   }
 
+  /** Makes the assets `ids` the first to load at the next start. */
+  pinAssets(ids: string[]): Promise<void> {
+    return this.pinned.pin(ids.flatMap(id => this.index.records.get(id) ?? []));
+  }
+
   async clear(): Promise<void> {
+    await this.pinned.clear();
     await this.log.clear();
     this.revision = NO_REVISION;
     this.cursor = null;
     this.index.clear();
+  }
+
+  private async indexAssets(assets: IndexedAsset[]): Promise<void> {
+    for (let start = 0; start < assets.length; start += ASSETS_PER_TASK) {
+      if (start > 0) {
+        await yieldToEventLoop();
+      }
+      this.index.applyChanges(assets.slice(start, start + ASSETS_PER_TASK));
+    }
   }
 }

@@ -5,9 +5,17 @@ import type { Schema } from '@/lib/api/types';
 import type { RecordStore } from './recordStore';
 
 const STATE_ID = 'state';
+const BULK_STOCK_ID = 'warehouse';
 
 export type CurrentEvent = Schema<'SyncEvent'>;
 type SyncState = Schema<'SyncState'>;
+
+/** How many units of a model that is counted by quantity are in the warehouse. */
+export interface BulkStock {
+  model_id: string;
+  name: string;
+  warehouse_count: number;
+}
 
 interface StoredPickList {
   eventId: string;
@@ -15,17 +23,20 @@ interface StoredPickList {
   pickList: Schema<'SyncPickList'>;
 }
 
-/** The folders, the current events and their pick lists: what starting a check offline needs. */
+/** What starting a check offline needs: the folders, bulk stock, current events and pick lists. */
 export class Catalog {
   private state: SyncState | null = null;
   private folders = new Map<string, Schema<'SyncFolder'>>();
   private readonly pickLists = new Map<string, StoredPickList>();
   private readonly pickListStore: RecordStore<StoredPickList>;
+  private readonly bulkStockStore: RecordStore<BulkStock[]>;
 
+  bulkStock: BulkStock[] = [];
   readonly changed$ = new Subject<void>();
 
   constructor(private readonly store: RecordStore<SyncState>) {
     this.pickListStore = store.openChild('pick-lists');
+    this.bulkStockStore = store.openChild('bulk-stock');
   }
 
   get epoch(): string | null {
@@ -40,6 +51,7 @@ export class Catalog {
     for (const stored of await this.pickListStore.readAll()) {
       this.pickLists.set(stored.eventId, stored);
     }
+    this.bulkStock = (await this.bulkStockStore.read(BULK_STOCK_ID)) ?? [];
     this.setState(await this.store.read(STATE_ID));
   }
 
@@ -75,6 +87,12 @@ export class Catalog {
     const stored = { eventId: event.id, hash: event.pick_list_hash, pickList };
     await this.pickListStore.write(event.id, stored);
     this.pickLists.set(event.id, stored);
+    this.changed$.next();
+  }
+
+  async saveBulkStock(bulkStock: BulkStock[]): Promise<void> {
+    await this.bulkStockStore.write(BULK_STOCK_ID, bulkStock);
+    this.bulkStock = bulkStock;
     this.changed$.next();
   }
 

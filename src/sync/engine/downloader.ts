@@ -3,8 +3,9 @@ import { BehaviorSubject } from 'rxjs';
 import type { ApiClient } from '@/lib/api/ApiClient';
 import { hasErrorCode } from '@/lib/api/ApiError';
 import { LIMITS } from '@/lib/api/generated/limits';
-import type { Schema } from '@/lib/api/types';
+import type { QueryOf, Schema } from '@/lib/api/types';
 
+import { listBulkStock } from '../api/bulkStock.api';
 import type { AssetReplica } from './assetReplica';
 import type { Catalog } from './catalog';
 import type { CheckRegistry } from './checks/checkRegistry';
@@ -14,6 +15,8 @@ import type { RecordStore } from './recordStore';
 import type { ServerClock } from './serverClock';
 
 const COMPLETION_ID = 'is-complete';
+/** Every start waits for the pinned assets, so a larger check waits for the whole index instead. */
+const MAX_PINNED_COUNT = 20_000;
 
 const CATALOG_TOPICS = new Set<Schema<'Topic'>>([
   'check.finished',
@@ -39,7 +42,8 @@ export class Downloader {
   private isCatalogStale = true;
   private areAssetsStale = true;
   private areAllChecksStale = true;
-  private readonly staleCheckIds = new Set<string>();
+  /** The revision that each stale check has to reach, by its id. */
+  private readonly staleCheckRevisions = new Map<string, number>();
 
   /** Whether the device has held every asset and open check at some time. */
   readonly isComplete$ = new BehaviorSubject(false);
@@ -63,13 +67,14 @@ export class Downloader {
     this.areAllChecksStale = true;
   }
 
-  invalidateCheck(id: string): void {
-    this.staleCheckIds.add(id);
+  /** A scan is announced by both its answer and the socket, and `revision` saves the second fetch. */
+  invalidateCheck(id: string, revision: number = Infinity): void {
+    this.staleCheckRevisions.set(id, Math.max(revision, this.staleCheckRevisions.get(id) ?? 0));
   }
 
-  invalidateTopic({ type, ids }: Schema<'Change'>): void {
+  invalidateTopic({ type, ids, revision }: Schema<'Change'>): void {
     if (type === 'scan.added') {
-      ids.forEach(id => this.invalidateCheck(id));
+      ids.forEach(id => this.invalidateCheck(id, revision));
     } else if (type === 'asset.updated') {
       this.invalidateAssets();
     } else if (CATALOG_TOPICS.has(type)) {
@@ -78,17 +83,26 @@ export class Downloader {
   }
 
   async downloadChanges(signal: AbortSignal): Promise<void> {
+    const { api, assets, catalog, checks } = this.dependencies;
+    const { isCatalogStale } = this;
     try {
-      if (this.isCatalogStale) {
+      if (isCatalogStale) {
         this.isCatalogStale = false;
         await this.downloadCatalog(signal);
       }
-      if (this.areAssetsStale) {
+      const { areAssetsStale } = this;
+      if (areAssetsStale) {
         this.areAssetsStale = false;
         await this.downloadAssets(signal);
       }
       await this.downloadStaleChecks(signal);
+      if (areAssetsStale) {
+        await assets.pinAssets(checks.listOpenItemKeys(MAX_PINNED_COUNT));
+      }
       await this.downloadPickLists(signal);
+      if (isCatalogStale) {
+        await catalog.saveBulkStock(await listBulkStock(api, signal));
+      }
       await this.setComplete(true);
     } catch (error) {
       this.invalidateAll();
@@ -114,10 +128,11 @@ export class Downloader {
 
   private async downloadAssets(signal: AbortSignal): Promise<void> {
     const { api, assets, catalog, queue } = this.dependencies;
-    let page: Schema<'AssetChangePage'>;
-    do {
-      const query = { ...assets.getNextQuery(), limit: LIMITS.PageSize.max };
-      page = await api.get('/assets/changes', { query, signal });
+    const fetchPage = (query: QueryOf<'/assets/changes'>): Promise<Schema<'AssetChangePage'>> =>
+      api.get('/assets/changes', { query: { ...query, limit: LIMITS.PageSize.max }, signal });
+    let request: Promise<Schema<'AssetChangePage'>> | null = fetchPage(assets.getNextQuery());
+    while (request !== null) {
+      const page: Schema<'AssetChangePage'> = await request;
       if (page.sync_epoch !== catalog.epoch) {
         await this.downloadCatalog(signal);
         return this.downloadAssets(signal);
@@ -125,8 +140,11 @@ export class Downloader {
       if (page.next_cursor !== null && !this.isComplete$.value && this.totalAssetCount === null) {
         this.totalAssetCount = (await api.get('/assets/counts', { signal })).total;
       }
+      // The next page downloads while this one is stored. The next iteration throws its error.
+      request = page.next_cursor === null ? null : fetchPage({ cursor: page.next_cursor });
+      request?.catch(() => undefined);
       await assets.applyPage(page);
-    } while (page.next_cursor !== null);
+    }
     queue.retire((operation, revision) => operation.type === 'move' && revision <= assets.revision);
   }
 
@@ -134,9 +152,12 @@ export class Downloader {
     const { checks, queue } = this.dependencies;
     const staleChecks = this.areAllChecksStale
       ? checks.list()
-      : [...this.staleCheckIds].flatMap(id => checks.find(id) ?? []);
+      : [...this.staleCheckRevisions].flatMap(([id, revision]) => {
+          const check = checks.find(id);
+          return check && check.replica.revision < revision ? [check] : [];
+        });
     this.areAllChecksStale = false;
-    this.staleCheckIds.clear();
+    this.staleCheckRevisions.clear();
     for (const check of new Set(staleChecks)) {
       await this.downloadCheck(check, signal);
     }

@@ -1,13 +1,17 @@
 import { createFakeStorage } from '../../../dev/fakes/storage.fake';
 import { OperationQueue } from './operationQueue';
+import { QueueStorage } from './queueStorage';
 import { RecordStore } from './recordStore';
+
+const VERSION_1_RECORD =
+  '{"version":1,"value":{"sequence":1,"operation":{"type":"move","id":"a","at":"2027-01-10T10:00:00.000Z","asset_id":"a","status":"lost"}}}';
 
 function createMove(id) {
   return { type: 'move', id, at: '2027-01-10T10:00:00.000Z', asset_id: 'a', status: 'lost' };
 }
 
 async function openQueue(storage) {
-  const queue = new OperationQueue(new RecordStore(storage, 'queue/'));
+  const queue = new OperationQueue(new QueueStorage(new RecordStore(storage, '')));
   await queue.load();
   return queue;
 }
@@ -27,17 +31,46 @@ test('pending operations keep their order after a restart', async () => {
 
 test('a record of format version 1 loads', async () => {
   const storage = createFakeStorage();
-  await storage.setItem(
-    'queue/a',
-    '{"version":1,"value":{"sequence":1,"operation":{"type":"move","id":"a","at":"2027-01-10T10:00:00.000Z","asset_id":"a","status":"lost"}}}'
-  );
+  await storage.setItem('queue/a', VERSION_1_RECORD);
 
   expect([...(await openQueue(storage)).iteratePending()]).toEqual([createMove('a')]);
 });
 
+test('a record of format version 1 stays ahead of later operations', async () => {
+  const storage = createFakeStorage();
+  await storage.setItem('queue/a', VERSION_1_RECORD);
+  const queue = await openQueue(storage);
+
+  queue.append(createMove('0'));
+  await queue.flush();
+
+  expect(listPendingIds(await openQueue(storage))).toEqual(['a', '0']);
+});
+
+test('remove deletes a record of format version 1', async () => {
+  const storage = createFakeStorage();
+  await storage.setItem('queue/a', VERSION_1_RECORD);
+  const queue = await openQueue(storage);
+
+  queue.remove(['a']);
+  await queue.flush();
+
+  expect(await storage.getAllKeys()).toEqual([]);
+});
+
+test('a batch of format version 2 loads', async () => {
+  const storage = createFakeStorage();
+  await storage.setItem(
+    'queue/a',
+    '{"version":2,"value":{"id":"a","records":[{"sequence":2,"operation":{"type":"move","id":"b","at":"2027-01-10T10:00:00.000Z","asset_id":"a","status":"lost"}}]}}'
+  );
+
+  expect([...(await openQueue(storage)).iteratePending()]).toEqual([createMove('b')]);
+});
+
 test('a record of a newer format is skipped and kept', async () => {
   const storage = createFakeStorage();
-  await storage.setItem('queue/a', '{"version":2,"value":{}}');
+  await storage.setItem('queue/a', '{"version":3,"value":{}}');
 
   const queue = await openQueue(storage);
 
@@ -56,6 +89,42 @@ test('append to a long queue writes one record', async () => {
   await queue.flush();
 
   expect(setMany.mock.calls.flatMap(([entries]) => Object.keys(entries))).toEqual(['queue/last']);
+});
+
+test('the operations of one task share a record', async () => {
+  const storage = createFakeStorage();
+  const queue = await openQueue(storage);
+
+  ['a', 'b', 'c'].forEach(id => queue.append(createMove(id)));
+  await queue.flush();
+
+  expect(await storage.getAllKeys()).toEqual(['queue/a']);
+});
+
+test('remove keeps the other operations of its record', async () => {
+  const storage = createFakeStorage();
+  const queue = await openQueue(storage);
+  ['a', 'b', 'c'].forEach(id => queue.append(createMove(id)));
+  await queue.flush();
+
+  queue.remove(['a']);
+  await queue.flush();
+
+  expect(listPendingIds(await openQueue(storage))).toEqual(['b', 'c']);
+});
+
+test('a removed operation stays stored until its replacement is', async () => {
+  const storage = createFakeStorage();
+  const queue = await openQueue(storage);
+  queue.append(createMove('old'));
+  await queue.flush();
+  jest.spyOn(storage, 'setMany').mockReturnValueOnce(new Promise(() => undefined));
+
+  queue.append(createMove('replacement'));
+  queue.remove(['old']);
+  await new Promise(resolve => setTimeout(resolve, 0));
+
+  expect(listPendingIds(await openQueue(storage))).toEqual(['old']);
 });
 
 test('append does not wait for a slow earlier write', async () => {
@@ -92,6 +161,18 @@ test('load adopts the operations of a closed window once', async () => {
   await open.load();
 
   expect(listPendingIds(open)).toEqual(['a']);
+});
+
+test('concurrent loads add an operation once', async () => {
+  const storage = createFakeStorage();
+  const queue = await openQueue(storage);
+  await storage.setItem('queue/a', VERSION_1_RECORD);
+  const onAdded = jest.fn();
+  queue.added$.subscribe(onAdded);
+
+  await Promise.all([queue.load(), queue.load()]);
+
+  expect(onAdded).toHaveBeenCalledTimes(1);
 });
 
 test('an acknowledged operation stays overlaid until its revision is stored', async () => {

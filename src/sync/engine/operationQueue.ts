@@ -1,31 +1,14 @@
 import { Subject } from 'rxjs';
 
-import type { Operation } from './operations';
-import type { RecordStore } from './recordStore';
-import { RecordWriter } from './recordWriter';
+import type { Operation, QueueRecord, Rejection } from './operations';
+import type { QueueStorage } from './queueStorage';
 import { forEachSlice } from './timeSlicing';
-
-const STORAGE_BATCH_SIZE = 500;
-
-export interface Rejection {
-  /** An outcome or an error code of the API. */
-  code: string;
-  /** The server's wording, when it refused the whole request. */
-  message: string | null;
-}
-
-export interface QueueRecord {
-  sequence: number;
-  operation: Operation;
-  rejection?: Rejection;
-}
 
 /**
  * The operations of one user in one company, in the order that they were made.
  *
  * An operation is pending until the server answers. It is then either rejected, or acknowledged
- * until the device's stored copy includes its effect. Each has its own storage record, so an append
- * costs the same at any length, and windows that share the storage never overwrite each other.
+ * until the device's stored copy includes its effect.
  */
 export class OperationQueue {
   /** Pending and acknowledged operations, which screens lay over the server's state. */
@@ -33,7 +16,6 @@ export class OperationQueue {
   private readonly pending = new Map<string, QueueRecord>();
   private readonly acknowledgedRevisions = new Map<string, number>();
   private readonly rejected = new Map<string, QueueRecord>();
-  private readonly writer: RecordWriter<QueueRecord>;
   private lastSequence = 0;
 
   readonly added$ = new Subject<Operation>();
@@ -41,9 +23,8 @@ export class OperationQueue {
   readonly removed$ = new Subject<Operation[]>();
   readonly changed$ = new Subject<void>();
 
-  constructor(private readonly store: RecordStore<QueueRecord>) {
-    this.writer = new RecordWriter(store);
-    this.writer.isFailing$.subscribe(() => this.changed$.next());
+  constructor(private readonly storage: QueueStorage) {
+    storage.isFailing$.subscribe(() => this.changed$.next());
   }
 
   get pendingCount(): number {
@@ -56,33 +37,19 @@ export class OperationQueue {
 
   /** The storage refused a write, so some operations exist only in memory. */
   get isStorageFailing(): boolean {
-    return this.writer.isFailing$.value;
+    return this.storage.isFailing$.value;
   }
 
   /** Adds the stored operations that are not in memory, including those of another window. */
   async load(): Promise<void> {
-    await this.writer.flush();
-    const knownIds = new Set([
-      ...this.active.keys(),
-      ...this.rejected.keys(),
-      ...this.writer.listUnwrittenIds(),
-    ]);
-    const ids = (await this.store.listIds()).filter(id => !knownIds.has(id));
-    const records: QueueRecord[] = [];
-    for (let start = 0; start < ids.length; start += STORAGE_BATCH_SIZE) {
-      records.push(...(await this.store.readMany(ids.slice(start, start + STORAGE_BATCH_SIZE))));
-    }
+    const records = await this.storage.loadNewRecords();
     records.sort((a, b) => a.sequence - b.sequence);
-    await forEachSlice(records, record => {
-      if (!this.active.has(record.operation.id)) {
-        this.addRecord(record);
-      }
-    });
+    await forEachSlice(records, record => this.addRecord(record));
   }
 
   append(operation: Operation): void {
     const record = { sequence: this.lastSequence + 1, operation };
-    this.writer.insert(operation.id, record);
+    this.storage.insert(record);
     this.addRecord(record);
   }
 
@@ -126,9 +93,9 @@ export class OperationQueue {
       const record = this.pending.get(id);
       return record ? [{ ...record, rejection }] : [];
     });
-    this.remove(records.map(record => record.operation.id));
+    this.removeFromMemory(records.map(record => record.operation.id));
     for (const record of records) {
-      this.writer.update(record.operation.id, record);
+      this.storage.replace(record);
       this.addRecord(record);
     }
   }
@@ -139,7 +106,7 @@ export class OperationQueue {
     if (record) {
       const pendingRecord = { sequence: this.lastSequence + 1, operation: record.operation };
       this.rejected.delete(id);
-      this.writer.update(id, pendingRecord);
+      this.storage.replace(pendingRecord);
       this.addRecord(pendingRecord);
     }
   }
@@ -162,23 +129,27 @@ export class OperationQueue {
   }
 
   remove(ids: string[]): void {
+    ids.forEach(id => this.storage.remove(id));
+    this.removeFromMemory(ids);
+  }
+
+  /** Resolves when every change is stored, or a write has failed. */
+  flush(): Promise<void> {
+    return this.storage.flush();
+  }
+
+  private removeFromMemory(ids: string[]): void {
     const operations = ids.flatMap(id => this.active.get(id)?.operation ?? []);
     for (const id of ids) {
       this.active.delete(id);
       this.pending.delete(id);
       this.acknowledgedRevisions.delete(id);
       this.rejected.delete(id);
-      this.writer.update(id, null);
     }
     if (ids.length > 0) {
       this.removed$.next(operations);
       this.changed$.next();
     }
-  }
-
-  /** Resolves when every change is stored, or a write has failed. */
-  flush(): Promise<void> {
-    return this.writer.flush();
   }
 
   private addRecord(record: QueueRecord): void {

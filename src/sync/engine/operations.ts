@@ -4,7 +4,7 @@ import type { Outcome } from './model';
 
 /**
  * Operations are stored on devices, and later releases must read them. Add optional fields and new
- * types only; any other change needs a new format version in `RecordStore`.
+ * types only; any other change needs a new format version in `QueueStorage`.
  */
 export type Operation = MoveOperation | CheckOperation;
 
@@ -30,6 +30,19 @@ export type DamageOperation = CheckStamp & { type: 'damage' } & Schema<'DamageIn
 export type CheckTarget = Pick<Schema<'CheckStartInput'>, 'kind' | 'event_id' | 'folder_id'>;
 
 export type Unstamped<O extends Operation> = O extends O ? Omit<O, keyof Stamp> : never;
+
+export interface Rejection {
+  /** An outcome or an error code of the API. */
+  code: string;
+  /** The server's wording, when it refused the whole request. */
+  message: string | null;
+}
+
+export interface QueueRecord {
+  sequence: number;
+  operation: Operation;
+  rejection?: Rejection;
+}
 
 export function getCheckId(operation: Operation): string | null {
   return operation.type === 'move' ? null : operation.check_id;

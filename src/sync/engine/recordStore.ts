@@ -1,22 +1,27 @@
 import type { StoragePort } from '@/lib/ports/storage.port';
 
-const FORMAT_VERSION = 1;
-
-interface Envelope<Value> {
+export interface RecordFormat<Value> {
   version: number;
-  value: Value;
+  /** Converts a value that an earlier `version` stored. */
+  upgrade?(value: unknown, version: number): Value;
+}
+
+interface Envelope {
+  version: number;
+  value: unknown;
 }
 
 /** Versioned JSON records of one type, under one key prefix. */
 export class RecordStore<Value> {
   constructor(
     private readonly storage: StoragePort,
-    private readonly prefix: string
+    private readonly prefix: string,
+    private readonly format: RecordFormat<Value> = { version: 1 }
   ) {}
 
   /** Returns the store of the records whose ids start with `name/`. */
-  openChild<ChildValue>(name: string): RecordStore<ChildValue> {
-    return new RecordStore(this.storage, `${this.prefix}${name}/`);
+  openChild<ChildValue>(name: string, format?: RecordFormat<ChildValue>): RecordStore<ChildValue> {
+    return new RecordStore(this.storage, `${this.prefix}${name}/`, format);
   }
 
   async listIds(): Promise<string[]> {
@@ -27,13 +32,13 @@ export class RecordStore<Value> {
   }
 
   async read(id: string): Promise<Value | null> {
-    return parseRecord(await this.storage.getItem(this.prefix + id));
+    return this.parseRecord(await this.storage.getItem(this.prefix + id));
   }
 
   /** Omits the records that no longer exist. */
   async readMany(ids: string[]): Promise<Value[]> {
     const texts = await this.storage.getMany(ids.map(id => this.prefix + id));
-    return Object.values(texts).flatMap(text => parseRecord<Value>(text) ?? []);
+    return Object.values(texts).flatMap(text => this.parseRecord(text) ?? []);
   }
 
   async readAll(): Promise<Value[]> {
@@ -48,7 +53,7 @@ export class RecordStore<Value> {
     if (records.length > 0) {
       const entries = records.map(([id, value]) => [
         this.prefix + id,
-        JSON.stringify({ version: FORMAT_VERSION, value } satisfies Envelope<Value>),
+        JSON.stringify({ version: this.format.version, value } satisfies Envelope),
       ]);
       await this.storage.setMany(Object.fromEntries(entries));
     }
@@ -59,10 +64,16 @@ export class RecordStore<Value> {
       await this.storage.removeMany(ids.map(id => this.prefix + id));
     }
   }
-}
 
-/** A record that a newer release wrote is skipped, and stays in storage for that release. */
-function parseRecord<Value>(text: string | null): Value | null {
-  const envelope: Envelope<Value> | null = text === null ? null : JSON.parse(text);
-  return envelope?.version === FORMAT_VERSION ? envelope.value : null;
+  /** A record that a newer release wrote is skipped, and stays in storage for that release. */
+  private parseRecord(text: string | null): Value | null {
+    const envelope: Envelope | null = text === null ? null : JSON.parse(text);
+    if (envelope === null || envelope.version > this.format.version) {
+      return null;
+    }
+    const { version, value } = envelope;
+    return version === this.format.version
+      ? (value as Value)
+      : (this.format.upgrade?.(value, version) ?? null);
+  }
 }

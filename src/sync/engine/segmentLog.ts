@@ -1,3 +1,4 @@
+import { from, mergeMap } from 'rxjs';
 import { v4 as createUuid } from 'uuid';
 
 import type { RecordStore } from './recordStore';
@@ -8,12 +9,22 @@ export const NO_REVISION = -1;
 
 /** About 200 kB of assets, far below Android's limit for one value. */
 const SEGMENT_SIZE = 500;
+/** Merging a change into the last segment writes that one again, so only small ones are merged. */
+const MAX_MERGED_SIZE = 50;
+/** The storage reads the next segments while this thread parses one. */
+const CONCURRENT_READ_COUNT = 3;
 
 /** The rows that changed after `fromRevision`. With earlier segments it covers `toRevision`. */
 export interface Segment<Row> {
   fromRevision: number;
   toRevision: number;
   rows: Row[];
+}
+
+/** The current version of every row, such as a `Map`. */
+export interface LiveRows<Row> {
+  size: number;
+  values(): Iterable<Row>;
 }
 
 /**
@@ -32,21 +43,25 @@ export class SegmentLog<Row> {
   async load(onRows: (rows: Row[]) => void): Promise<number> {
     this.segmentIds = await this.store.listIds();
     const ranges: [fromRevision: number, toRevision: number][] = [];
-    for (const id of this.segmentIds) {
-      const segment = await this.store.read(id);
-      if (segment !== null) {
-        ranges.push([segment.fromRevision, segment.toRevision]);
-        this.storedRowCount += segment.rows.length;
-        onRows(segment.rows);
-      }
-    }
+    await from(this.segmentIds)
+      .pipe(mergeMap(id => this.store.read(id), CONCURRENT_READ_COUNT))
+      .forEach(segment => {
+        if (segment !== null) {
+          ranges.push([segment.fromRevision, segment.toRevision]);
+          this.storedRowCount += segment.rows.length;
+          onRows(segment.rows);
+        }
+      });
     // Another window compacted the log meanwhile, so some rows may be missing.
     if (ranges.length < this.segmentIds.length) {
       return NO_REVISION;
     }
     return ranges
       .sort((a, b) => a[0] - b[0])
-      .reduce((end, [from, to]) => (from <= end ? Math.max(end, to) : end), NO_REVISION);
+      .reduce(
+        (covered, [start, end]) => (start <= covered ? Math.max(covered, end) : covered),
+        NO_REVISION
+      );
   }
 
   async append({ fromRevision, toRevision, rows }: Segment<Row>): Promise<void> {
@@ -60,8 +75,8 @@ export class SegmentLog<Row> {
   }
 
   /** Replaces the log with `rows` once most of it is obsolete. */
-  async compact(rows: ReadonlyMap<string, Row>, revision: number): Promise<void> {
-    const maxSegmentCount = 50 + (4 * rows.size) / SEGMENT_SIZE;
+  async compact(rows: LiveRows<Row>, revision: number): Promise<void> {
+    const maxSegmentCount = 50 + rows.size / MAX_MERGED_SIZE;
     if (
       this.storedRowCount <= 2 * rows.size + SEGMENT_SIZE &&
       this.segmentIds.length <= maxSegmentCount
@@ -87,7 +102,7 @@ export class SegmentLog<Row> {
   /** Small consecutive changes share a segment, which keeps the number of keys low. */
   private async writeSegment(changes: Segment<Row>): Promise<void> {
     const last = this.lastSegment;
-    const isMerged = last !== null && last.rows.length + changes.rows.length <= SEGMENT_SIZE;
+    const isMerged = last !== null && last.rows.length + changes.rows.length <= MAX_MERGED_SIZE;
     const segment = isMerged
       ? { ...changes, fromRevision: last.fromRevision, rows: [...last.rows, ...changes.rows] }
       : changes;

@@ -3,6 +3,7 @@ import { createMemoryServer } from '../../../dev/memoryServer/createMemoryServer
 import { SimulatedDevice } from '../../../dev/simulation/SimulatedDevice';
 
 const SCANS_ROUTE = 'POST /checks/{id}/scans';
+const CHANGES_ROUTE = 'GET /checks/{id}/changes';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 let server;
@@ -81,6 +82,30 @@ test('consecutive scans leave in one request', async () => {
   expect(countRequests(SCANS_ROUTE)).toBe(1);
 });
 
+test('scans within 200 ms of an upload share the next request', async () => {
+  const checkId = await startCheckOnServer();
+  const device = await startDevice();
+
+  for (const code of ['MH-0001', 'MH-0002', 'MH-0003']) {
+    device.scanTag(checkId, code);
+    await jest.advanceTimersByTimeAsync(80);
+  }
+
+  expect(countRequests(SCANS_ROUTE)).toBe(2);
+  expect(device.engine.getStatus().pendingCount).toBe(0);
+});
+
+test('a scan that its answer and the socket both announce is fetched once', async () => {
+  const checkId = await startCheckOnServer();
+  const device = await startDevice();
+  const initialCount = countRequests(CHANGES_ROUTE);
+
+  device.scanTag(checkId, 'MH-0001');
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(countRequests(CHANGES_ROUTE)).toBe(initialCount + 1);
+});
+
 test('a repeated read replaces its pending scan', async () => {
   const checkId = await startCheckOnServer();
   const device = await startOfflineDevice();
@@ -124,6 +149,27 @@ test('a dispatch started offline expects a pick list that nobody opened', async 
   expect(device.scanTag(checkId, 'WS-0001').outcome).toBe('not_on_list');
 });
 
+test('an inventory started offline expects the bulk stock in the warehouse', async () => {
+  server.company.bulkModels.push({ id: 'cable', name: 'XLR cable', counts: { warehouse: 40 } });
+  const device = await startOfflineDevice();
+  await device.restart();
+
+  const checkId = device.engine.checkActions.startCheck({ kind: 'inventory' });
+
+  expect(device.engine.checks.find(checkId).listBulkLines()).toMatchObject([
+    { model: 'XLR cable', expected_quantity: 40 },
+  ]);
+});
+
+test('an inventory of a folder started offline expects no bulk stock', async () => {
+  server.company.bulkModels.push({ id: 'cable', name: 'XLR cable', counts: { warehouse: 40 } });
+  const device = await startOfflineDevice();
+
+  const checkId = device.engine.checkActions.startCheck({ kind: 'inventory', folder_id: 'audio' });
+
+  expect(device.engine.checks.find(checkId).listBulkLines()).toEqual([]);
+});
+
 test('a dispatch that two devices started offline becomes one check', async () => {
   const [first, second] = [await startOfflineDevice(), await startOfflineDevice()];
   first.scanTag(first.engine.checkActions.startCheck(dispatch), 'MH-0001');
@@ -140,7 +186,7 @@ test('a dispatch that two devices started offline becomes one check', async () =
 test('an acknowledged scan stays counted while the catch-up fails', async () => {
   const checkId = await startCheckOnServer();
   const device = await startDevice();
-  server.failNextRequest('GET /checks/{id}/changes', 503, { code: 'unavailable', message: '' });
+  server.failNextRequest(CHANGES_ROUTE, 503, { code: 'unavailable', message: '' });
 
   device.scanTag(checkId, 'MH-0001');
   await jest.advanceTimersByTimeAsync(0);

@@ -1,10 +1,10 @@
 import {
   BehaviorSubject,
   EMPTY,
+  filter,
   first,
   merge,
   type Observable,
-  of,
   Subject,
   Subscription,
   switchMap,
@@ -28,11 +28,17 @@ import { Downloader } from './downloader';
 import { observeSocket, type SocketEvent } from './liveSocket';
 import { OperationQueue } from './operationQueue';
 import type { MoveOperation, Operation, Unstamped } from './operations';
+import { PinnedAssets } from './pinnedAssets';
+import { QueueStorage } from './queueStorage';
 import { RecordStore } from './recordStore';
 import { RetryingTask } from './retryingTask';
 import { SegmentLog } from './segmentLog';
 import { ServerClock } from './serverClock';
-import { Uploader } from './uploader';
+import { type Answer, Uploader } from './uploader';
+
+/** A reader that never pauses would otherwise fill the thread with requests of a few scans each. */
+const MIN_UPLOAD_INTERVAL_MS = 200;
+const MIN_DOWNLOAD_INTERVAL_MS = 100;
 
 export interface SyncDependencies {
   userId: string;
@@ -77,6 +83,7 @@ export class SyncEngine {
   readonly serverChanged$ = new Subject<Schema<'Topic'> | null>();
 
   private readonly clock: ServerClock;
+  private readonly pinnedAssets: PinnedAssets;
   private readonly assetReplica: AssetReplica;
   private readonly downloader: Downloader;
   private readonly uploadTask: RetryingTask;
@@ -96,7 +103,7 @@ export class SyncEngine {
     const durable = new RecordStore<never>(storage, DURABLE_KEY_PREFIX + scope);
     const cache = new RecordStore<never>(storage, CACHE_KEY_PREFIX + scope);
 
-    const queue = new OperationQueue(durable.openChild('queue'));
+    const queue = new OperationQueue(new QueueStorage(durable));
     const assets = new AssetIndex(queue);
     const catalog = new Catalog(cache.openChild('catalog'));
     const checks = new CheckRegistry(cache.openChild('checks'), { assets, catalog, queue });
@@ -105,7 +112,12 @@ export class SyncEngine {
     this.catalog = catalog;
     this.checks = checks;
     this.clock = new ServerClock(getDeviceTime, durable.openChild('clock'));
-    this.assetReplica = new AssetReplica(assets, new SegmentLog(cache.openChild('assets')));
+    this.pinnedAssets = new PinnedAssets(new SegmentLog(cache.openChild('pinned-assets')));
+    this.assetReplica = new AssetReplica(
+      assets,
+      new SegmentLog(cache.openChild('assets')),
+      this.pinnedAssets
+    );
     this.uploader = new Uploader(api, getDeviceId, queue);
     this.downloader = new Downloader({
       api,
@@ -119,10 +131,20 @@ export class SyncEngine {
     this.checkActions = new CheckActions(this, api, getDeviceId);
 
     const reportError = (error: unknown): void => this.reportError(error);
-    this.uploadTask = new RetryingTask(() => this.uploadBatch(), reportError);
-    this.downloadTask = new RetryingTask(() => this.downloadChanges(), reportError);
-    queue.changed$.subscribe(() => this.uploadTask.request());
-    this.uploader.answered$.subscribe(operation => this.handleAnswer(operation));
+    this.uploadTask = new RetryingTask(
+      () => this.uploadBatch(),
+      reportError,
+      MIN_UPLOAD_INTERVAL_MS
+    );
+    this.downloadTask = new RetryingTask(
+      () => this.downloadChanges(),
+      reportError,
+      MIN_DOWNLOAD_INTERVAL_MS
+    );
+    queue.changed$
+      .pipe(filter(() => queue.pendingCount > 0))
+      .subscribe(() => this.uploadTask.request());
+    this.uploader.answered$.subscribe(answer => this.handleAnswer(answer));
     this.uploader.rejected$.subscribe(() => this.serverChanged$.next(null));
     this.statusChanged$ = merge(
       queue.changed$,
@@ -165,14 +187,30 @@ export class SyncEngine {
     };
   }
 
-  /** Emits once, as soon as an unknown tag can no longer be one that is still loading. */
+  /** Whether an unknown tag can no longer be one that is still loading. */
+  isReady(): boolean {
+    return (
+      this.isLoaded$.value &&
+      (this.downloader.isComplete$.value || !this.isOnline$.value || this.hasCacheFailed)
+    );
+  }
+
+  /** Emits once, as soon as `isReady` holds. */
   waitUntilReady(): Observable<unknown> {
-    // Every read passes through here, so the usual case subscribes to nothing.
-    return this.isReady()
-      ? of(null)
-      : merge(this.isLoaded$, this.downloader.isComplete$, this.isOnline$).pipe(
-          first(() => this.isReady())
-        );
+    return merge(this.isLoaded$, this.downloader.isComplete$, this.isOnline$).pipe(
+      first(() => this.isReady())
+    );
+  }
+
+  /** Whether the check can classify the tag before `isReady`, with the result it would have then. */
+  canScanWhileLoading(checkId: string, tagValue: string): boolean {
+    const asset = this.assets.resolveTag(tagValue);
+    return (
+      this.checks.find(checkId)?.isRestored === true &&
+      asset !== undefined &&
+      this.pinnedAssets.has(asset.id) &&
+      !this.assets.mayMoveWithCase(asset)
+    );
   }
 
   /** Sends and fetches now. Resolves when both are done or have failed; see `getStatus`. */
@@ -184,8 +222,9 @@ export class SyncEngine {
     await this.waitUntilIdle();
   }
 
-  refreshCheck(id: string): void {
-    this.downloader.invalidateCheck(id);
+  /** Fetches the check's changes, unless the device's copy has reached `revision`. */
+  refreshCheck(id: string, revision?: number): void {
+    this.downloader.invalidateCheck(id, revision);
     this.downloadTask.request();
   }
 
@@ -198,19 +237,13 @@ export class SyncEngine {
     this.queue.append({ ...operation, id: createUuid(), at: this.clock.getTimestamp() });
   }
 
-  private isReady(): boolean {
-    return (
-      this.isLoaded$.value &&
-      (this.downloader.isComplete$.value || !this.isOnline$.value || this.hasCacheFailed)
-    );
-  }
-
   private async load(): Promise<void> {
     try {
       await Promise.all([this.clock.load(), this.catalog.load(), this.checks.loadAliases()]);
       await this.queue.load();
-      await this.assetReplica.load();
+      await this.assetReplica.loadPinned();
       await this.checks.loadReplicas();
+      await this.assetReplica.load();
       await this.downloader.load();
     } catch (error) {
       // The catch-up replaces the copy, and the first heartbeat loads the queue again.
@@ -289,13 +322,13 @@ export class SyncEngine {
     this.downloadTask.request();
   }
 
-  private handleAnswer(operation: Operation): void {
+  private handleAnswer({ operation, revision }: Answer): void {
     if (operation.type === 'move') {
       this.downloader.invalidateAssets();
       this.downloadTask.request();
     } else {
       this.checkActions.handleAnswer(operation);
-      this.refreshCheck(operation.check_id);
+      this.refreshCheck(operation.check_id, revision);
     }
   }
 

@@ -4,8 +4,8 @@ import type { ApiClient } from '@/lib/api/ApiClient';
 import { isRefusal } from '@/lib/api/ApiError';
 
 import { type OperationBatch, sendOperations } from '../api/operations.api';
-import type { OperationQueue, Rejection } from './operationQueue';
-import { getCheckId, isRejection, type Operation } from './operations';
+import type { OperationQueue } from './operationQueue';
+import { getCheckId, isRejection, type Operation, type Rejection } from './operations';
 
 const MAX_BATCH_SIZE = 500;
 /** A note has up to 4,000 characters, and a request up to 1 MiB. */
@@ -13,10 +13,16 @@ const MAX_BATCH_SIZE_WITH_NOTES = 50;
 /** These refusals say nothing about the operations, which wait for a later login or attempt. */
 const TEMPORARY_REFUSAL_STATUSES = new Set([401, 408, 429]);
 
+export interface Answer {
+  /** The first of the batch. */
+  operation: Operation;
+  /** The company's revision after the batch. Absent when the request was refused. */
+  revision?: number;
+}
+
 /** Sends the queue in order, one request at a time. */
 export class Uploader {
-  /** Emits the first operation of each batch that the server answered. */
-  readonly answered$ = new Subject<Operation>();
+  readonly answered$ = new Subject<Answer>();
   /** Emits how many operations of a batch were rejected, and the first reason. */
   readonly rejected$ = new Subject<{ count: number; rejection: Rejection }>();
 
@@ -43,14 +49,15 @@ export class Uploader {
         })
       );
       this.queue.acknowledge([...outcomes.keys()], revision);
+      this.answered$.next({ operation: batch[0], revision });
     } catch (error) {
       if (!isRefusal(error) || TEMPORARY_REFUSAL_STATUSES.has(error.status ?? 0)) {
         throw error;
       }
       const rejection = { code: error.problem?.code ?? 'invalid', message: error.message };
       this.reject(batch.map(operation => [operation.id, rejection]));
+      this.answered$.next({ operation: batch[0] });
     }
-    this.answered$.next(batch[0]);
     return true;
   }
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useReducer } from 'react';
+import { startTransition, useEffect, useEffectEvent, useReducer } from 'react';
 import { filter, type Observable, startWith, throttleTime } from 'rxjs';
 
 const MIN_RENDER_INTERVAL_MS = 100;
@@ -12,7 +12,8 @@ interface RenderOptions {
 
 /**
  * Renders the component when `changed$` emits: at once, and then at most 10 times a second. A
- * screen that another one covers waits until it is focused again.
+ * screen that another one covers waits until it is focused again. Each render is a transition, which
+ * React splits into short tasks, so that a scan does not wait for it.
  */
 export function useRenderOnChange(
   changed$: Observable<unknown>,
@@ -33,7 +34,7 @@ export function useRenderOnChange(
         throttleTime(minIntervalMs, undefined, { leading: true, trailing: true }),
         filter(() => shouldRender())
       )
-      .subscribe(() => incrementVersion());
+      .subscribe(() => startTransition(incrementVersion));
     return () => subscription.unsubscribe();
   }, [changed$, isFocused, minIntervalMs]);
   return version;

@@ -17,8 +17,7 @@ import { joinDetails } from '@/helpers/text';
 import { useFormatter } from '@/i18n/useFormatter';
 
 import { describeRejection } from '../components/describeRejection';
-import type { QueueRecord } from '../engine/operationQueue';
-import type { Operation } from '../engine/operations';
+import type { Operation, QueueRecord } from '../engine/operations';
 import type { SyncEngine } from '../engine/syncEngine';
 import { type OutboxChange, useOutbox } from '../hooks/useOutbox';
 import { useSyncEngine, useSyncStatus } from '../hooks/useSyncEngine';

@@ -7,7 +7,7 @@ import { EmptyState, ErrorState, Skeleton } from '@/components/common/States';
 import { ScrollPage } from '@/components/layout/Page';
 import { ApiError } from '@/lib/api/ApiError';
 import type { ScreenProps } from '@/navigation/routes';
-import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
+import { useConnectionStatus, useSyncEngine } from '@/sync/hooks/useSyncEngine';
 
 import { useCheckSession } from '../../hooks/useCheckSession';
 import { OpenCheck } from './ui/OpenCheck';
@@ -19,7 +19,7 @@ export function CheckSessionPage({ route, navigation }: ScreenProps<'CheckSessio
   const isFocused = useIsFocused();
   const { check } = session;
   const header = check?.header ?? null;
-  const { isOnline, phase } = engine.getStatus();
+  const { isOnline, phase } = useConnectionStatus();
 
   // The report waits for this device's late scans, so that it opens complete.
   const reportId =

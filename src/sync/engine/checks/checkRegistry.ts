@@ -39,9 +39,7 @@ export class CheckRegistry {
         }
       }
     });
-    assets.changed$.subscribe(ids =>
-      this.states.forEach(state => state.refreshItems(ids ?? state.tally.iterateKeys()))
-    );
+    assets.changed$.subscribe(ids => this.states.forEach(state => state.refreshAssets(ids)));
     catalog.changed$.subscribe(() => this.states.forEach(state => state.refreshPrediction()));
   }
 
@@ -52,9 +50,14 @@ export class CheckRegistry {
     }
   }
 
+  /** Loads the smallest first, so that a large inventory does not delay a dispatch. */
   async loadReplicas(): Promise<void> {
-    const segmentIds = await this.logStore.listIds();
-    for (const id of new Set(segmentIds.map(segmentId => segmentId.replace(/\/.*/, '')))) {
+    const segmentCounts = new Map<string, number>();
+    for (const segmentId of await this.logStore.listIds()) {
+      const id = segmentId.replace(/\/.*/, '');
+      segmentCounts.set(id, (segmentCounts.get(id) ?? 0) + 1);
+    }
+    for (const [id] of [...segmentCounts].sort((a, b) => a[1] - b[1])) {
       await this.open(id).load();
     }
   }
@@ -65,6 +68,18 @@ export class CheckRegistry {
 
   listOpen(): CheckState[] {
     return this.list().filter(state => state.header?.status === 'open' && !state.isNotFound);
+  }
+
+  /** Lists the items of as many open checks as fit within `maxCount`, the smallest checks first. */
+  listOpenItemKeys(maxCount: number): string[] {
+    const tallies = this.listOpen().map(state => state.tally);
+    const keys: string[] = [];
+    for (const tally of tallies.sort((a, b) => a.size - b.size)) {
+      if (keys.length + tally.size <= maxCount) {
+        keys.push(...tally.iterateKeys());
+      }
+    }
+    return keys;
   }
 
   find(id: string): CheckState | undefined {

@@ -1,6 +1,6 @@
 import type { Schema } from '@/lib/api/types';
 
-import { NO_REVISION, type SegmentLog } from '../segmentLog';
+import { type LiveRows, NO_REVISION, type SegmentLog } from '../segmentLog';
 import { normalizeCode } from '../tags';
 import { forEachSlice } from '../timeSlicing';
 
@@ -30,7 +30,12 @@ export function getItemKey(item: { asset_id?: string | null; tag_value: string }
 export class CheckReplica {
   /** The replica holds every change up to this revision, and so does the storage. */
   revision = NO_REVISION;
-  private readonly rows = new Map<string, CheckRow>();
+  private readonly rowsByType: Record<keyof RowValues, Map<string, CheckRow>> = {
+    expected: new Map(),
+    scan: new Map(),
+    damage: new Map(),
+    summary: new Map(),
+  };
 
   constructor(
     private readonly log: SegmentLog<CheckRow>,
@@ -42,7 +47,7 @@ export class CheckReplica {
   }
 
   getRow<Type extends keyof RowValues>(type: Type, key: string): CheckRow<Type> | undefined {
-    return this.rows.get(type + key) as CheckRow<Type> | undefined;
+    return this.rowsByType[type].get(key) as CheckRow<Type> | undefined;
   }
 
   async load(): Promise<void> {
@@ -72,18 +77,26 @@ export class CheckReplica {
     const toRevision = next_cursor === null ? revision : this.revision;
     await this.log.append({ fromRevision: this.revision, toRevision, rows });
     this.revision = toRevision;
-    await this.log.compact(this.rows, toRevision);
+    await this.log.compact(this.getLiveRows(), toRevision);
   }
 
   clear(): Promise<void> {
     this.revision = NO_REVISION;
-    this.rows.clear();
+    Object.values(this.rowsByType).forEach(rows => rows.clear());
     return this.log.clear();
+  }
+
+  private getLiveRows(): LiveRows<CheckRow> {
+    const maps = Object.values(this.rowsByType);
+    return {
+      size: maps.reduce((sum, rows) => sum + rows.size, 0),
+      values: () => maps.flatMap(rows => [...rows.values()]),
+    };
   }
 
   private put(row: CheckRow): void {
     if ((this.getRow(row.type, row.key)?.revision ?? NO_REVISION) <= row.revision) {
-      this.rows.set(row.type + row.key, row);
+      this.rowsByType[row.type].set(row.key, row);
       if (row.type !== 'summary') {
         this.onItemChange(row.key);
       }

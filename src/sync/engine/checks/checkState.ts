@@ -30,6 +30,8 @@ export class CheckState {
   participants: Schema<'CheckParticipant'>[] = [];
   /** The server has no such check. */
   isNotFound = false;
+  /** The server's description of the check has been read from the storage, whole. */
+  isRestored = false;
 
   private provisional: ProvisionalCheck | null = null;
   private readonly itemOperations = new Map<string, ItemOperation[]>();
@@ -135,17 +137,14 @@ export class CheckState {
 
   async load(): Promise<void> {
     await this.replica.load();
-    await this.refreshItems(this.itemOperations.keys());
+    await this.followReplica();
+    this.isRestored = this.replica.summary !== undefined;
   }
 
   async applyPage(page: Schema<'CheckChanges'>): Promise<void> {
     this.participants = page.participants;
     await this.replica.applyPage(page);
-    if (this.provisional !== null && this.replica.summary !== undefined) {
-      this.provisional = null;
-      await this.refreshItems(this.tally.iterateKeys());
-    }
-    await this.refreshItems(this.itemOperations.keys());
+    await this.followReplica();
   }
 
   async clear(): Promise<void> {
@@ -165,7 +164,27 @@ export class CheckState {
     }
   }
 
-  async refreshItems(keys: Iterable<string>): Promise<void> {
+  /** Follows a change to the assets `ids`, or to any asset when it is `null`. */
+  async refreshAssets(ids: string[] | null): Promise<void> {
+    // Only a prediction can come to expect an asset because the asset changed.
+    const affectedIds = ids?.filter(
+      id => this.provisional !== null || this.tally.has(id) || this.itemOperations.has(id)
+    );
+    if (affectedIds?.length !== 0) {
+      await this.refreshItems(affectedIds ?? this.tally.iterateKeys());
+    }
+  }
+
+  /** Ends the prediction once the replica is usable, and replays the queue over the replica. */
+  private async followReplica(): Promise<void> {
+    if (this.provisional !== null && this.replica.summary !== undefined) {
+      this.provisional = null;
+      await this.refreshItems(this.tally.iterateKeys());
+    }
+    await this.refreshItems(this.itemOperations.keys());
+  }
+
+  private async refreshItems(keys: Iterable<string>): Promise<void> {
     await forEachSlice(keys, key => this.refreshItem(key));
     this.changed$.next();
   }
@@ -174,7 +193,7 @@ export class CheckState {
     this.tally.update(key, {
       entry: this.getEntry(key),
       isExpected: this.isExpected(key),
-      modelId: this.sources.assets.getAsset(key)?.model_id ?? '',
+      modelId: this.sources.assets.getAsset(key)?.model_id ?? null,
     });
   }
 
@@ -196,12 +215,17 @@ export class CheckState {
       }
       if (operation.type === 'undo') {
         entry = null;
-      } else {
+      } else if (this.canClassify(operation)) {
         const { outcome, duplicate } = this.classifyAfter(key, entry?.outcome ?? null);
         entry = duplicate ? entry : createEntry(operation, outcome, null);
       }
     }
     return entry;
+  }
+
+  /** A scan of an asset that is still loading would be classified as an unknown tag. */
+  private canClassify({ asset_id: assetId }: ScanOperation): boolean {
+    return !assetId || this.sources.assets.records.has(assetId);
   }
 
   private classifyAfter(key: string, previousOutcome: Outcome | null): Classification {

@@ -1,6 +1,8 @@
 import type { Outcome, ScanSource } from '../model';
 import { isCounted } from './classifyScan';
 
+const UNKNOWN_MODEL_ID = '';
+
 /** What a check holds for one asset or unknown tag. */
 export interface CheckEntry {
   key: string;
@@ -15,8 +17,8 @@ export interface CheckEntry {
 }
 
 export interface ModelTally {
-  modelId: string;
-  expectedCount: number;
+  /** The expected and the counted assets. */
+  assetIds: Set<string>;
   missingIds: Set<string>;
 }
 
@@ -27,10 +29,38 @@ export class CheckTally {
   readonly uncounted = new Map<string, CheckEntry>();
   readonly models = new Map<string, ModelTally>();
   private readonly modelsByAssetId = new Map<string, ModelTally>();
+  /** A key for each time that an item became counted. A `Map` cannot be read from its end. */
+  private readonly countLog: string[] = [];
 
   /** Includes every counted asset, so it is never below the counted total. */
   get expectedCount(): number {
     return this.modelsByAssetId.size;
+  }
+
+  /** The number of expected and scanned items. */
+  get size(): number {
+    return this.modelsByAssetId.size + this.uncounted.size;
+  }
+
+  /** Whether the check lists an asset that the index does not have, so `models` lacks it. */
+  get hasUnindexedItems(): boolean {
+    return (this.models.get(UNKNOWN_MODEL_ID)?.assetIds.size ?? 0) > 0;
+  }
+
+  has(key: string): boolean {
+    return this.modelsByAssetId.has(key) || this.uncounted.has(key);
+  }
+
+  /** Returns the last `limit` counted items, the latest first, without visiting the others. */
+  listLatestCounted(limit: number): CheckEntry[] {
+    const entries = new Set<CheckEntry>();
+    for (let index = this.countLog.length - 1; index >= 0 && entries.size < limit; index -= 1) {
+      const entry = this.counted.get(this.countLog[index] ?? '');
+      if (entry) {
+        entries.add(entry);
+      }
+    }
+    return [...entries];
   }
 
   /** Iterates over the keys of the expected and the scanned items. */
@@ -41,31 +71,34 @@ export class CheckTally {
 
   update(
     key: string,
-    item: { entry: CheckEntry | null; isExpected: boolean; modelId: string }
+    item: { entry: CheckEntry | null; isExpected: boolean; modelId: string | null }
   ): void {
     const { entry, isExpected, modelId } = item;
     const isItemCounted = isCounted(entry?.outcome);
     const isListed = entry !== null && entry.outcome !== 'undone' && entry.outcome !== 'resolved';
+    if (isItemCounted && !this.counted.has(key)) {
+      this.countLog.push(key);
+    }
     setOrDelete(this.counted, key, isItemCounted ? entry : null);
     setOrDelete(this.uncounted, key, isListed && !isItemCounted ? entry : null);
 
     const previousModel = this.modelsByAssetId.get(key);
-    if (previousModel) {
-      previousModel.expectedCount -= 1;
+    const model = isExpected || isItemCounted ? this.getModel(modelId ?? UNKNOWN_MODEL_ID) : null;
+    if (previousModel && previousModel !== model) {
+      previousModel.assetIds.delete(key);
       previousModel.missingIds.delete(key);
     }
-    const model = isExpected || isItemCounted ? this.getModel(modelId) : null;
     setOrDelete(this.modelsByAssetId, key, model);
-    if (model) {
-      model.expectedCount += 1;
-      if (!isItemCounted) {
-        model.missingIds.add(key);
-      }
+    model?.assetIds.add(key);
+    if (isItemCounted) {
+      model?.missingIds.delete(key);
+    } else {
+      model?.missingIds.add(key);
     }
   }
 
   private getModel(modelId: string): ModelTally {
-    const model = this.models.get(modelId) ?? { modelId, expectedCount: 0, missingIds: new Set() };
+    const model = this.models.get(modelId) ?? { assetIds: new Set(), missingIds: new Set() };
     this.models.set(modelId, model);
     return model;
   }

@@ -33,9 +33,11 @@ export function predictCheck(
     started_at: start.at,
   };
   if (eventId === null) {
+    // Bulk stock is in no folder.
+    const bulkStock = folderId === null ? catalog.bulkStock : [];
     return {
       header,
-      bulkLines: [],
+      bulkLines: createBulkLines(bulkStock, model => model.warehouse_count),
       candidateIds: assets.records.keys(),
       isExpected: asset =>
         asset.status === 'warehouse' &&
@@ -45,16 +47,9 @@ export function predictCheck(
   }
 
   const pickList = catalog.getPickList(eventId);
-  const bulkLines = (pickList?.bulk_models ?? [])
-    .map(model => ({
-      model_id: model.model_id,
-      model: model.name,
-      photo_url: null,
-      expected_quantity: kind === 'dispatch' ? model.to_dispatch_count : model.out_count,
-      counted_quantity: 0,
-      lost_quantity: 0,
-    }))
-    .filter(line => line.expected_quantity > 0);
+  const bulkLines = createBulkLines(pickList?.bulk_models ?? [], model =>
+    kind === 'dispatch' ? model.to_dispatch_count : model.out_count
+  );
   if (kind === 'return') {
     return {
       header,
@@ -70,4 +65,20 @@ export function predictCheck(
     candidateIds: reservedIds,
     isExpected: asset => reservedIds.has(asset.id) && asset.current_event_id !== eventId,
   };
+}
+
+function createBulkLines<Model extends { model_id: string; name: string }>(
+  models: Model[],
+  getExpectedQuantity: (model: Model) => number
+): Schema<'CheckBulkLine'>[] {
+  return models
+    .map(model => ({
+      model_id: model.model_id,
+      model: model.name,
+      photo_url: null,
+      expected_quantity: getExpectedQuantity(model),
+      counted_quantity: 0,
+      lost_quantity: 0,
+    }))
+    .filter(line => line.expected_quantity > 0);
 }

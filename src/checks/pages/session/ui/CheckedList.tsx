@@ -19,6 +19,9 @@ import { BulkRow } from './BulkRow';
 import { DRAW_DISTANCE } from './drawDistance';
 import type { OpenCheckProps } from './OpenCheck';
 
+/** The list grows by this many as it is scrolled, so an update costs the same in any check. */
+const PAGE_SIZE = 50;
+
 /** Lists the counted items, the latest first. */
 export function CheckedList({ session, check, header }: OpenCheckProps): ReactElement {
   const { t } = useTranslation('checks');
@@ -28,10 +31,9 @@ export function CheckedList({ session, check, header }: OpenCheckProps): ReactEl
   const { assets } = engine;
   const [selected, setSelected] = useState<CheckEntry | null>(null);
   const [damagedId, setDamagedId] = useState<string | null>(null);
-  const items = [
-    ...check.listBulkLines().filter(line => line.counted_quantity > 0),
-    ...[...check.tally.counted.values()].reverse(),
-  ];
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const entries = check.tally.listLatestCounted(limit);
+  const items = [...check.listBulkLines().filter(line => line.counted_quantity > 0), ...entries];
 
   function renderEntry(entry: CheckEntry): ReactElement {
     const asset = assets.getAsset(entry.key);
@@ -75,6 +77,7 @@ export function CheckedList({ session, check, header }: OpenCheckProps): ReactEl
         }
         drawDistance={DRAW_DISTANCE}
         onRefresh={() => engine.synchronize()}
+        onEndReached={() => setLimit(entries.length + PAGE_SIZE)}
         placeholder={
           <EmptyState
             icon="scan-outline"

@@ -35,7 +35,11 @@ export function OpenCheck(props: OpenCheckProps): ReactElement {
   const { t } = useTranslation('checks');
   const [tab, setTab] = useState<Tab>('missing');
   const [openSheet, setOpenSheet] = useState<'participants' | 'portals' | null>(null);
-  const scanner = useScanner({ onScan: session.recordScan, isEnabled: session.canOperate });
+  const scanner = useScanner({
+    onScan: session.recordScan,
+    canScanWhileLoading: session.canScanWhileLoading,
+    isEnabled: session.canOperate,
+  });
   const { finish, cancel, isFinishing } = useEndCheck(check, header.kind);
   const progress = check.getProgress();
   const missingCount = progress.expectedCount - progress.checkedCount;

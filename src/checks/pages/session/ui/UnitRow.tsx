@@ -1,65 +1,14 @@
-// The list renders several times a second while a reader runs, so a row renders only when it changes.
-
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/common/Button';
-import { Icon } from '@/components/common/Icon';
-import { ProgressBar } from '@/components/common/ProgressBar';
-import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
-import { PhotoTile } from '@/components/photos/Photo';
 import { joinDetails } from '@/helpers/text';
-import { useFormatter } from '@/i18n/useFormatter';
 import { useAppNavigation } from '@/navigation/routes';
 import type { Scanner } from '@/scanning/hooks/useScanner';
 import type { IndexedAsset } from '@/sync/engine/model';
 import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
-
-interface ModelRowProps {
-  modelId: string;
-  name: string;
-  folderId: IndexedAsset['folder_id'];
-  photoUrl: IndexedAsset['photo_url'];
-  checkedCount: number;
-  expectedCount: number;
-  isExpanded: boolean;
-  onExpand: (modelId: string | null) => void;
-}
-
-/** A reader changes every row at once. React renders deferred changes in several short tasks. */
-export function ModelRow(props: ModelRowProps): ReactElement {
-  const deferredProps = useDeferredValue(props);
-  const isRecycled = deferredProps.modelId !== props.modelId;
-  return <ModelRowContent {...(isRecycled ? props : deferredProps)} />;
-}
-
-const ModelRowContent = memo(function (props: ModelRowProps): ReactElement {
-  const { modelId, name, folderId, photoUrl, checkedCount, expectedCount, isExpanded } = props;
-  const folderPath = useSyncEngine().catalog.getFolderPath(folderId);
-  const { formatNumber } = useFormatter();
-  return (
-    <Row
-      title={name}
-      subtitle={folderPath.map(folder => folder.name).join(' / ')}
-      leading={photoUrl ? <PhotoTile photoUrl={photoUrl} icon="cube-outline" /> : null}
-      onPress={() => props.onExpand(isExpanded ? null : modelId)}
-      trailing={
-        <View className="flex-row items-center gap-3">
-          <View className="min-w-[60px] gap-1">
-            <Text variant="row" className="text-right">
-              {formatNumber(checkedCount)}
-              <Text color="muted">{` / ${formatNumber(expectedCount)}`}</Text>
-            </Text>
-            <ProgressBar label={name} value={checkedCount} max={expectedCount} height={4} />
-          </View>
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" />
-        </View>
-      }
-    />
-  );
-});
 
 interface UnitRowProps {
   asset: IndexedAsset;
