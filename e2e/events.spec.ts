@@ -228,3 +228,26 @@ test('a listed event opens offline and starts its dispatch check', async ({
 
   await expect(page).toHaveURL(/\/checks\//);
 });
+
+test('a pick list that was never opened shows its models and units offline', async ({
+  admin,
+  openDevice,
+}) => {
+  const assets = await createAssets(admin, 3);
+  const page = await openDevice(admin, 'events');
+  const download = page.waitForResponse(
+    async response =>
+      /sync.*pick-list/.test(response.url()) && (await response.text()).includes(assets[0].id)
+  );
+  await createEvent(admin, assets);
+  await download;
+  await expect(getVisibleText(page, 'Harbour Jazz Festival')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(getVisibleText(page, 'Offline — 0 pending')).toBeVisible();
+
+  await pressButton(page, /Harbour Jazz Festival/);
+  await pressButton(page, 'Pick list');
+  await pressButton(page, /Spot 700 Profile 3 to leave/);
+
+  await expect(getVisibleText(page, /^MH-/)).toHaveText(['MH-0001', 'MH-0002', 'MH-0003']);
+});

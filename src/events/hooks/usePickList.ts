@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import type { ListQuery } from '@/components/list/QueryList';
 import {
   addPickItems,
   getAvailableCounts,
@@ -14,11 +15,14 @@ import {
   removePickItems,
 } from '@/events/api/pickLists.api';
 import type { Schema } from '@/lib/api/types';
-import { type PagedQuery, usePagedQuery } from '@/lib/query/usePagedQuery';
+import { usePagedQuery } from '@/lib/query/usePagedQuery';
 import { type Save, useSave } from '@/lib/query/useSave';
 import { useApi } from '@/lib/workspace';
 
 import { EVENT_TOPICS } from './useEvents';
+import { useStoredPickList } from './useStoredPickList';
+
+type PickItemRecord = Schema<'PickItem'> & { id: string };
 
 export function usePickList(eventId: string): UseQueryResult<Schema<'PickList'>> {
   const api = useApi();
@@ -29,20 +33,27 @@ export function usePickList(eventId: string): UseQueryResult<Schema<'PickList'>>
   });
 }
 
-/** Each item's `id` is its asset's. */
-export function usePickItems(
-  eventId: string,
-  modelId: string
-): PagedQuery<Schema<'PickItem'> & { id: string }> {
+/** The units of one model, from the server or the device's copy. An item's `id` is its asset's. */
+export function usePickItems(eventId: string, modelId: string): ListQuery<PickItemRecord> {
   const api = useApi();
-  return usePagedQuery({
+  const query = usePagedQuery({
     queryKey: ['pickItems', eventId, modelId],
     fetchPage: async cursor => {
       const page = await listPickItems(api, eventId, { model_id: modelId, cursor });
-      return { ...page, items: page.items.map(item => ({ ...item, id: item.asset_id })) };
+      return { ...page, items: page.items.map(addId) };
     },
     meta: { topics: EVENT_TOPICS },
   });
+  const stored = useStoredPickList(eventId, query.error);
+  if (stored === undefined) {
+    return query;
+  }
+  const data = stored.items.filter(item => item.model_id === modelId).map(addId);
+  return { data, error: null, refetch: query.refetch };
+}
+
+function addId(item: Schema<'PickItem'>): PickItemRecord {
+  return { ...item, id: item.asset_id };
 }
 
 export function useAvailableCounts(event: Schema<'Event'>): UseQueryResult<Map<string, number>> {

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
 import { QueryContent } from '@/components/common/QueryContent';
 import { EmptyState } from '@/components/common/States';
 import { Page } from '@/components/layout/Page';
@@ -10,26 +11,29 @@ import { isEventOpen } from '@/events/helpers/schedule';
 import { useShareDeliveryNote } from '@/events/hooks/useDeliveryNote';
 import { useEvent } from '@/events/hooks/useEvents';
 import { usePickList } from '@/events/hooks/usePickList';
+import { useStoredPickList } from '@/events/hooks/useStoredPickList';
+import type { Schema } from '@/lib/api/types';
 import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { AddGearSheets, type AddGearStep } from './ui/AddGearSheets';
-import { ModelSheet } from './ui/ModelSheet';
 import { PickListSummary } from './ui/PickListSummary';
 import { PickModelRow } from './ui/PickModelRow';
+import { UnitsSheet } from './ui/UnitsSheet';
 
 export function PickListPage({ route, navigation }: ScreenProps<'PickList'>): ReactElement {
   const { eventId } = route.params;
   const { t } = useTranslation('events');
   const event = useEvent(eventId).data;
   const query = usePickList(eventId);
+  const stored = useStoredPickList(eventId, query.error);
   const shareDeliveryNote = useShareDeliveryNote();
   const [addStep, setAddStep] = useState<AddGearStep | null>(null);
   const [openModelId, setOpenModelId] = useState<string | null>(null);
-  const isOpen = event !== undefined && isEventOpen(event);
-  const canEdit = usePermission('edit_pick_lists') && isOpen;
-  const isQuoted = isOpen && event.quote_id !== null;
-  const pickList = query.data;
+  const isEditable = event !== undefined && isEventOpen(event) && stored === undefined;
+  const canEdit = usePermission('edit_pick_lists') && isEditable;
+  const isQuoted = isEditable && event.quote_id !== null;
+  const pickList = stored?.pickList ?? query.data;
   const models = pickList?.models ?? [];
   const hasModels = models.length > 0;
   const openModel = models.find(model => model.model_id === openModelId);
@@ -40,6 +44,30 @@ export function PickListPage({ route, navigation }: ScreenProps<'PickList'>): Re
   if (openModelId !== null && openModel === undefined) {
     setOpenModelId(null);
   }
+
+  function openLine(model: Schema<'PickListModel'>): void {
+    if (model.is_bulk) {
+      setAddStep({ name: 'quantity', model });
+    } else {
+      setOpenModelId(model.model_id);
+    }
+  }
+
+  const header = (
+    <>
+      {stored && (
+        <Notice tone="neutral" icon="cloud-offline-outline" message={t('pickList.storedCopy')} />
+      )}
+      {pickList && hasModels && (
+        <PickListSummary
+          eventId={eventId}
+          pickList={pickList}
+          isQuoted={isQuoted}
+          canEdit={canEdit}
+        />
+      )}
+    </>
+  );
 
   return (
     <Page
@@ -71,31 +99,21 @@ export function PickListPage({ route, navigation }: ScreenProps<'PickList'>): Re
       <CardList
         items={models}
         getKey={model => model.model_id}
-        header={
-          pickList &&
-          hasModels && (
-            <PickListSummary
-              eventId={eventId}
-              pickList={pickList}
-              isQuoted={isQuoted}
-              canEdit={canEdit}
-            />
-          )
-        }
+        header={header}
         renderRow={model => (
           <PickModelRow
             model={model}
             isQuoted={isQuoted}
-            onPress={canEdit || !model.is_bulk ? () => setOpenModelId(model.model_id) : undefined}
+            onPress={canEdit || !model.is_bulk ? () => openLine(model) : undefined}
           />
         )}
         placeholder={
-          <QueryContent query={query}>
+          <QueryContent query={{ ...query, data: pickList }}>
             {() => (
               <EmptyState
                 icon="list-outline"
-                title={t('pickList.emptyTitle')}
-                message={t('pickList.emptyMessage')}>
+                title={t(canEdit ? 'pickList.emptyTitle' : 'pickList.readOnlyEmptyTitle')}
+                message={t(canEdit ? 'pickList.emptyMessage' : 'pickList.readOnlyEmptyMessage')}>
                 {canEdit && <Button label={t('pickList.addFirst')} onPress={startAdding} />}
               </EmptyState>
             )}
@@ -112,11 +130,15 @@ export function PickListPage({ route, navigation }: ScreenProps<'PickList'>): Re
           onScan={openScanner}
         />
       )}
-      {event && openModel && (
-        <ModelSheet
-          event={event}
+      {openModel && (
+        <UnitsSheet
+          eventId={eventId}
           model={openModel}
           canEdit={canEdit}
+          onAddMore={() => {
+            setOpenModelId(null);
+            setAddStep({ name: 'quantity', model: openModel });
+          }}
           onClose={() => setOpenModelId(null)}
         />
       )}

@@ -11,11 +11,11 @@ import type { Schema } from '@/lib/api/types';
 import { AssetPickerSheet } from '@/warehouse/components/AssetPickerSheet';
 import { ModelPickerSheet } from '@/warehouse/components/ModelPickerSheet';
 
-import { QuantitySheet } from './QuantitySheet';
+import { type QuantityModel, QuantitySheet } from './QuantitySheet';
 
 export type AddGearStep =
   | { name: 'method' | 'model' | 'search' }
-  | { name: 'quantity'; model: Schema<'Model'> }
+  | { name: 'quantity'; model: QuantityModel }
   | { name: 'rejections'; addition: Schema<'PickAddition'> };
 
 interface AddGearSheetsProps {
@@ -78,17 +78,15 @@ export function AddGearSheets(props: AddGearSheetsProps): ReactElement | null {
           onClose={close}
         />
       );
-    case 'quantity': {
-      const { id, name, bulk_quantity: bulkQuantity } = step.model;
+    case 'quantity':
       return (
         <QuantitySheet
           event={event}
-          model={{ model_id: id, name, is_bulk: bulkQuantity !== null }}
-          line={lines.find(line => line.model_id === id)}
+          model={step.model}
+          line={lines.find(line => line.model_id === step.model.model_id)}
           onClose={close}
         />
       );
-    }
     case 'rejections':
       return <PickRejectionSheet addition={step.addition} onClose={close} />;
   }
@@ -111,7 +109,12 @@ function FreeModelPickerSheet({ event, lines, onStepChange }: AddGearSheetsProps
   return (
     <ModelPickerSheet
       renderTrailing={renderFreeCount}
-      onSelect={model => onStepChange({ name: 'quantity', model })}
+      onSelect={({ id, name, bulk_quantity }) =>
+        onStepChange({
+          name: 'quantity',
+          model: { model_id: id, name, is_bulk: bulk_quantity !== null },
+        })
+      }
       onClose={() => onStepChange(null)}
     />
   );

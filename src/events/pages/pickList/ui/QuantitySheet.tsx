@@ -13,9 +13,11 @@ import { useAvailableCounts, useSavePickQuantity } from '@/events/hooks/usePickL
 import { LIMITS } from '@/lib/api/generated/limits';
 import type { Schema } from '@/lib/api/types';
 
+export type QuantityModel = Pick<Schema<'PickListModel'>, 'model_id' | 'name' | 'is_bulk'>;
+
 interface QuantitySheetProps {
   event: Schema<'Event'>;
-  model: Pick<Schema<'PickListModel'>, 'model_id' | 'name' | 'is_bulk'>;
+  model: QuantityModel;
   /** The model's line, when the pick list has one. */
   line: Schema<'PickListModel'> | undefined;
   onClose: () => void;

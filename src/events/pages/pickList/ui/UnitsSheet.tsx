@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '@/components/common/Button';
@@ -14,8 +14,6 @@ import type { Schema } from '@/lib/api/types';
 import { useAppNavigation } from '@/navigation/routes';
 import type { Tone } from '@/theme/tones';
 
-import { QuantitySheet } from './QuantitySheet';
-
 type PickItemState = Schema<'PickItemState'>;
 
 const STATE_TONES: Record<PickItemState, Tone> = {
@@ -29,34 +27,26 @@ const STATE_TONES: Record<PickItemState, Tone> = {
 };
 const DEPARTED_STATES: PickItemState[] = ['out', 'returned'];
 
-interface ModelSheetProps {
-  event: Schema<'Event'>;
+interface UnitsSheetProps {
+  eventId: string;
   model: Schema<'PickListModel'>;
   canEdit: boolean;
+  onAddMore: () => void;
   onClose: () => void;
 }
 
-/** One line of the pick list: the units of a tagged model, or the quantity of a bulk one. */
-export function ModelSheet(props: ModelSheetProps): ReactElement {
-  const { event, model, onClose } = props;
-  const [isAdding, setIsAdding] = useState(false);
-  if (model.is_bulk || isAdding) {
-    return <QuantitySheet event={event} model={model} line={model} onClose={onClose} />;
-  }
-  return <UnitsSheet {...props} onAddMore={() => setIsAdding(true)} />;
-}
-
-function UnitsSheet({
-  event,
+/** The picked units of a tagged model. */
+export function UnitsSheet({
+  eventId,
   model,
   canEdit,
   onAddMore,
   onClose,
-}: ModelSheetProps & { onAddMore: () => void }): ReactElement {
+}: UnitsSheetProps): ReactElement {
   const { t } = useTranslation('events');
   const navigation = useAppNavigation();
-  const query = usePickItems(event.id, model.model_id);
-  const removeItems = useRemovePickItems(event.id, useAnnounceRemoval(event.id));
+  const query = usePickItems(eventId, model.model_id);
+  const removeItems = useRemovePickItems(eventId, useAnnounceRemoval(eventId));
 
   function renderRow(item: Schema<'PickItem'>): ReactElement {
     const isRemovable = canEdit && !DEPARTED_STATES.includes(item.state);
