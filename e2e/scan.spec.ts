@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, getVisibleText, pressButton, test } from './support/fixtures';
 import { createAssets, createEvent } from './support/records';
 
+const UNKNOWN_EPC = 'E20000172211014418904C19';
+
 async function showCodes(page, ...codes: string[]) {
   await expect.poll(() => page.evaluate(() => window.gearcallDev.camera.isActive())).toBe(true);
   for (const code of codes) {
@@ -58,17 +60,16 @@ test('a scanned lost asset offers Found', async ({ admin, openDevice }) => {
 });
 
 test('an unknown RFID tag is assigned to an asset', async ({ admin, openDevice }) => {
-  const epc = 'E20000172211014418904C19';
   const [asset] = await createAssets(admin, 1);
   const page = await openDevice(admin, 'scan');
   await showCodes(page);
 
-  await page.evaluate(value => window.gearcallDev.keyboard.typeRecord(value), epc);
+  await page.evaluate(value => window.gearcallDev.keyboard.typeRecord(value), UNKNOWN_EPC);
   await pressButton(page, 'Assign');
   await pressButton(page, 'MH-0001');
 
   await expect(page.getByRole('button', { name: 'Move 1 item to…' })).toBeVisible();
-  expect(await getAsset(admin, asset)).toMatchObject({ rfid_epc: epc });
+  expect(await getAsset(admin, asset)).toMatchObject({ rfid_epc: UNKNOWN_EPC });
 });
 
 test('scan to find opens the asset from the list', async ({ admin, openDevice }) => {
@@ -99,4 +100,27 @@ test('a case is packed and unpacked by scanning', async ({ admin, openDevice }) 
   await expect(getVisibleText(page, '1 item unpacked')).toBeVisible();
   expect((await getAsset(admin, first)).parent_case_id).toBeNull();
   expect((await getAsset(admin, second)).parent_case_id).toBe(id);
+});
+
+test('an assignment that is repeated after a lost response is in the history once', async ({
+  admin,
+  openDevice,
+}) => {
+  const [asset] = await createAssets(admin, 1);
+  const page = await openDevice(admin, 'scan');
+  await showCodes(page);
+  await page.evaluate(value => window.gearcallDev.keyboard.typeRecord(value), UNKNOWN_EPC);
+  await pressButton(page, 'Assign');
+  await expect(page.getByRole('button', { name: 'MH-0001' })).toBeVisible();
+  // The device does not learn of the first assignment in any other way.
+  await page.route(/\/assets(\/changes)?\?/, () => undefined);
+  await page.route('**/rfid-tag', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await pressButton(page, 'MH-0001');
+  await expect(getVisibleText(page, 'Can’t connect')).toBeVisible();
+
+  await pressButton(page, 'MH-0001');
+
+  await expect(getVisibleText(page, 'Tag assigned to MH-0001')).toBeVisible();
+  const { items } = await admin.api.get('/assets/{id}/history', { path: { id: asset.id } });
+  expect(items.filter(entry => entry.type === 'tag_written')).toHaveLength(1);
 });

@@ -1,13 +1,12 @@
 import type { ApiClient } from '@/lib/api/ApiClient';
 import type { Schema } from '@/lib/api/types';
-
-import type { TagAssignment } from '../tagging/model';
+import type { TagAssignment } from '@/warehouse/tagging/model';
 
 /** The server records one write for each `idempotencyKey`, however often it is sent. */
 export function saveTagAssignment(
   api: ApiClient,
   assignment: TagAssignment,
-  idempotencyKey?: string
+  idempotencyKey: string
 ): Promise<Schema<'Asset'>> {
   const { assetId, method, tag, isTakeOver: take_over } = assignment;
   const request = { path: { id: assetId }, idempotencyKey };

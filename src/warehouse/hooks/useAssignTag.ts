@@ -1,10 +1,13 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 
 import { askConfirmation } from '@/components/common/overlay.store';
 import { hasErrorCode } from '@/lib/api/ApiError';
 import { useApi } from '@/lib/workspace';
 import type { ScanSource } from '@/sync/engine/model';
+import { useResolveTag } from '@/sync/hooks/useAssetIndex';
 import { saveTagAssignment } from '@/warehouse/api/tags.api';
 import type { AssetSummary } from '@/warehouse/helpers/assetSummary';
 import type { TagMethod } from '@/warehouse/tagging/model';
@@ -25,14 +28,21 @@ export function toAssignableTag(source: ScanSource, value: string): AssignableTa
 export function useAssignTag(tag: AssignableTag): UseMutationResult<boolean, Error, AssetSummary> {
   const { t } = useTranslation('assets');
   const api = useApi();
+  const resolveTag = useResolveTag();
+  const [keyPrefix] = useState(() => createUuid());
 
   async function saveTag(assetId: string, isTakeOver: boolean): Promise<boolean> {
     const { method, value } = tag;
-    await saveTagAssignment(api, { assetId, method, tag: { value, tid: null }, isTakeOver });
+    const assignment = { assetId, method, tag: { value, tid: null }, isTakeOver };
+    await saveTagAssignment(api, assignment, `${keyPrefix}:${assetId}:${isTakeOver}`);
     return true;
   }
 
   async function assignTag({ id, code, rfid_epc, nfc_uid }: AssetSummary): Promise<boolean> {
+    // An earlier attempt succeeded, and its response was lost.
+    if (resolveTag(tag.value)?.id === id) {
+      return true;
+    }
     const hasTag = Boolean(tag.method === 'rfid' ? rfid_epc : nfc_uid);
     const replacement = {
       title: t('assign.replaceTitle', { code }),
