@@ -184,7 +184,7 @@ test('a skipped asset can be written at the end of the batch', async ({ admin, o
   await pressButton(page, 'Write tag');
   await presentNfcTag(page, UID);
 
-  await pressButton(page, 'Write skipped');
+  await pressButton(page, 'Retry skipped');
 
   await expectCurrentAsset(page, 'MH-0001');
 });

@@ -68,12 +68,48 @@ export const SCENES: Scenes = {
   search: { results: [search('ha'), waitForText('home:search.hasMore')], 'no-match': NO_MATCH },
 
   assets: { 'no-match': NO_MATCH },
-  'asset-new': { invalid: [save] },
+  case: {
+    menu: [openMenu],
+    move: [press('assets:actions.move')],
+    maintenance: [openMenu, press('assets:actions.sendToMaintenance')],
+    'pick-list': [openMenu, press('assets:actions.addToPickList')],
+    delete: [openMenu, press('common:actions.delete')],
+  },
+  'pack-case': { scanned: [press('assets:cases.search'), pressText('BM-0002')] },
+  'asset-new': {
+    invalid: [save],
+    model: [press('assets:models.choose')],
+    folder: [press('assets:folders.none')],
+  },
   'asset-edit': { saving: SAVING },
+  'batch-register': {
+    dmx: [
+      fill('assets:batch.quantity', '4'),
+      press('assets:batch.dmx'),
+      fill('assets:dmx.footprint', '200'),
+    ],
+    collision: [
+      fill('assets:batch.codePrefix', 'MH-'),
+      fill('assets:batch.startNumber', '7'),
+      waitForText('assets:batch.inUse'),
+    ],
+  },
+  labels: {
+    small: [press('labels:layouts.A')],
+    case: [press('labels:layouts.C')],
+  },
+  'write-tags': { finished: [press('hardware:tags.skip'), press('hardware:tags.skip')] },
   models: { 'no-match': NO_MATCH },
   'model-new': { invalid: [save] },
 
   events: { 'no-match': NO_MATCH },
+  event: { menu: [openMenu], cancel: [openMenu, press('events:cancel.action')] },
+  'event-crew': { assign: [press('events:staff.assign')] },
+  'pick-list': {
+    add: [press('events:pickList.add')],
+    model: [press('events:pickList.add'), press('events:pickList.byModel')],
+    quantity: [pressText('DMX cable 10 m')],
+  },
   'event-new': { invalid: [save] },
   staff: { 'no-match': NO_MATCH },
   fleet: { 'no-match': NO_MATCH },

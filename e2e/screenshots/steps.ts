@@ -13,13 +13,14 @@ async function translate(page: Page, key: string) {
   return i18n.t(key, { lng: await page.evaluate(() => navigator.language) });
 }
 
-/** Presses the frontmost button or tab whose name contains `text`, such as a record's name. */
+/** Presses the frontmost control whose name contains `text`, such as a record's name. */
 export function pressText(text: string): Step {
   return page =>
     page
       .getByRole('button', { name: text })
       .or(page.getByRole('tab', { name: text }))
       .or(page.getByRole('checkbox', { name: text }))
+      .or(page.getByRole('switch', { name: text }))
       .last()
       .click();
 }

@@ -10,14 +10,15 @@ export type PhotoValue = string | LocalPhoto | null;
 export const photoSchema = z.custom<PhotoValue>();
 
 /** A retried save reuses the upload, so that its request stays identical and idempotent. */
-const urlsByLocalUri = new Map<string, string>();
+let lastUpload: { localUri: string; url: string } | undefined;
 
 /** Uploads `photo` if it is local, and resolves to the `photo_url` to save. */
 export async function resolvePhotoUrl(api: ApiClient, photo: PhotoValue): Promise<string | null> {
   if (photo === null || typeof photo === 'string') {
     return photo;
   }
-  const url = urlsByLocalUri.get(photo.uri) ?? (await uploadPhoto(api, photo));
-  urlsByLocalUri.set(photo.uri, url);
-  return url;
+  if (lastUpload?.localUri !== photo.uri) {
+    lastUpload = { localUri: photo.uri, url: await uploadPhoto(api, photo) };
+  }
+  return lastUpload.url;
 }

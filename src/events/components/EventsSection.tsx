@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/common/Button';
-import { RowGroup } from '@/components/common/Card';
 import type { LabeledAction } from '@/components/common/Notice';
-import { QueryContent } from '@/components/common/QueryContent';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Tile } from '@/components/common/Tile';
+import { PagedRows } from '@/components/list/PagedRows';
 import type { ListQuery } from '@/components/list/QueryList';
 import type { Schema } from '@/lib/api/types';
 import { useAppNavigation } from '@/navigation/routes';
@@ -30,40 +27,26 @@ export function EventsSection({
   emptyMessage,
   isToday,
 }: EventsSectionProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
     <Section title={title} action={action}>
-      <QueryContent isCompact query={query}>
-        {events => (
-          <RowGroup>
-            {events.length === 0 && (
-              <Row
-                title={emptyMessage}
-                titleColor="muted"
-                leading={<Tile icon="calendar-outline" tone="neutral" />}
-              />
-            )}
-            {events.map(event => (
-              <EventRow
-                key={event.id}
-                event={event}
-                isToday={isToday}
-                onPress={() => navigation.navigate('Event', { id: event.id })}
-              />
-            ))}
-            {query.hasNextPage && (
-              <Button
-                variant="link"
-                size="small"
-                label={t('actions.showMore')}
-                isBusy={query.isFetchingNextPage}
-                onPress={() => query.fetchNextPage?.()}
-              />
-            )}
-          </RowGroup>
+      <PagedRows
+        query={query}
+        renderRow={event => (
+          <EventRow
+            event={event}
+            isToday={isToday}
+            onPress={() => navigation.navigate('Event', { id: event.id })}
+          />
         )}
-      </QueryContent>
+        empty={
+          <Row
+            title={emptyMessage}
+            titleColor="muted"
+            leading={<Tile icon="calendar-outline" tone="neutral" />}
+          />
+        }
+      />
     </Section>
   );
 }

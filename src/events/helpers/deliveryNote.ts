@@ -1,3 +1,4 @@
+import { groupBy } from '@/helpers/groupBy';
 import { joinDetails } from '@/helpers/text';
 import type { Formatter } from '@/i18n/createFormatter';
 import { i18n } from '@/i18n/i18n';
@@ -33,13 +34,11 @@ export function listDeliveryLines({
   pickList,
   items,
 }: Pick<DeliveryNoteRecords, 'pickList' | 'items'>): DeliveryLine[] {
-  const codesByModel = new Map(pickList.models.map(model => [model.model_id, [] as string[]]));
-  for (const item of items.filter(({ state }) => !UNDELIVERED_STATES.includes(state))) {
-    codesByModel.get(item.model_id)?.push(item.code);
-  }
+  const deliveredItems = items.filter(({ state }) => !UNDELIVERED_STATES.includes(state));
+  const itemsByModelId = groupBy(deliveredItems, item => item.model_id);
   return pickList.models
     .map(model => {
-      const codes = codesByModel.get(model.model_id) ?? [];
+      const codes = itemsByModelId.get(model.model_id)?.map(item => item.code) ?? [];
       return {
         model: model.name,
         codes,

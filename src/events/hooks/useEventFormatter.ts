@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getEventDates } from '@/events/helpers/schedule';
+import { joinDetails } from '@/helpers/text';
 import { countDaysBetween, toWallClock } from '@/helpers/zonedTime';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
@@ -47,9 +48,9 @@ export function useEventFormatter(): EventFormatter {
     formatOverdue(event) {
       const dayCount = countDaysBetween(getEventDates(event, timeZone).lastDate, getToday());
       const delay = dayCount > 0 ? t('days', { count: dayCount }) : formatTime(event.end_at);
-      return `${t('notBack', { count: event.out_count })} · ${delay}`;
+      return joinDetails(t('notBack', { count: event.out_count }), delay);
     },
-    formatWeight: weightKg => `${formatNumber(weightKg, weightKg < 100 ? 1 : 0)} kg`,
+    formatWeight: weightKg => `${formatNumber(weightKg, weightKg < 100 ? 1 : 0)}\u00a0kg`,
     formatPower: watts => (watts < 1000 ? `${watts} W` : `${formatNumber(watts / 1000, 1)} kW`),
   };
 }

@@ -21,7 +21,6 @@ export function AssetSelectionGate({
   renderPage,
 }: AssetSelectionGateProps): ReactElement {
   const { t } = useTranslation('hardware');
-
   const query = useSelectedAssets(assetIds);
   if (query.data) {
     const count = new Set(assetIds).size - query.data.length;

@@ -25,7 +25,6 @@ export function AssignTagSheet({ tag, onAssigned, onClose }: AssignTagSheetProps
       onSuccess: isAssigned => {
         if (isAssigned) {
           onClose();
-
           onAssigned(asset);
         }
       },

@@ -1,19 +1,16 @@
 import { type ReactElement, useState } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/States';
-import type { FieldProps } from '@/components/form/Field';
-import { PickerField } from '@/components/form/SelectField';
 import { PickerSheet } from '@/components/list/PickerSheet';
 import { normalizeText } from '@/helpers/text';
 import { type FolderNode, formatFolderPath, isInSubtree } from '@/warehouse/helpers/folderTree';
-import { useFolder, useFolders } from '@/warehouse/hooks/useFolders';
+import { useFolders } from '@/warehouse/hooks/useFolders';
 
 import { FolderRow } from './FolderRow';
 
-interface FolderChoices {
+export interface FolderChoices {
   /** Names the choice of no folder. Defaults to "No folder". */
   rootLabel?: string;
   /** Hides this folder and its descendants. */
@@ -74,33 +71,6 @@ export function FolderPickerSheet(props: FolderPickerSheetProps): ReactElement {
         />
       }
       onClose={onClose}
-    />
-  );
-}
-
-/** Holds a folder's id, or `null`. */
-export function FolderField<Values extends FieldValues, Input>(
-  props: FieldProps<Values, Input> & FolderChoices
-): ReactElement {
-  const { control, name, rootLabel, excludedId, ...layout } = props;
-  const { t } = useTranslation('assets');
-  const { field, fieldState } = useController({ control, name });
-  const folder = useFolder(field.value);
-  return (
-    <PickerField
-      {...layout}
-      valueLabel={folder && formatFolderPath(folder.path)}
-      placeholder={rootLabel ?? t('folders.none')}
-      error={fieldState.error?.message}
-      renderSheet={close => (
-        <FolderPickerSheet
-          rootLabel={rootLabel}
-          excludedId={excludedId}
-          selectedId={field.value}
-          onSelect={selected => field.onChange(selected?.id ?? null)}
-          onClose={close}
-        />
-      )}
     />
   );
 }

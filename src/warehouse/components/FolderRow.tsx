@@ -32,7 +32,9 @@ export function FolderRow({
   return (
     <Pressable
       role="button"
+      // A browser reads the first of these, and a phone the second.
       aria-pressed={isSelected}
+      accessibilityState={{ selected: isSelected }}
       onPress={() => onPress()}
       className={clsx(
         'min-h-[46px] flex-row items-center gap-2.5 py-2 pr-3.5',

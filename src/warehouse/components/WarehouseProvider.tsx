@@ -2,11 +2,10 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import { i18n } from '@/i18n/i18n';
 import { type OutboxChange, OutboxContext } from '@/sync/hooks/useOutbox';
-
-import { usePrefetchFolders } from '../hooks/useFolders';
-import { TagOutboxContext } from '../hooks/useTagOutbox';
-import { useTagUpload } from '../hooks/useTagUpload';
-import type { OutboxEntry } from '../tagging/tagOutbox';
+import { usePrefetchFolders } from '@/warehouse/hooks/useFolders';
+import { TagOutboxContext } from '@/warehouse/hooks/useTagOutbox';
+import { useTagUpload } from '@/warehouse/hooks/useTagUpload';
+import type { OutboxEntry } from '@/warehouse/tagging/tagOutbox';
 
 /**
  * Saves written tags to the server, also after the user has left the Write tags screen, and caches

@@ -1,3 +1,5 @@
+import { groupBy } from '@/helpers/groupBy';
+
 interface PackedAsset {
   id: string;
   code: string;
@@ -9,12 +11,8 @@ export function flattenCaseTree<Asset extends PackedAsset>(
   caseId: string,
   contents: Asset[]
 ): (Asset & { depth: number })[] {
-  const assetsByCaseId = new Map<string | null | undefined, Asset[]>();
-  for (const asset of [...contents].sort((left, right) => (left.code < right.code ? -1 : 1))) {
-    const siblings = assetsByCaseId.get(asset.parent_case_id) ?? [];
-    siblings.push(asset);
-    assetsByCaseId.set(asset.parent_case_id, siblings);
-  }
+  const sortedContents = [...contents].sort((left, right) => (left.code < right.code ? -1 : 1));
+  const assetsByCaseId = groupBy(sortedContents, asset => asset.parent_case_id);
 
   function listContents(parentId: string, depth: number): (Asset & { depth: number })[] {
     return (assetsByCaseId.get(parentId) ?? []).flatMap(asset => [

@@ -1,3 +1,4 @@
+import { groupBy } from '@/helpers/groupBy';
 import { LIMITS } from '@/lib/api/generated/limits';
 import type { Schema } from '@/lib/api/types';
 
@@ -29,9 +30,6 @@ export function formatChannelRange({ address, footprint }: DmxPatch): string {
 }
 
 export function groupByUniverse(patches: DmxPatch[]): { universe: number; patches: DmxPatch[] }[] {
-  const universes = [...new Set(patches.map(patch => patch.universe))];
-  return universes.map(universe => ({
-    universe,
-    patches: patches.filter(patch => patch.universe === universe),
-  }));
+  const groups = groupBy(patches, patch => patch.universe);
+  return [...groups].map(([universe, group]) => ({ universe, patches: group }));
 }

@@ -1,3 +1,4 @@
+import { groupBy } from '@/helpers/groupBy';
 import type { Schema } from '@/lib/api/types';
 
 export type Folder = Schema<'Folder'>;
@@ -11,12 +12,7 @@ export interface FolderNode extends Folder {
 
 /** Returns the folders in tree order: each one is followed by its descendants. */
 export function flattenFolderTree(folders: Folder[]): FolderNode[] {
-  const childrenByParentId = new Map<string | null, Folder[]>();
-  for (const folder of folders) {
-    const siblings = childrenByParentId.get(folder.parent_id) ?? [];
-    siblings.push(folder);
-    childrenByParentId.set(folder.parent_id, siblings);
-  }
+  const childrenByParentId = groupBy(folders, folder => folder.parent_id);
 
   function listDescendants(parentId: string | null, ancestors: Folder[]): FolderNode[] {
     return (childrenByParentId.get(parentId) ?? []).flatMap(folder => {

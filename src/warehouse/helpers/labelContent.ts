@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { groupBy } from '@/helpers/groupBy';
 import type { Schema } from '@/lib/api/types';
 import type { CaseContents, LabelContent } from '@/lib/printing/layouts/layouts';
 import type { IndexedAsset } from '@/sync/engine/model';
@@ -20,12 +21,10 @@ export function getAssetLink(company: LabelCompany, assetId: string): string {
 }
 
 function summarizeContents(assets: IndexedAsset[], t: TFunction<'labels'>): CaseContents {
-  const quantities = new Map<string, number>();
-  assets.forEach(({ model }) => quantities.set(model, (quantities.get(model) ?? 0) + 1));
   return {
     heading: t('content.contents', { count: assets.length }),
-    rows: [...quantities]
-      .map(([name, quantity]) => ({ name, quantity }))
+    rows: [...groupBy(assets, asset => asset.model)]
+      .map(([name, units]) => ({ name, quantity: units.length }))
       .sort(
         (a, b) =>
           b.quantity - a.quantity || a.name.localeCompare(b.name, undefined, { numeric: true })
@@ -59,12 +58,16 @@ export function createLabelContent(
 
 /** Puts each case first in its own group, and the assets that are in no case last. */
 export function groupByCase(assets: IndexedAsset[]): LabelGroup[] {
-  const groups = new Map<string | null, LabelGroup>();
-  for (const asset of assets) {
-    const caseId = asset.is_case ? asset.id : (asset.parent_case_id ?? null);
-    const group = groups.get(caseId) ?? { caseId, assets: [] };
-    group.assets.splice(asset.is_case ? 0 : group.assets.length, 0, asset);
-    groups.set(caseId, group);
-  }
-  return [...groups.values()].sort((a, b) => Number(a.caseId === null) - Number(b.caseId === null));
+  const groups = groupBy(assets, asset =>
+    asset.is_case ? asset.id : (asset.parent_case_id ?? null)
+  );
+  return [...groups]
+    .map(([caseId, members]) => ({
+      caseId,
+      assets: [
+        ...members.filter(asset => asset.is_case),
+        ...members.filter(asset => !asset.is_case),
+      ],
+    }))
+    .sort((a, b) => Number(a.caseId === null) - Number(b.caseId === null));
 }

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import type { LabelContent } from '@/lib/printing/layouts/layouts';
 import type { IndexedAsset } from '@/sync/engine/model';
+import type { LabelGroup } from '@/warehouse/helpers/labelContent';
 
-import type { LabelGroup } from '../helpers/labelContent';
 import { type LabelPrinter, useLabelPrinter } from './useLabelPrinter';
 import type { LabelSettings } from './useLabelSettings';
 

@@ -12,7 +12,12 @@ export function useMoveWithToast(): Move {
   const moveAssets = useMoveAssets();
   return (assetIds, target, eventName) => {
     moveAssets(assetIds, target);
-    const targetName = eventName ?? t(`move.targets.${target.status}`);
-    showToast(t('move.done', { count: assetIds.length, target: targetName }));
+    const { status } = target;
+    const count = assetIds.length;
+    showToast(
+      status === 'event'
+        ? t('move.done', { count, target: eventName })
+        : t(`move.results.${status}`, { count })
+    );
   };
 }

@@ -67,7 +67,10 @@ export function usePacking(caseId: string): Packing {
 
   return {
     mode,
-    setMode,
+    setMode(nextMode) {
+      setMode(nextMode);
+      setRefusalMessage(undefined);
+    },
     pendingAssets,
     refusalMessage,
     isSaving: mutations[mode].isPending,

@@ -5,11 +5,11 @@ import { useAdapters } from '@/lib/ports/adapters';
 import { useReaderConfig } from '@/scanning/hooks/useReader';
 import type { IndexedAsset } from '@/sync/engine/model';
 import { useAssetIndex } from '@/sync/hooks/useAssetIndex';
+import type { Tag, TagMethod } from '@/warehouse/tagging/model';
+import type { AttemptOutcome, TagAttempt } from '@/warehouse/tagging/tagAttempt';
+import { type BatchStep, listBatchSteps } from '@/warehouse/tagging/tagBatch';
+import { TagDirectory } from '@/warehouse/tagging/tagDirectory';
 
-import type { Tag, TagMethod } from '../tagging/model';
-import type { AttemptOutcome, TagAttempt } from '../tagging/tagAttempt';
-import { type BatchStep, listBatchSteps } from '../tagging/tagBatch';
-import { TagDirectory } from '../tagging/tagDirectory';
 import { useTagOutbox } from './useTagOutbox';
 
 const OUTCOME_TONES = {

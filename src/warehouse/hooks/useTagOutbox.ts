@@ -1,8 +1,7 @@
 import { createContext, useContext } from 'react';
 
 import { useRenderOnChange } from '@/sync/hooks/useRenderOnChange';
-
-import type { TagOutbox } from '../tagging/tagOutbox';
+import type { TagOutbox } from '@/warehouse/tagging/tagOutbox';
 
 export const TagOutboxContext = createContext<TagOutbox | null>(null);
 

@@ -6,9 +6,8 @@ import { useAdapters } from '@/lib/ports/adapters';
 import { useWorkspace } from '@/lib/workspace';
 import { RecordStore } from '@/sync/engine/recordStore';
 import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
-
-import { saveTagAssignment } from '../api/tags.api';
-import { TagOutbox } from '../tagging/tagOutbox';
+import { saveTagAssignment } from '@/warehouse/api/tags.api';
+import { TagOutbox } from '@/warehouse/tagging/tagOutbox';
 
 /** Creates the workspace's outbox, and uploads its entries while the component is mounted. */
 export function useTagUpload(): TagOutbox {

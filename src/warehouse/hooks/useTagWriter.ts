@@ -8,10 +8,10 @@ import { useWorkspace } from '@/lib/workspace';
 import { useReaderSupervisor } from '@/scanning/hooks/useReader';
 import type { IndexedAsset } from '@/sync/engine/model';
 import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
+import { getAssetLink } from '@/warehouse/helpers/labelContent';
+import type { TagMethod } from '@/warehouse/tagging/model';
+import { attemptNfcTag, type AttemptOutcome, attemptRfidTag } from '@/warehouse/tagging/tagAttempt';
 
-import { getAssetLink } from '../helpers/labelContent';
-import type { TagMethod } from '../tagging/model';
-import { attemptNfcTag, type AttemptOutcome, attemptRfidTag } from '../tagging/tagAttempt';
 import type { TagBatch } from './useTagBatch';
 
 /** Time to take a tag away, without which iOS reopens its sheet for the same tag at once. */

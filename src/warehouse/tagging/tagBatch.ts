@@ -17,8 +17,6 @@ export type StepStatus =
 export interface BatchStep {
   asset: IndexedAsset;
   status: StepStatus;
-  /** The asset's latest write on this device. */
-  entry: OutboxEntry | undefined;
 }
 
 interface BatchState {
@@ -52,8 +50,5 @@ export function listBatchSteps(assets: IndexedAsset[], state: BatchState): Batch
     return isPending(entry) ? 'pending' : 'confirmed';
   }
 
-  return assets.map(asset => {
-    const entry = latestEntries.get(asset.id);
-    return { asset, entry, status: getStatus(asset, entry) };
-  });
+  return assets.map(asset => ({ asset, status: getStatus(asset, latestEntries.get(asset.id)) }));
 }

@@ -81,7 +81,13 @@ function EventForm({
         {t('form.timeZone', { timeZone: timeZone.replace(/_/g, ' ') })}
       </Text>
       <ClashSection error={form.saveError} />
-      <TextField control={control} name="venue" kind="name" label={t('fields.venue')} />
+      <TextField
+        control={control}
+        name="venue"
+        {...form.getNextKeyProps('notes')}
+        kind="name"
+        label={t('fields.venue')}
+      />
       <TextField control={control} name="notes" kind="multiline" label={t('fields.notes')} />
     </FormPage>
   );

@@ -14,7 +14,7 @@ import { PhotoField } from '@/components/photos/PhotoField';
 import type { Schema } from '@/lib/api/types';
 import { type ScreenProps, useAppNavigation } from '@/navigation/routes';
 import { DmxFields } from '@/warehouse/components/DmxFields';
-import { FolderField } from '@/warehouse/components/FolderPickerSheet';
+import { FolderField } from '@/warehouse/components/FolderField';
 import { ModelNameField } from '@/warehouse/components/ModelNameField';
 import { useAsset, useSaveAsset } from '@/warehouse/hooks/useAssets';
 
@@ -57,17 +57,30 @@ function AssetForm({ asset }: { asset: Partial<Schema<'Asset'>> }): ReactElement
   return (
     <FormPage title={t(asset.id ? 'edit' : 'new')} subtitle={asset.name} form={form}>
       <ModelNameField control={control} name="model" label={t('fields.model')} />
-      <TextField control={control} name="code" kind="code" label={t('fields.code')} />
+      <TextField
+        control={control}
+        name="code"
+        {...form.getNextKeyProps('name')}
+        kind="code"
+        label={t('fields.code')}
+      />
       <TextField
         control={control}
         name="name"
+        {...form.getNextKeyProps('serial')}
         kind="name"
         label={t('fields.name')}
         placeholder={t('form.sameAsModel')}
       />
       <FolderField control={control} name="folder_id" label={t('fields.folder')} />
       <FieldRow>
-        <TextField control={control} name="serial" kind="code" label={t('fields.serial')} />
+        <TextField
+          control={control}
+          name="serial"
+          {...form.getNextKeyProps('shelf_location')}
+          kind="code"
+          label={t('fields.serial')}
+        />
         <TextField control={control} name="shelf_location" label={t('fields.shelf_location')} />
       </FieldRow>
       <PhotoField
@@ -86,7 +99,13 @@ function AssetForm({ asset }: { asset: Partial<Schema<'Asset'>> }): ReactElement
       </Card>
       <DmxFields control={control} label={t('fields.dmx_address')} />
       <Section title={t('fields.tags')}>
-        <TextField control={control} name="rfid_epc" kind="code" label={t('fields.rfid_epc')} />
+        <TextField
+          control={control}
+          name="rfid_epc"
+          {...form.getNextKeyProps('nfc_uid')}
+          kind="code"
+          label={t('fields.rfid_epc')}
+        />
         <TextField
           control={control}
           name="nfc_uid"

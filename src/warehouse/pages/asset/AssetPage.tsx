@@ -10,6 +10,7 @@ import { joinDetails } from '@/helpers/text';
 import { invalidateTopics } from '@/lib/query/invalidation';
 import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
+import { useCaseContents } from '@/sync/hooks/useAssetIndex';
 import { MoveSheet } from '@/warehouse/components/MoveSheet';
 import { useDeleteAsset } from '@/warehouse/hooks/useAssets';
 import { useFolderPath } from '@/warehouse/hooks/useFolderPath';
@@ -30,6 +31,7 @@ export function AssetPage({ route, navigation }: ScreenProps<'Asset'>): ReactEle
   const asset = getExistingData(query);
   const isAvailable = asset?.status === 'warehouse' || asset?.status === 'event';
   const folder = useFolderPath(asset?.folder_id).pop();
+  const contentCount = useCaseContents(id).length;
   const canMove = usePermission('scan');
   const canPick = usePermission('edit_pick_lists');
   const canEdit = usePermission('manage_assets');
@@ -37,7 +39,10 @@ export function AssetPage({ route, navigation }: ScreenProps<'Asset'>): ReactEle
   const closeSheet = (): void => setSheet(undefined);
   const deleteAction = useDeleteAction(useDeleteAsset(), {
     record: asset && { id, name: asset.code },
-    message: t('delete.message'),
+    message:
+      contentCount > 0
+        ? `${t('delete.message')} ${t('delete.unpacks', { count: contentCount })}`
+        : t('delete.message'),
     onDeleted: navigation.goBack,
   });
   return (

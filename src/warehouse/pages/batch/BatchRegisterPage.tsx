@@ -20,7 +20,7 @@ import { LIMITS } from '@/lib/api/generated/limits';
 import type { Schema } from '@/lib/api/types';
 import type { ScreenProps } from '@/navigation/routes';
 import { DmxFields } from '@/warehouse/components/DmxFields';
-import { FolderField } from '@/warehouse/components/FolderPickerSheet';
+import { FolderField } from '@/warehouse/components/FolderField';
 import { ModelNameField } from '@/warehouse/components/ModelNameField';
 import { groupByUniverse } from '@/warehouse/helpers/dmx';
 import { dmxSchema, toDmxValues } from '@/warehouse/helpers/dmxSchema';
@@ -108,6 +108,7 @@ function BatchForm({ folderId, model = '', onSaved }: BatchFormProps): ReactElem
         <TextField
           control={control}
           name="code_prefix"
+          {...form.getNextKeyProps('start_number')}
           kind="code"
           label={t('batch.codePrefix')}
           placeholder={t('batch.codePrefixExample')}

@@ -82,7 +82,7 @@ export function PackCasePage({ route }: ScreenProps<'PackCase'>): ReactElement {
     <Page
       isNarrow
       title={t(canPack ? 'cases.title' : 'cases.contents')}
-      subtitle={joinDetails(query.data?.name, query.data?.code)}
+      subtitle={joinDetails(query.data?.code, query.data?.name)}
       actions={[
         canPack && {
           icon: 'search-outline',

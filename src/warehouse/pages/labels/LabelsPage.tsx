@@ -103,13 +103,11 @@ function LabelComposer({ selection, settings, notice }: LabelComposerProps): Rea
           <Button
             className="flex-1"
             variant="outline"
-
             label={t('print.print')}
             onPress={() => setSheet(settings.printer === null ? 'pairing' : 'print')}
           />
           <Button
             className="flex-1"
-
             label={t('sharePdf')}
             isBusy={sharePdf.isPending}
             onPress={sharePdf.mutate}

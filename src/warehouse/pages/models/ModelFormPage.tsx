@@ -67,10 +67,17 @@ function ModelForm({ model, startsAsBulk }: ModelFormProps): ReactElement {
   const detailProps = { control, readOnly: !canEditDetails };
   return (
     <FormPage title={t(model ? 'models.edit' : 'models.new')} subtitle={model?.name} form={form}>
-      <TextField {...detailProps} name="name" kind="name" label={t('fields.name')} />
+      <TextField
+        {...detailProps}
+        name="name"
+        {...form.getNextKeyProps(canEditRate ? 'day_rate' : 'replacement_value')}
+        kind="name"
+        label={t('fields.name')}
+      />
       <TextField
         control={control}
         name="day_rate"
+        {...form.getNextKeyProps('replacement_value')}
         kind="decimal"
         suffix={currency}
         label={t('models.fields.day_rate')}
@@ -80,6 +87,7 @@ function ModelForm({ model, startsAsBulk }: ModelFormProps): ReactElement {
       <TextField
         {...detailProps}
         name="replacement_value"
+        {...form.getNextKeyProps('weight_kg')}
         kind="decimal"
         suffix={currency}
         label={t('models.fields.replacement_value')}
@@ -88,6 +96,7 @@ function ModelForm({ model, startsAsBulk }: ModelFormProps): ReactElement {
         <TextField
           {...detailProps}
           name="weight_kg"
+          {...form.getNextKeyProps('watts')}
           kind="decimal"
           suffix="kg"
           label={t('models.fields.weight_kg')}

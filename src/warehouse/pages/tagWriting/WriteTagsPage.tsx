@@ -67,7 +67,10 @@ interface BatchViewProps {
   onMethodChange: (method: TagMethod) => void;
 }
 
-function getGroup({ status }: BatchStep): 'done' | 'next' {
+function getGroup({ status }: BatchStep): 'done' | 'skipped' | 'next' {
+  if (status === 'skipped') {
+    return 'skipped';
+  }
   return status === 'waiting' ? 'next' : 'done';
 }
 
@@ -172,6 +175,7 @@ function BatchView({ assets, method, nfc, notice, onMethodChange }: BatchViewPro
         header={header}
         items={[
           ...otherSteps.filter(step => getGroup(step) === 'done').reverse(),
+          ...otherSteps.filter(step => getGroup(step) === 'skipped'),
           ...otherSteps.filter(step => getGroup(step) === 'next'),
         ]}
         getKey={step => step.asset.id}

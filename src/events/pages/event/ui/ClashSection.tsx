@@ -6,6 +6,7 @@ import { Pill } from '@/components/common/Pill';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Tile } from '@/components/common/Tile';
+import { groupBy } from '@/helpers/groupBy';
 import { hasErrorCode } from '@/lib/api/ApiError';
 import type { Schema } from '@/lib/api/types';
 import { useAppNavigation } from '@/navigation/routes';
@@ -20,20 +21,17 @@ export function ClashSection({ error }: { error: unknown }): ReactElement | null
     return null;
   }
   const { clashes } = error.problem?.details as Schema<'PickListClashDetails'>;
-  const eventNames = new Map(clashes.map(clash => [clash.event_id, clash.event_name]));
   return (
     <Section title={t('form.clashes')}>
       <RowGroup>
-        {[...eventNames].map(([eventId, eventName]) => {
-          const allCodes = clashes
-            .filter(clash => clash.event_id === eventId)
-            .map(clash => clash.asset_code);
+        {[...groupBy(clashes, clash => clash.event_id)].map(([eventId, eventClashes]) => {
+          const allCodes = eventClashes.map(clash => clash.asset_code);
           const codes = allCodes.slice(0, MAX_CODES_PER_EVENT).join(', ');
           const hiddenCount = allCodes.length - MAX_CODES_PER_EVENT;
           return (
             <Row
               key={eventId}
-              title={eventName}
+              title={eventClashes[0]?.event_name ?? ''}
               subtitle={
                 hiddenCount > 0 ? t('form.moreCodes', { codes, count: hiddenCount }) : codes
               }

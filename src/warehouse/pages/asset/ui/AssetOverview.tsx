@@ -46,7 +46,11 @@ export function AssetOverview({ asset }: { asset: AssetSummary }): ReactElement 
           onPress={() => eventId && navigation.navigate('Event', { id: eventId })}
           className="flex-1 gap-1 active:opacity-70">
           <AssetStatusPill status={asset.status} />
-          {location ? <Text variant="row">{location}</Text> : null}
+          {location ? (
+            <Text variant="row" numberOfLines={3}>
+              {location}
+            </Text>
+          ) : null}
           {timeText ? (
             <Text variant="detail" color="muted">
               {timeText}

@@ -7,7 +7,7 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
 import { useSaveForm } from '@/components/form/useSaveForm';
 import { LIMITS } from '@/lib/api/generated/limits';
-import { FolderField } from '@/warehouse/components/FolderPickerSheet';
+import { FolderField } from '@/warehouse/components/FolderField';
 import type { Folder } from '@/warehouse/helpers/folderTree';
 import { useSaveFolder } from '@/warehouse/hooks/useFolders';
 
