@@ -23,6 +23,10 @@ import_cell_is_error:
   en: "This cell shows %{value}. Correct its formula or type a value."
   pt-BR: "Esta célula mostra %{value}. Corrija a fórmula ou digite um valor."
   es: "Esta celda muestra %{value}. Corrige la fórmula o escribe un valor."
+import_cell_is_uncalculated:
+  en: "This formula was saved without its result. Open the file in a spreadsheet program and save it again."
+  pt-BR: "Esta fórmula foi salva sem o resultado. Abra o arquivo em um programa de planilhas e salve de novo."
+  es: "Esta fórmula se guardó sin su resultado. Abre el archivo en una hoja de cálculo y guárdalo de nuevo."
 import_dmx_incomplete:
   en: "Fill in the DMX universe, address and channels together, or none of them."
   pt-BR: "Preencha universo, endereço e canais DMX juntos, ou nenhum deles."
@@ -72,9 +76,9 @@ import_model_spelled_twice:
   pt-BR: "%{name} está escrito de outra forma em uma linha anterior. Use uma só grafia."
   es: "%{name} está escrito de otra forma en una fila anterior. Usa una sola grafía."
 import_name_column_required:
-  en: "Choose the column that holds the names."
-  pt-BR: "Escolha a coluna que contém os nomes."
-  es: "Elige la columna que contiene los nombres."
+  en: "Choose the column that holds the names. Row %{row} is read as the header, so add a header row if the file has none."
+  pt-BR: "Escolha a coluna que contém os nomes. A linha %{row} é lida como cabeçalho, então adicione um se o arquivo não tiver."
+  es: "Elige la columna que contiene los nombres. La fila %{row} se lee como encabezado, así que añade uno si el archivo no lo tiene."
 import_not_a_number:
   en: "“%{value}” is not a number. Type digits only, with a decimal point or comma if needed."
   pt-BR: "“%{value}” não é um número. Digite apenas algarismos, com vírgula ou ponto decimal se precisar."
@@ -91,14 +95,26 @@ import_quantity_exceeds_rows:
   en: "The quantity is %{quantity}, but this model has fewer rows. Give each individual item its own row, or track the model by quantity."
   pt-BR: "A quantidade é %{quantity}, mas este modelo tem menos linhas. Use uma linha para cada item individual ou controle o modelo por quantidade."
   es: "La cantidad es %{quantity}, pero este modelo tiene menos filas. Usa una fila por equipo individual o controla el modelo por cantidad."
+import_quantity_merged:
+  en: "This quantity is merged with the row above. Unmerge the cells, and give each row its own quantity."
+  pt-BR: "Esta quantidade está mesclada com a linha de cima. Desfaça a mesclagem e informe a quantidade de cada linha."
+  es: "Esta cantidad está combinada con la fila de arriba. Separa las celdas e indica la cantidad de cada fila."
 import_quantity_with_code:
   en: "A row with a code, serial number or tag is one item, so its quantity must be 1. To count the model by quantity, clear those cells."
   pt-BR: "Uma linha com código, número de série ou tag é um único item, então a quantidade deve ser 1. Para contar o modelo por quantidade, limpe essas células."
   es: "Una fila con código, número de serie o tag es un solo equipo, así que la cantidad debe ser 1. Para contar el modelo por cantidad, vacía esas celdas."
+import_sheet_not_found:
+  en: "This file has no sheet named “%{name}”."
+  pt-BR: "Este arquivo não tem uma aba chamada “%{name}”."
+  es: "Este archivo no tiene una hoja llamada “%{name}”."
 import_too_many_columns:
   en: "A file can have at most %{limit} columns."
   pt-BR: "O arquivo pode ter no máximo %{limit} colunas."
   es: "El archivo puede tener como máximo %{limit} columnas."
+import_too_many_decimals:
+  en: "This cell holds %{value}. Round it to %{digits} decimal places."
+  pt-BR: "Esta célula contém %{value}. Arredonde para %{digits} casas decimais."
+  es: "Esta celda contiene %{value}. Redondéalo a %{digits} decimales."
 import_too_many_folders:
   en: "A file can name at most %{limit} folders. Check that this is the right column."
   pt-BR: "O arquivo pode citar no máximo %{limit} pastas. Confira se esta é a coluna certa."

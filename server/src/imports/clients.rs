@@ -54,6 +54,7 @@ pub struct ClientRecords(Vec<ImportedClientRow>);
 impl Records for ClientRecords {
     const FIELDS: &FieldHeaders = CLIENT_FIELDS;
     const NAME_FIELDS: &[ImportField] = &[ImportField::Name];
+    const HAS_TOTAL_ROWS: bool = false;
 
     fn add_row(&mut self, reader: &mut RowReader) {
         if !reader.is_filled(ImportField::Name) {

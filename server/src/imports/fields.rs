@@ -98,8 +98,8 @@ pub const ASSET_FIELDS: &FieldHeaders = &[
     ),
     (
         ImportField::Name,
-        "name nome nombre assetname itemname title item equipment equipamento equipo product \
-         produto producto articulo description descricao descripcion",
+        "name nome nombre assetname itemname title equipment equipamento equipo product \
+         produto producto articulo descricao descripcion item description",
     ),
     (
         ImportField::Model,

@@ -6,13 +6,14 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
-use super::fields::{FieldHeaders, ImportField, Mapping, build_word_key};
+use super::fields::{FieldHeaders, ImportField, Mapping};
 use super::header::Header;
 use super::number::DecimalSeparator;
 use super::row::{ErrorList, RowReader, SeparatorEvidence, shorten};
+use super::skipped_rows::{is_layout_row, is_total_row};
 use crate::error::{ApiError, ApiResult};
 use crate::spreadsheet::{Row, Source, Spreadsheet};
-use crate::values::{Currency, ShortText};
+use crate::values::Currency;
 use crate::{problem, translate};
 
 pub const MAX_ROWS: usize = 200_000;
@@ -28,7 +29,7 @@ pub struct ImportOptions {
     #[param(inline)]
     decimal_separator: Option<DecimalSeparator>,
     /// The name of a workbook's sheet. Defaults to the one with the most recognised headers.
-    sheet: Option<ShortText>,
+    sheet: Option<String>,
     /// An id that the caller makes, to follow the import at `GET /imports/{id}`.
     pub import_id: Option<Uuid>,
 }
@@ -38,6 +39,8 @@ pub trait Records: Default + Send + 'static {
     const FIELDS: &FieldHeaders;
     /// At least one of these must be mapped.
     const NAME_FIELDS: &[ImportField];
+    /// Whether a row that starts with "Total" sums other rows, and so is not a record.
+    const HAS_TOTAL_ROWS: bool;
 
     fn add_row(&mut self, reader: &mut RowReader);
 
@@ -69,7 +72,7 @@ pub struct ImportLayout {
     /// The fields that a column can be mapped to.
     fields: Vec<ImportFieldOption>,
     header_row: u32,
-    /// The filled rows below the header, without repeated headers and totals.
+    /// The filled rows below the header, without headings, repeated headers and totals.
     row_count: usize,
     /// Empty for a CSV file.
     sheet_names: Vec<String>,
@@ -96,8 +99,9 @@ pub fn parse_file<R: Records>(
     let header = Header::find(&mut spreadsheet, R::FIELDS, options.sheet.as_deref())?;
     if spreadsheet.estimate_row_count(&header.source) > MAX_ROWS {
         // Counting alone refuses an oversized file sooner, and without holding its records.
-        read_data_rows(&mut spreadsheet, &header, drop)?;
+        read_data_rows::<R>(&mut spreadsheet, &header, drop)?;
     }
+    spreadsheet.load_cell_details(&header.source)?;
     let mapping = options.mapping.as_ref().unwrap_or(&header.suggested_mapping);
     let mut parse_with =
         |separator| parse_rows::<R>(&mut spreadsheet, &header, mapping, currency, separator);
@@ -127,12 +131,12 @@ fn parse_rows<R: Records>(
     let mut errors = ErrorList::new(mapped_headers.collect());
     let has_name_column = R::NAME_FIELDS.iter().any(|field| mapping.find_column(*field).is_some());
     if !has_name_column {
-        errors.add(None, None, translate!("import_name_column_required"));
+        errors.add(None, None, translate!("import_name_column_required", row = header.row.number));
     }
 
     let mut records = R::default();
     let mut evidence = SeparatorEvidence::default();
-    let row_count = read_data_rows(spreadsheet, header, |row| {
+    let row_count = read_data_rows::<R>(spreadsheet, header, |row| {
         let is_csv = matches!(header.source, Source::Delimiter(_));
         if is_csv && row.cells.len() > header.row.cells.len() {
             // An unquoted delimiter has moved the row's values into other columns.
@@ -168,7 +172,7 @@ fn parse_rows<R: Records>(
 }
 
 /// Passes each row that holds a record to `visit`, and returns their number.
-fn read_data_rows(
+fn read_data_rows<R: Records>(
     spreadsheet: &mut Spreadsheet,
     header: &Header,
     mut visit: impl FnMut(Row),
@@ -176,9 +180,8 @@ fn read_data_rows(
     let mut row_count = 0;
     spreadsheet.read_rows(&header.source, |row| {
         let is_skipped = row.number <= header.row.number
-            || is_repeated_header(&row, header)
-            || is_divider(&row)
-            || is_total(&row);
+            || is_layout_row(&row, &header.row)
+            || (R::HAS_TOTAL_ROWS && is_total_row(&row));
         if !is_skipped {
             row_count += 1;
             if row_count > MAX_ROWS {
@@ -214,27 +217,4 @@ fn get_sheet_name(source: &Source) -> Option<String> {
         Source::Sheet(name) => Some(name.clone()),
         Source::Delimiter(_) => None,
     }
-}
-
-fn is_repeated_header(row: &Row, header: &Header) -> bool {
-    row.cells.iter().map(|cell| &cell.text).eq(header.row.cells.iter().map(|cell| &cell.text))
-}
-
-/// Recognises a row of punctuation, such as `-----`.
-fn is_divider(row: &Row) -> bool {
-    row.cells.iter().all(|cell| cell.text.bytes().all(|byte| byte.is_ascii_punctuation()))
-}
-
-/// Recognises a row that has the word "Total" and otherwise only amounts.
-fn is_total(row: &Row) -> bool {
-    const TOTAL_WORDS: [&str; 6] =
-        ["total", "totals", "subtotal", "grandtotal", "totalgeral", "totalgeneral"];
-    let mut cells = row.list_filled_cells();
-    cells.next().is_some_and(|cell| TOTAL_WORDS.contains(&build_word_key(&cell.text).as_str()))
-        && cells.all(|cell| {
-            !cell
-                .text
-                .trim_start_matches("R$")
-                .contains(|character: char| character.is_alphabetic())
-        })
 }

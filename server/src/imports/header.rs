@@ -4,6 +4,7 @@ use std::cmp::Reverse;
 use std::ops::ControlFlow;
 
 use super::fields::{FieldHeaders, Mapping};
+use super::row::shorten;
 use crate::error::{ApiError, ApiResult};
 use crate::problem;
 use crate::spreadsheet::{Row, Source, Spreadsheet};
@@ -18,17 +19,20 @@ pub struct Header {
 }
 
 impl Header {
-    /// Searches the sheet `sheet_name`, or all sheets or delimiters if the file has no such sheet.
+    /// Searches the sheet `sheet_name`, or without it every sheet or delimiter.
     pub fn find(
         spreadsheet: &mut Spreadsheet,
         fields: &FieldHeaders,
         sheet_name: Option<&str>,
     ) -> ApiResult<Self> {
-        let sources = spreadsheet.list_sources();
-        let chosen_source = sheet_name.map(|name| Source::Sheet(name.to_owned()));
-        let sources = chosen_source
-            .filter(|source| sources.contains(source))
-            .map_or(sources, |one| vec![one]);
+        let mut sources = spreadsheet.list_sources();
+        if let Some(name) = sheet_name {
+            sources.retain(|source| *source == Source::Sheet(name.to_owned()));
+            if sources.is_empty() {
+                let problem = problem!("import_sheet_not_found", name = shorten(name));
+                return Err(ApiError::Invalid(problem.on_field("sheet")));
+            }
+        }
         let mut candidates = Vec::new();
         let mut first_error = None;
         for source in sources {

@@ -9,6 +9,7 @@ mod header;
 mod number;
 mod progress;
 mod row;
+mod skipped_rows;
 
 use std::time::Duration;
 
@@ -26,7 +27,7 @@ use utoipa_axum::routes;
 pub use self::assets::format_folder_segment;
 use self::assets::{AssetRecords, ImportedAssetRow};
 use self::clients::{ClientRecords, ImportedClientRow};
-pub use self::fields::{ASSET_FIELDS, CLIENT_FIELDS, FieldHeaders, ImportField};
+pub use self::fields::{ASSET_FIELDS, CLIENT_FIELDS, FieldHeaders};
 use self::file::{ImportLayout, ImportOptions, ParsedFile, Records, parse_file};
 use self::progress::ProgressReporter;
 use self::row::{ErrorList, ImportError};

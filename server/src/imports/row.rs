@@ -109,6 +109,11 @@ impl<'a> RowReader<'a> {
         self.get_cell(field).is_some()
     }
 
+    /// Returns whether the cell of `field` is merged with the one above it.
+    pub fn is_continuation(&self, field: ImportField) -> bool {
+        self.get_cell(field).is_some_and(|cell| cell.is_continuation)
+    }
+
     pub fn read_text<T: TryFrom<String, Error = String>>(
         &mut self,
         field: ImportField,
@@ -122,7 +127,7 @@ impl<'a> RowReader<'a> {
         &mut self,
         field: ImportField,
     ) -> Option<T> {
-        let cell = self.get_cell(field).filter(|cell| !is_placeholder(&cell.text))?;
+        let cell = self.get_cell(field)?;
         if has_lost_digits(cell) {
             self.reject(field, translate!("import_lost_digits", value = shorten(&cell.text)));
             return None;
@@ -136,7 +141,7 @@ impl<'a> RowReader<'a> {
         choices: &Choices<T>,
         list_expected_words: impl FnOnce() -> Vec<String>,
     ) -> Option<T> {
-        let text = &self.read_cell(field).filter(|cell| !is_placeholder(&cell.text))?.text;
+        let text = &self.read_cell(field)?.text;
         let key = build_word_key(text);
         let choice = choices.iter().find(|(_, words)| words.split(' ').any(|word| word == key));
         let result = choice.map(|(value, _)| *value).ok_or_else(|| {
@@ -167,15 +172,15 @@ impl<'a> RowReader<'a> {
         let result = Money::try_from(number.to_string()).and_then(|amount| {
             let rounded = self.currency.round(amount.get());
             let digits = self.currency.minor_unit_digits();
-            (rounded == amount)
-                .then_some(rounded)
-                .ok_or_else(|| translate!("too_many_decimals", digits = digits))
+            (rounded == amount).then_some(rounded).ok_or_else(|| {
+                translate!("import_too_many_decimals", value = number, digits = digits)
+            })
         });
         self.check(field, result)
     }
 
     pub fn read_number(&mut self, field: ImportField) -> Option<Decimal> {
-        let cell = self.read_cell(field).filter(|cell| !is_placeholder(&cell.text))?;
+        let cell = self.read_cell(field)?;
         if let CellKind::Number(number) = cell.kind {
             return Some(number);
         }
@@ -208,7 +213,8 @@ impl<'a> RowReader<'a> {
     }
 
     fn get_cell(&self, field: ImportField) -> Option<&'a Cell> {
-        self.row.cells.get(self.mapping.find_column(field)?).filter(|cell| !cell.text.is_empty())
+        let cell = self.row.cells.get(self.mapping.find_column(field)?)?;
+        (!cell.text.is_empty() && !is_placeholder(field, &cell.text)).then_some(cell)
     }
 
     fn read_cell(&mut self, field: ImportField) -> Option<&'a Cell> {
@@ -216,7 +222,8 @@ impl<'a> RowReader<'a> {
         let result = match cell.kind {
             CellKind::Text | CellKind::Number(_) => Ok(cell),
             CellKind::Date => Err(translate!("import_cell_is_date")),
-            CellKind::Error => Err(translate!("import_cell_is_error", value = cell.text)),
+            CellKind::Error => Err(translate!("import_cell_is_error", value = shorten(&cell.text))),
+            CellKind::Uncalculated => Err(translate!("import_cell_is_uncalculated")),
         };
         self.check(field, result)
     }
@@ -231,9 +238,12 @@ fn is_unit(field: ImportField, text: &str) -> bool {
     }
 }
 
-/// What people and programs write for "no value".
-fn is_placeholder(text: &str) -> bool {
-    ["-", "–", "—", "n/a", "null"].iter().any(|word| text.eq_ignore_ascii_case(word))
+/// Recognises what people and programs write for "no value". Accounting formats add the currency.
+fn is_placeholder(field: ImportField, text: &str) -> bool {
+    const WORDS: [&str; 6] = ["-", "–", "—", "n/a", "s/n", "null"];
+    let unit = text.strip_prefix('-').or(text.strip_suffix('-'));
+    WORDS.iter().any(|word| text.eq_ignore_ascii_case(word))
+        || unit.is_some_and(|unit| is_unit(field, unit.trim()))
 }
 
 fn has_lost_digits(cell: &Cell) -> bool {

@@ -1,8 +1,10 @@
 //! Reads and writes CSV and XLSX files row by row. It knows nothing of assets or clients.
 
 mod csv_reader;
+mod merged_cells;
 mod task;
 mod writer;
+mod xlsx_cell;
 mod xlsx_reader;
 
 use std::borrow::Cow;
@@ -19,10 +21,10 @@ use crate::problem;
 
 const MAX_COLUMNS: usize = 500;
 
-/// The bytes of a CSV or XLSX file.
+/// The schema of a body that is a CSV or XLSX file.
 #[derive(utoipa::ToSchema)]
 #[schema(value_type = String, format = Binary)]
-pub struct FileContent(pub Vec<u8>);
+pub struct FileContent(());
 
 #[derive(Clone, Copy, Debug, Default, PartialEq)]
 pub enum CellKind {
@@ -33,6 +35,8 @@ pub enum CellKind {
     Date,
     /// A failed formula, such as `#REF!`.
     Error,
+    /// A formula that was saved without its result.
+    Uncalculated,
 }
 
 #[derive(Clone, Debug, Default)]
@@ -40,12 +44,27 @@ pub struct Cell {
     /// Trimmed. For a number, the digits that its format shows.
     pub text: String,
     pub kind: CellKind,
+    /// The number of columns to the right that are merged into this cell.
+    pub merged_column_count: usize,
+    /// The cell repeats the value of a merged cell that starts in an earlier row.
+    pub is_continuation: bool,
 }
 
 impl Cell {
-    /// Text that was copied from a web page has no-break spaces, which a search would not match.
+    fn new(text: String, kind: CellKind) -> Self {
+        Self { text, kind, ..Self::default() }
+    }
+
+    /// Pasted text has no-break spaces and invisible marks, which a scan or search would not match.
     fn from_text(text: &str) -> Self {
-        Self { text: text.trim().replace('\u{a0}', " "), kind: CellKind::Text }
+        let is_invisible = |character| {
+            matches!(
+                character,
+                '\u{200b}' | '\u{200e}' | '\u{200f}' | '\u{202a}'..='\u{202e}' | '\u{feff}'
+            )
+        };
+        let text = text.replace(is_invisible, "").trim().replace(['\u{a0}', '\u{202f}'], " ");
+        Self::new(text, CellKind::Text)
     }
 }
 
@@ -88,7 +107,7 @@ impl<'a> Spreadsheet<'a> {
         const COMPOUND_FILE_SIGNATURE: &[u8] = b"\xD0\xCF\x11\xE0";
         if bytes.starts_with(ZIP_SIGNATURE) {
             Ok(Self::Xlsx(Box::new(XlsxFile::open(bytes)?)))
-        } else if bytes.starts_with(COMPOUND_FILE_SIGNATURE) {
+        } else if bytes.starts_with(COMPOUND_FILE_SIGNATURE) || is_markup(bytes) {
             Err(ApiError::Invalid(problem!("import_unreadable_workbook")))
         } else {
             Ok(Self::Csv(CsvFile::open(bytes)?))
@@ -97,7 +116,7 @@ impl<'a> Spreadsheet<'a> {
 
     pub fn list_sources(&self) -> Vec<Source> {
         match self {
-            Self::Csv(_) => csv_reader::DELIMITERS.map(Source::Delimiter).into(),
+            Self::Csv(file) => file.list_delimiters().map(Source::Delimiter).collect(),
             Self::Xlsx(file) => file.list_sheet_names().map(Source::Sheet).collect(),
         }
     }
@@ -108,6 +127,15 @@ impl<'a> Spreadsheet<'a> {
             (Self::Xlsx(file), Source::Sheet(name)) => file.get_declared_row_count(name),
             (Self::Csv(file), _) => file.count_lines(),
             _ => 0,
+        }
+    }
+
+    /// Makes [`Self::read_rows`] report the merged cells and uncalculated formulas of `source`.
+    /// This reads the whole sheet.
+    pub fn load_cell_details(&mut self, source: &Source) -> ApiResult<()> {
+        match (self, source) {
+            (Self::Xlsx(file), Source::Sheet(name)) => file.load_cell_details(name),
+            _ => Ok(()),
         }
     }
 
@@ -123,6 +151,14 @@ impl<'a> Spreadsheet<'a> {
             _ => Err(anyhow::anyhow!("source {source:?} does not belong to this file").into()),
         }
     }
+}
+
+/// Recognises the HTML or XML that some programs export with the extension `.xls`.
+fn is_markup(bytes: &[u8]) -> bool {
+    let bytes = bytes.strip_prefix("\u{feff}".as_bytes()).unwrap_or(bytes).trim_ascii_start();
+    ["<!doctype", "<?xml", "<html", "<table"].iter().any(|tag| {
+        bytes.get(..tag.len()).is_some_and(|start| start.eq_ignore_ascii_case(tag.as_bytes()))
+    })
 }
 
 fn check_column_count(column_count: usize) -> ApiResult<()> {

@@ -1,10 +1,10 @@
 use std::io::{self, Cursor, Read};
 use std::ops::ControlFlow;
 
-use calamine::{DataRef, Reader, SheetType, SheetVisible, Xlsx};
-use rust_decimal::Decimal;
-use rust_decimal::prelude::FromPrimitive;
+use calamine::{DataRef, Dimensions, Reader, SheetType, SheetVisible, Xlsx};
 
+use super::merged_cells::MergedCellTracker;
+use super::xlsx_cell::convert_cell;
 use super::{Cell, CellKind, Row, check_column_count};
 use crate::error::{ApiError, ApiResult};
 use crate::problem;
@@ -17,16 +17,23 @@ const MAX_EXPANDED_OTHER_BYTES: u64 = 32 << 20;
 const MAX_TEXT_BYTES: usize = 96 << 20;
 const MAX_SHEETS: usize = 50;
 
-pub struct XlsxFile<'a>(Xlsx<Cursor<&'a [u8]>>);
+pub struct XlsxFile<'a> {
+    workbook: Xlsx<Cursor<&'a [u8]>>,
+    /// Of the sheet that [`Self::load_cell_details`] read, sorted by position.
+    merged_ranges: Vec<Dimensions>,
+    /// Of the same sheet, sorted.
+    uncalculated_positions: Vec<(u32, u32)>,
+}
 
 impl<'a> XlsxFile<'a> {
     pub fn open(bytes: &'a [u8]) -> ApiResult<Self> {
         check_expanded_size(bytes)?;
-        Xlsx::new(Cursor::new(bytes)).map(Self).map_err(build_unreadable_error)
+        let workbook = Xlsx::new(Cursor::new(bytes)).map_err(build_unreadable_error)?;
+        Ok(Self { workbook, merged_ranges: Vec::new(), uncalculated_positions: Vec::new() })
     }
 
     pub fn list_sheet_names(&self) -> impl Iterator<Item = String> {
-        let sheets = self.0.sheets_metadata().iter();
+        let sheets = self.workbook.sheets_metadata().iter();
         sheets
             .filter(|sheet| sheet.typ == SheetType::WorkSheet)
             .filter(|sheet| sheet.visible == SheetVisible::Visible)
@@ -35,8 +42,29 @@ impl<'a> XlsxFile<'a> {
     }
 
     pub fn get_declared_row_count(&mut self, sheet_name: &str) -> usize {
-        let reader = self.0.worksheet_cells_reader(sheet_name);
+        let reader = self.workbook.worksheet_cells_reader(sheet_name);
         reader.map_or(0, |reader| reader.dimensions().end.0 as usize + 1)
+    }
+
+    /// calamine reports neither of these in the pass that reads values with their formats.
+    pub fn load_cell_details(&mut self, sheet_name: &str) -> ApiResult<()> {
+        self.merged_ranges =
+            self.workbook.merge_cells_by_sheet_name(sheet_name).map_err(build_unreadable_error)?;
+        self.merged_ranges.sort_unstable_by_key(|range| range.start);
+
+        let mut reader =
+            self.workbook.worksheet_cells_reader(sheet_name).map_err(build_unreadable_error)?;
+        let mut positions = Vec::new();
+        while let Some(cell) =
+            reader.next_cell_with_formula_metadata().map_err(build_unreadable_error)?
+        {
+            if cell.formula.is_some() && cell.value == DataRef::Empty {
+                positions.push(cell.pos);
+            }
+        }
+        positions.sort_unstable();
+        self.uncalculated_positions = positions;
+        Ok(())
     }
 
     pub fn read_rows(
@@ -46,35 +74,46 @@ impl<'a> XlsxFile<'a> {
     ) -> ApiResult<()> {
         // `worksheet_range` would allocate every cell between two distant ones.
         let mut reader =
-            self.0.worksheet_cells_reader(sheet_name).map_err(build_unreadable_error)?;
-        let mut row_number = 0;
-        let mut cells = Vec::new();
+            self.workbook.worksheet_cells_reader(sheet_name).map_err(build_unreadable_error)?;
+        let mut merged_cells = MergedCellTracker::new(&self.merged_ranges);
         let mut text_byte_count = 0;
+        let mut count_text = |cell: &Cell| {
+            text_byte_count += cell.text.len();
+            match text_byte_count {
+                ..=MAX_TEXT_BYTES => Ok(()),
+                _ => Err(build_expansion_error(MAX_TEXT_BYTES as u64)),
+            }
+        };
+        let (mut row_number, mut cells) = (0, Vec::new());
         while let Some((source_cell, style_id)) =
             reader.next_cell_with_style_id().map_err(build_unreadable_error)?
         {
-            let number_format =
-                reader.styles().get(style_id).and_then(|style| style.number_format.as_ref());
-            let format_code = number_format.map_or("", |format| &format.format_code);
-            let cell = convert_cell(source_cell.get_value(), format_code);
+            let position = source_cell.get_position();
+            let mut cell = if self.uncalculated_positions.binary_search(&position).is_ok() {
+                Cell::new("=".to_owned(), CellKind::Uncalculated)
+            } else {
+                let format =
+                    reader.styles().get(style_id).and_then(|style| style.number_format.as_ref());
+                let format_code = format.map_or("", |format| &format.format_code);
+                convert_cell(source_cell.get_value(), format_code)
+            };
             if cell.text.is_empty() {
                 continue;
             }
-            text_byte_count += cell.text.len();
-            if text_byte_count > MAX_TEXT_BYTES {
-                return Err(build_expansion_error(MAX_TEXT_BYTES as u64));
-            }
-            let (row_index, column_index) = source_cell.get_position();
+            let (row_index, column_index) = (position.0, position.1 as usize);
             if row_index.saturating_add(1) != row_number {
-                if let Some(row) = Row::new(row_number, std::mem::take(&mut cells))
+                if let Some(row) = Row::new(row_number, cells)
                     && visit(row)?.is_break()
                 {
                     return Ok(());
                 }
                 row_number = row_index.saturating_add(1);
+                cells = merged_cells.list_continuations(row_index);
+                cells.iter().try_for_each(&mut count_text)?;
             }
-            let column_index = column_index as usize;
+            count_text(&cell)?;
             check_column_count(column_index + 1)?;
+            merged_cells.track_cell(position, &mut cell);
             cells.resize_with(cells.len().max(column_index + 1), Cell::default);
             cells[column_index] = cell;
         }
@@ -113,73 +152,4 @@ fn check_expanded_size(bytes: &[u8]) -> ApiResult<()> {
         }
     }
     Ok(())
-}
-
-fn convert_cell(value: &DataRef, format_code: &str) -> Cell {
-    let (text, kind) = match value {
-        DataRef::Empty => (String::new(), CellKind::Text),
-        DataRef::String(text) => return Cell::from_text(text),
-        DataRef::SharedString(text) => return Cell::from_text(text),
-        DataRef::Bool(flag) => (flag.to_string(), CellKind::Text),
-        DataRef::Int(number) => return convert_number(Decimal::from(*number), format_code),
-        DataRef::Float(number) => match Decimal::from_f64(*number) {
-            Some(number) => return convert_number(number.normalize(), format_code),
-            None => (format!("{number:E}"), CellKind::Error),
-        },
-        DataRef::DateTime(date) => (date.to_string(), CellKind::Date),
-        DataRef::DateTimeIso(text) | DataRef::DurationIso(text) => (text.clone(), CellKind::Date),
-        DataRef::Error(error) => (error.to_string(), CellKind::Error),
-    };
-    Cell { text, kind }
-}
-
-fn convert_number(number: Decimal, format_code: &str) -> Cell {
-    let digits = number.to_string();
-    let is_natural = number.is_integer() && number.is_sign_positive();
-    let text = is_natural.then(|| apply_digit_mask(&digits, format_code)).flatten();
-    Cell { text: text.unwrap_or(digits), kind: CellKind::Number(number) }
-}
-
-/// Formats `digits` with an identifier format such as `00000` or `"GC-"0000`, which consists of
-/// zeros and literal text. Returns `None` for any other format.
-fn apply_digit_mask(digits: &str, format_code: &str) -> Option<String> {
-    // `None` stands for a digit.
-    let mut mask = Vec::new();
-    let mut characters = format_code.chars();
-    while let Some(character) = characters.next() {
-        match character {
-            '0' => mask.push(None),
-            '"' => mask.extend(characters.by_ref().take_while(|next| *next != '"').map(Some)),
-            '\\' => mask.push(Some(characters.next()?)),
-            '-' | ' ' => mask.push(Some(character)),
-            _ => return None,
-        }
-    }
-    let width = mask.iter().filter(|slot| slot.is_none()).count();
-    let padded_digits = "0".repeat(width.saturating_sub(digits.len())) + digits;
-    let first_digit_index = mask.iter().position(Option::is_none)?;
-    let extra_digit_count = padded_digits.len() - width;
-    mask.splice(first_digit_index..first_digit_index, vec![None; extra_digit_count]);
-    let mut padded_digits = padded_digits.chars();
-    mask.into_iter().map(|slot| slot.or_else(|| padded_digits.next())).collect()
-}
-
-#[cfg(test)]
-mod tests {
-    use super::*;
-
-    #[test]
-    fn apply_digit_mask_keeps_literal_text() {
-        assert_eq!(apply_digit_mask("12", r#""GC"\-0000"#).unwrap(), "GC-0012");
-    }
-
-    #[test]
-    fn apply_digit_mask_keeps_digits_beyond_the_mask() {
-        assert_eq!(apply_digit_mask("12345", "0-00").unwrap(), "123-45");
-    }
-
-    #[test]
-    fn apply_digit_mask_ignores_an_amount_format() {
-        assert_eq!(apply_digit_mask("12", "#,##0.00"), None);
-    }
 }

@@ -27,7 +27,7 @@ pub fn parse_text(
     }
 }
 
-/// Defines a `String` newtype that deserialises through [`parse_text`].
+/// Defines a text newtype that deserialises through [`parse_text`].
 #[macro_export]
 macro_rules! define_text {
     (
@@ -38,13 +38,14 @@ macro_rules! define_text {
         $(#[$attribute])*
         #[derive(Clone, Debug, PartialEq, serde::Deserialize, serde::Serialize)]
         #[serde(try_from = "String")]
-        pub struct $name(String);
+        pub struct $name(Box<str>);
 
         impl TryFrom<String> for $name {
             type Error = String;
 
             fn try_from(input: String) -> Result<Self, String> {
-                $crate::values::parse_text(&input, $min..=$max, $allows_line_breaks).map(Self)
+                $crate::values::parse_text(&input, $min..=$max, $allows_line_breaks)
+                    .map(|text| Self(text.into()))
             }
         }
 

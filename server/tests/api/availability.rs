@@ -141,7 +141,7 @@ async fn a_unit_at_an_event_counts_once_whether_picked_or_not(pool: PgPool) {
     admin.add_pick_items(&event_id, &asset_ids[..2]).await;
     let sql = "UPDATE assets SET status = 'event', current_event_id = (SELECT id FROM events)
                WHERE code IN ('Par-0002', 'Par-0003')";
-    execute_sql(&app, sql).await;
+    app.execute_sql(sql).await;
 
     assert_eq!(get_available_count(&admin, JUNE_1_TO_5).await, 7);
 }

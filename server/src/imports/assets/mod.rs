@@ -36,6 +36,8 @@ pub struct AssetRecords {
     folders: FolderTree,
     asset_indexes_by_code_key: HashMap<String, usize>,
     asset_indexes_by_tag: [HashMap<String, usize>; 3],
+    /// The index of each packed asset, and the code of its case.
+    case_codes: Vec<(usize, AssetCode)>,
     first_rows: Vec<RowReference>,
     /// The row, model index and quantity of each tagged row that has a quantity and no identifier.
     stated_stocks: Vec<(u32, usize, usize)>,
@@ -58,7 +60,6 @@ struct AssetRecord {
     status: AssetStatus,
     status_note: Option<LongText>,
     is_case: bool,
-    case_code: Option<AssetCode>,
     case_index: Option<usize>,
     /// The number of cases around the asset.
     case_depth: usize,

@@ -59,6 +59,7 @@ const UNIT_FIELDS: [ImportField; 5] = [
 impl Records for AssetRecords {
     const FIELDS: &FieldHeaders = ASSET_FIELDS;
     const NAME_FIELDS: &[ImportField] = &[ImportField::Name, ImportField::Model];
+    const HAS_TOTAL_ROWS: bool = true;
 
     fn add_row(&mut self, reader: &mut RowReader) {
         let name_field = if reader.is_filled(ImportField::Model) {
@@ -71,6 +72,9 @@ impl Records for AssetRecords {
         }
         let details = ModelDetails::read(reader);
         let quantity: Option<BulkQuantity> = reader.read_integer(ImportField::Quantity);
+        if reader.is_continuation(ImportField::Quantity) {
+            return reader.reject(ImportField::Quantity, translate!("import_quantity_merged"));
+        }
         let tracking = reader.read_choice(ImportField::Tracking, TRACKINGS, || {
             vec![translate!("word_tagged"), translate!("word_bulk")]
         });
@@ -169,12 +173,14 @@ impl AssetRecords {
             status: status.unwrap_or(AssetStatus::Warehouse),
             status_note: reader.read_text(ImportField::StatusNote),
             is_case: reader.read_boolean(ImportField::IsCase).unwrap_or(false),
-            case_code: reader.read_identifier(ImportField::CaseCode),
             case_index: None,
             case_depth: 0,
         };
 
         let index = self.assets.len();
+        if let Some(case_code) = reader.read_identifier(ImportField::CaseCode) {
+            self.case_codes.push((index, case_code));
+        }
         let mut register = |field, entry: Entry<String, usize>| {
             if let Some(first) = self.assets.get(*entry.or_insert(index)) {
                 reader.reject(field, translate!("import_value_repeated", row = first.row));
@@ -195,8 +201,7 @@ impl AssetRecords {
     }
 
     fn link_cases(&mut self, errors: &mut ErrorList) {
-        for index in 0..self.assets.len() {
-            let Some(case_code) = self.assets[index].case_code.take() else { continue };
+        for (index, case_code) in std::mem::take(&mut self.case_codes) {
             if let Some(&case_index) =
                 self.asset_indexes_by_code_key.get(&build_code_key(&case_code))
             {

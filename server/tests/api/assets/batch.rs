@@ -87,7 +87,7 @@ async fn sequence_compares_numbers_of_different_lengths_by_value(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;
     for code in ["MH-9999", "MH-10004", "MH-000012"] {
-        create_asset(&admin, json!({ "code": code })).await;
+        admin.create_asset(json!({ "code": code })).await;
     }
 
     let batch = admin.post("/assets/batch", build_batch(1)).await.expect_ok();

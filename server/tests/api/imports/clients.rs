@@ -44,3 +44,13 @@ async fn preview_rejects_an_invalid_email_and_a_missing_name(pool: PgPool) {
 
     assert_eq!(list_error_cells(&response.expect_ok()), json!([[2, "Email"], [3, "Name"]]));
 }
+
+#[sqlx::test]
+async fn import_keeps_a_client_that_is_named_total(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let admin = app.create_company().await;
+
+    admin.upload("/imports/clients", "Name,Phone\nTotal,555 0100\n").await.expect_ok();
+
+    assert_eq!(admin.list_items("/clients").await[0]["name"], "Total");
+}

@@ -89,6 +89,52 @@ async fn preview_reads_a_no_break_space_as_a_space(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn preview_drops_the_invisible_marks_of_pasted_text(pool: PgPool) {
+    assert_reads_truss(pool, "code,name,price\n\u{202a}00123\u{200b},Truss; 3 m,1250.5\n").await;
+}
+
+#[sqlx::test]
+async fn preview_skips_a_total_whose_amounts_have_units(pool: PgPool) {
+    let file = "name,code,price,weight\nTruss; 3 m,00123,1250.5,9\nTotal,,1250.5 USD,9 kg\n";
+    assert_reads_truss(pool, file).await;
+}
+
+#[sqlx::test]
+async fn preview_uses_the_delimiter_of_a_sep_line_and_does_not_number_it(pool: PgPool) {
+    let preview = preview(pool, "sep=;\r\nname\r\nPar, 64\r\n").await;
+
+    assert_eq!(select_fields(&preview["rows"], &["row", "name"]), json!([[2, "Par, 64"]]));
+}
+
+#[sqlx::test]
+async fn preview_reads_a_placeholder_as_an_empty_cell_in_any_column(pool: PgPool) {
+    let file =
+        "code;name;model;folder;serial;price;qty\n-;XLR;-;;S/N;R$ -;40\nA;Par;-;N/A;-;- €;-\n";
+
+    let preview = preview(pool, file).await;
+
+    assert_eq!(preview["errors"], json!([]));
+    assert_eq!(
+        select_fields(&preview["rows"], &["model", "folder_path", "bulk_quantity"]),
+        json!([["XLR", [], 40], ["Par", [], null]])
+    );
+}
+
+#[sqlx::test]
+async fn preview_rejects_the_text_of_a_failed_formula(pool: PgPool) {
+    let preview = preview(pool, "code,name\nA-1,#N/A\n").await;
+
+    assert!(get_first_message(&preview).starts_with("This cell shows #N/A."));
+}
+
+#[sqlx::test]
+async fn preview_suggests_the_description_and_not_the_item_number_as_the_name(pool: PgPool) {
+    let preview = preview(pool, "Item;Descrição;Qtde.\n1;Par LED;12\n").await;
+
+    assert_eq!(preview["rows"][0]["name"], "Par LED");
+}
+
+#[sqlx::test]
 async fn preview_rejects_an_ambiguous_number_and_names_the_fix(pool: PgPool) {
     let preview = preview(pool, "name;price\nTruss;1.250\n").await;
 

@@ -44,6 +44,22 @@ async fn import_refuses_a_damaged_workbook(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn import_refuses_an_html_table_that_was_saved_as_a_workbook(pool: PgPool) {
+    let file = "\n<HTML><table><tr><td>Name</td></tr></table></HTML>";
+    assert_refused(pool, file, StatusCode::UNPROCESSABLE_ENTITY, "import_unreadable_workbook")
+        .await;
+}
+
+#[sqlx::test]
+async fn import_refuses_utf16_text_with_or_without_a_byte_order_mark(pool: PgPool) {
+    for text in ["\u{feff}name\nTruss\n", "name\nTruss\n"] {
+        let file: Vec<_> = text.encode_utf16().flat_map(u16::to_le_bytes).collect();
+        assert_refused(pool.clone(), file, StatusCode::UNPROCESSABLE_ENTITY, "import_not_utf8")
+            .await;
+    }
+}
+
+#[sqlx::test]
 async fn import_refuses_an_empty_file(pool: PgPool) {
     assert_refused(pool, "\n", StatusCode::UNPROCESSABLE_ENTITY, "import_file_empty").await;
 }

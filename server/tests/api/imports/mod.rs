@@ -2,6 +2,7 @@ mod asset_rules;
 mod clients;
 mod csv_forms;
 mod limits;
+mod merged_cells;
 mod workbooks;
 
 use serde_json::Value;
