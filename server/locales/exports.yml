@@ -119,6 +119,10 @@ column_phone:
   en: "Phone"
   pt-BR: "Telefone"
   es: "Teléfono"
+column_photo:
+  en: "Photo"
+  pt-BR: "Foto"
+  es: "Foto"
 column_quantity:
   en: "Quantity"
   pt-BR: "Quantidade"

@@ -7,7 +7,7 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use crate::access::{Member, WriteTransaction, can};
-use crate::assets::{Asset, fetch_asset, fetch_assets};
+use crate::assets::{Asset, build_code_key, fetch_asset, fetch_assets};
 use crate::error::{ApiError, ApiResult};
 use crate::http::{ApiRouter, Json, Page, Path};
 use crate::live::Topic;
@@ -46,14 +46,9 @@ async fn list_case_contents(
     Path(case_id): Path<Uuid>,
 ) -> ApiResult<Json<Page<Asset>>> {
     let mut transaction = member.begin_read().await?;
-    let content_ids = sqlx::query_scalar!(
-        r#"SELECT list_case_contents(ARRAY[id]) AS "ids!" FROM assets WHERE id = $1 AND deleted_at IS NULL"#,
-        case_id,
-    )
-    .fetch_one(&mut *transaction)
-    .await?;
+    let content_ids = fetch_content_ids(&mut transaction, case_id).await?;
     let mut contents = fetch_assets(&mut transaction, &content_ids).await?;
-    contents.sort_by(|left, right| left.code.cmp(&right.code));
+    contents.sort_by_cached_key(|asset| build_code_key(&asset.code));
     Ok(Json(Page::complete(contents)))
 }
 
@@ -77,9 +72,9 @@ async fn pack_assets(
     if let Some(asset) = assets.iter().find(|asset| enclosing_ids.contains(&asset.id)) {
         return Err(ApiError::Conflict(problem!("case_cycle", name = asset.name)));
     }
-    let change = set_parent_case(&mut transaction, &input.asset_ids, case_id, true).await?;
+    let changed_ids = set_parent_case(&mut transaction, &input.asset_ids, Some(case_id)).await?;
     ensure_within_limits(&mut transaction, *enclosing_ids.last().unwrap_or(&case_id)).await?;
-    transaction.commit(change).await
+    commit_case_change(transaction, case_id, changed_ids).await
 }
 
 /// Takes assets out of a case, from any depth. An asset that is not inside is left alone.
@@ -91,9 +86,21 @@ async fn unpack_assets(
 ) -> ApiResult<Json<CaseChange>> {
     ensure_max_items("asset_ids", &input.asset_ids, MAX_CASE_CONTENTS)?;
     let mut transaction = member.begin_create(&input).await?;
-    fetch_asset(&mut transaction, case_id).await?;
-    let change = set_parent_case(&mut transaction, &input.asset_ids, case_id, false).await?;
-    transaction.commit(change).await
+    let mut content_ids = fetch_content_ids(&mut transaction, case_id).await?;
+    content_ids.retain(|id| input.asset_ids.contains(id));
+    let changed_ids = set_parent_case(&mut transaction, &content_ids, None).await?;
+    commit_case_change(transaction, case_id, changed_ids).await
+}
+
+/// Returns the contents at every depth, or 404 for an unknown case.
+async fn fetch_content_ids(connection: &mut PgConnection, case_id: Uuid) -> ApiResult<Vec<Uuid>> {
+    let content_ids = sqlx::query_scalar!(
+        r#"SELECT list_case_contents(ARRAY[id]) AS "ids!" FROM assets WHERE id = $1 AND deleted_at IS NULL"#,
+        case_id,
+    )
+    .fetch_one(connection)
+    .await?;
+    Ok(content_ids)
 }
 
 /// Returns `case_id` and the cases around it, from the inside out.
@@ -115,36 +122,41 @@ async fn list_enclosing_cases(
     Ok(case_ids)
 }
 
+/// Returns those of `asset_ids` whose case was not `case_id` already.
 async fn set_parent_case(
-    transaction: &mut WriteTransaction,
+    connection: &mut PgConnection,
     asset_ids: &[Uuid],
-    case_id: Uuid,
-    is_packing: bool,
-) -> ApiResult<CaseChange> {
-    let changes = sqlx::query!(
+    case_id: Option<Uuid>,
+) -> ApiResult<Vec<Uuid>> {
+    let changed_ids = sqlx::query_scalar!(
         r#"WITH changed AS MATERIALIZED (
              SELECT id, parent_case_id FROM assets
-             WHERE id = ANY ($1) AND CASE WHEN $3 THEN parent_case_id IS DISTINCT FROM $2
-               ELSE id IN (SELECT unnest(list_case_contents(ARRAY[$2::uuid]))) END),
+             WHERE id = ANY ($1) AND parent_case_id IS DISTINCT FROM $2),
            updated AS (
-             UPDATE assets SET parent_case_id = CASE WHEN $3 THEN $2 END, updated_at = now(),
-                               revision = get_write_revision()
+             UPDATE assets SET parent_case_id = $2, updated_at = now(), revision = get_write_revision()
              WHERE id = ANY (ARRAY(SELECT id FROM changed))),
            recorded AS (
              INSERT INTO asset_history (asset_id, type, case_id)
              SELECT id, 'unpacked', parent_case_id FROM changed WHERE parent_case_id IS NOT NULL
              UNION ALL
-             SELECT id, 'packed', $2 FROM changed WHERE $3)
+             SELECT id, 'packed', $2 FROM changed WHERE $2 IS NOT NULL)
            SELECT id AS "id!" FROM changed"#,
         asset_ids,
         case_id,
-        is_packing,
     )
-    .fetch_all(&mut **transaction)
+    .fetch_all(connection)
     .await?;
-    let changed_asset_ids: Vec<_> = changes.into_iter().map(|change| change.id).collect();
+    Ok(changed_ids)
+}
+
+async fn commit_case_change(
+    mut transaction: WriteTransaction,
+    case_id: Uuid,
+    changed_asset_ids: Vec<Uuid>,
+) -> ApiResult<Json<CaseChange>> {
     transaction.publish(Topic::AssetUpdated, &[changed_asset_ids.as_slice(), &[case_id]].concat());
-    Ok(CaseChange { changed_asset_ids, revision: transaction.revision })
+    let revision = transaction.revision;
+    transaction.commit(CaseChange { changed_asset_ids, revision }).await
 }
 
 async fn ensure_within_limits(

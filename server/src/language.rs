@@ -5,6 +5,8 @@ use axum::http::header::ACCEPT_LANGUAGE;
 use axum::middleware::Next;
 use axum::response::Response;
 
+use crate::http::get_header;
+
 #[derive(Clone, Copy, Debug, Default, PartialEq)]
 pub enum Language {
     #[default]
@@ -26,6 +28,7 @@ impl Language {
     /// Returns the first supported language of an `Accept-Language` value.
     pub fn from_accept_language(header: &str) -> Self {
         header
+            .to_ascii_lowercase()
             .split(',')
             .find_map(|tag| match tag.trim().split(['-', ';']).next()? {
                 "en" => Some(Self::English),
@@ -51,9 +54,14 @@ impl Language {
 }
 
 pub async fn set_request_language(request: Request, next: Next) -> Response {
-    let header = request.headers().get(ACCEPT_LANGUAGE).and_then(|value| value.to_str().ok());
+    let header = get_header(request.headers(), ACCEPT_LANGUAGE.as_str());
     let language = header.map(Language::from_accept_language).unwrap_or_default();
     REQUEST_LANGUAGE.scope(language, next.run(request)).await
+}
+
+/// Returns the message `key` in the current language, for a key that is built at run time.
+pub fn translate_key(key: &str) -> String {
+    rust_i18n::t!(key, locale = Language::current().tag()).into_owned()
 }
 
 /// Returns the message `$key` of `locales/` in the current language.

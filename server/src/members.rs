@@ -6,7 +6,7 @@ use utoipa::ToSchema;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use crate::access::{Member, Role, can};
+use crate::access::{Member, Permission, Role, can};
 use crate::error::{ApiError, ApiResult};
 use crate::http::{ApiRouter, Json, Page, Path, Query};
 use crate::invites::expire_invites_issued_by;
@@ -83,7 +83,7 @@ async fn update_member(
 }
 
 fn is_active_admin(role: Role, active: bool) -> bool {
-    active && role == Role::Admin
+    active && role.has_permission(Permission::Administer)
 }
 
 async fn fetch_members(connection: &mut PgConnection) -> ApiResult<Vec<CompanyMember>> {

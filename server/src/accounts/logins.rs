@@ -38,20 +38,30 @@ pub struct Login {
 
 pub type LoginResponse = (CookieJar, Json<Login>);
 
+pub fn build_invalid_credentials_error() -> ApiError {
+    ApiError::Unauthorized(problem!("invalid_credentials").on_field("password"))
+}
+
+/// Answers 401 unless `password_hash`, which the caller has verified or set, is still the user's.
 pub async fn start_login(
     state: &AppState,
     user: User,
+    password_hash: &str,
     use_cookie: bool,
 ) -> ApiResult<LoginResponse> {
     let (access_token, refresh_token) = (Secret::generate(), Secret::generate());
-    sqlx::query!(
-        "SELECT FROM create_login($1, $2, $3)",
+    let is_created = sqlx::query_scalar!(
+        r#"SELECT create_login_for_password($1, $2, $3, $4) AS "is_created!""#,
         user.id,
+        password_hash,
         refresh_token.hash(),
-        access_token.hash()
+        access_token.hash(),
     )
-    .execute(&state.pool)
+    .fetch_one(&state.pool)
     .await?;
+    if !is_created {
+        return Err(build_invalid_credentials_error());
+    }
     let (cookies, refresh_token) = if use_cookie {
         (CookieJar::new().add(build_cookie(state, &refresh_token)), None)
     } else {

@@ -1,6 +1,7 @@
 //! Users, their passwords and their logins.
 
 mod account_write;
+mod attempts;
 mod logins;
 mod password;
 mod password_reset;

@@ -8,8 +8,8 @@ use utoipa_axum::routes;
 
 use super::NewPassword;
 use super::account_write::AccountWrite;
+use super::attempts::{Attempt, record_attempt};
 use super::logins::{Login, LoginResponse, User, start_login};
-use super::sign_in::record_attempt;
 use crate::access::OneTimeCode;
 use crate::error::{ApiError, ApiResult};
 use crate::http::{ApiRouter, Json};
@@ -40,8 +40,7 @@ async fn request_password_reset(
     if !state.mailer.is_enabled() {
         return Err(ApiError::Conflict(problem!("mail_disabled")));
     }
-    // The prefix keeps this count apart from sign-in, so that a locked-out user can still reset.
-    record_attempt(&state, &format!("forgot-password {}", &*input.email)).await?;
+    record_attempt(&state, Attempt::ResetRequest, &input.email).await?;
     let code = OneTimeCode::generate(CODE_GROUP_COUNT);
     let mut transaction = state.pool.begin().await?;
     sqlx::query!(
@@ -76,7 +75,7 @@ async fn reset_password(
     State(state): State<AppState>,
     Json(input): Json<ResetPasswordInput>,
 ) -> ApiResult<LoginResponse> {
-    record_attempt(&state, &format!("reset-password {}", &*input.email)).await?;
+    record_attempt(&state, Attempt::ResetCode, &input.email).await?;
     let password_hash = state.password_hasher.hash_password(input.password).await?;
     let stored = sqlx::query!(
         r#"SELECT id AS "id!", name AS "name!" FROM find_password_reset($1, $2)"#,
@@ -100,7 +99,7 @@ async fn reset_password(
     }
     write.commit(&state).await?;
     let user = User { id: stored.id, name: stored.name, email: input.email.to_string() };
-    start_login(&state, user, input.use_cookie).await
+    start_login(&state, user, &password_hash, input.use_cookie).await
 }
 
 fn build_invalid_code_error() -> ApiError {

@@ -9,8 +9,8 @@ use uuid::Uuid;
 
 use super::NewPassword;
 use super::account_write::AccountWrite;
+use super::attempts::{Attempt, clear_password_attempts, record_attempt};
 use super::logins::User;
-use super::sign_in::record_attempt;
 use crate::access::SignedInUser;
 use crate::error::{ApiError, ApiResult};
 use crate::http::{ApiRouter, Json};
@@ -146,12 +146,9 @@ async fn verify_current_password(
     password: String,
 ) -> ApiResult<()> {
     let stored = fetch_stored_user(state, user_id).await?;
-    record_attempt(state, &stored.email).await?;
+    record_attempt(state, Attempt::Password, &stored.email).await?;
     if !state.password_hasher.verify_password(password, Some(&stored.password_hash)).await? {
         return Err(ApiError::Invalid(problem!("wrong_password").on_field("current_password")));
     }
-    sqlx::query!("SELECT FROM clear_sign_in_attempts($1)", stored.email)
-        .execute(&state.pool)
-        .await?;
-    Ok(())
+    clear_password_attempts(state, &stored.email).await
 }

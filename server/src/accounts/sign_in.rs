@@ -7,15 +7,13 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::NewPassword;
-use super::logins::{Login, LoginResponse, User, start_login};
+use super::attempts::{Attempt, record_attempt};
+use super::logins::{Login, LoginResponse, User, build_invalid_credentials_error, start_login};
 use crate::error::{ApiError, ApiResult, ConstraintExt};
 use crate::http::{ApiRouter, Json};
 use crate::problem;
 use crate::state::AppState;
 use crate::values::{Email, Name};
-
-const MAX_ATTEMPTS: i32 = 10;
-const ATTEMPT_WINDOW_MINUTES: i32 = 15;
 
 pub fn router() -> ApiRouter {
     ApiRouter::new().routes(routes!(sign_up)).routes(routes!(sign_in))
@@ -57,7 +55,7 @@ async fn sign_up(
     .on_constraint("users_email_key", || {
         ApiError::Conflict(problem!("email_taken").on_field("email"))
     })?;
-    start_login(&state, user, input.use_cookie).await
+    start_login(&state, user, &password_hash, input.use_cookie).await
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -75,7 +73,7 @@ async fn sign_in(
     State(state): State<AppState>,
     Json(input): Json<SignInInput>,
 ) -> ApiResult<LoginResponse> {
-    record_attempt(&state, &input.email).await?;
+    record_attempt(&state, Attempt::Password, &input.email).await?;
     let stored = sqlx::query!(
         r#"SELECT id AS "id!", name AS "name!", password_hash AS "password_hash!"
            FROM find_user_by_email($1)"#,
@@ -85,26 +83,7 @@ async fn sign_in(
     .await?;
     let stored_hash = stored.as_ref().map(|user| user.password_hash.as_str());
     let is_valid = state.password_hasher.verify_password(input.password, stored_hash).await?;
-    let Some(stored) = stored.filter(|_| is_valid) else {
-        return Err(ApiError::Unauthorized(problem!("invalid_credentials").on_field("password")));
-    };
+    let stored = stored.filter(|_| is_valid).ok_or_else(build_invalid_credentials_error)?;
     let user = User { id: stored.id, name: stored.name, email: input.email.to_string() };
-    start_login(&state, user, input.use_cookie).await
-}
-
-/// Counts a password guess for `email`, and rejects it past the limit. A login resets the count.
-pub(super) async fn record_attempt(state: &AppState, email: &str) -> ApiResult<()> {
-    let attempt_count = sqlx::query_scalar!(
-        r#"SELECT record_sign_in_attempt($1, $2) AS "attempt_count!""#,
-        email,
-        ATTEMPT_WINDOW_MINUTES,
-    )
-    .fetch_one(&state.pool)
-    .await?;
-    if attempt_count > MAX_ATTEMPTS {
-        let problem =
-            problem!("too_many_attempts", limit = MAX_ATTEMPTS, minutes = ATTEMPT_WINDOW_MINUTES);
-        return Err(ApiError::TooManyAttempts(problem));
-    }
-    Ok(())
+    start_login(&state, user, &stored.password_hash, input.use_cookie).await
 }

@@ -2,12 +2,23 @@ use std::ops::Range;
 
 use chrono::{DateTime, Utc};
 use chrono_tz::Tz;
+use serde::Deserialize;
 use sqlx::PgConnection;
+use sqlx::types::Json;
 
 use super::{ExportFile, format_boolean, translate_word};
 use crate::error::ApiResult;
+use crate::language::translate_key;
 use crate::spreadsheet::Value;
 use crate::translate;
+
+/// An element of `asset_history.changes`.
+#[derive(Debug, Deserialize)]
+struct FieldChange {
+    field: String,
+    old_value: Option<String>,
+    new_value: Option<String>,
+}
 
 /// Includes the entries of deleted assets. Times are in `time_zone`.
 pub async fn export_history(
@@ -32,9 +43,7 @@ pub async fn export_history(
     let records = sqlx::query!(
         r#"SELECT at, assets.code, assets.name, type AS entry_type, events.name AS "event_name?",
                   cases.code AS "case_code?", users.name AS "user_name?", source, note, is_superseded,
-                  (SELECT string_agg(format('%s: %s → %s', change ->> 'field', change ->> 'old_value',
-                                            change ->> 'new_value'), E'\n')
-                   FROM jsonb_array_elements(changes) change) AS changes
+                  coalesce(changes, '[]') AS "changes!: Json<Vec<FieldChange>>"
            FROM asset_history
            JOIN assets ON assets.id = asset_id
            LEFT JOIN events ON events.id = event_id
@@ -57,9 +66,23 @@ pub async fn export_history(
             record.user_name.into(),
             record.source.as_deref().map(translate_word).into(),
             record.note.into(),
-            record.changes.into(),
-            format_boolean(record.is_superseded),
+            record.changes.iter().map(format_change).collect::<Vec<_>>().join("\n").into(),
+            format_boolean(record.is_superseded).into(),
         ]
     })
     .await
+}
+
+/// Names the field by the header of its column in the asset export.
+fn format_change(change: &FieldChange) -> String {
+    let FieldChange { field, old_value, new_value } = change;
+    if field == "photo_url" {
+        return translate!("column_photo");
+    }
+    let [old_text, new_text] = [old_value, new_value].map(|value| match value {
+        None => "—".to_owned(),
+        Some(text) if field == "is_case" => format_boolean(text == "true"),
+        Some(text) => text.clone(),
+    });
+    format!("{}: {old_text} → {new_text}", translate_key(&format!("column_{field}")))
 }

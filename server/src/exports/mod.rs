@@ -17,6 +17,7 @@ use crate::access::{Member, Permission, can};
 use crate::error::{ApiError, ApiResult};
 use crate::http::{ApiRouter, Path, Query};
 use crate::imports::{ASSET_FIELDS, CLIENT_FIELDS, FieldHeaders};
+use crate::language::translate_key;
 use crate::spreadsheet::{FileContent, FileFormat, FileTask, SheetWriter, Value};
 use crate::state::AppState;
 use crate::values::{CalendarDate, DateRange};
@@ -149,13 +150,11 @@ fn list_labels(fields: &FieldHeaders) -> Vec<String> {
     fields.iter().map(|(field, _)| field.label()).collect()
 }
 
-fn format_boolean(flag: bool) -> Value {
-    if flag { translate!("word_yes") } else { translate!("word_no") }.into()
+fn format_boolean(flag: bool) -> String {
+    if flag { translate!("word_yes") } else { translate!("word_no") }
 }
 
-/// Returns the user's word for a stored status, kind or type. Text without a word is kept.
+/// Returns the user's word for a stored status, kind or type.
 fn translate_word(stored_text: &str) -> String {
-    let key = format!("word_{stored_text}");
-    let word = rust_i18n::t!(&key, locale = crate::language::Language::current().tag());
-    if word.ends_with(&key) { stored_text.to_owned() } else { word.into_owned() }
+    translate_key(&format!("word_{stored_text}"))
 }

@@ -29,7 +29,7 @@ pub async fn export_clients(file: ExportFile, connection: &mut PgConnection) -> 
             record.address.into(),
             record.city.into(),
             record.notes.into(),
-            format_boolean(record.active),
+            format_boolean(record.active).into(),
         ]
     })
     .await

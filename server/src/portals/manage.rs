@@ -170,12 +170,16 @@ pub async fn attach_portal(
     transaction.commit(portal).await
 }
 
+/// Needs the permission to run the check to which the portal is attached.
 #[utoipa::path(post, path = "/portals/{id}/detach", responses((status = OK, body = Portal)))]
 pub async fn detach_portal(
     member: Member<can::Scan>,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Portal>> {
     let mut transaction = member.begin_write().await?;
+    if let Some(check_kind) = fetch_portal(&mut transaction, id).await?.check_kind {
+        member.require_permission(check_kind.required_permission())?;
+    }
     sqlx::query!("UPDATE portals SET check_id = NULL WHERE id = $1", id)
         .execute(&mut *transaction)
         .await?;

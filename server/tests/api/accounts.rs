@@ -3,7 +3,7 @@ use axum_test::TestResponse;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use crate::support::{PASSWORD, ResponseExt, TestApp};
+use crate::support::{PASSWORD, ResponseExt, TestApp, wait_until};
 
 const EMAIL: &str = "operator@example.com";
 
@@ -63,6 +63,25 @@ async fn sign_in_is_allowed_again_when_the_attempt_window_has_passed(pool: PgPoo
     sqlx::query(insert).bind(EMAIL).execute(&app.owner_pool).await.unwrap();
 
     app.sign_in(EMAIL, PASSWORD).await.assert_status_ok();
+}
+
+#[sqlx::test]
+async fn sign_in_is_rejected_when_the_password_changes_while_it_is_verified(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    app.sign_up(EMAIL).await;
+    let mut change = app.owner_pool.begin().await.unwrap();
+    let sql = "SELECT update_password(id, 'another hash', NULL) FROM users";
+    sqlx::query(sql).execute(&mut *change).await.unwrap();
+    let commit_change = async {
+        let waiters =
+            "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+        wait_until("the sign-in waits", async || app.count_rows(waiters).await > 0).await;
+        change.commit().await.unwrap();
+    };
+
+    let (response, ()) = tokio::join!(app.sign_in(EMAIL, PASSWORD), commit_change);
+
+    response.expect_error(StatusCode::UNAUTHORIZED, "invalid_credentials");
 }
 
 #[sqlx::test]

@@ -4,7 +4,7 @@ use serde_json::json;
 use sqlx::PgPool;
 
 use crate::support::scanning::Job;
-use crate::support::{ResponseExt, TestUser, collect_field};
+use crate::support::{ResponseExt, TestUser, collect_field, get_id};
 
 async fn post_contents(
     user: &TestUser,
@@ -68,6 +68,42 @@ async fn pack_rejects_a_sixth_enclosing_case(pool: PgPool) {
 
     response.expect_error(StatusCode::CONFLICT, "case_too_deep");
     assert!(get_content_codes(&admin, &sixth_id).await.is_empty());
+}
+
+#[sqlx::test]
+async fn pack_rejects_more_than_2000_items_in_the_outermost_case(pool: PgPool) {
+    let Job { app: _app, admin, asset_ids, .. } = Job::plan(pool, 1).await;
+    let contents = ",Par,INNER\n".repeat(1999);
+    admin
+        .import_assets(format!("code,name,packed in\nOUTER,Case,\nINNER,Case,OUTER\n{contents}"))
+        .await;
+    let inner_id = get_id(&admin.get("/assets/lookup?tag_value=INNER").await.expect_ok());
+
+    let response = post_contents(&admin, &inner_id, "pack", &asset_ids[0]).await;
+
+    response.expect_error(StatusCode::CONFLICT, "case_too_full");
+}
+
+#[sqlx::test]
+async fn unpack_takes_an_asset_out_of_an_inner_case(pool: PgPool) {
+    let Job { app: _app, admin, asset_ids, .. } = Job::plan(pool, 1).await;
+    let inner_id = admin.create_packed_case("INNER", &asset_ids).await;
+    let outer_id = admin.create_packed_case("OUTER", &[inner_id]).await;
+
+    post_contents(&admin, &outer_id, "unpack", &asset_ids[0]).await.expect_ok();
+
+    assert_eq!(get_content_codes(&admin, &outer_id).await, ["INNER"]);
+}
+
+#[sqlx::test]
+async fn unpack_ignores_an_asset_of_another_case(pool: PgPool) {
+    let Job { app: _app, admin, asset_ids, .. } = Job::plan(pool, 1).await;
+    let full_id = admin.create_packed_case("FULL", &asset_ids).await;
+    let empty_id = admin.create_packed_case("EMPTY", &[]).await;
+
+    post_contents(&admin, &empty_id, "unpack", &asset_ids[0]).await.expect_ok();
+
+    assert_eq!(get_content_codes(&admin, &full_id).await, ["Spot-0001"]);
 }
 
 #[sqlx::test]

@@ -74,6 +74,29 @@ async fn update_is_rejected_when_the_client_changed_meanwhile(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn delete_rejects_a_client_with_a_quote(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let admin = app.create_company().await;
+    let quote = admin.create_quote(json!({})).await;
+
+    let response = admin.delete(&format!("/clients/{}", get_id(&quote["client"]))).await;
+
+    response.expect_error(StatusCode::CONFLICT, "client_has_quotes");
+}
+
+#[sqlx::test]
+async fn delete_rejects_a_client_with_an_event(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let admin = app.create_company().await;
+    admin.create_picked_event(&[]).await;
+    let client_id = get_id(&admin.list_items("/clients").await[0]);
+
+    let response = admin.delete(&format!("/clients/{client_id}")).await;
+
+    response.expect_error(StatusCode::CONFLICT, "client_has_events");
+}
+
+#[sqlx::test]
 async fn delete_removes_a_client_without_events(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;

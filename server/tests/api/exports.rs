@@ -5,7 +5,7 @@ use calamine::{Data, Reader, Xlsx};
 use serde_json::json;
 use sqlx::PgPool;
 
-use crate::support::{ResponseExt, TestApp, TestUser};
+use crate::support::{ResponseExt, TestApp, TestUser, get_asset_path};
 
 /// Has every kind of row and fills every column, in the form of an English CSV export.
 const STOCK: &str = "\u{feff}\
@@ -94,6 +94,27 @@ async fn history_export_has_the_days_and_times_of_the_company(pool: PgPool) {
     assert!(
         rows[0].starts_with("2026-03-01 22:30:00,Par-0001,Par,Sent to maintenance,"),
         "{rows:?}"
+    );
+}
+
+#[sqlx::test]
+async fn history_export_names_each_edited_field_in_the_language_of_the_user(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let admin = app.create_company().await;
+    let asset = admin.create_asset(json!({ "code": "A" })).await;
+    let edit = json!({
+        "name": "Spare", "code": "B", "model": "Case", "serial": "S1", "shelf_location": "B2",
+        "folder_id": admin.create_folder("Effects", None).await, "is_case": true,
+        "dmx": { "universe": 1, "address": 2, "footprint": 3 }, "photo_url": admin.create_photo().await,
+    });
+    admin.put(&get_asset_path(&asset), &asset, edit).await.expect_ok();
+
+    let request = admin.get("/exports/history?format=csv").add_header("accept-language", "pt-BR");
+
+    request.await.assert_text_contains(
+        "\"Nome: Hazer → Spare\nCódigo: A → B\nModelo: Hazer → Case\nPasta: — → Effects\n\
+         Número de série: — → S1\nLocalização: — → B2\nUniverso DMX: — → 1\nEndereço DMX: — → 2\n\
+         Canais DMX: — → 3\nÉ um case: Não → Sim\nFoto\"",
     );
 }
 

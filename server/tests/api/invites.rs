@@ -163,3 +163,21 @@ async fn create_reports_that_no_mail_is_queued_without_an_smtp_url(pool: PgPool)
     assert_eq!(invite["is_mail_queued"], false);
     assert_eq!(app.count_rows("outgoing_mail").await, 0);
 }
+
+#[sqlx::test]
+async fn create_is_rejected_at_200_open_invites(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let admin = app.create_company().await;
+    app.execute_sql(
+        "INSERT INTO invites (company_id, id, email, role, code_hash, issued_by, expires_at)
+         SELECT company_id, gen_random_uuid(), number || '@example.com', 'field', int4send(number),
+                user_id, now() + interval '1 day'
+         FROM memberships, generate_series(1, 200) number",
+    )
+    .await;
+
+    let body = json!({ "email": EMAIL, "role": "field" });
+    let response = admin.post(&admin.get_invites_path(), body).await;
+
+    response.expect_error(StatusCode::CONFLICT, "too_many_invites");
+}

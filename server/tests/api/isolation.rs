@@ -59,6 +59,14 @@ async fn every_security_definer_function_has_a_fixed_search_path(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn the_request_role_cannot_change_or_delete_history(pool: PgPool) {
+    let sql = "SELECT privilege FROM unnest(ARRAY['UPDATE', 'DELETE', 'TRUNCATE']) privilege
+               WHERE has_table_privilege('gearcall_app', 'asset_history', privilege)";
+
+    assert_eq!(query_names(&pool, sql).await, Vec::<String>::new());
+}
+
+#[sqlx::test]
 async fn sql_without_a_where_clause_sees_only_the_company_of_the_caller(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let (admin, other_admin) = (app.create_company().await, app.create_company().await);

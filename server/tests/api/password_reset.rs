@@ -117,3 +117,15 @@ async fn reset_is_rejected_after_ten_wrong_codes(pool: PgPool) {
 
     response.expect_error(StatusCode::TOO_MANY_REQUESTS, "too_many_attempts");
 }
+
+#[sqlx::test]
+async fn reset_ends_a_sign_in_lockout(pool: PgPool) {
+    let (app, user, code) = start_reset(pool).await;
+    for _ in 0..11 {
+        app.sign_in(&user.email, "wrong password").await;
+    }
+
+    reset_password(&app, &user.email, &code).await.expect_ok();
+
+    app.sign_in(&user.email, NEW_PASSWORD).await.assert_status_ok();
+}

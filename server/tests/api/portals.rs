@@ -175,3 +175,34 @@ async fn deleting_the_event_of_the_open_check_detaches_the_portal(pool: PgPool) 
 
     assert_eq!(dock.get_portal().await["check_id"], Value::Null);
 }
+
+#[sqlx::test]
+async fn field_operator_cannot_detach_the_portal_of_an_inventory(pool: PgPool) {
+    let dock = Dock::open(pool).await;
+    dock.attach(&dock.job.admin.start_inventory(None).await).await.expect_ok();
+    let field_operator = dock.job.app.add_member(&dock.job.admin, "field").await;
+
+    let response = field_operator.post(&format!("{}/detach", dock.portal_path), json!({})).await;
+
+    response.expect_error(StatusCode::FORBIDDEN, "forbidden");
+}
+
+#[sqlx::test]
+async fn portal_with_a_revoked_password_cannot_be_attached(pool: PgPool) {
+    let dock = Dock::open(pool).await;
+    dock.job.admin.delete(&format!("{}/credential", dock.portal_path)).await.expect_ok();
+
+    dock.attach(&dock.check_id).await.expect_error(StatusCode::CONFLICT, "portal_revoked");
+}
+
+#[sqlx::test]
+async fn portal_counts_nothing_once_its_operator_may_not_scan(pool: PgPool) {
+    let dock = Dock::open(pool).await;
+    dock.attach(&dock.check_id).await.expect_ok();
+    let other_admin = dock.job.app.add_member(&dock.job.admin, "admin").await;
+    other_admin.update_member(&dock.job.admin, "finance", true).await.expect_ok();
+
+    dock.post_read(Utc::now()).await.expect_ok();
+
+    assert_eq!(dock.get_checked_count().await, 0);
+}

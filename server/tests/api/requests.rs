@@ -24,6 +24,25 @@ async fn an_unknown_path_answers_with_a_problem(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn an_unsupported_method_answers_with_a_problem(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+
+    let response = app.server.delete("/health").await;
+
+    response.expect_error(StatusCode::METHOD_NOT_ALLOWED, "method_not_allowed");
+}
+
+#[sqlx::test]
+async fn a_company_route_without_the_company_header_answers_400(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let access_token = app.create_company().await.access_token;
+
+    let response = app.server.get("/clients").authorization_bearer(access_token).await;
+
+    response.expect_error(StatusCode::BAD_REQUEST, "company_required");
+}
+
+#[sqlx::test]
 async fn malformed_json_answers_400(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;

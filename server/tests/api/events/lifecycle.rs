@@ -11,6 +11,17 @@ async fn post_action(fixture: &Fixture, event_id: &str, action: &str) -> TestRes
 }
 
 #[sqlx::test]
+async fn dispatched_event_is_live_once_its_start_has_passed(pool: PgPool) {
+    let fixture = Fixture::start(pool).await;
+    let event_id = fixture.create_past_event().await;
+    assert_eq!(fixture.get_event(&event_id).await["status"], "planned");
+
+    fixture.admin.run_check("dispatch", &event_id, &[]).await;
+
+    assert_eq!(fixture.get_event(&event_id).await["status"], "live");
+}
+
+#[sqlx::test]
 async fn close_cancel_and_delete_are_rejected_while_gear_is_out(pool: PgPool) {
     let fixture = Fixture::start(pool).await;
     let asset_ids = fixture.admin.create_assets("SPOT", 1).await;

@@ -107,20 +107,9 @@ fn decode_part(part: &str) -> String {
     let bytes = if headers.contains("base64") {
         BASE64_STANDARD.decode(body.replace('\n', "")).unwrap()
     } else if headers.contains("quoted-printable") {
-        decode_quoted_printable(body)
+        quoted_printable::decode(body, quoted_printable::ParseMode::Robust).unwrap()
     } else {
         body.into()
     };
     String::from_utf8(bytes).unwrap().replace("\r\n", "\n")
-}
-
-fn decode_quoted_printable(body: &str) -> Vec<u8> {
-    let unfolded = body.replace("=\n", "");
-    let mut segments = unfolded.split('=');
-    let mut bytes = Vec::from(segments.next().unwrap());
-    for (hex_digits, text) in segments.map(|segment| segment.split_at(2)) {
-        bytes.push(u8::from_str_radix(hex_digits, 16).unwrap());
-        bytes.extend(text.bytes());
-    }
-    bytes
 }

@@ -1517,6 +1517,7 @@ export interface paths {
         };
         get?: never;
         put?: never;
+        /** Needs the permission to run the check to which the portal is attached. */
         post: operations["detach_portal"];
         delete?: never;
         options?: never;
@@ -2695,7 +2696,7 @@ export interface components {
             has_ambiguous_numbers: boolean;
             /** Format: int32 */
             header_row: number;
-            /** @description The filled rows below the header, without repeated headers and totals. */
+            /** @description The filled rows below the header, without headings, repeated headers and totals. */
             row_count: number;
             sheet: string | null;
             /** @description Empty for a CSV file. */
@@ -7050,7 +7051,7 @@ export interface operations {
                  */
                 mapping?: string;
                 /** @description The name of a workbook's sheet. Defaults to the one with the most recognised headers. */
-                sheet?: components["schemas"]["ShortText"];
+                sheet?: string;
             };
             header?: never;
             path?: never;
@@ -7094,7 +7095,7 @@ export interface operations {
                  */
                 mapping?: string;
                 /** @description The name of a workbook's sheet. Defaults to the one with the most recognised headers. */
-                sheet?: components["schemas"]["ShortText"];
+                sheet?: string;
             };
             header?: never;
             path?: never;
@@ -7138,7 +7139,7 @@ export interface operations {
                  */
                 mapping?: string;
                 /** @description The name of a workbook's sheet. Defaults to the one with the most recognised headers. */
-                sheet?: components["schemas"]["ShortText"];
+                sheet?: string;
             };
             header?: never;
             path?: never;
@@ -7182,7 +7183,7 @@ export interface operations {
                  */
                 mapping?: string;
                 /** @description The name of a workbook's sheet. Defaults to the one with the most recognised headers. */
-                sheet?: components["schemas"]["ShortText"];
+                sheet?: string;
             };
             header?: never;
             path?: never;
