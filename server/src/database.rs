@@ -46,3 +46,11 @@ pub fn create_pool(options: PgConnectOptions, max_connections: u32) -> PgPool {
         })
         .connect_lazy_with(options)
 }
+
+/// Returns one column of `rows`, to bind as an array for `unnest`.
+pub fn collect_column<'a, Row, Value>(
+    rows: &'a [Row],
+    get_value: impl Fn(&'a Row) -> Value,
+) -> Vec<Value> {
+    rows.iter().map(get_value).collect()
+}

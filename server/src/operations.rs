@@ -9,6 +9,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::access::WriteTransaction;
+use crate::database::collect_column;
 use crate::error::ApiResult;
 use crate::http::Json;
 use crate::values::{Timestamp, ensure_max_items};
@@ -154,8 +155,10 @@ impl Batch {
             .collect();
         sqlx::query!(
             "INSERT INTO operation_results (id, outcome, duplicate)
-             SELECT * FROM jsonb_to_recordset($1) AS result (id uuid, outcome text, duplicate boolean)",
-            sqlx::types::Json(&new_results) as _,
+             SELECT * FROM unnest($1::uuid[], $2::text[], $3::boolean[])",
+            &collect_column(&new_results, |result| result.id),
+            collect_column(&new_results, |result| result.outcome) as _,
+            &collect_column(&new_results, |result| result.duplicate),
         )
         .execute(&mut *transaction)
         .await?;

@@ -3,7 +3,7 @@
 use std::ops::{Deref, DerefMut};
 
 use serde::Serialize;
-use sqlx::{PgConnection, PgTransaction};
+use sqlx::{AssertSqlSafe, PgConnection, PgTransaction};
 use tokio::sync::OwnedMutexGuard;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -20,12 +20,19 @@ pub type ReadTransaction = PgTransaction<'static>;
 
 impl<P> Member<P> {
     pub async fn begin_read(&self) -> ApiResult<ReadTransaction> {
-        let mut transaction =
-            self.state.pool.begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY").await?;
-        sqlx::query!("SELECT FROM set_request_member($1, $2)", self.company_id, self.user_id)
-            .execute(&mut *transaction)
-            .await?;
-        Ok(transaction)
+        Ok(self.begin_as_member("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY").await?)
+    }
+
+    /// For rows that carry no revision, which need not wait for the company's write lock.
+    pub async fn begin_unlocked_write(&self) -> sqlx::Result<PgTransaction<'static>> {
+        self.begin_as_member("BEGIN").await
+    }
+
+    /// Takes one round trip. The interpolated values are UUIDs, which cannot contain a quote.
+    async fn begin_as_member(&self, begin: &'static str) -> sqlx::Result<PgTransaction<'static>> {
+        let Self { company_id, user_id, .. } = self;
+        let sql = format!("{begin}; SELECT set_request_member('{company_id}', '{user_id}')");
+        self.state.pool.begin_with(AssertSqlSafe(sql)).await
     }
 
     pub async fn begin_write(&self) -> ApiResult<WriteTransaction> {

@@ -11,12 +11,13 @@ use super::Asset;
 use crate::access::{Member, can};
 use crate::error::ApiResult;
 use crate::http::{Cursor, Json, Page, PageSize, Path, Query};
+use crate::movements::ScanSource;
 use crate::values::{PhotoUrl, Timestamp};
 
-#[derive(Clone, Copy, Serialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, PartialEq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "text", rename_all = "snake_case")]
-enum AssetHistoryType {
+pub enum AssetHistoryType {
     Created,
     Moved,
     Dispatched,
@@ -30,17 +31,6 @@ enum AssetHistoryType {
     Unpacked,
     Edited,
     Deleted,
-}
-
-/// How the asset was identified, or which kind of tag was written.
-#[derive(Clone, Copy, Serialize, ToSchema, sqlx::Type)]
-#[serde(rename_all = "snake_case")]
-#[sqlx(type_name = "text", rename_all = "snake_case")]
-pub enum AssetHistorySource {
-    Rfid,
-    Nfc,
-    Qr,
-    Manual,
 }
 
 #[derive(Deserialize, Serialize, ToSchema)]
@@ -73,8 +63,9 @@ pub struct AssetHistoryEntry {
     case_id: Option<Uuid>,
     #[schema(required)]
     case_name: Option<String>,
+    /// How the asset was identified, or which kind of tag was written.
     #[schema(required)]
-    source: Option<AssetHistorySource>,
+    source: Option<ScanSource>,
     #[schema(required)]
     note: Option<String>,
     #[schema(required)]
@@ -109,7 +100,7 @@ pub async fn list_asset_history(
         r#"SELECT id, asset_id, type AS "entry_type: _", at, user_id, event_id, check_id, case_id,
                   source AS "source: _", note, photo_id AS "photo_url: _", is_superseded,
                   coalesce(changes, '[]') AS "changes!: _",
-                  (SELECT nullif(name, '') FROM users WHERE id = entry.user_id) AS user_name,
+                  (SELECT name FROM users WHERE id = entry.user_id) AS user_name,
                   (SELECT name FROM events WHERE id = entry.event_id) AS event_name,
                   (SELECT name FROM assets WHERE id = entry.case_id) AS case_name
            FROM asset_history entry
@@ -181,8 +172,8 @@ impl FieldGroup {
     ) -> ApiResult<()> {
         let (entry_type, source) = match self {
             Self::Details => (AssetHistoryType::Edited, None),
-            Self::RfidTag => (AssetHistoryType::TagWritten, Some(AssetHistorySource::Rfid)),
-            Self::NfcTag => (AssetHistoryType::TagWritten, Some(AssetHistorySource::Nfc)),
+            Self::RfidTag => (AssetHistoryType::TagWritten, Some(ScanSource::Rfid)),
+            Self::NfcTag => (AssetHistoryType::TagWritten, Some(ScanSource::Nfc)),
         };
         sqlx::query!(
             "INSERT INTO asset_history (asset_id, type, source, changes) VALUES ($1, $2, $3, $4)",

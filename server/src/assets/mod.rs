@@ -13,7 +13,8 @@ mod tags;
 
 use utoipa_axum::routes;
 
-pub use self::dmx::{DmxAddress, DmxFootprint, DmxPatch, DmxUniverse};
+pub use self::dmx::DmxPatch;
+pub use self::history::AssetHistoryType;
 pub use self::record::{Asset, AssetStatus, fetch_asset, fetch_assets};
 pub use self::tag_values::{AssetCode, HexTag, build_code_key, resolve_tag_values};
 use crate::http::ApiRouter;

@@ -127,13 +127,19 @@ pub(super) async fn add_check_bulk_counts(
 }
 
 /// Stores the expected quantities of an open check.
-pub async fn freeze_bulk_lines(connection: &mut PgConnection, check_id: Uuid) -> ApiResult<()> {
+pub async fn freeze_bulk_lines(
+    connection: &mut PgConnection,
+    check: CheckContext,
+) -> ApiResult<()> {
     sqlx::query!(
-        "INSERT INTO check_bulk_counts (check_id, model_id, final_expected_quantity)
-         SELECT $1, model_id, expected_quantity FROM list_check_bulk_lines($1)
+        "INSERT INTO check_bulk_counts (check_id, model_id, final_expected_quantity, final_stock_level)
+         SELECT $1, model_id, expected_quantity, CASE WHEN $2 THEN get_bulk_stock_level(model_id) END
+         FROM list_check_bulk_lines($1)
          ON CONFLICT (company_id, check_id, model_id) DO UPDATE
-         SET final_expected_quantity = excluded.final_expected_quantity",
-        check_id,
+         SET final_expected_quantity = excluded.final_expected_quantity,
+             final_stock_level = excluded.final_stock_level",
+        check.id,
+        check.kind == CheckKind::Inventory,
     )
     .execute(connection)
     .await?;

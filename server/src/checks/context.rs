@@ -86,6 +86,11 @@ impl CheckContext {
         (self.status == CheckStatus::Cancelled).then_some(Outcome::CheckCancelled)
     }
 
+    /// Returns the event that a return brings assets back from.
+    pub fn get_returning_event_id(self) -> Option<Uuid> {
+        self.event_id.filter(|_| self.kind == CheckKind::Return)
+    }
+
     pub fn ensure_open(self) -> ApiResult<()> {
         match self.status {
             CheckStatus::Open => Ok(()),

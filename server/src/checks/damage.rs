@@ -11,11 +11,12 @@ use super::presence::DeviceId;
 use super::scan_set::{ScanSet, fetch_asset_facts};
 use super::{CheckContext, CheckKind, Read, record_reads};
 use crate::access::{Member, WriteTransaction, can};
+use crate::database::collect_column;
 use crate::error::ApiResult;
 use crate::http::{Json, Path};
 use crate::live::Topic;
 use crate::movements::{Cause, Location, ScanSource, StatusChange, change_statuses};
-use crate::operations::{Batch, Entry, Operation, OperationResults, cap_at_arrival};
+use crate::operations::{Batch, Entry, Operation, OperationResults, Outcome, cap_at_arrival};
 use crate::values::{LongText, PhotoUrl, Timestamp};
 
 #[derive(Serialize, ToSchema)]
@@ -87,21 +88,22 @@ pub(super) async fn add_check_damage_reports(
         .collect();
     record_reads(&mut transaction, check, &reads).await?;
 
-    let changes = build_changes(&mut transaction, check.id, &reports, &asset_ids).await?;
+    let changes = build_changes(&mut transaction, check, &reports, &asset_ids).await?;
     let outcomes = change_statuses(&mut transaction, &changes).await?;
-    let stored_changes = changes.iter().filter(|change| assets.contains_key(&change.asset_id));
-    save_reports(&mut transaction, check.id, stored_changes).await?;
+    let applied_changes = (changes.iter().zip(&outcomes))
+        .filter_map(|(change, &outcome)| (outcome == Outcome::Applied).then_some(change));
+    save_reports(&mut transaction, check.id, applied_changes).await?;
     transaction.publish(Topic::ScanAdded, &[check.id]);
     batch.commit(transaction, outcomes).await
 }
 
 async fn build_changes(
     transaction: &mut WriteTransaction,
-    check_id: Uuid,
+    check: CheckContext,
     reports: &[DamageInput],
     asset_ids: &[Uuid],
 ) -> ApiResult<Vec<StatusChange>> {
-    let stored_scans = ScanSet::load(transaction, check_id, asset_ids).await?;
+    let stored_scans = ScanSet::load(transaction, check.id, asset_ids).await?;
     let get_photo_id = |report: &DamageInput| report.photo_url.map(PhotoUrl::media_id);
     let photo_ids = sqlx::query_scalar!(
         "SELECT id FROM media WHERE id = ANY ($1)",
@@ -112,11 +114,12 @@ async fn build_changes(
     let changes = reports.iter().map(|report| {
         // A later read in the same check says that the asset is here, not that it is intact.
         let reported_at = cap_at_arrival(report.at);
-        let at = stored_scans
-            .get(report.asset_id)
-            .map_or(reported_at, |scan| scan.last_read_at.max(reported_at));
+        let scan = stored_scans.get(report.asset_id);
+        let at = scan.map_or(reported_at, |scan| scan.last_read_at.max(reported_at));
+        let is_counted = scan.is_some_and(|scan| scan.outcome.is_counted());
         let cause = Cause {
-            check_id: Some(check_id),
+            check_id: Some(check.id),
+            origin_event_id: check.get_returning_event_id().filter(|_| is_counted),
             note: Some(report.note.to_string()).filter(|note| !note.is_empty()),
             photo_id: get_photo_id(report).filter(|id| photo_ids.contains(id)),
             ..Cause::default()
@@ -133,15 +136,17 @@ async fn save_reports(
     changes: impl Iterator<Item = &StatusChange>,
 ) -> ApiResult<()> {
     let causes: HashMap<_, _> = changes.map(|change| (change.asset_id, &change.cause)).collect();
+    let reports = Vec::from_iter(causes);
     sqlx::query!(
         "INSERT INTO check_damage_reports (check_id, asset_id, note, photo_id)
-         SELECT $1, key::uuid, coalesce(value ->> 'note', ''), (value ->> 'photo_id')::uuid
-         FROM jsonb_each($2)
+         SELECT $1, * FROM unnest($2::uuid[], $3::text[], $4::uuid[])
          ON CONFLICT (company_id, check_id, asset_id) DO UPDATE
          SET note = excluded.note, revision = excluded.revision,
              photo_id = coalesce(excluded.photo_id, check_damage_reports.photo_id)",
         check_id,
-        sqlx::types::Json(&causes) as _,
+        &collect_column(&reports, |(asset_id, _)| *asset_id),
+        &collect_column(&reports, |(_, cause)| cause.note.clone().unwrap_or_default()),
+        collect_column(&reports, |(_, cause)| cause.photo_id) as _,
     )
     .execute(connection)
     .await?;

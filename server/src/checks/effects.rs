@@ -74,6 +74,7 @@ pub async fn apply_counted_scans(
             let cause = Cause {
                 user_id: Some(scan.user_id),
                 check_id: Some(check.id),
+                origin_event_id: check.get_returning_event_id(),
                 case_id: scan.via_case_id,
                 source: Some(scan.source),
                 ..Cause::default()

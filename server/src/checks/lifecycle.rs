@@ -125,7 +125,7 @@ pub(super) async fn finish_check(
     let check = CheckContext::fetch_for_operator(&mut transaction, &member, id).await?;
     if check.status != CheckStatus::Finished {
         check.ensure_open()?;
-        freeze_bulk_lines(&mut transaction, check.id).await?;
+        freeze_bulk_lines(&mut transaction, check).await?;
         end_check(&mut transaction, check.id, CheckStatus::Finished).await?;
         if check.kind == CheckKind::Inventory {
             flag_moved_assets(&mut transaction, check.id).await?;

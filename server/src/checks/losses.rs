@@ -76,7 +76,8 @@ pub(super) async fn mark_missing_as_lost(
         .await
 }
 
-/// Returns the quantity deducted. A return loses at most what is still out at its event.
+/// Returns the quantity deducted. A return loses at most what is still out at its event, and an
+/// inventory does not deduct what has been deducted since it finished.
 async fn deduct_bulk_stock(
     transaction: &mut WriteTransaction,
     check: CheckContext,
@@ -85,7 +86,8 @@ async fn deduct_bulk_stock(
     let quantities = sqlx::query_scalar!(
         r#"WITH shortfall AS (
              SELECT model_id, least(
-               final_expected_quantity - counted_quantity - lost_quantity,
+               final_expected_quantity - counted_quantity
+                 - greatest(lost_quantity, final_stock_level - get_bulk_stock_level(model_id)),
                (SELECT bulk_quantity FROM models WHERE id = line.model_id),
                (SELECT out_quantity FROM pick_quantities WHERE event_id = $2 AND model_id = line.model_id)
              ) AS quantity

@@ -2,7 +2,6 @@
 
 use std::collections::HashMap;
 
-use axum::extract::State;
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
@@ -13,7 +12,6 @@ use super::CheckContext;
 use crate::access::{Member, can};
 use crate::error::{ApiResult, ConstraintExt};
 use crate::http::{Json, Page, Path};
-use crate::state::AppState;
 use crate::{define_integer, define_text};
 
 /// Three missed reports.
@@ -60,15 +58,11 @@ pub(super) struct PresenceInput {
 #[utoipa::path(post, path = "/checks/{id}/presence", responses((status = OK, body = Page<Participant>)))]
 pub(super) async fn report_check_presence(
     member: Member<can::Scan>,
-    State(state): State<AppState>,
     Path(id): Path<Uuid>,
     Json(input): Json<PresenceInput>,
 ) -> ApiResult<Json<Page<Participant>>> {
     // Presence is not synchronised by revision, so it does not wait for the company's write lock.
-    let mut transaction = state.pool.begin().await?;
-    sqlx::query!("SELECT FROM set_request_member($1, $2)", member.company_id, member.user_id)
-        .execute(&mut *transaction)
-        .await?;
+    let mut transaction = member.begin_unlocked_write().await?;
     let check = CheckContext::fetch_for_operator(&mut transaction, &member, id).await?;
     let pending_count = input.pending_count.map_or(0, PendingCount::get);
     sqlx::query!(

@@ -6,7 +6,6 @@ use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use sha2::{Digest, Sha256};
 use sqlx::PgConnection;
-use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -14,6 +13,7 @@ use super::CheckContext;
 use super::classify::ScannedAsset;
 use crate::access::WriteTransaction;
 use crate::assets::{AssetStatus, build_code_key};
+use crate::database::collect_column;
 use crate::error::ApiResult;
 use crate::live::Topic;
 use crate::movements::ScanSource;
@@ -40,7 +40,7 @@ pub enum Resolution {
     Assign,
 }
 
-#[derive(Clone, Serialize)]
+#[derive(Clone)]
 pub struct StoredScan {
     pub item_id: Uuid,
     pub asset_id: Option<Uuid>,
@@ -121,10 +121,8 @@ impl ScanSet {
         sqlx::query!(
             "INSERT INTO check_scans (check_id, item_id, asset_id, tag_value, outcome, resolution, user_id,
                                       device_id, source, via_case_id, at, last_read_at, revision)
-             SELECT $1, * FROM jsonb_to_recordset($2) AS scan (
-               item_id uuid, asset_id uuid, tag_value text, outcome text, resolution text, user_id uuid,
-               device_id text, source text, via_case_id uuid, at timestamptz, last_read_at timestamptz,
-               revision bigint)
+             SELECT $1, * FROM unnest($2::uuid[], $3::uuid[], $4::text[], $5::text[], $6::text[], $7::uuid[],
+               $8::text[], $9::text[], $10::uuid[], $11::timestamptz[], $12::timestamptz[], $13::bigint[])
              ON CONFLICT (company_id, check_id, item_id) DO UPDATE
              SET tag_value = excluded.tag_value, outcome = excluded.outcome,
                  resolution = excluded.resolution, user_id = excluded.user_id,
@@ -132,7 +130,18 @@ impl ScanSet {
                  via_case_id = excluded.via_case_id, at = excluded.at,
                  last_read_at = excluded.last_read_at, revision = excluded.revision",
             self.check_id,
-            Json(&scans) as _,
+            &collect_column(&scans, |scan| scan.item_id),
+            collect_column(&scans, |scan| scan.asset_id) as _,
+            collect_column(&scans, |scan| scan.tag_value.as_str()) as _,
+            collect_column(&scans, |scan| scan.outcome) as _,
+            collect_column(&scans, |scan| scan.resolution) as _,
+            &collect_column(&scans, |scan| scan.user_id),
+            collect_column(&scans, |scan| scan.device_id.as_str()) as _,
+            collect_column(&scans, |scan| scan.source) as _,
+            collect_column(&scans, |scan| scan.via_case_id) as _,
+            &collect_column(&scans, |scan| scan.at),
+            &collect_column(&scans, |scan| scan.last_read_at),
+            &collect_column(&scans, |scan| scan.revision),
         )
         .execute(&mut **transaction)
         .await?;

@@ -204,7 +204,7 @@ impl Upload {
         let mut transaction = member.begin_write().await?;
         let totals = records.match_existing(&mut transaction, &mut errors).await?;
         ensure_no_errors(&errors)?;
-        let mut progress = ProgressReporter::new(&state.pool, &member, import_id, totals.new_count);
+        let mut progress = ProgressReporter::new(&member, import_id, totals.new_count);
         records.save(&mut transaction, &mut progress).await?;
         let revision = transaction.revision;
         transaction.commit(ImportResult { totals, revision }).await

@@ -1,7 +1,6 @@
 //! Lets the app follow an import while its request is still open.
 
 use serde::Serialize;
-use sqlx::PgPool;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -34,7 +33,6 @@ pub(super) async fn get_import_progress(
 }
 
 pub(super) struct ProgressReporter<'a> {
-    pool: &'a PgPool,
     member: &'a Member<can::Administer>,
     import_id: Option<Uuid>,
     saved_count: usize,
@@ -43,12 +41,11 @@ pub(super) struct ProgressReporter<'a> {
 
 impl<'a> ProgressReporter<'a> {
     pub fn new(
-        pool: &'a PgPool,
         member: &'a Member<can::Administer>,
         import_id: Option<Uuid>,
         total_count: usize,
     ) -> Self {
-        Self { pool, member, import_id, saved_count: 0, total_count }
+        Self { member, import_id, saved_count: 0, total_count }
     }
 
     /// A failure to report does not fail the import.
@@ -63,11 +60,7 @@ impl<'a> ProgressReporter<'a> {
 
     /// Uses a second connection, because the import's writes are invisible until it commits.
     async fn store(&self, import_id: Uuid) -> sqlx::Result<()> {
-        let Member { company_id, user_id, .. } = self.member;
-        let mut transaction = self.pool.begin().await?;
-        sqlx::query!("SELECT FROM set_request_member($1, $2)", company_id, user_id)
-            .execute(&mut *transaction)
-            .await?;
+        let mut transaction = self.member.begin_unlocked_write().await?;
         sqlx::query!(
             "INSERT INTO import_progress (import_id, saved_count, total_count) VALUES ($1, $2, $3)
              ON CONFLICT (company_id) DO UPDATE SET import_id = $1, saved_count = $2, total_count = $3",

@@ -62,10 +62,7 @@ async fn upload_photo(
 
     // No device lists photos, so an upload needs neither a revision nor the company's write lock.
     let id = Uuid::now_v7();
-    let mut transaction = state.pool.begin().await?;
-    sqlx::query!("SELECT FROM set_request_member($1, $2)", member.company_id, member.user_id)
-        .execute(&mut *transaction)
-        .await?;
+    let mut transaction = member.begin_unlocked_write().await?;
     sqlx::query!(
         "INSERT INTO media (id, image, thumbnail) VALUES ($1, $2, $3)",
         id,

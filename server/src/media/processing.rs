@@ -21,25 +21,31 @@ const MAX_DECODED_BYTES: u64 = MAX_MEGAPIXELS * 1_000_000 * 4;
 const IMAGE_MAX_DIMENSION: u32 = 2048;
 const THUMBNAIL_MAX_DIMENSION: u32 = 256;
 const JPEG_QUALITY: u8 = 82;
+const MAX_QUEUED_PHOTOS: usize = 16;
 
 pub struct ProcessedPhoto {
     pub image: Vec<u8>,
     pub thumbnail: Vec<u8>,
 }
 
-/// Decodes one photo at a time, which bounds the memory that uploads take.
+/// Decodes one photo at a time and limits the queue, which bounds the memory that uploads take.
 pub struct PhotoProcessor {
     permits: Arc<Semaphore>,
+    queue_slots: Semaphore,
 }
 
 impl Default for PhotoProcessor {
     fn default() -> Self {
-        Self { permits: Arc::new(Semaphore::new(1)) }
+        Self {
+            permits: Arc::new(Semaphore::new(1)),
+            queue_slots: Semaphore::new(MAX_QUEUED_PHOTOS),
+        }
     }
 }
 
 impl PhotoProcessor {
     pub async fn process_photo(&self, file: Bytes) -> ApiResult<ProcessedPhoto> {
+        let _queue_slot = self.queue_slots.try_acquire().map_err(|_| ApiError::Unavailable)?;
         let permit =
             Arc::clone(&self.permits).acquire_owned().await.context("the semaphore is closed")?;
         let result = tokio::task::spawn_blocking(move || {
@@ -110,4 +116,19 @@ fn encode_jpeg(image: &DynamicImage) -> ImageResult<Vec<u8>> {
         .encode(image.as_bytes(), width, height, ColorType::Rgb)
         .map_err(|error| ImageError::Encoding(EncodingError::new(ImageFormat::Jpeg.into(), error)))?;
     Ok(jpeg)
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[tokio::test]
+    async fn full_queue_refuses_a_photo() {
+        let processor = PhotoProcessor::default();
+        let _slots = processor.queue_slots.acquire_many(MAX_QUEUED_PHOTOS as u32).await.unwrap();
+
+        let result = processor.process_photo(Bytes::new()).await;
+
+        assert!(matches!(result, Err(ApiError::Unavailable)));
+    }
 }

@@ -1,6 +1,7 @@
 //! Changes of an asset's status.
 
 mod moves;
+mod rows;
 mod status;
 
 use utoipa_axum::routes;

@@ -100,6 +100,9 @@ async fn fetch_event_states(
     moves: &[MoveInput],
 ) -> ApiResult<HashMap<Uuid, bool>> {
     let event_ids: Vec<_> = moves.iter().filter_map(|input| input.event_id).collect();
+    if event_ids.is_empty() {
+        return Ok(HashMap::new());
+    }
     let events = sqlx::query!(
         r#"SELECT id, status NOT IN ('closed', 'cancelled') AS "is_open!" FROM events WHERE id = ANY ($1)"#,
         &event_ids,

@@ -1,15 +1,15 @@
 //! The one function that changes statuses. The latest observation wins, and history records it.
 
-use std::collections::{BTreeSet, HashMap};
+use std::collections::{BTreeMap, BTreeSet};
 
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
-use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::rows::{AssetState, HistoryEntry, end_reservations, insert_history, update_assets};
 use crate::access::WriteTransaction;
-use crate::assets::AssetStatus;
+use crate::assets::{AssetHistoryType, AssetStatus};
 use crate::error::ApiResult;
 use crate::live::Topic;
 use crate::operations::Outcome;
@@ -24,7 +24,7 @@ pub enum ScanSource {
     Manual,
 }
 
-#[derive(Clone, Copy, PartialEq, Serialize)]
+#[derive(Clone, Copy, PartialEq)]
 pub struct Location {
     pub status: AssetStatus,
     /// Present exactly when `status` is `Event`.
@@ -42,17 +42,18 @@ impl Location {
 }
 
 /// What the history entry of a change records besides its type and time.
-#[derive(Clone, Default, Serialize)]
+#[derive(Clone, Default)]
 pub struct Cause {
     /// Defaults to the caller.
     pub user_id: Option<Uuid>,
     pub check_id: Option<Uuid>,
+    /// The event that a return brought the asset back from. Defaults to where the asset is now.
+    pub origin_event_id: Option<Uuid>,
     pub case_id: Option<Uuid>,
     pub source: Option<ScanSource>,
     pub note: Option<String>,
     pub photo_id: Option<Uuid>,
     /// The asset turned up in the warehouse although it was recorded elsewhere.
-    #[serde(skip)]
     pub is_found: bool,
 }
 
@@ -86,31 +87,10 @@ pub async fn change_statuses(
     Ok(outcomes)
 }
 
-#[derive(Serialize)]
-struct AssetState {
-    #[serde(flatten)]
-    location: Location,
-    note: Option<String>,
-    observed_at: Option<DateTime<Utc>>,
-    /// `false` when only `observed_at` advanced, which devices do not need to load.
-    has_changed: bool,
-}
-
-#[derive(Serialize)]
-struct HistoryEntry {
-    asset_id: Uuid,
-    entry_type: &'static str,
-    at: DateTime<Utc>,
-    event_id: Option<Uuid>,
-    is_superseded: bool,
-    #[serde(flatten)]
-    cause: Cause,
-}
-
-/// The effect of a list of changes, computed in memory and then written with one statement a table.
+/// The effect of a list of changes, computed in memory and then saved.
 #[derive(Default)]
 struct Plan {
-    assets: HashMap<Uuid, AssetState>,
+    assets: BTreeMap<Uuid, AssetState>,
     history: Vec<HistoryEntry>,
     ended_reservations: Vec<(Uuid, Uuid)>,
     event_ids: BTreeSet<Uuid>,
@@ -124,7 +104,7 @@ impl Plan {
             .collect();
         let rows = sqlx::query!(
             r#"SELECT id, status AS "status: AssetStatus", current_event_id, status_note, status_observed_at
-               FROM assets WHERE id = ANY ($1) AND deleted_at IS NULL"#,
+               FROM assets WHERE id = ANY ((SELECT $1::uuid[])::uuid[]) AND deleted_at IS NULL"#,
             &asset_ids,
         )
         .fetch_all(&mut **transaction)
@@ -171,7 +151,8 @@ impl Plan {
         if has_effect {
             let entry_type = get_history_type(origin.status, target.status, cause);
             // A move names only its destination. The other types can name the event that was left.
-            let origin_event_id = origin.event_id.filter(|_| entry_type != "moved");
+            let origin_event_id = (cause.origin_event_id.or(origin.event_id))
+                .filter(|_| entry_type != AssetHistoryType::Moved);
             self.history.push(HistoryEntry {
                 asset_id,
                 entry_type,
@@ -198,39 +179,13 @@ impl Plan {
     }
 
     async fn save(self, transaction: &mut WriteTransaction) -> ApiResult<()> {
-        let asset_ids: Vec<_> = self.assets.keys().copied().collect();
-        // Looking each row up in a JSON object needs no join, whose plan would depend on statistics.
-        sqlx::query!(
-            "UPDATE assets
-             SET (status, current_event_id, status_note, status_observed_at, status_revision, revision, updated_at) = (
-               SELECT next.status, next.event_id, next.note, next.observed_at,
-                      CASE WHEN has_changed THEN get_write_revision() ELSE status_revision END,
-                      CASE WHEN has_changed THEN get_write_revision() ELSE revision END,
-                      CASE WHEN has_changed THEN now() ELSE updated_at END
-               FROM jsonb_to_record($2::jsonb -> id::text)
-                 AS next (status text, event_id uuid, note text, observed_at timestamptz, has_changed boolean))
-             WHERE id = ANY ($1)",
-            &asset_ids,
-            Json(&self.assets) as _,
-        )
-        .execute(&mut **transaction)
-        .await?;
-        sqlx::query!(
-            "INSERT INTO asset_history
-               (asset_id, type, at, event_id, is_superseded, user_id, check_id, case_id, source, note, photo_id)
-             SELECT asset_id, entry_type, at, event_id, is_superseded,
-                    coalesce(user_id, get_request_user_id()), check_id, case_id, source, note, photo_id
-             FROM jsonb_to_recordset($1) AS entry (
-               asset_id uuid, entry_type text, at timestamptz, event_id uuid, is_superseded boolean,
-               user_id uuid, check_id uuid, case_id uuid, source text, note text, photo_id uuid)",
-            Json(&self.history) as _,
-        )
-        .execute(&mut **transaction)
-        .await?;
+        let assets = Vec::from_iter(self.assets);
+        update_assets(transaction, &assets).await?;
+        insert_history(transaction, &self.history).await?;
         end_reservations(transaction, &self.ended_reservations).await?;
 
         let changed_ids: Vec<_> =
-            asset_ids.into_iter().filter(|id| self.assets[id].has_changed).collect();
+            assets.iter().filter(|(_, asset)| asset.has_changed).map(|(id, _)| *id).collect();
         if !changed_ids.is_empty() {
             transaction.publish(Topic::AssetUpdated, &changed_ids);
         }
@@ -241,38 +196,16 @@ impl Plan {
     }
 }
 
-/// `reservations` holds pairs of an event id and an asset id.
-async fn end_reservations(
-    transaction: &mut WriteTransaction,
-    reservations: &[(Uuid, Uuid)],
-) -> ApiResult<()> {
-    if reservations.is_empty() {
-        return Ok(());
-    }
-    let (event_ids, asset_ids): (Vec<_>, Vec<_>) = reservations.iter().copied().unzip();
-    // `IS TRUE` makes the pair test a hashed subplan instead of a join.
-    sqlx::query!(
-        "UPDATE pick_items SET released_at = now()
-         WHERE asset_id = ANY ($2) AND released_at IS NULL
-           AND ((event_id, asset_id) IN (SELECT * FROM unnest($1::uuid[], $2::uuid[]))) IS TRUE",
-        &event_ids,
-        &asset_ids,
-    )
-    .execute(&mut **transaction)
-    .await?;
-    Ok(())
-}
-
-fn get_history_type(origin: AssetStatus, target: AssetStatus, cause: &Cause) -> &'static str {
+fn get_history_type(origin: AssetStatus, target: AssetStatus, cause: &Cause) -> AssetHistoryType {
     let is_by_check = cause.check_id.is_some();
     match (origin, target) {
-        (_, AssetStatus::Maintenance) => "maintenance_in",
-        (_, AssetStatus::Lost) => "lost",
-        (AssetStatus::Maintenance, _) => "maintenance_out",
-        (AssetStatus::Lost, _) => "found",
-        _ if cause.is_found => "found",
-        (_, AssetStatus::Event) if is_by_check => "dispatched",
-        (_, AssetStatus::Warehouse) if is_by_check => "returned",
-        _ => "moved",
+        (_, AssetStatus::Maintenance) => AssetHistoryType::MaintenanceIn,
+        (_, AssetStatus::Lost) => AssetHistoryType::Lost,
+        (AssetStatus::Maintenance, _) => AssetHistoryType::MaintenanceOut,
+        (AssetStatus::Lost, _) => AssetHistoryType::Found,
+        _ if cause.is_found => AssetHistoryType::Found,
+        (_, AssetStatus::Event) if is_by_check => AssetHistoryType::Dispatched,
+        (_, AssetStatus::Warehouse) if is_by_check => AssetHistoryType::Returned,
+        _ => AssetHistoryType::Moved,
     }
 }

@@ -29,7 +29,7 @@ pub enum PickRejectionReason {
     NotFound,
     Maintenance,
     Lost,
-    /// On the pick list of an overlapping event.
+    /// On the pick list of an overlapping event, or out at one.
     Reserved,
 }
 
@@ -180,11 +180,14 @@ async fn list_rejections(
                        ELSE 'reserved' END AS "reason!: _"
            FROM (SELECT DISTINCT unnest($2::uuid[]) AS id) AS requested
            LEFT JOIN LATERAL (
-             SELECT code, name, status FROM assets WHERE id = requested.id AND deleted_at IS NULL
-             LIMIT 1) AS asset ON true
+             SELECT code, name, status, current_event_id FROM assets
+             WHERE id = requested.id AND deleted_at IS NULL LIMIT 1) AS asset ON true
            LEFT JOIN LATERAL (
-             SELECT event_id, event_name FROM reservations
-             WHERE asset_id = requested.id AND event_id <> $1 AND start_at < $4 AND end_at > $3
+             SELECT event_id, event_name FROM (
+               SELECT event_id, event_name, start_at, end_at FROM reservations WHERE asset_id = requested.id
+               UNION ALL
+               SELECT id, name, start_at, end_at FROM events WHERE id = asset.current_event_id) AS claim
+             WHERE event_id <> $1 AND start_at < $4 AND end_at > $3
              ORDER BY start_at LIMIT 1) AS other ON true
            WHERE asset.status IS NULL OR asset.status IN ('maintenance', 'lost')
               OR other.event_id IS NOT NULL

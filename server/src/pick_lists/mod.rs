@@ -8,7 +8,7 @@ mod selection;
 use utoipa_axum::routes;
 
 pub use self::fill::{ModelQuantity, fill_pick_list};
-pub use self::items::{PickAddition, PickRejection, PickRejectionReason, add_to_pick_list};
+pub use self::items::add_to_pick_list;
 pub use self::read::fetch_pick_list;
 use crate::http::ApiRouter;
 

@@ -96,8 +96,10 @@ pub async fn update_quote_event(
         return Ok(());
     }
     let event_window = EventWindow { start_at: event.start_at, end_at: event.end_at };
-    if event_window == build_event_window(previous, time_zone) {
+    let previous_time_zone = fetch_quote_time_zone(transaction, event_id).await?;
+    if event_window == build_event_window(previous, previous_time_zone.unwrap_or(time_zone)) {
         reschedule_event(transaction, event_id, build_event_window(quote, time_zone)).await?;
+        store_quote_time_zone(transaction, event_id, time_zone).await?;
     }
     let previous_name = fetch_event_name(transaction, previous).await?;
     let name = fetch_event_name(transaction, quote).await?;
@@ -136,6 +138,7 @@ async fn create_quote_event(
         window: build_event_window(quote, time_zone),
     };
     let event_id = insert_event(transaction, &new_event).await?;
+    store_quote_time_zone(transaction, event_id, time_zone).await?;
     let demand = sqlx::query_as!(
         ModelQuantity,
         r#"SELECT model_id AS "model_id!", quantity AS "quantity!"
@@ -160,6 +163,30 @@ fn build_event_window(quote: &Quote, time_zone: Tz) -> EventWindow {
     let dates = DateRange { start_date: quote.start_date, end_date: quote.end_date };
     let instants = dates.to_instants(time_zone);
     EventWindow { start_at: instants.start, end_at: instants.end }
+}
+
+/// Returns the time zone in which the quote's dates became the event's window.
+async fn fetch_quote_time_zone(
+    connection: &mut PgConnection,
+    event_id: Uuid,
+) -> ApiResult<Option<Tz>> {
+    let query = sqlx::query_scalar!("SELECT quote_time_zone FROM events WHERE id = $1", event_id);
+    Ok(query.fetch_one(connection).await?.and_then(|name| name.parse().ok()))
+}
+
+async fn store_quote_time_zone(
+    connection: &mut PgConnection,
+    event_id: Uuid,
+    time_zone: Tz,
+) -> ApiResult<()> {
+    sqlx::query!(
+        "UPDATE events SET quote_time_zone = $2 WHERE id = $1",
+        event_id,
+        time_zone.name()
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
 }
 
 async fn store_status(

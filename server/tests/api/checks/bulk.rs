@@ -39,6 +39,23 @@ impl CableJob {
         get_id(&self.job.admin.finish_check(&check_id).await)
     }
 
+    /// Returns the id of a finished inventory that counted `quantity`.
+    async fn run_inventory(&self, quantity: i32) -> String {
+        let check_id = self.job.admin.start_inventory(None).await;
+        self.send_count(&check_id, self.build_count(quantity)).await;
+        get_id(&self.job.admin.finish_check(&check_id).await)
+    }
+
+    async fn mark_as_lost(&self, check_id: &str) {
+        let body = json!({ "model_ids": [self.model_id] });
+        self.job.admin.post(&format!("/checks/{check_id}/losses"), body).await.expect_ok();
+    }
+
+    async fn get_owned_quantity(&self) -> Value {
+        let path = format!("/models/{}", self.model_id);
+        self.job.admin.get(&path).await.expect_ok()["bulk_quantity"].take()
+    }
+
     /// Returns the counted and the expected quantity.
     async fn get_quantities(&self, check_id: &str) -> [Value; 2] {
         let line = &self.job.admin.get_check(check_id).await["bulk_lines"][0];
@@ -100,16 +117,14 @@ async fn count_of_a_model_that_is_not_expected_is_rejected(pool: PgPool) {
 #[sqlx::test]
 async fn marking_the_shortfall_as_lost_twice_deducts_it_once(pool: PgPool) {
     let cables = CableJob::plan(pool).await;
-    let admin = &cables.job.admin;
     cables.run_check("dispatch", &[40]).await;
-    let path = format!("/checks/{}/losses", cables.run_check("return", &[37]).await);
+    let return_id = cables.run_check("return", &[37]).await;
 
     for _ in 0..2 {
-        admin.post(&path, json!({ "model_ids": [cables.model_id] })).await.expect_ok();
+        cables.mark_as_lost(&return_id).await;
     }
 
-    let model = admin.get(&format!("/models/{}", cables.model_id)).await.expect_ok();
-    assert_eq!(model["bulk_quantity"], 97);
+    assert_eq!(cables.get_owned_quantity().await, 97);
     assert_eq!(cables.job.get_event_status().await, "returned");
 }
 
@@ -121,4 +136,38 @@ async fn inventory_expects_the_quantity_that_is_not_out(pool: PgPool) {
     let check_id = cables.job.admin.start_inventory(None).await;
 
     assert_eq!(cables.get_quantities(&check_id).await, [0, 60]);
+}
+
+#[sqlx::test]
+async fn inventory_does_not_expect_the_quantity_on_the_dock(pool: PgPool) {
+    let cables = CableJob::plan(pool).await;
+    cables.send_count(&cables.job.start("dispatch").await, cables.build_count(25)).await;
+
+    let check_id = cables.job.admin.start_inventory(None).await;
+
+    assert_eq!(cables.get_quantities(&check_id).await, [0, 75]);
+}
+
+#[sqlx::test]
+async fn shortfall_that_two_inventories_found_is_deducted_once(pool: PgPool) {
+    let cables = CableJob::plan(pool).await;
+    let check_ids = [cables.run_inventory(97).await, cables.run_inventory(97).await];
+
+    for check_id in &check_ids {
+        cables.mark_as_lost(check_id).await;
+    }
+
+    assert_eq!(cables.get_owned_quantity().await, 97);
+}
+
+#[sqlx::test]
+async fn shortfall_of_an_inventory_is_deducted_after_an_event_has_lost_more(pool: PgPool) {
+    let cables = CableJob::plan(pool).await;
+    let inventory_id = cables.run_inventory(97).await;
+    cables.run_check("dispatch", &[40]).await;
+    cables.mark_as_lost(&cables.run_check("return", &[35]).await).await;
+
+    cables.mark_as_lost(&inventory_id).await;
+
+    assert_eq!(cables.get_owned_quantity().await, 92);
 }

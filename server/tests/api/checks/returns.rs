@@ -7,11 +7,11 @@ use uuid::Uuid;
 use crate::support::scanning::{Job, get_outcomes, minutes_ago};
 use crate::support::{ResponseExt, collect_field, get_id};
 
-async fn report_first_asset_damaged(job: &Job, check_id: &str, at: DateTime<Utc>) {
+/// Reports the first asset of `job`, and returns the outcome.
+async fn report_damage(job: &Job, check_id: &str, at: DateTime<Utc>) -> String {
     let report = json!({ "id": Uuid::now_v7(), "asset_id": job.asset_ids[0], "note": "Fan noise", "at": at });
     let route = ("damage-reports", "reports");
-    let response = job.admin.send_operations(check_id, route, vec![report]).await;
-    assert_eq!(get_outcomes(&response), ["applied"]);
+    get_outcomes(&job.admin.send_operations(check_id, route, vec![report]).await).remove(0)
 }
 
 #[sqlx::test]
@@ -62,7 +62,7 @@ async fn second_return_leaves_alone_an_asset_that_went_to_another_event(pool: Pg
 async fn damaged_asset_is_counted_and_stays_in_maintenance_after_finishing(pool: PgPool) {
     let job = Job::dispatched(pool, 1).await;
     let check_id = job.start("return").await;
-    report_first_asset_damaged(&job, &check_id, Utc::now()).await;
+    report_damage(&job, &check_id, Utc::now()).await;
     job.admin.scan(&check_id, &job.asset_ids).await;
 
     assert_eq!(job.admin.finish_check(&check_id).await["checked_count"], 1);
@@ -77,9 +77,34 @@ async fn queued_damage_report_outlasts_a_later_read_in_the_same_check(pool: PgPo
     let job = Job::dispatched(pool, 1).await;
     let check = job.admin.run_check("return", &job.event_id, &job.asset_ids).await;
 
-    report_first_asset_damaged(&job, &get_id(&check), minutes_ago(5)).await;
+    report_damage(&job, &get_id(&check), minutes_ago(5)).await;
 
     assert_eq!(job.admin.get_statuses(&job.asset_ids).await, ["maintenance"]);
+}
+
+#[sqlx::test]
+async fn damage_reported_after_finishing_names_the_event(pool: PgPool) {
+    let job = Job::dispatched(pool, 1).await;
+    let check = job.admin.run_check("return", &job.event_id, &job.asset_ids).await;
+
+    report_damage(&job, &get_id(&check), Utc::now()).await;
+
+    let entry = &job.admin.get_history_entries(&job.asset_ids[0]).await[0];
+    assert_eq!([&entry["type"], &entry["event_id"]], ["maintenance_in", job.event_id.as_str()]);
+}
+
+#[sqlx::test]
+async fn superseded_damage_report_is_not_listed_as_sent_to_maintenance(pool: PgPool) {
+    let job = Job::dispatched(pool, 1).await;
+    let check_id = job.start("return").await;
+    job.admin.scan_at(&check_id, &job.asset_ids, minutes_ago(30)).await;
+    job.admin.finish_check(&check_id).await;
+    job.admin.move_asset(&job.asset_ids[0], "warehouse").await;
+
+    let outcome = report_damage(&job, &check_id, minutes_ago(20)).await;
+
+    assert_eq!(outcome, "superseded");
+    assert!(job.admin.get_report_section(&check_id, "damaged").await.is_empty());
 }
 
 #[sqlx::test]

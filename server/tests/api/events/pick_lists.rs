@@ -66,6 +66,19 @@ async fn add_rejects_an_asset_of_an_overlapping_event_and_names_that_event(pool:
 }
 
 #[sqlx::test]
+async fn add_rejects_an_asset_that_was_moved_to_an_overlapping_event(pool: PgPool) {
+    let fixture = Fixture::start(pool).await;
+    let asset_ids = fixture.admin.create_assets("SPOT", 1).await;
+    let first_id = fixture.create_future_event(1, 3).await;
+    fixture.admin.move_asset_to_event(&asset_ids[0], &first_id).await;
+
+    let addition =
+        fixture.admin.add_pick_items(&fixture.create_future_event(2, 4).await, &asset_ids).await;
+
+    assert_eq!(addition["rejected"][0]["event_id"], first_id);
+}
+
+#[sqlx::test]
 async fn add_accepts_an_asset_that_is_back_at_the_instant_it_leaves(pool: PgPool) {
     let fixture = Fixture::start(pool).await;
     let asset_ids = fixture.admin.create_assets("SPOT", 1).await;

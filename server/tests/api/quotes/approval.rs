@@ -76,6 +76,21 @@ async fn update_carries_the_dates_and_venue_over_to_the_event(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn update_carries_the_dates_over_after_a_change_of_time_zone(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let admin = app.create_company().await;
+    let quote = admin.create_quote(json!({})).await;
+    let event = admin.approve_quote(&quote).await;
+    let settings = admin.get("/company/settings").await.expect_ok();
+    let body = merge_fields(settings.clone(), json!({ "time_zone": "Asia/Tokyo" }));
+    admin.put("/company/settings", &settings, body).await.expect_ok();
+
+    admin.edit_quote(&quote, json!({ "end_date": "2100-06-04" })).await.expect_ok();
+
+    assert_eq!(reload_event(&admin, &event).await["end_at"], "2100-06-04T15:00:00Z");
+}
+
+#[sqlx::test]
 async fn update_keeps_what_was_edited_on_the_event(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;

@@ -1996,18 +1996,13 @@ export interface components {
             is_superseded: boolean;
             note: string | null;
             photo_url: components["schemas"]["PhotoUrl"] | null;
-            source: components["schemas"]["AssetHistorySource"] | null;
+            source: components["schemas"]["ScanSource"] | null;
             type: components["schemas"]["AssetHistoryType"];
             /** Format: uuid */
             user_id: string;
             /** @description `null` once the user has deleted their account. */
             user_name: string | null;
         };
-        /**
-         * @description How the asset was identified, or which kind of tag was written.
-         * @enum {string}
-         */
-        AssetHistorySource: "rfid" | "nfc" | "qr" | "manual";
         /** @enum {string} */
         AssetHistoryType: "created" | "moved" | "dispatched" | "returned" | "maintenance_in" | "maintenance_out" | "tag_written" | "lost" | "found" | "packed" | "unpacked" | "edited" | "deleted";
         AssetInput: {
@@ -3047,7 +3042,7 @@ export interface components {
                 is_superseded: boolean;
                 note: string | null;
                 photo_url: components["schemas"]["PhotoUrl"] | null;
-                source: components["schemas"]["AssetHistorySource"] | null;
+                source: components["schemas"]["ScanSource"] | null;
                 type: components["schemas"]["AssetHistoryType"];
                 /** Format: uuid */
                 user_id: string;
