@@ -8,6 +8,7 @@ import {
   pressText,
   reload,
   search,
+  selectAll,
   type Step,
   stubResponse,
   uploadCsv,
@@ -67,7 +68,7 @@ export const SCENES: Scenes = {
   more: { theme: [press('home:more.theme')], 'sign-out': [press('auth:signOut.action')] },
   search: { results: [search('ha'), waitForText('home:search.hasMore')], 'no-match': NO_MATCH },
 
-  assets: { 'no-match': NO_MATCH },
+  assets: { selected: [selectAll], 'no-match': NO_MATCH },
   case: {
     menu: [openMenu],
     move: [press('assets:actions.move')],
@@ -99,10 +100,16 @@ export const SCENES: Scenes = {
     case: [press('labels:layouts.C')],
   },
   'write-tags': { finished: [press('hardware:tags.skip'), press('hardware:tags.skip')] },
-  models: { 'no-match': NO_MATCH },
+  models: { selected: [selectAll], 'no-match': NO_MATCH },
   'model-new': { invalid: [save] },
 
-  events: { 'no-match': NO_MATCH },
+  events: {
+    selected: [selectAll],
+    week: [press('events:views.week')],
+    past: [press('events:views.past')],
+    'bulk-confirm': [selectAll, press('events:close.bulkAction')],
+    'no-match': NO_MATCH,
+  },
   event: { menu: [openMenu], cancel: [openMenu, press('events:cancel.action')] },
   'event-crew': { assign: [press('events:staff.assign')] },
   'pick-list': {
@@ -111,17 +118,32 @@ export const SCENES: Scenes = {
     quantity: [pressText('DMX cable 10 m')],
   },
   'event-new': { invalid: [save] },
-  staff: { 'no-match': NO_MATCH },
-  fleet: { 'no-match': NO_MATCH },
+  staff: { selected: [selectAll], 'no-match': NO_MATCH },
+  fleet: { selected: [selectAll], 'no-match': NO_MATCH },
 
-  clients: { 'no-match': NO_MATCH },
+  clients: {
+    selected: [selectAll],
+    'bulk-progress': [
+      selectAll,
+      holdWrites,
+      press('common:bulk.deactivate'),
+      waitForText('common:bulk.stop'),
+    ],
+    'bulk-failed': [
+      selectAll,
+      disconnect,
+      press('common:bulk.deactivate'),
+      waitForText('common:actions.done'),
+    ],
+    'no-match': NO_MATCH,
+  },
   'client-new': {
     invalid: [fill('clients:fields.email', 'office'), save],
     saving: [fill('clients:fields.name', 'Beacon Hall'), ...SAVING],
     'save-failed': [fill('clients:fields.name', 'Beacon Hall'), disconnect, save],
     discard: [fill('clients:fields.name', 'Beacon Hall'), press('common:actions.close')],
   },
-  quotes: { 'no-match': NO_MATCH },
+  quotes: { selected: [selectAll], 'no-match': NO_MATCH },
   'quote-new': {
     invalid: [save],
     client: [press('quotes:chooseClient')],
@@ -135,7 +157,7 @@ export const SCENES: Scenes = {
     approval: [press('quotes:actions.approve')],
   },
 
-  finance: { 'no-match': NO_MATCH },
+  finance: { selected: [selectAll], 'no-match': NO_MATCH },
   'finance-entry': { invalid: [save], saving: [fill('finance:fields.amount', '250'), ...SAVING] },
   reports: {
     utilisation: [press('reports:utilisation.tab')],
@@ -144,6 +166,7 @@ export const SCENES: Scenes = {
   },
 
   users: {
+    selected: [selectAll],
     invite: [press('company:invite.title')],
     member: [pressText('Sales Desk')],
     pending: [...PENDING_INVITE, pressText(INVITE.email)],

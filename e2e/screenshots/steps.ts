@@ -4,6 +4,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { i18n } from '../../src/i18n/i18n';
+import { DESK_VIEWPORT } from '../support/environment';
 import { chooseFile } from '../support/spreadsheets';
 import { isApiRequest } from './variants';
 
@@ -40,6 +41,15 @@ export function fill(labelKey: string, text: string): Step {
 export function search(text: string): Step {
   return page => page.getByRole('searchbox').last().fill(text);
 }
+
+/** A phone starts selecting from its menu. A desk's table has a checkbox. */
+export const selectAll: Step = async page => {
+  if (page.viewportSize().width < DESK_VIEWPORT.width) {
+    await press('common:actions.more')(page);
+    await press('common:selection.start')(page);
+  }
+  await press('common:selection.all')(page);
+};
 
 export function uploadCsv(content: string): Step {
   return async page =>

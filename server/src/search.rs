@@ -155,8 +155,8 @@ async fn search_events(connection: &mut PgConnection, search: &str) -> ApiResult
         r#"SELECT events.id, events.name, clients.name AS client_name, start_at,
                   get_event_status(status, start_at) AS "status!: _"
            FROM events JOIN clients ON clients.id = client_id
-           WHERE normalize_text(concat_ws(E'\n', events.name, venue, clients.name))
-                 LIKE (SELECT build_search_pattern($1))
+           WHERE events.search_text LIKE (SELECT build_search_pattern($1))
+              OR clients.sort_name LIKE (SELECT build_search_pattern($1))
            ORDER BY start_at DESC, events.id DESC LIMIT $2"#,
         search,
         FETCH_COUNT,

@@ -96,7 +96,8 @@ pub(super) async fn list_checks(
     let positions = sqlx::query_as!(
         SortPosition,
         r#"SELECT checks.id, sort_key AS "sort_key!"
-           FROM checks LEFT JOIN events ON events.id = event_id, LATERAL (SELECT CASE $1
+           FROM checks LEFT JOIN events ON events.id = event_id,
+           LATERAL (SELECT CASE $1
              WHEN 'started_at' THEN checks.sort_start
              WHEN 'subject' THEN coalesce(events.sort_name, sort_folder)
              WHEN 'kind' THEN sort_kind

@@ -97,7 +97,8 @@ pub(super) async fn list_events(
     let positions = sqlx::query_as!(
         SortPosition,
         r#"SELECT events.id, sort_key AS "sort_key!"
-           FROM events JOIN clients ON clients.id = client_id, LATERAL (SELECT CASE $1
+           FROM events JOIN clients ON clients.id = client_id,
+           LATERAL (SELECT CASE $1
              WHEN 'start_at' THEN sort_start
              WHEN 'name' THEN events.sort_name
              WHEN 'client' THEN clients.sort_name
@@ -117,8 +118,9 @@ pub(super) async fn list_events(
                     SELECT true FROM pick_quantities WHERE event_id = events.id AND out_quantity > 0
                     LIMIT 1) IS NOT NULL))
              AND ($12::uuid IS NULL OR client_id = $12)
-             AND ($13 = '' OR normalize_text(concat_ws(E'\n', events.name, venue, clients.name))
-                              LIKE (SELECT build_search_pattern($13)))
+             AND ($13 = '' OR events.search_text LIKE (SELECT build_search_pattern($13))
+                           OR client_id IN (SELECT id FROM clients
+                                            WHERE sort_name LIKE (SELECT build_search_pattern($13))))
            ORDER BY CASE WHEN $2 THEN sort_key END DESC, CASE WHEN $2 THEN events.id END DESC,
                     sort_key, events.id
            LIMIT $5"#,
@@ -174,8 +176,9 @@ async fn fetch_events(connection: &mut PgConnection, ids: &[Uuid]) -> ApiResult<
            JOIN events ON events.id = requested.id
            JOIN clients ON clients.id = events.client_id,
            LATERAL (
-             SELECT count(*) AS asset_count, count(*) FILTER (WHERE released_at IS NULL) AS reserved_count
-             FROM pick_items WHERE event_id = events.id) AS listed,
+             SELECT coalesce(sum(item_count), 0) AS asset_count,
+                    coalesce(sum(item_count) FILTER (WHERE released_at IS NULL), 0) AS reserved_count
+             FROM pick_counts WHERE event_id = events.id) AS listed,
            LATERAL (
              SELECT count(*) AS asset_count, count(pick_items.asset_id) AS reserved_count
              FROM assets

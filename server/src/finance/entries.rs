@@ -101,7 +101,8 @@ async fn list_finance_entries(
     let positions = sqlx::query_as!(
         SortPosition,
         r#"SELECT entries.id, sort_key AS "sort_key!"
-           FROM finance_entries AS entries LEFT JOIN events ON events.id = event_id, LATERAL (SELECT CASE $1
+           FROM finance_entries AS entries LEFT JOIN events ON events.id = event_id,
+           LATERAL (SELECT CASE $1
              WHEN 'due_date' THEN sort_due_date
              WHEN 'description' THEN sort_description
              WHEN 'event' THEN coalesce(events.sort_name, build_sort_key(''))
@@ -110,7 +111,7 @@ async fn list_finance_entries(
              WHEN 'amount' THEN sort_amount
            END) AS keys (sort_key)
            WHERE is_after_cursor(sort_key, entries.id, $2, $3, $4)
-             AND ($6 = '' OR search_text LIKE (SELECT build_search_pattern($6))
+             AND ($6 = '' OR entries.search_text LIKE (SELECT build_search_pattern($6))
                           OR event_id IN (SELECT id FROM events
                                           WHERE sort_name LIKE (SELECT build_search_pattern($6))))
              AND ($7::text IS NULL OR kind = $7)

@@ -1,4 +1,3 @@
-use rust_decimal::Decimal;
 use uuid::Uuid;
 
 use crate::access::WriteTransaction;
@@ -11,7 +10,6 @@ pub struct ModelReference {
     pub id: Uuid,
     /// As stored, which can differ in case and accents from the name that found it.
     pub name: String,
-    pub day_rate: Decimal,
     pub is_bulk: bool,
     /// This transaction created the model.
     pub is_new: bool,
@@ -40,7 +38,7 @@ pub async fn find_or_create_models(
         r#"WITH requested AS MATERIALIZED (
              SELECT normalize_text(name) COLLATE "C" AS name_key, name_index
              FROM unnest($1::text[]) WITH ORDINALITY AS input (name, name_index))
-           SELECT id, name, day_rate, bulk_quantity IS NOT NULL AS "is_bulk!",
+           SELECT id, name, bulk_quantity IS NOT NULL AS "is_bulk!",
                   id IN (SELECT unnest($2::uuid[])) AS "is_new!"
            FROM requested JOIN models USING (name_key) ORDER BY name_index"#,
         names as _,

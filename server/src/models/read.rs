@@ -60,8 +60,9 @@ pub enum ModelSortField {
     Name,
     /// Counted by quantity, tagged, inactive.
     Tracking,
-    /// `counts.total`.
-    Total,
+    TotalCount,
+    WarehouseCount,
+    EventCount,
     DayRate,
 }
 
@@ -78,14 +79,14 @@ pub async fn list_models(
     let mut transaction = begin_sorted_read(&member).await?;
     let positions = sqlx::query_as!(
         SortPosition,
-        r#"SELECT id, sort_key AS "sort_key!"
-           FROM models, LATERAL (SELECT CASE $1
+        r#"SELECT id AS "id!", sort_key AS "sort_key!"
+           FROM counted_models, LATERAL (SELECT CASE $1
              WHEN 'name' THEN name_key
              WHEN 'tracking' THEN join_sort_keys(
                CASE WHEN NOT active THEN '3' WHEN bulk_quantity IS NULL THEN '2' ELSE '1' END, name_key)
-             WHEN 'total' THEN join_sort_keys(build_sort_key(coalesce(bulk_quantity, (
-               SELECT count(*) FROM assets WHERE model_id = models.id AND deleted_at IS NULL
-             ))::numeric), name_key)
+             WHEN 'total_count' THEN join_sort_keys(build_sort_key(total_count), name_key)
+             WHEN 'warehouse_count' THEN join_sort_keys(build_sort_key(warehouse_count), name_key)
+             WHEN 'event_count' THEN join_sort_keys(build_sort_key(event_count), name_key)
              WHEN 'day_rate' THEN join_sort_keys(build_sort_key(day_rate), name_key)
            END) AS keys (sort_key)
            WHERE is_after_cursor(sort_key, id, $2, $3, $4)
@@ -132,20 +133,12 @@ async fn fetch_models(
     ids: &[Uuid],
 ) -> ApiResult<Vec<Model>> {
     let rows = sqlx::query!(
-        r#"SELECT id, name, day_rate, replacement_value, weight_kg, watts, bulk_quantity, active,
-                  revision, photo_id AS "photo_url: PhotoUrl",
-                  coalesce(bulk_quantity, tagged.total) AS "total!",
-                  tagged.event + bulk.event AS "event!",
-                  tagged.maintenance AS "maintenance!", tagged.lost AS "lost!"
-           FROM models,
-             LATERAL (SELECT count(*) AS total,
-                             count(*) FILTER (WHERE status = 'event') AS event,
-                             count(*) FILTER (WHERE status = 'maintenance') AS maintenance,
-                             count(*) FILTER (WHERE status = 'lost') AS lost
-                      FROM assets WHERE model_id = models.id AND deleted_at IS NULL) tagged,
-             LATERAL (SELECT coalesce(sum(out_quantity), 0) AS event FROM pick_quantities
-                      WHERE model_id = models.id AND out_quantity > 0) bulk
-           WHERE id = ANY ($1) ORDER BY array_position($1, id)"#,
+        r#"SELECT id AS "id!", name AS "name!", day_rate AS "day_rate!", replacement_value, weight_kg,
+                  watts, bulk_quantity, active AS "active!", revision AS "revision!",
+                  photo_id AS "photo_url: PhotoUrl", total_count AS "total!",
+                  warehouse_count AS "warehouse!", event_count AS "event!",
+                  maintenance_count AS "maintenance!", lost_count AS "lost!"
+           FROM counted_models WHERE id = ANY ($1) ORDER BY array_position($1, id)"#,
         ids,
     )
     .fetch_all(connection)
@@ -162,7 +155,7 @@ async fn fetch_models(
         active: row.active,
         counts: ModelCounts {
             total: row.total,
-            warehouse: (row.total - row.event - row.maintenance - row.lost).max(0),
+            warehouse: row.warehouse,
             event: row.event,
             maintenance: row.maintenance,
             lost: row.lost,

@@ -64,7 +64,8 @@ pub async fn list_quotes(
     let positions = sqlx::query_as!(
         SortPosition,
         r#"SELECT quotes.id, sort_key AS "sort_key!"
-           FROM quotes JOIN clients ON clients.id = client_id, LATERAL (SELECT CASE $1
+           FROM quotes JOIN clients ON clients.id = client_id,
+           LATERAL (SELECT CASE $1
              WHEN 'number' THEN sort_number
              WHEN 'client' THEN clients.sort_name
              WHEN 'name' THEN quotes.sort_name

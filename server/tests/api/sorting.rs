@@ -175,12 +175,17 @@ async fn models_page_through_each_order(pool: PgPool) {
         json!({ "name": "hazer", "day_rate": "2", "active": false }),
     ];
     let ids = create_records(&admin, "/models", bodies).await;
-    admin.create_assets("Spot", 10).await;
+    let asset_ids = admin.create_assets("Spot", 10).await;
+    let event_ids = create_events(&admin).await;
+    admin.move_asset_to_event(&asset_ids[0], &event_ids[0]).await;
+    admin.move_asset(&asset_ids[1], "lost").await;
 
     let orders = [
         ("name", [2, 0, 1]),
         ("tracking", [1, 0, 2]),
-        ("total", [2, 1, 0]),
+        ("total_count", [2, 1, 0]),
+        ("warehouse_count", [2, 0, 1]),
+        ("event_count", [2, 1, 0]),
         ("day_rate", [2, 1, 0]),
     ];
     assert_orders(&admin, "/models", &ids, &orders).await;

@@ -7416,7 +7416,7 @@ export interface operations {
                 limit?: components["schemas"]["PageSize"];
                 /** @description Matches any part of the name. */
                 search?: components["schemas"]["ShortText"];
-                sort?: "name" | "tracking" | "total" | "day_rate";
+                sort?: "name" | "tracking" | "total_count" | "warehouse_count" | "event_count" | "day_rate";
             };
             header?: never;
             path?: never;

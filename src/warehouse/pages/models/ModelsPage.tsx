@@ -33,7 +33,14 @@ export function ModelsPage({ navigation }: ScreenProps<'Models'>): ReactElement 
   const canCreate = usePermission('manage_assets');
   const listFilter = useListFilter(FILTERS);
   const { filter, changeFilter, debouncedSearch } = listFilter;
-  const sort = useListSort(['name', 'tracking', 'total', 'day_rate']);
+  const sort = useListSort([
+    'name',
+    'tracking',
+    'total_count',
+    'warehouse_count',
+    'event_count',
+    'day_rate',
+  ]);
   const query = useModels({
     search: debouncedSearch,
     ...(filter.show && MODEL_FILTERS[filter.show]),
@@ -82,10 +89,11 @@ function useColumns({
 }: ListSort<NonNullable<ModelFilter['sort']>>): Column<Model>[] {
   const { t } = useTranslation('assets');
   const { formatMoney, formatNumber } = useFormatter();
-  const countColumn = (title: string, count: keyof Model['counts']): Column<Model> => ({
+  const countColumn = (title: string, count: 'total' | 'warehouse' | 'event'): Column<Model> => ({
     title,
-    weight: 1.3,
+    weight: 1.5,
     isNumeric: true,
+    sort: getColumnSort(`${count}_count`),
     render: model => formatNumber(model.counts[count]),
   });
   return [
@@ -109,7 +117,7 @@ function useColumns({
           <Pill label={t('models.inactive')} />
         ),
     },
-    { ...countColumn(t('models.fields.total'), 'total'), sort: getColumnSort('total') },
+    countColumn(t('models.fields.total'), 'total'),
     countColumn(t('statuses.warehouse'), 'warehouse'),
     countColumn(t('statuses.event'), 'event'),
     {
