@@ -42,6 +42,21 @@ test('a column sorts the records of every page', async ({ admin, openDevice }) =
   await expect.poll(() => getFirstRowName(page)).toBe('Client 69');
 });
 
+test('a new sort returns to the top from the last page', async ({ admin, openDevice }) => {
+  await createClients(admin, CLIENT_COUNT);
+  const page = await openDevice(admin, 'clients?sort=-name', DESK);
+  await getVisibleText(page, 'Client 69').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(getVisibleText(page, 'Client 10')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+
+  await pressButton(page, 'Name, sorted descending');
+
+  await expect.poll(() => getFirstRowName(page)).toBe('Client 10');
+  await expect(getVisibleText(page, 'Client 10')).toBeInViewport();
+});
+
 test('the sort and the filter survive Back and a reload', async ({ admin, openDevice }) => {
   await createClients(admin, 2);
   const page = await openDevice(admin, 'clients', DESK);
@@ -136,6 +151,17 @@ test('a bulk action does not overwrite a change that the list has not shown', as
     name: 'New name',
     active: true,
   });
+});
+
+test('choosing a view of Events ends the search', async ({ admin, openDevice }) => {
+  await createEvent(admin);
+  const page = await openDevice(admin, 'events', DESK);
+  await page.getByRole('searchbox').fill('zeppelin');
+  await expect(getVisibleText(page, 'No matches')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Agenda' }).click();
+
+  await expect.poll(() => getFirstRowName(page)).toBe('Harbour Jazz Festival');
 });
 
 test('a role without a bulk action has no checkboxes', async ({ admin, openDevice }) => {

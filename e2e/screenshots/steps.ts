@@ -4,7 +4,6 @@
 import { expect, type Page } from '@playwright/test';
 
 import { i18n } from '../../src/i18n/i18n';
-import { DESK_VIEWPORT } from '../support/environment';
 import { chooseFile } from '../support/spreadsheets';
 import { isApiRequest } from './variants';
 
@@ -44,7 +43,7 @@ export function search(text: string): Step {
 
 /** A phone starts selecting from its menu. A desk's table has a checkbox. */
 export const selectAll: Step = async page => {
-  if (page.viewportSize().width < DESK_VIEWPORT.width) {
+  if (await page.getByRole('navigation').isHidden()) {
     await press('common:actions.more')(page);
     await press('common:selection.start')(page);
   }

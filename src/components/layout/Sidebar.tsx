@@ -47,6 +47,7 @@ export function Sidebar({ current }: { current: DestinationName }): ReactElement
           <Pressable
             key={name}
             role="link"
+            aria-current={name === current ? 'page' : undefined}
             onPress={() => openDestination(name)}
             className={clsx(
               'min-h-11 flex-row items-center gap-3 rounded-[10px] px-3 active:opacity-70',

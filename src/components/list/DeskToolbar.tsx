@@ -14,8 +14,8 @@ export function DeskToolbar({ tabs, searchField, chips }: DeskToolbarProps): Rea
   }
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 px-4 pt-3">
-      {searchField ? <View className="min-w-[280px] flex-1">{searchField}</View> : null}
       {tabs ? <View className="w-[300px]">{tabs}</View> : null}
+      {searchField ? <View className="min-w-[280px] flex-1">{searchField}</View> : null}
       {chips ? <View className="max-w-full flex-row flex-wrap gap-x-2">{chips}</View> : null}
     </View>
   );

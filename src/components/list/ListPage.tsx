@@ -65,7 +65,8 @@ export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>
 
   const canSelect = bulk.actions.length > 0;
   const hasControls = !(props.hasNoRecords ?? (!isFiltered && isEmptyResult(query)));
-  const summary = hasControls && props.summary;
+  // On a phone, the summary would push the matches beneath the keyboard.
+  const summary = hasControls && (isDesk || !search) && props.summary;
   const chips = hasControls && props.chips;
   const searchField = hasControls && props.searchPlaceholder !== undefined && (
     <SearchField value={search} onChange={setSearch} placeholder={props.searchPlaceholder} />
@@ -91,7 +92,7 @@ export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>
       title={props.title}
       subtitle={props.subtitle}
       actions={props.actions}
-      menu={[canSelect && Boolean(query.data?.length) && startAction, ...menu]}
+      menu={[canSelect && hasControls && startAction, ...menu]}
       {...activeHeader}
       headerContent={!isDesk && searchField}
       footer={activeHeader ? bar : props.footer}>

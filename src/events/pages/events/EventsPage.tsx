@@ -39,8 +39,11 @@ export function EventsPage({ navigation }: ScreenProps<'Events'>): ReactElement 
   const tabs = (
     <SegmentedControl
       segments={VIEW_PARAMS.view.options.map(value => ({ value, label: t(`views.${value}`) }))}
-      value={view}
-      onChange={value => changeParams({ view: value })}
+      value={viewName}
+      onChange={name => {
+        listFilter.clearFilters();
+        changeParams({ view: name === 'matches' ? undefined : name });
+      }}
     />
   );
   const emptyState = hasNoEvents ? (
@@ -61,7 +64,7 @@ export function EventsPage({ navigation }: ScreenProps<'Events'>): ReactElement 
       actions={[canEdit && { icon: 'add', label: t('new'), isPrimary: true, onPress: openForm }]}
       listFilter={listFilter}
       searchPlaceholder={t('searchPlaceholder')}
-      tabs={!hasNoEvents && !isFiltered && tabs}
+      tabs={!hasNoEvents && tabs}
       chips={viewName !== 'week' && <EventFilterChips {...listFilter} />}
       onOpen={({ id }) => navigation.navigate('Event', { id })}
       bulk={viewName === 'week' ? undefined : bulk}

@@ -23,10 +23,10 @@ export function useEventColumns({ getColumnSort }: ListSort<EventSortField>): Co
   };
   return [
     { title: t('title'), weight: 3, sort: getColumnSort('name'), render: event => event.name },
-    { title: t('fields.dates'), weight: 2.2, sort: getColumnSort('start_at'), render: formatDates },
+    { title: t('fields.dates'), weight: 2.1, sort: getColumnSort('start_at'), render: formatDates },
     {
       title: t('fields.client'),
-      weight: 2.4,
+      weight: 2.9,
       sort: getColumnSort('client'),
       render: event => event.client_name,
     },
