@@ -162,6 +162,18 @@ test('a warehouse operator creates bulk stock without setting a price', async ({
   await expect(getVisibleText(page, '600 owned')).toBeVisible();
 });
 
+test('the name of a bulk model is not announced as a new model', async ({ admin, openDevice }) => {
+  await admin.api.post('/models', { body: { name: 'Half coupler', bulk_quantity: 600 } });
+  const page = await openDevice(admin, 'assets/edit');
+  const hint = getVisibleText(page, 'This name will be saved as a new model.');
+  await getField(page, 'Model').fill('Half');
+  await expect(hint).toBeVisible();
+
+  await getField(page, 'Model').fill('Half coupler');
+
+  await expect(hint).toBeHidden();
+});
+
 test('a link to Batch register tells a field operator that the role cannot open it', async ({
   admin,
   openDevice,

@@ -19,6 +19,7 @@ import { Text } from './Text';
 const TOAST_DURATION_MS = 4000;
 /** Clears the tab bar and the bottom bar. */
 const TOAST_BOTTOM_OFFSET = 104;
+const SHADOW_ALPHA_HEX = '33';
 
 /**
  * Shows toasts and confirmations. The app and each sheet mount one, because iOS draws a modal
@@ -50,6 +51,7 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
     const timer = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
+  const boxShadow = `0 6px 20px ${usePalette().ink}${SHADOW_ALPHA_HEX}`;
   const { action } = toast;
   const closingAction = action && {
     label: action.label,
@@ -63,7 +65,9 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
       pointerEvents={action ? 'box-none' : 'none'}
       className="absolute inset-x-4 items-center"
       style={{ bottom }}>
-      <View className="w-full max-w-[480px] rounded-xl border border-input-border bg-card">
+      <View
+        className="w-full max-w-[480px] rounded-xl border border-input-border bg-card"
+        style={{ boxShadow }}>
         <Notice {...toast} action={closingAction} />
       </View>
     </View>

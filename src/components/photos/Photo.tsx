@@ -5,6 +5,8 @@ import { Tile, type TileProps } from '@/components/common/Tile';
 
 import { usePhotoUri } from './usePhotoUri';
 
+const BACKDROP_BLUR_RADIUS = 16;
+
 /** A record's thumbnail, or its icon tile while it has no photo. */
 export function PhotoTile({
   photoUrl,
@@ -32,12 +34,21 @@ export function Photo({ photoUrl, label }: { photoUrl: string; label: string }):
   return (
     <View className="h-56 overflow-hidden rounded-xl bg-track">
       {uri !== undefined && (
-        <Image
-          accessibilityLabel={label}
-          source={{ uri }}
-          resizeMode="contain"
-          className="flex-1"
-        />
+        <>
+          {/* Fills the margins, so that the photo spans the width without being cropped. */}
+          <Image
+            aria-hidden
+            source={{ uri: thumbnailUri ?? uri }}
+            blurRadius={BACKDROP_BLUR_RADIUS}
+            className="absolute -inset-8"
+          />
+          <Image
+            accessibilityLabel={label}
+            source={{ uri }}
+            resizeMode="contain"
+            className="flex-1"
+          />
+        </>
       )}
     </View>
   );

@@ -24,12 +24,12 @@ export function ModelNameField<Values extends FieldValues, Input>(
   const { field } = useController({ control: props.control, name: props.name });
   const [isPicking, setIsPicking] = useState(false);
   const search = useDebouncedValue<string>(field.value.trim());
-  const models = useModels({ search, is_bulk: false }).data;
+  const models = useModels({ search }).data;
   const isExisting = models?.some(model => normalizeText(model.name) === normalizeText(search));
   const isNew = search !== '' && isExisting === false;
-  const suggestions = isNew
-    ? (models ?? []).filter(model => model.active).slice(0, MAX_SUGGESTIONS)
-    : [];
+  const suggestions = (isNew && models ? models : [])
+    .filter(model => model.active && model.bulk_quantity === null)
+    .slice(0, MAX_SUGGESTIONS);
   return (
     <View className="gap-1">
       <TextField

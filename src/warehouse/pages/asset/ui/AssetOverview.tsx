@@ -31,6 +31,8 @@ export function AssetOverview({ asset }: { asset: AssetSummary }): ReactElement 
   const { company } = useWorkspace();
   const { event, location } = useAssetView(asset);
   const { current_event_id: eventId, status_observed_at: observedAt } = asset;
+  // Without a note, the location of a lost asset is the date that `timeText` gives.
+  const headline = asset.status === 'lost' ? asset.status_note : location;
   const observedKey = asset.status === 'warehouse' ? 'detail.lastSeen' : 'detail.since';
   const timeText = event
     ? t('detail.dueBack', { time: formatDateTime(event.end_at) })
@@ -46,9 +48,9 @@ export function AssetOverview({ asset }: { asset: AssetSummary }): ReactElement 
           onPress={() => eventId && navigation.navigate('Event', { id: eventId })}
           className="flex-1 gap-1 active:opacity-70">
           <AssetStatusPill status={asset.status} />
-          {location ? (
+          {headline ? (
             <Text variant="row" numberOfLines={3}>
-              {location}
+              {headline}
             </Text>
           ) : null}
           {timeText ? (

@@ -34,7 +34,7 @@ export function BatchCard({
           aria-level={2}
           aria-live="polite"
           variant="figure"
-          className="mt-1 max-w-full text-center">
+          className="mt-2 max-w-full text-center">
           {title}
         </Text>
         {subtitle ? (
