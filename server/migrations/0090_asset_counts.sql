@@ -49,11 +49,13 @@ END $$;
 CREATE FUNCTION count_changed_assets() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   changes asset_count_change[] := ARRAY(
-    SELECT (company_id, model_id, folder_id, status, 1)::asset_count_change FROM new_rows WHERE deleted_at IS NULL);
+    SELECT (company_id, model_id, folder_id, status, count(*))::asset_count_change FROM new_rows
+    WHERE deleted_at IS NULL GROUP BY company_id, model_id, folder_id, status);
 BEGIN
   IF TG_OP = 'UPDATE' THEN
     changes := changes || ARRAY(
-      SELECT (company_id, model_id, folder_id, status, -1)::asset_count_change FROM old_rows WHERE deleted_at IS NULL);
+      SELECT (company_id, model_id, folder_id, status, -count(*))::asset_count_change FROM old_rows
+      WHERE deleted_at IS NULL GROUP BY company_id, model_id, folder_id, status);
   END IF;
   PERFORM add_asset_counts(changes);
   RETURN NULL;

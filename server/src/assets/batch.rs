@@ -176,7 +176,7 @@ async fn fetch_next_code_number(connection: &mut PgConnection, prefix: &str) -> 
     let number = sqlx::query_scalar!(
         r#"SELECT coalesce(max(suffix::bigint), 0) + 1 AS "number!"
            FROM generate_series(length($1) + 1, length($1) + $2) AS total_length, LATERAL (
-             SELECT substr(code_key, length($1) + 1) AS suffix FROM asset_codes
+             SELECT substr(code_key, length($1) + 1) AS suffix FROM asset_identifiers
              WHERE code_length = total_length AND code_key >= $1 || '0' AND code_key < $1 || ':'
                AND substr(code_key, length($1) + 1) ~ '^[0-9]+$'
              ORDER BY code_key DESC LIMIT 1) AS highest"#,

@@ -37,7 +37,9 @@ impl Identifiers<'_> {
                       CASE WHEN code_key = $2 THEN 'code' WHEN rfid_epc = $3 THEN 'rfid_epc'
                            WHEN rfid_tid = $4 THEN 'rfid_tid' ELSE 'nfc_uid' END AS "field!"
                FROM assets
-               WHERE (code_key = $2 OR rfid_epc = $3 OR rfid_tid = $4 OR nfc_uid = $5)
+               WHERE code_key = ANY (ARRAY(
+                   SELECT code_key FROM asset_identifiers WHERE rfid_epc = $3 OR rfid_tid = $4 OR nfc_uid = $5
+                   UNION ALL SELECT $2::text))
                  AND id <> $1 AND deleted_at IS NULL"#,
             asset_id,
             self.code.map(build_code_key),

@@ -78,8 +78,8 @@ pub async fn resolve_tag_values(
         "SELECT coalesce(
            (SELECT id FROM assets WHERE id = tag.link_id AND deleted_at IS NULL),
            (SELECT id FROM assets WHERE code_key = tag.code_key AND deleted_at IS NULL),
-           (SELECT id FROM assets WHERE rfid_epc = tag.hex_tag AND deleted_at IS NULL),
-           (SELECT id FROM assets WHERE nfc_uid = tag.hex_tag AND deleted_at IS NULL))
+           (SELECT asset_id FROM asset_identifiers WHERE rfid_epc = tag.hex_tag),
+           (SELECT asset_id FROM asset_identifiers WHERE nfc_uid = tag.hex_tag))
          FROM unnest((SELECT $1::uuid[]), (SELECT $2::text[]), (SELECT $3::text[]))
            WITH ORDINALITY AS tag (link_id, code_key, hex_tag, tag_index)
          ORDER BY tag_index",

@@ -1,13 +1,14 @@
 -- $1: the event. $2, $5: the model ids and their quantities. $3, $4: the event's window.
-WITH RECURSIVE usable AS NOT MATERIALIZED (
+WITH RECURSIVE reserved AS MATERIALIZED (
+  SELECT asset_id FROM pick_items
+  WHERE released_at IS NULL AND event_id = ANY (ARRAY(
+    SELECT id FROM events WHERE start_at < $4 AND end_at > $3 UNION SELECT $1::uuid))
+),
+usable AS NOT MATERIALIZED (
   SELECT id, model_id, parent_case_id, is_case, deleted_at, status, code_key,
     -- An asset that is out must be due back before the start, and not be overdue.
     (status = 'warehouse' OR (SELECT end_at > now() AND end_at <= $3 FROM events WHERE id = current_event_id))
-    -- `IS TRUE` makes the test a hashed subplan instead of a lookup for each reservation.
-    AND (SELECT true FROM pick_items
-         WHERE asset_id = assets.id AND released_at IS NULL
-           AND (event_id IN (SELECT id FROM events WHERE start_at < $4 AND end_at > $3 UNION ALL SELECT $1::uuid)) IS TRUE
-         LIMIT 1) IS NULL AS is_free
+    AND id NOT IN (TABLE reserved) AS is_free
   FROM assets WHERE status IN ('warehouse', 'event') AND deleted_at IS NULL
 ),
 -- The order is that of the model's index, so units are read only until the quantity is met.

@@ -112,6 +112,9 @@ async fn set_bulk_quantities(
     event_id: Uuid,
     demand: Demand,
 ) -> ApiResult<()> {
+    if demand.is_empty() {
+        return Ok(());
+    }
     let (model_ids, quantities): (Vec<_>, Vec<_>) = demand.into_iter().unzip();
     sqlx::query!(
         "INSERT INTO pick_quantities (event_id, model_id, picked_quantity)

@@ -64,7 +64,8 @@ pub(super) async fn get_utilisation_report(
     let rows = sqlx::query!(
         r#"WITH windows AS (
              SELECT id AS event_id, status AS event_status,
-                    greatest(start_at, $1) AS start_at, least(end_at, $2) AS end_at
+                    date_part('epoch', greatest(start_at, $1)) AS start_second,
+                    date_part('epoch', least(end_at, $2)) AS end_second
              FROM events WHERE start_at < $2 AND end_at > $1 AND status <> 'cancelled'),
            owned_picks AS (
              SELECT event_id, model_id, released_at, is_unused, item_count FROM pick_counts
@@ -75,18 +76,18 @@ pub(super) async fn get_utilisation_report(
              FROM assets, LATERAL (SELECT * FROM pick_items WHERE asset_id = assets.id OFFSET 0) AS item
              WHERE deleted_at IS NOT NULL OR (deleted_at IS NULL AND status = 'lost')),
            bookings AS (
-             SELECT model_id, event_id, sum((least(end_at, released_at) - start_at) * item_count) AS duration
-             FROM windows JOIN owned_picks USING (event_id)
-             WHERE NOT is_unused AND least(end_at, released_at) > start_at
+             SELECT model_id, sum(item_count
+               * greatest(least(end_second, date_part('epoch', released_at)) - start_second, 0)) AS seconds
+             FROM windows JOIN owned_picks USING (event_id) WHERE NOT is_unused
              GROUP BY model_id, event_id HAVING sum(item_count) > 0
              UNION ALL
-             SELECT model_id, event_id, (end_at - start_at) * CASE event_status
+             SELECT model_id, (end_second - start_second) * CASE event_status
                WHEN 'closed' THEN dispatched_quantity
                ELSE greatest(picked_quantity, dispatched_quantity) END
              FROM windows JOIN pick_quantities USING (event_id)),
            usage AS (
-             SELECT model_id, count(*) AS event_count, extract(epoch FROM sum(duration)) AS seconds
-             FROM bookings WHERE duration > '0' GROUP BY model_id),
+             SELECT model_id, count(*) AS event_count, sum(seconds)::numeric AS seconds
+             FROM bookings WHERE seconds > 0 GROUP BY model_id),
            stock AS (
              SELECT id, name, name_key,
                     coalesce(bulk_quantity, warehouse_count + event_count + maintenance_count) AS unit_count

@@ -7,8 +7,8 @@ INSERT INTO clients (id, kind, name, tax_id, phone, address, city, notes, active
 VALUES (gen_random_uuid(), 'company', 'Harbour Arts Trust', '', '', '', '', '', true);
 INSERT INTO events (id, client_id, name, venue, start_at, end_at)
 SELECT gen_random_uuid(), id, 'Harbour Jazz Festival', '', '2026-03-01', '2026-03-03' FROM clients;
-INSERT INTO assets (id, folder_id, model_id, model, name, code, code_key, status, deleted_at)
-SELECT gen_random_uuid(), folders.id, models.id, 'Spot', 'Spot', code, code, status, deleted_at
+INSERT INTO assets (id, folder_id, model_id, model, name, code, code_key, rfid_epc, status, deleted_at)
+SELECT gen_random_uuid(), folders.id, models.id, 'Spot', 'Spot', code, code, upper(md5(code)), status, deleted_at
 FROM folders, models, (VALUES
   ('SP-1', 'warehouse', NULL), ('SP-2', 'warehouse', NULL), ('SP-3', 'lost', NULL), ('SP-4', 'warehouse', now())
 ) AS unit (code, status, deleted_at);

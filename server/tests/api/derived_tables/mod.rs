@@ -33,12 +33,13 @@ async fn follow_an_asset_that_is_picked_again_after_its_return(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn follow_a_change_of_model_folder_and_code(pool: PgPool) {
+async fn follow_a_change_of_model_folder_code_and_tag(pool: PgPool) {
     let job = Job::plan(pool, 2).await;
     let folder_id = job.admin.create_folder("Lighting", None).await;
     let asset = job.admin.get_asset(&job.asset_ids[0]).await;
 
-    let body = json!({ "model": "Wash", "code": "WS-1", "folder_id": folder_id });
+    let body =
+        json!({ "model": "Wash", "code": "WS-1", "folder_id": folder_id, "nfc_uid": "04A1B2C3" });
     job.admin.put(&format!("/assets/{}", job.asset_ids[0]), &asset, body).await.expect_ok();
 
     assert_equal_to_recount(&job.app.owner_pool).await;

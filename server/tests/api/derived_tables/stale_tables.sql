@@ -7,7 +7,7 @@ expected AS (
   SELECT 'folder_asset_counts', (folder_id, count(*))::text
   FROM live_assets WHERE folder_id IS NOT NULL GROUP BY folder_id
   UNION ALL
-  SELECT 'asset_codes', (company_id, code_key)::text FROM live_assets
+  SELECT 'asset_identifiers', (id, code_key, rfid_epc, rfid_tid, nfc_uid)::text FROM live_assets
   UNION ALL
   SELECT 'pick_counts', (event_id, model_id, released_at, is_unused, count(*))::text
   FROM pick_items JOIN assets ON id = asset_id GROUP BY event_id, model_id, released_at, is_unused),
@@ -19,7 +19,7 @@ stored AS (
   UNION ALL
   SELECT 'folder_asset_counts', (folder_id, asset_count)::text FROM folder_asset_counts WHERE asset_count <> 0
   UNION ALL
-  SELECT 'asset_codes', (company_id, code_key)::text FROM asset_codes
+  SELECT 'asset_identifiers', (asset_id, code_key, rfid_epc, rfid_tid, nfc_uid)::text FROM asset_identifiers
   UNION ALL
   SELECT 'pick_counts', (event_id, model_id, released_at, is_unused, item_count)::text FROM pick_counts)
 SELECT table_name FROM ((TABLE expected EXCEPT TABLE stored) UNION (TABLE stored EXCEPT TABLE expected)) AS differences
