@@ -7,6 +7,8 @@ import { ScrollPage } from '@/components/layout/Page';
 interface RecordLoaderProps<Data> {
   title: string;
   query: QueryState<Data>;
+  /** `false` for a page that is laid out as rows and has Back in place of Close. */
+  isFormPage?: boolean;
   /** Renders the whole page. */
   children: (record: Data) => ReactElement;
 }
@@ -15,14 +17,15 @@ interface RecordLoaderProps<Data> {
 export function RecordLoader<Data>({
   title,
   query,
+  isFormPage = true,
   children,
 }: RecordLoaderProps<Data>): ReactElement {
   if (query.data !== undefined) {
     return children(query.data);
   }
   return (
-    <ScrollPage isClosable title={title}>
-      <QueryContent query={query} skeleton={<FormSkeleton />}>
+    <ScrollPage isClosable={isFormPage} title={title}>
+      <QueryContent query={query} skeleton={isFormPage ? <FormSkeleton /> : undefined}>
         {() => null}
       </QueryContent>
     </ScrollPage>

@@ -6,15 +6,18 @@ import { Section } from '@/components/common/Section';
 import { ENTRY_KINDS } from '@/finance/entries';
 import { useFinanceSummary } from '@/finance/hooks/useFinance';
 import { useAppNavigation } from '@/navigation/routes';
+import { useIsWideDesk } from '@/theme/useIsWideDesk';
 
 import { UnpaidTotalCards } from './UnpaidTotalCards';
 
-/** Home's summary of unpaid entries. It renders nothing when there is none. */
+/** Home's summary of unpaid entries. Without any, it shows only at a wide desk, to fill its column. */
 export function UnpaidTotalsSection(): ReactElement | null {
   const { t } = useTranslation('finance');
   const navigation = useAppNavigation();
   const summary = useFinanceSummary().data;
-  if (!summary || ENTRY_KINDS.every(kind => Number(summary[kind].unpaid) === 0)) {
+  const isWideDesk = useIsWideDesk();
+  const hasUnpaid = ENTRY_KINDS.some(kind => Number(summary?.[kind].unpaid) > 0);
+  if (!summary || !(hasUnpaid || isWideDesk)) {
     return null;
   }
   return (

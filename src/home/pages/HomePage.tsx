@@ -1,6 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { OpenChecksSection } from '@/checks/components/OpenChecksSection';
 import { QueryContent } from '@/components/common/QueryContent';
@@ -14,10 +16,11 @@ import type { ScreenProps } from '@/navigation/routes';
 import { SentQuotesSection } from '@/sales/components/SentQuotesSection';
 import { useIsCompact } from '@/theme/useIsCompact';
 import { useIsDesk } from '@/theme/useIsDesk';
+import { useIsWideDesk } from '@/theme/useIsWideDesk';
 import { useAssetCounts } from '@/warehouse/hooks/useAssets';
 
 import { FirstSteps } from './ui/FirstSteps';
-import { StatusCounts } from './ui/StatusCounts';
+import { StatusCounts, StatusCountsSkeleton } from './ui/StatusCounts';
 
 export function HomePage({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation(['home', 'common']);
@@ -29,6 +32,8 @@ export function HomePage({ navigation }: ScreenProps<'Home'>): ReactElement {
   const canEditSales = usePermission('edit_sales');
   const canReadFinance = usePermission('read_finance');
   const countsQuery = useAssetCounts();
+  const hasTwoColumns = useIsWideDesk() && (canEditSales || canReadFinance);
+  const columnClassName = clsx('gap-3', hasTwoColumns && 'flex-1');
   return (
     <ScrollPage
       isNarrow={false}
@@ -48,14 +53,20 @@ export function HomePage({ navigation }: ScreenProps<'Home'>): ReactElement {
         },
       ]}
       onRefresh={() => invalidateAllQueries(queryClient)}>
-      <QueryContent isCompact query={countsQuery}>
+      <QueryContent isCompact query={countsQuery} skeleton={<StatusCountsSkeleton />}>
         {counts => <StatusCounts counts={counts} />}
       </QueryContent>
       {countsQuery.data?.total === 0 && <FirstSteps />}
-      <OpenChecksSection />
-      <TodayEventsSection />
-      {canEditSales && <SentQuotesSection />}
-      {canReadFinance && <UnpaidTotalsSection />}
+      <View className={clsx(hasTwoColumns ? 'flex-row gap-6' : 'gap-3')}>
+        <View className={columnClassName}>
+          <OpenChecksSection />
+          <TodayEventsSection />
+        </View>
+        <View className={columnClassName}>
+          {canEditSales && <SentQuotesSection />}
+          {canReadFinance && <UnpaidTotalsSection />}
+        </View>
+      </View>
     </ScrollPage>
   );
 }

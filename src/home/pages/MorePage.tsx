@@ -14,6 +14,7 @@ import { ScrollPage } from '@/components/layout/Page';
 import { joinDetails } from '@/helpers/text';
 import { usePermission, useWorkspace } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
+import { useIsDesk } from '@/theme/useIsDesk';
 
 import { PreferenceRows } from './ui/PreferenceRows';
 
@@ -23,6 +24,7 @@ export function MorePage({ navigation }: ScreenProps<'More'>): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const { user, company } = useWorkspace();
   const { selectCompany } = useSession();
+  const hasSidebar = useIsDesk();
   const canManageAssets = usePermission('manage_assets');
   const canAdminister = usePermission('administer');
   return (
@@ -61,20 +63,22 @@ export function MorePage({ navigation }: ScreenProps<'More'>): ReactElement {
           />
         </RowGroup>
       </Section>
-      <Section title={t('more.business')}>
-        <RowGroup>
-          {BUSINESS_DESTINATIONS.filter(name => canOpenDestination(name, company.permissions)).map(
-            name => (
+      {!hasSidebar && (
+        <Section title={t('more.business')}>
+          <RowGroup>
+            {BUSINESS_DESTINATIONS.filter(name =>
+              canOpenDestination(name, company.permissions)
+            ).map(name => (
               <LinkRow
                 key={name}
                 icon={DESTINATIONS[name].icon}
                 title={t(`common:destinations.${name}`)}
                 onPress={() => navigation.navigate(name)}
               />
-            )
-          )}
-        </RowGroup>
-      </Section>
+            ))}
+          </RowGroup>
+        </Section>
+      )}
       {canAdminister && (
         <Section title={t('more.company')}>
           <RowGroup>

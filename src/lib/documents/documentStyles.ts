@@ -55,7 +55,7 @@ export function renderDocumentStyles(pageSize: HtmlDocument['pageSize'], footerT
     td { border-bottom: 0.2mm solid ${COLORS.border} }
     td .muted { font-size: 8.5pt }
     .numeric { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums }
-    .totals { width: 85mm; margin-left: auto; break-inside: avoid; break-before: avoid }
+    .totals { width: 85mm; margin-left: auto; break-inside: avoid }
     .totals > div { display: flex; justify-content: space-between; gap: 6mm; padding: 1.2mm 2.5mm }
     .totals > div:last-child {
       margin-top: 1.5mm; padding: 2.5mm; font-size: 12pt; font-weight: 700;

@@ -7,14 +7,22 @@ import { useClient } from '@/sales/hooks/useClients';
 
 import { ClientPickerSheet } from './ClientPickerSheet';
 
+type ClientFieldProps<Values extends FieldValues, Input> = FieldProps<Values, Input> & {
+  /** The client of the edited record, which is named without a request. */
+  savedClient?: { id: string; name: string };
+};
+
 /** Holds a client's id, or `''`. */
 export function ClientField<Values extends FieldValues, Input>({
   control,
   name,
+  savedClient,
   ...layout
-}: FieldProps<Values, Input>): ReactElement {
+}: ClientFieldProps<Values, Input>): ReactElement {
   const { field, fieldState } = useController({ control, name });
-  const client = useClient(field.value).data;
+  const isSavedClient = field.value === savedClient?.id;
+  const pickedClient = useClient(isSavedClient ? undefined : field.value).data;
+  const client = isSavedClient ? savedClient : pickedClient;
   return (
     <PickerField
       {...layout}

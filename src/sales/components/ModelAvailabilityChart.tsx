@@ -109,7 +109,12 @@ function DayBar({
         )}>
         <View className="bg-accent" style={{ height: `${freePercent}%` }} />
       </View>
-      <Text variant="caption" color="muted" numberOfLines={2} className="text-center">
+      <Text
+        variant="caption"
+        color="muted"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
+        className="text-center">
         {`${formatDate(day.date, { weekday: 'short' })}\n${formatDate(day.date, { day: 'numeric' })}`}
       </Text>
     </View>

@@ -1,6 +1,6 @@
 import { createFormatter } from '@/i18n/createFormatter';
 
-import { formatBookingEnd, listAmountRows } from './quoteText';
+import { describeShortage, formatBookingEnd, listAmountRows } from './quoteText';
 
 const formatter = createFormatter('en-GB', {
   time_zone: 'Europe/Lisbon',
@@ -14,6 +14,18 @@ test('a booking that ends at midnight is named by the day before', () => {
 
 test('a booking that ends during a day is named with its time', () => {
   expect(formatBookingEnd('2100-01-15T22:00:00Z', formatter)).toBe('15 Jan 2100, 22:00');
+});
+
+test('a shortage names five bookings and counts the rest', () => {
+  const bookings = Array(7).fill({ quantity: 1, event_name: 'Gala', end_at: null });
+
+  const text = describeShortage({ shortCount: 2, usableCount: 7, bookings }, formatter);
+
+  expect(text.split('\n')).toEqual([
+    '2 short, with 7 in stock.',
+    ...Array(5).fill('1 is overdue from Gala.'),
+    'And 2 more bookings.',
+  ]);
 });
 
 test('the amount rows omit a discount and services of zero', () => {

@@ -9,6 +9,8 @@ import type { LabeledValue } from '@/lib/documents/documentBlocks';
 import type { LineStock } from './quoteLines';
 import type { QuoteTotals } from './quoteTotals';
 
+const MAX_NAMED_BOOKING_COUNT = 5;
+
 export type QuoteAmounts = QuoteTotals & Pick<Schema<'Quote'>, 'discount_percent' | 'tax_percent'>;
 
 export function formatQuoteNumber(number: number): string {
@@ -43,20 +45,25 @@ export function listAmountRows(amounts: QuoteAmounts, formatter: Formatter): Lab
 
 /** Says how many units are missing, and which events have them. */
 export function describeShortage(stock: LineStock, formatter: Formatter): string {
-  const bookings = stock.bookings.map(({ quantity, event_name: event, end_at }) =>
-    end_at === null
-      ? i18n.t('quotes:stock.overdue', { count: quantity, event })
-      : i18n.t('quotes:stock.booked', {
-          count: quantity,
-          event,
-          end: formatBookingEnd(end_at, formatter),
-        })
-  );
+  const bookings = stock.bookings
+    .slice(0, MAX_NAMED_BOOKING_COUNT)
+    .map(({ quantity, event_name: event, end_at }) =>
+      end_at === null
+        ? i18n.t('quotes:stock.overdue', { count: quantity, event })
+        : i18n.t('quotes:stock.booked', {
+            count: quantity,
+            event,
+            end: formatBookingEnd(end_at, formatter),
+          })
+    );
   const summary = i18n.t('quotes:stock.shortage', {
     count: stock.shortCount,
     usableCount: stock.usableCount,
   });
-  return [summary, ...bookings].join('\n');
+  const otherCount = stock.bookings.length - bookings.length;
+  const others =
+    otherCount > 0 ? [i18n.t('quotes:stock.otherBookings', { count: otherCount })] : [];
+  return [summary, ...bookings, ...others].join('\n');
 }
 
 /** An end at midnight is named by the day that it closes. */

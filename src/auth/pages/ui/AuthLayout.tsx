@@ -64,7 +64,7 @@ export function AuthLayout({
                 {subtitle}
               </Text>
             </View>
-            <View className="gap-4 rounded-2xl bg-card p-5">{children}</View>
+            <View className="gap-4 rounded-2xl border border-border bg-card p-5">{children}</View>
             <View className="items-center pt-5">
               {links.map(({ label, onPress }) => (
                 <Pressable

@@ -65,7 +65,12 @@ function EventForm({
   return (
     <FormPage title={t(event ? 'edit' : 'new')} subtitle={event?.name} form={form}>
       <TextField control={control} name="name" kind="name" label={t('fields.name')} />
-      <ClientField control={control} name="client_id" label={t('fields.client')} />
+      <ClientField
+        savedClient={event && { id: event.client_id, name: event.client_name }}
+        control={control}
+        name="client_id"
+        label={t('fields.client')}
+      />
       {(['start', 'end'] as const).map(edge => (
         <FieldRow key={edge}>
           <DateField control={control} name={`${edge}.date`} label={t(`fields.${edge}`)} />

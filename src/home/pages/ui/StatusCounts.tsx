@@ -1,7 +1,9 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
 import { Tile } from '@/components/common/Tile';
 import { useFormatter } from '@/i18n/useFormatter';
@@ -12,18 +14,36 @@ import { useIsSingleColumn } from '@/theme/useIsSingleColumn';
 import { ASSET_STATUSES, type AssetStatus, STATUS_STYLES } from '@/warehouse/helpers/assetSummary';
 
 export function StatusCounts({ counts }: { counts: Schema<'AssetCounts'> }): ReactElement {
-  const phoneColumnCount = useIsSingleColumn() ? 1 : 2;
-  const columnCount = useIsDesk() ? ASSET_STATUSES.length : phoneColumnCount;
-  const rows = Array.from({ length: ASSET_STATUSES.length / columnCount }, (_, index) =>
-    ASSET_STATUSES.slice(index * columnCount, (index + 1) * columnCount)
+  return <StatusGrid renderCard={status => <CountCard status={status} count={counts[status]} />} />;
+}
+
+export function StatusCountsSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  const card = (
+    <Card className="gap-2 p-3.5">
+      <View className="h-7 w-2/5 rounded bg-track" />
+      <View className="h-3.5 w-3/5 rounded bg-track" />
+    </Card>
   );
   return (
-    <View className="gap-3">
-      {rows.map(statuses => (
-        <View key={statuses[0]} className="flex-row gap-3">
-          {statuses.map(status => (
-            <CountCard key={status} status={status} count={counts[status]} />
-          ))}
+    <View accessible role="progressbar" aria-label={t('states.loading')}>
+      <StatusGrid renderCard={() => card} />
+    </View>
+  );
+}
+
+function StatusGrid({
+  renderCard,
+}: {
+  renderCard: (status: AssetStatus) => ReactElement;
+}): ReactElement {
+  const phoneWidthClassName = useIsSingleColumn() ? 'w-full' : 'w-1/2';
+  const widthClassName = useIsDesk() ? 'w-1/4' : phoneWidthClassName;
+  return (
+    <View className="-m-1.5 flex-row flex-wrap">
+      {ASSET_STATUSES.map(status => (
+        <View key={status} className={clsx('p-1.5', widthClassName)}>
+          {renderCard(status)}
         </View>
       ))}
     </View>
@@ -38,7 +58,7 @@ function CountCard({ status, count }: { status: AssetStatus; count: number }): R
     <Pressable
       role="button"
       onPress={() => navigation.navigate('Assets', { status })}
-      className="flex-1 flex-row flex-wrap-reverse items-center justify-between gap-y-1 rounded-xl border border-border bg-card p-3.5 active:bg-track">
+      className="grow flex-row flex-wrap-reverse items-center justify-between gap-y-1 rounded-xl border border-border bg-card p-3.5 active:bg-track">
       <View className="min-w-[84px]">
         <Text variant="figure">{formatNumber(count)}</Text>
         <Text variant="detail" color="muted">

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Card, RowGroup } from '@/components/common/Card';
 import { ContactButtons } from '@/components/common/ContactButtons';
 import { Pill } from '@/components/common/Pill';
-import { QueryContent } from '@/components/common/QueryContent';
+import { getExistingData, QueryContent } from '@/components/common/QueryContent';
 import { ValueRow } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
 import { useDeleteAction } from '@/components/common/useDeleteAction';
@@ -24,26 +24,28 @@ export function ClientPage({ route, navigation }: ScreenProps<'Client'>): ReactE
   const { id } = route.params;
   const { t } = useTranslation(['clients', 'common']);
   const query = useClient(id);
+  const client = getExistingData(query);
   const canEdit = usePermission('edit_sales');
   const deleteAction = useDeleteAction(useDeleteClient(), {
-    record: query.data,
+    record: client,
     message: t('delete.message'),
     onDeleted: navigation.goBack,
   });
   return (
     <ScrollPage
-      title={query.data?.name ?? t('title')}
-      subtitle={query.data?.city}
+      title={client?.name ?? t('title')}
+      subtitle={client?.city}
       actions={[
-        canEdit && {
-          icon: 'create-outline',
-          label: t('common:actions.edit'),
-          onPress: () => navigation.navigate('ClientForm', { id }),
-        },
+        canEdit &&
+          client !== undefined && {
+            icon: 'create-outline',
+            label: t('common:actions.edit'),
+            onPress: () => navigation.navigate('ClientForm', { id }),
+          },
       ]}
       menu={[deleteAction]}
       onRefresh={query.refetch}>
-      <QueryContent query={query}>{client => <ClientDetails client={client} />}</QueryContent>
+      <QueryContent query={query}>{data => <ClientDetails client={data} />}</QueryContent>
     </ScrollPage>
   );
 }

@@ -24,7 +24,7 @@ export function QuotePage({ route }: ScreenProps<'Quote'>): ReactElement {
 function SavedQuote({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('quotes');
   return (
-    <RecordLoader title={t('singularTitle')} query={useQuote(id)}>
+    <RecordLoader isFormPage={false} title={t('singularTitle')} query={useQuote(id)}>
       {quote => <QuoteEditor quote={quote} initialValues={toQuoteValues(quote)} />}
     </RecordLoader>
   );
@@ -34,7 +34,7 @@ function NewQuote({ clientId }: { clientId: string }): ReactElement {
   const { t } = useTranslation('quotes');
   const { getToday } = useFormatter();
   return (
-    <RecordLoader title={t('new')} query={useCompanySettings()}>
+    <RecordLoader isFormPage={false} title={t('new')} query={useCompanySettings()}>
       {settings => (
         <QuoteEditor
           initialValues={createQuoteValues(clientId, getToday(), settings.default_tax_percent)}

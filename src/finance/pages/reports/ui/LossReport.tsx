@@ -16,6 +16,7 @@ import { BarRow } from './BarRow';
 import { FigureCard } from './FigureCard';
 import { Footnote } from './Footnote';
 import { Legend } from './Legend';
+import { ReportSkeleton } from './ReportSkeleton';
 
 type EventLosses = Schema<'EventLosses'>;
 
@@ -58,7 +59,7 @@ export function LossReport({ period }: { period: Period }): ReactElement {
   }
 
   return (
-    <QueryContent query={query}>
+    <QueryContent query={query} skeleton={<ReportSkeleton />}>
       {({ events, event_count, total }) =>
         events.length === 0 ? (
           <EmptyState

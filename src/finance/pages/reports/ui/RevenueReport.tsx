@@ -16,6 +16,7 @@ import type { ColorName } from '@/theme/palette';
 
 import { FigureCard } from './FigureCard';
 import { Footnote } from './Footnote';
+import { ReportSkeleton } from './ReportSkeleton';
 import { RevenueChart } from './RevenueChart';
 
 type Figures = Schema<'RevenueFigures'>;
@@ -60,7 +61,7 @@ export function RevenueReport({ period }: { period: Period }): ReactElement {
   }
 
   return (
-    <QueryContent query={query}>
+    <QueryContent query={query} skeleton={<ReportSkeleton />}>
       {({ months, total }) =>
         hasEntries(total) ? (
           <>

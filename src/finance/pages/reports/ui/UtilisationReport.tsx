@@ -15,6 +15,7 @@ import { useAppNavigation } from '@/navigation/routes';
 import { BarRow } from './BarRow';
 import { FigureCard } from './FigureCard';
 import { Footnote } from './Footnote';
+import { ReportSkeleton } from './ReportSkeleton';
 
 export function UtilisationReport({ period }: { period: Period }): ReactElement {
   const { t } = useTranslation('reports');
@@ -45,7 +46,7 @@ export function UtilisationReport({ period }: { period: Period }): ReactElement 
   }
 
   return (
-    <QueryContent query={query}>
+    <QueryContent query={query} skeleton={<ReportSkeleton />}>
       {({ models, model_count, idle_model_count, average_percent }) =>
         average_percent === null ? (
           <EmptyState
