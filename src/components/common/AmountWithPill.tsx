@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useFormatter } from '@/i18n/useFormatter';
+import { useIsSingleColumn } from '@/theme/useIsSingleColumn';
 
 import { Text } from './Text';
 
@@ -15,7 +16,10 @@ export function AmountWithPill({
 }): ReactElement {
   const { formatMoney } = useFormatter();
   return (
-    <View className="items-end gap-1">
+    <View
+      className={
+        useIsSingleColumn() ? 'flex-row flex-wrap items-center gap-x-3' : 'items-end gap-1'
+      }>
       <Text variant="row">{formatMoney(amount)}</Text>
       {pill}
     </View>

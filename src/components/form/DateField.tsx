@@ -12,6 +12,9 @@ import { useIsCompact } from '@/theme/useIsCompact';
 
 import { Field, type FieldProps, getFrameClassName } from './Field';
 
+/** What fits in half a phone's width. `26 de out. de 2026` does not. */
+const MAX_DATE_LENGTH = 12;
+
 /** Holds `YYYY-MM-DD`, or `HH:mm` when `mode` is `time`. */
 export function DateField<Values extends FieldValues, Input>({
   control,
@@ -22,11 +25,16 @@ export function DateField<Values extends FieldValues, Input>({
   const { t } = useTranslation();
   const { Picker } = useAdapters().datePicker;
   const { formatDate, formatTimeOfDay } = useFormatter();
-  const dateStyle = useIsCompact() ? 'short' : 'medium';
+  const isCompact = useIsCompact();
   const { field, fieldState } = useController({ control, name });
 
   function formatValue(value: string): string {
-    return mode === 'date' ? formatDate(value, { dateStyle }) : formatTimeOfDay(value);
+    if (mode === 'time') {
+      return formatTimeOfDay(value);
+    }
+    const mediumDate = formatDate(value, { dateStyle: 'medium' });
+    const isTooLong = isCompact || mediumDate.length > MAX_DATE_LENGTH;
+    return isTooLong ? formatDate(value, { dateStyle: 'short' }) : mediumDate;
   }
 
   return (

@@ -44,11 +44,13 @@ export function MorePage({ navigation }: ScreenProps<'More'>): ReactElement {
       </RowGroup>
       <Section title={t('more.warehouse')}>
         <RowGroup>
-          <LinkRow
-            icon={DESTINATIONS.Checks.icon}
-            title={t('common:destinations.Checks')}
-            onPress={() => navigation.navigate('Checks')}
-          />
+          {!hasSidebar && (
+            <LinkRow
+              icon={DESTINATIONS.Checks.icon}
+              title={t('common:destinations.Checks')}
+              onPress={() => navigation.navigate('Checks')}
+            />
+          )}
           {canManageAssets && (
             <LinkRow
               icon="clipboard-outline"

@@ -20,11 +20,11 @@ export function FigureCard({ figures }: { figures: [Figure, ...Figure[]] }): Rea
   return (
     <Card className={clsx('gap-3 p-3.5', isDesk && 'flex-row items-center')}>
       <View accessible className={clsx(isDesk && 'w-1/3')}>
-        <Text variant="detail" color="muted">
-          {headline.label}
-        </Text>
         <Text variant="figure" color={headline.color}>
           {headline.value}
+        </Text>
+        <Text variant="detail" color="muted">
+          {headline.label}
         </Text>
       </View>
       <View

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +14,7 @@ import { useRevenueReport } from '@/finance/hooks/useReports';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
 import type { ColorName } from '@/theme/palette';
+import { useIsSingleColumn } from '@/theme/useIsSingleColumn';
 
 import { FigureCard } from './FigureCard';
 import { Footnote } from './Footnote';
@@ -32,6 +34,7 @@ function getMarginColor({ margin }: Figures): ColorName {
 export function RevenueReport({ period }: { period: Period }): ReactElement {
   const { t } = useTranslation('reports');
   const { formatDate, formatMoney, formatNumber } = useFormatter();
+  const isSingleColumn = useIsSingleColumn();
   const query = useRevenueReport(period);
 
   function describeMargin({ margin_percent }: Figures): string {
@@ -47,7 +50,7 @@ export function RevenueReport({ period }: { period: Period }): ReactElement {
         title={formatDate(month.month, { month: 'short', year: 'numeric' })}
         subtitle={`${t('revenue.revenue')} ${formatMoney(month.revenue)}\n${t('revenue.cost')} ${formatMoney(month.cost)}`}
         trailing={
-          <View className="items-end gap-0.5">
+          <View className={clsx('gap-0.5', !isSingleColumn && 'items-end')}>
             <Text variant="row" color={getMarginColor(month)}>
               {formatMoney(month.margin)}
             </Text>
