@@ -97,7 +97,11 @@ pub async fn update_quote_event(
     }
     let event_window = EventWindow { start_at: event.start_at, end_at: event.end_at };
     let previous_time_zone = fetch_quote_time_zone(transaction, event_id).await?;
-    if event_window == build_event_window(previous, previous_time_zone.unwrap_or(time_zone)) {
+    let has_new_dates =
+        (previous.start_date, previous.end_date) != (quote.start_date, quote.end_date);
+    if has_new_dates
+        && event_window == build_event_window(previous, previous_time_zone.unwrap_or(time_zone))
+    {
         reschedule_event(transaction, event_id, build_event_window(quote, time_zone)).await?;
         store_quote_time_zone(transaction, event_id, time_zone).await?;
     }
