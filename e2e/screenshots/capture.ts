@@ -6,6 +6,7 @@ import type { Page } from '@playwright/test';
 import { getDemoEmail } from '../../dev/demo/logins';
 import { DEMO_ADMIN, listDemoPaths, SIGNED_OUT_PATHS, STATIC_PATHS } from '../support/demoScreens';
 import { expect, signIn, test, waitUntilLoaded } from '../support/fixtures';
+import { waitForStorageWrites } from '../support/hardware';
 import { SCENES, SIGNED_OUT_SCENES } from './scenes';
 import { press, type Step } from './steps';
 import { isApiRequest, SERVER_ERROR, VARIANTS } from './variants';
@@ -76,7 +77,7 @@ for (const [name, { device, intercept }] of Object.entries(VARIANTS)) {
     await captureShots(page, listShots(SIGNED_OUT_PATHS, SIGNED_OUT_SCENES));
     await page.goto('');
     await signIn(page, DEMO_ADMIN);
-    await waitUntilLoaded(page);
+    await waitForStorageWrites(page);
     await captureShots(page, listShots(await listDemoPaths(), SCENES));
     await captureShots(page, COMPANY_PICKER_SHOTS);
     await context.unrouteAll({ behavior: 'ignoreErrors' });
@@ -87,22 +88,27 @@ for (const [name, { device, intercept }] of Object.entries(VARIANTS)) {
 for (const role of OTHER_ROLES) {
   test(`role-${role}`, async ({ openDevice }) => {
     const page = await openDevice({ ...DEMO_ADMIN, user: { email: getDemoEmail(role) } });
+    await waitForStorageWrites(page);
     await captureShots(page, listShots(await listDemoPaths()));
   });
 }
 
 test('empty', async ({ admin, openDevice }) => {
-  await captureShots(await openDevice(admin), listShots(STATIC_PATHS));
+  const page = await openDevice(admin);
+  await waitForStorageWrites(page);
+  await captureShots(page, listShots(STATIC_PATHS));
 });
 
 test('loading', async ({ openDevice }) => {
   const page = await openDevice(DEMO_ADMIN, 'more');
+  await waitForStorageWrites(page);
   await page.route(isApiRequest, () => undefined);
   await captureShots(page, listShots(await listDemoPaths()), waitForTitle);
 });
 
 test('error', async ({ openDevice }) => {
   const page = await openDevice(DEMO_ADMIN, 'more');
+  await waitForStorageWrites(page);
   await page.route(isApiRequest, route => route.fulfill(SERVER_ERROR));
   await captureShots(page, listShots(await listDemoPaths()));
 });

@@ -28,16 +28,20 @@ export function Field({ label, hint, error, className, children }: FieldLayoutPr
     <View className={clsx('gap-1.5', className)}>
       <Text variant="label">{label}</Text>
       {children}
-      {error || hint ? (
-        <Text
-          role={error ? 'alert' : undefined}
-          variant="detail"
-          color={error ? 'danger' : 'muted'}>
-          {error ?? hint}
-        </Text>
-      ) : null}
+      <FieldMessage hint={hint} error={error} />
     </View>
   );
+}
+
+export function FieldMessage({
+  hint,
+  error,
+}: Pick<FieldLayoutProps, 'hint' | 'error'>): ReactElement | null {
+  return error || hint ? (
+    <Text role={error ? 'alert' : undefined} variant="detail" color={error ? 'danger' : 'muted'}>
+      {error ?? hint}
+    </Text>
+  ) : null;
 }
 
 interface FrameState {

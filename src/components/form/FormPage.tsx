@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { Text } from '@/components/common/Text';
 import { type PageProps, ScrollPage } from '@/components/layout/Page';
 
 import { useDiscardGuard } from './discardGuard';
@@ -14,12 +17,23 @@ export function FormPage({
   children,
   ...pageProps
 }: FormPageProps): ReactElement {
+  const { t } = useTranslation();
   useDiscardGuard(form.isDirty);
   return (
     <ScrollPage
       isClosable
       {...pageProps}
-      footer={<SaveFooter form={form} submitLabel={submitLabel} />}>
+      footer={
+        <View className="flex-1 gap-3">
+          {/* The field that is in error can be scrolled out of view. */}
+          {form.hasFieldErrors && (
+            <Text variant="label" color="danger" className="text-center">
+              {t('form.hasErrors')}
+            </Text>
+          )}
+          <SaveFooter form={form} submitLabel={submitLabel} />
+        </View>
+      }>
       <FieldSet form={form}>{children}</FieldSet>
     </ScrollPage>
   );

@@ -5,17 +5,19 @@ import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 
-import type { FieldProps } from './Field';
+import { FieldMessage, type FieldProps } from './Field';
 
 interface SwitchRowProps {
   label: string;
   hint?: string;
+  /** Replaces `hint`. */
+  error?: string;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** The whole row toggles, which a gloved hand hits more easily than the switch alone. */
-export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): ReactElement {
+export function SwitchRow({ label, hint, error, value, onChange }: SwitchRowProps): ReactElement {
   return (
     <Pressable
       role="switch"
@@ -25,11 +27,7 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
       className="min-h-[52px] flex-row items-center gap-3 px-3.5 py-3 active:opacity-70">
       <View className="flex-1 gap-0.5">
         <Text variant="row">{label}</Text>
-        {hint ? (
-          <Text variant="detail" color="muted">
-            {hint}
-          </Text>
-        ) : null}
+        <FieldMessage hint={hint} error={error} />
       </View>
       <View
         className={clsx(
@@ -53,7 +51,8 @@ export function SwitchField<Values extends FieldValues, Input>({
   return (
     <SwitchRow
       label={label}
-      hint={fieldState.error?.message ?? hint}
+      hint={hint}
+      error={fieldState.error?.message}
       value={field.value}
       onChange={field.onChange}
     />

@@ -77,7 +77,7 @@ export function Input(props: InputProps): ReactElement {
           onBlur?.(event);
         }}
         className={clsx(
-          'min-w-0 flex-1 font-regular text-[16px] text-foreground',
+          'min-w-0 flex-1 font-regular text-[16px] text-foreground web:scroll-mb-24',
           kind === 'multiline' ? 'min-h-[88px] py-2.5' : 'min-h-11',
           leading ? 'text-center' : 'px-3'
         )}

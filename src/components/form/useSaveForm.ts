@@ -27,6 +27,7 @@ export interface SaveState {
   submit: () => void;
   isSaving: boolean;
   isDirty: boolean;
+  hasFieldErrors: boolean;
   /** A failure that belongs to no field. */
   saveError: unknown;
 }
@@ -51,7 +52,7 @@ export function useSaveForm<Values extends FieldValues, Input, Result>(
     resolver: zodResolver(schema),
     defaultValues: initialValues as DefaultValues<Values>,
   });
-  const { isDirty, dirtyFields } = form.formState;
+  const { isDirty, dirtyFields, errors } = form.formState;
   const [baseRevision, setBaseRevision] = useState(revision);
   const [isSaving, setIsSaving] = useState(false);
   const [rejectedField, setRejectedField] = useState<Path<Values>>();
@@ -132,5 +133,6 @@ export function useSaveForm<Values extends FieldValues, Input, Result>(
     };
   }
 
-  return { ...form, submit, isSaving, isDirty, saveError, getNextKeyProps };
+  const hasFieldErrors = Object.keys(errors).length > 0;
+  return { ...form, submit, isSaving, isDirty, hasFieldErrors, saveError, getNextKeyProps };
 }

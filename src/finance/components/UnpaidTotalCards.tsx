@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,6 +6,7 @@ import { Card } from '@/components/common/Card';
 import { ENTRY_KINDS } from '@/finance/entries';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
+import { useIsSingleColumn } from '@/theme/useIsSingleColumn';
 
 import { MoneyFigure } from './MoneyFigure';
 
@@ -12,10 +14,13 @@ import { MoneyFigure } from './MoneyFigure';
 export function UnpaidTotalCards({ summary }: { summary: Schema<'FinanceSummary'> }): ReactNode {
   const { t } = useTranslation('finance');
   const { formatMoney } = useFormatter();
+  const isSingleColumn = useIsSingleColumn();
   return ENTRY_KINDS.map(kind => {
     const { unpaid, overdue } = summary[kind];
     return (
-      <Card key={kind} className="min-w-[136px] flex-1 p-3.5">
+      <Card
+        key={kind}
+        className={clsx('p-3.5', isSingleColumn ? 'w-full' : 'min-w-[136px] flex-1')}>
         <MoneyFigure
           label={t(`overview.${kind}`)}
           amount={unpaid}

@@ -28,6 +28,14 @@ test('a field error of the server is shown', async () => {
   expect(await screen.findByText('Enter a valid address.')).toBeOnTheScreen();
 });
 
+test('the bottom bar says that a field is invalid', async () => {
+  await renderScreen({ ClientForm: ClientFormPage });
+
+  saveClient('');
+
+  expect(await screen.findByText('Not saved. Correct the marked fields.')).toBeOnTheScreen();
+});
+
 test('the fields are read-only during a save', async () => {
   const routes = { 'POST /clients': () => new Promise(() => undefined) };
   await renderScreen({ ClientForm: ClientFormPage }, { routes });
