@@ -60,6 +60,11 @@ module.exports = [
           selector: 'BinaryExpression > MemberExpression[property.name="role"] ~ Literal',
           message: 'Check a permission with usePermission(), not a role name.',
         },
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A phone rejects a space outside Text, although a browser accepts it.',
+        },
       ],
     },
   },

@@ -36,7 +36,6 @@ export function LineRow({ line, stock, onPress }: LineRowProps): ReactElement {
   const hasCompetingEvents = stock && stock.shortCount > 0 && stock.bookings.length > 0;
   return (
     <>
-      {' '}
       <Row
         title={getLineTitle(line)}
         subtitle={subHire ? `${price}\n${subHire}` : price}
