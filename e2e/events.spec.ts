@@ -1,5 +1,6 @@
 import { addMember, createCompany } from './support/accounts';
-import { getWindow, moveAssets } from './support/events';
+import { moveAssets } from './support/assets';
+import { getWindow } from './support/events';
 import { expect, getField, getVisibleText, pressButton, test } from './support/fixtures';
 import { approveQuote, createQuote } from './support/quotes';
 import { createAssets, createClient, createEvent } from './support/records';

@@ -1,4 +1,5 @@
-import { getAsset, moveAsset, runCheck } from './support/checkRecords';
+import { getAsset, moveAssets } from './support/assets';
+import { runCheck } from './support/checkRecords';
 import { expectProgress, scanLabels } from './support/checks';
 import { expect, getVisibleText, pressButton, test } from './support/fixtures';
 import { createAssets } from './support/records';
@@ -37,9 +38,9 @@ test('a second operator joins the open inventory', async ({ admin, openDevice })
 
 test('marking all as lost leaves out an item that moved', async ({ admin, openDevice }) => {
   const [absent, repaired] = await createAssets(admin, 2);
-  await moveAsset(admin, repaired.id, 'maintenance');
+  await moveAssets(admin, [repaired], 'maintenance');
   await admin.api.post('/checks', { body: { kind: 'inventory' } });
-  await moveAsset(admin, repaired.id, 'warehouse');
+  await moveAssets(admin, [repaired], 'warehouse');
   const check = await runCheck(admin, { kind: 'inventory' }, []);
   const page = await openDevice(admin, `checks/${check.id}/report`);
   await expect(page.getByRole('heading', { name: 'Moved during the inventory' })).toBeVisible();
@@ -48,8 +49,8 @@ test('marking all as lost leaves out an item that moved', async ({ admin, openDe
   await pressButton(page, 'Mark as lost');
 
   await expect(getVisibleText(page, '1 item marked as lost')).toBeVisible();
-  expect((await getAsset(admin, absent.id)).status).toBe('lost');
-  expect((await getAsset(admin, repaired.id)).status).toBe('warehouse');
+  expect((await getAsset(admin, absent)).status).toBe('lost');
+  expect((await getAsset(admin, repaired)).status).toBe('warehouse');
 });
 
 test('a lost item that was read is marked as found in the report', async ({
@@ -57,14 +58,14 @@ test('a lost item that was read is marked as found in the report', async ({
   openDevice,
 }) => {
   const assets = await createAssets(admin, 1);
-  await moveAsset(admin, assets[0].id, 'lost');
+  await moveAssets(admin, [assets[0]], 'lost');
   const check = await runCheck(admin, { kind: 'inventory' }, assets);
   const page = await openDevice(admin, `checks/${check.id}/report`);
 
   await pressButton(page, 'Found: MH-0001');
 
   await expect(page.getByRole('heading', { name: 'Turned up' })).toBeVisible();
-  expect((await getAsset(admin, assets[0].id)).status).toBe('warehouse');
+  expect((await getAsset(admin, assets[0])).status).toBe('warehouse');
 });
 
 test('offline, Checks lists the open inventory from the device', async ({ admin, openDevice }) => {

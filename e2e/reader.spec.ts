@@ -1,14 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import type { TestUser } from './support/accounts';
+import { setAssetEpc } from './support/assets';
 import { expect, getVisibleText, pressButton, test } from './support/fixtures';
-import {
-  pairReader,
-  placeTags,
-  restartWithReader,
-  setAssetEpc,
-  setTriggerPressed,
-} from './support/hardware';
+import { pairReader, placeTags, restartWithReader, setTriggerPressed } from './support/hardware';
 import { createAssets, createEvent } from './support/records';
 
 function createEpc(index: number) {

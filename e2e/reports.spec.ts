@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { addMember, type TestUser } from './support/accounts';
-import { getAsset, runCheck, sendScans } from './support/checkRecords';
+import { getAsset } from './support/assets';
+import { runCheck, sendScans } from './support/checkRecords';
 import { expect, getField, getVisibleText, pressButton, test } from './support/fixtures';
 import { createAssets, createEvent } from './support/records';
 
@@ -34,7 +35,7 @@ test('marking as lost names the count and changes the status', async ({ admin, o
   await pressButton(page, 'Mark as lost');
 
   await expect(getVisibleText(page, /^Lost$/)).toHaveCount(2);
-  expect((await getAsset(admin, assets[2].id)).status).toBe('lost');
+  expect((await getAsset(admin, assets[2])).status).toBe('lost');
 });
 
 test('a field operator is not offered marking as lost', async ({ admin, openDevice }) => {
@@ -106,5 +107,5 @@ test('damage reported at return appears in the report', async ({ admin, openDevi
   await pressButton(page, 'Finish return');
 
   await expect(getVisibleText(page, 'MH-0001 · Fan noise')).toBeVisible();
-  expect((await getAsset(admin, assets[0].id)).status).toBe('maintenance');
+  expect((await getAsset(admin, assets[0])).status).toBe('maintenance');
 });

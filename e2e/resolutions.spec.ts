@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { addMember } from './support/accounts';
-import { getAsset, runCheck, sendScans } from './support/checkRecords';
+import { getAsset } from './support/assets';
+import { runCheck, sendScans } from './support/checkRecords';
 import { expectProgress, startDispatch } from './support/checks';
 import { expect, getVisibleText, pressButton, test } from './support/fixtures';
 import { createAssets, createEvent } from './support/records';
@@ -64,7 +65,7 @@ test('assigning an unknown tag stores it and counts the item', async ({ admin, o
   await pressButton(page, /MH-0001/);
 
   await expectProgress(page, 1, 1);
-  expect((await getAsset(admin, assets[0].id)).rfid_epc).toBe(epc);
+  expect((await getAsset(admin, assets[0])).rfid_epc).toBe(epc);
 });
 
 test('a field operator sees the reason and can only undo', async ({ admin, openDevice }) => {

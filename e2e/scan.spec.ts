@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { getAsset } from './support/assets';
 import { expect, getVisibleText, pressButton, test } from './support/fixtures';
 import { createAssets, createEvent } from './support/records';
 
@@ -11,8 +12,6 @@ async function showCodes(page, ...codes: string[]) {
     await page.evaluate(value => window.gearcallDev.camera.showCode(value), code);
   }
 }
-
-const getAsset = ({ api }, { id }) => api.get('/assets/{id}', { path: { id } });
 
 const startCollecting = page => page.getByRole('switch', { name: 'Collect several items' }).click();
 

@@ -3,8 +3,8 @@
 import type { Page } from '@playwright/test';
 
 import { addMember, type TestUser } from './support/accounts';
+import { moveAssets } from './support/assets';
 import { DESK_VIEWPORT } from './support/environment';
-import { moveAssets } from './support/events';
 import { expect, getVisibleText, pressButton, test } from './support/fixtures';
 import { createQuote } from './support/quotes';
 import { createAssets, createClient, createEvent } from './support/records';

@@ -1,15 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { queryDatabase } from './support/accounts';
+import { getAsset, setAssetEpc } from './support/assets';
 import { expect, getVisibleText, pressButton, test } from './support/fixtures';
 import {
-  getAsset,
   joinIds,
   pairReader,
   placeTags,
   presentNfcTag,
   restartWithReader,
-  setAssetEpc,
   setTriggerPressed,
   waitForStorageWrites,
 } from './support/hardware';

@@ -27,12 +27,3 @@ export async function runCheck(user: TestUser, body: Schema<'CheckStartInput'>, 
   await sendScans(user, id, items);
   return user.api.post('/checks/{id}/finish', { path: { id } });
 }
-
-export async function moveAsset({ api }: TestUser, id: string, status: Schema<'AssetStatus'>) {
-  const move = { id: randomUUID(), asset_id: id, status, at: new Date().toISOString() };
-  await api.post('/assets/moves', { body: { moves: [move] } });
-}
-
-export function getAsset({ api }: TestUser, id: string) {
-  return api.get('/assets/{id}', { path: { id } });
-}

@@ -64,7 +64,7 @@ const RECORD_ID_QUERIES = {
 
 type RecordIds = Record<keyof typeof RECORD_ID_QUERIES, string>;
 
-export const RECORD_PATHS: Record<string, (ids: RecordIds) => string> = {
+const RECORD_PATHS: Record<string, (ids: RecordIds) => string> = {
   asset: ids => `assets/${ids.asset}`,
   'asset-edit': ids => `assets/edit?id=${ids.asset}`,
   case: ids => `assets/${ids.case}`,

@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { FakeTag } from '../../dev/fakes/tagPopulation';
-import type { TestUser } from './accounts';
 import { getVisibleText, pressButton } from './fixtures';
 
 /** Pairs the simulated handheld on the Reader settings screen. */
@@ -41,14 +40,6 @@ export function setTriggerPressed(page: Page, isPressed: boolean) {
 export async function presentNfcTag(page: Page, uid: string) {
   await page.waitForFunction(() => window.gearcallDev.nfc.isListening());
   await page.evaluate(value => window.gearcallDev.nfc.presentTag(value), uid);
-}
-
-export function getAsset({ api }: TestUser, { id }: { id: string }) {
-  return api.get('/assets/{id}', { path: { id } });
-}
-
-export function setAssetEpc({ api }: TestUser, { id }: { id: string }, epc: string) {
-  return api.put('/assets/{id}/rfid-tag', { path: { id }, body: { rfid_epc: epc } });
 }
 
 export function joinIds(assets: { id: string }[]) {
