@@ -12,24 +12,15 @@ export interface FakeCameraControls {
   isActive(): boolean;
   /** Delivers one frame that contains `value`. */
   showCode(value: string): void;
-  /** Reports a camera failure to the active view. */
-  emitError(): void;
 }
 
 export function createFakeCamera(): Fake<CameraPort, FakeCameraControls> {
   const codes$ = new Subject<string>();
-  const errors$ = new Subject<Error>();
   let access: CameraAccess = 'granted';
 
-  function FakeCameraView({
-    isActive,
-    isTorchOn,
-    onCodeRead,
-    onError,
-  }: CameraViewProps): ReactElement {
+  function FakeCameraView({ isActive, isTorchOn, onCodeRead }: CameraViewProps): ReactElement {
     const [visibleCode, setVisibleCode] = useState<string | null>(null);
     const reportCode = useEffectEvent(onCodeRead);
-    const reportError = useEffectEvent(onError);
 
     useEffect(() => {
       if (!isActive) {
@@ -39,7 +30,6 @@ export function createFakeCamera(): Fake<CameraPort, FakeCameraControls> {
         setVisibleCode(value);
         reportCode(value);
       });
-      subscription.add(errors$.subscribe(error => reportError(error)));
       return () => subscription.unsubscribe();
     }, [isActive]);
 
@@ -54,7 +44,6 @@ export function createFakeCamera(): Fake<CameraPort, FakeCameraControls> {
       },
       isActive: () => codes$.observed,
       showCode: value => codes$.next(value),
-      emitError: () => errors$.next(new Error('The camera is in use by another app')),
     },
   };
 }

@@ -4,20 +4,18 @@ import { createDevAdapters, type DevControls } from '../createDevAdapters';
 import { fakeDatePicker } from './datePicker.fake';
 import { createFakeDevice, type FakeDeviceControls } from './device.fake';
 import { createFakeKeystore } from './keystore.fake';
-import { createFakePhotos, type FakePhotoControls } from './photo.fake';
+import { fakePhotos } from './photo.fake';
 import { fakeRasterizer } from './rasterizer.fake';
 import { openSilentSocket } from './socket.fake';
 import { createFakeStorage } from './storage.fake';
 
 interface FakeControls extends DevControls {
   device: FakeDeviceControls;
-  photos: FakePhotoControls;
 }
 
 /** Creates adapters that need neither a DOM nor a device library. */
 export function createFakeAdapters(): { adapters: Adapters; controls: FakeControls } {
   const device = createFakeDevice();
-  const photos = createFakePhotos();
   const { adapters, controls } = createDevAdapters({
     serverUrl: 'https://gearcall.example.com',
     storage: createFakeStorage(),
@@ -25,8 +23,8 @@ export function createFakeAdapters(): { adapters: Adapters; controls: FakeContro
     openSocket: openSilentSocket,
     device: device.port,
     rasterizer: fakeRasterizer,
-    photos: photos.port,
+    photos: fakePhotos,
     datePicker: fakeDatePicker,
   });
-  return { adapters, controls: { ...controls, device: device.controls, photos: photos.controls } };
+  return { adapters, controls: { ...controls, device: device.controls } };
 }

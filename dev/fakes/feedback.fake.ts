@@ -4,24 +4,20 @@ import type { Fake } from './fake';
 
 export interface FakeFeedbackControls {
   playedTones: Tone[];
-  vibratedTones: Tone[];
 }
 
-/** Records each tone, and forwards it to `output` when given. */
+/** Records each sound, and forwards every call to `output` when given. */
 export function createFakeFeedback(
   output?: FeedbackPort
 ): Fake<FeedbackPort, FakeFeedbackControls> {
-  const controls: FakeFeedbackControls = { playedTones: [], vibratedTones: [] };
+  const controls: FakeFeedbackControls = { playedTones: [] };
   return {
     port: {
       playSound(tone) {
         controls.playedTones.push(tone);
         output?.playSound(tone);
       },
-      vibrate(tone) {
-        controls.vibratedTones.push(tone);
-        output?.vibrate(tone);
-      },
+      vibrate: tone => output?.vibrate(tone),
     },
     controls,
   };

@@ -1,4 +1,4 @@
-import { defer, firstValueFrom, Subject } from 'rxjs';
+import { firstValueFrom, Subject } from 'rxjs';
 
 import { takeUntilAborted } from '@/helpers/takeUntilAborted';
 import type { NfcAvailability, NfcConnection, NfcPort, NfcTag } from '@/lib/ports/nfc.port';
@@ -16,13 +16,11 @@ export interface FakeNfcControls {
   presentTag(uid: string, url?: string): void;
   getTagUrl(uid: string): string | null;
   failNextWrite(failure?: NfcWriteFailure): void;
-  /** Acts as a user who dismisses the system sheet. */
-  dismissPrompt(): void;
 }
 
 export function createFakeNfc(): Fake<NfcPort, FakeNfcControls> {
   const urlsByUid = new Map<string, string>();
-  let tags$ = new Subject<NfcTag>();
+  const tags$ = new Subject<NfcTag>();
   let availability: NfcAvailability = 'available';
   let nextWriteFailure: NfcWriteFailure | null = null;
 
@@ -52,7 +50,7 @@ export function createFakeNfc(): Fake<NfcPort, FakeNfcControls> {
       async openSettings() {
         availability = 'available';
       },
-      readTags: () => defer(() => tags$),
+      readTags: () => tags$,
       async connectTag(_prompt, signal) {
         const tag = await firstValueFrom(tags$.pipe(takeUntilAborted(signal)), {
           defaultValue: null,
@@ -74,11 +72,6 @@ export function createFakeNfc(): Fake<NfcPort, FakeNfcControls> {
       getTagUrl,
       failNextWrite(failure = 'error') {
         nextWriteFailure = failure;
-      },
-      dismissPrompt() {
-        const dismissedTags$ = tags$;
-        tags$ = new Subject();
-        dismissedTags$.complete();
       },
     },
   };

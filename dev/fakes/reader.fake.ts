@@ -7,6 +7,7 @@ import {
   merge,
   mergeMap,
   NEVER,
+  of,
   Subject,
   switchMap,
   timer,
@@ -40,6 +41,7 @@ const FAKE_DESK_READER: ReaderModel = {
 
 const MODELS = [FAKE_HANDHELD, FAKE_DESK_READER];
 const ROUND_INTERVAL_MS = 100;
+const BATTERY_PERCENT = 82;
 
 /**
  * `error` rejects the write. `not_stored` resolves it and leaves the tag unchanged.
@@ -56,7 +58,6 @@ export interface FakeReaderControls {
   isReading(): boolean;
   /** Returns `null` while disconnected. */
   getPowerDbm(): number | null;
-  setBatteryPercent(percent: number): void;
   setTriggerPressed(isPressed: boolean): void;
   /** Replaces the tags in range. While reading, each is reported ten times a second. */
   setTags(tags: FakeTag[]): void;
@@ -71,7 +72,6 @@ export function createFakeReader(): Fake<ReaderPort, FakeReaderControls> {
   const population = createTagPopulation();
   const isTriggerPressed$ = new Subject<boolean>();
   const scriptedReads$ = new Subject<TagRead>();
-  const batteryPercent$ = new BehaviorSubject(82);
   const isReading$ = new BehaviorSubject(false);
   let connection: ReaderConnection | null = null;
   let access: BluetoothAccess = 'granted';
@@ -86,7 +86,7 @@ export function createFakeReader(): Fake<ReaderPort, FakeReaderControls> {
     return {
       powerRange: hasTrigger ? { minDbm: 0, maxDbm: 30 } : { minDbm: 15, maxDbm: 26 },
       isTriggerPressed$: hasTrigger ? isTriggerPressed$ : EMPTY,
-      batteryPercent$: hasTrigger ? batteryPercent$ : EMPTY,
+      batteryPercent$: hasTrigger ? of(BATTERY_PERCENT) : EMPTY,
       reads$: merge(scriptedReads$, rounds$.pipe(mergeMap(() => population.runInventory()))),
       startReading: async () => isReading$.next(true),
       stopReading: async () => isReading$.next(false),
@@ -156,7 +156,6 @@ export function createFakeReader(): Fake<ReaderPort, FakeReaderControls> {
       isConnected: () => connection !== null,
       isReading: () => isReading$.value,
       getPowerDbm: () => connection?.getPowerDbm() ?? null,
-      setBatteryPercent: percent => batteryPercent$.next(percent),
       setTriggerPressed: isPressed => isTriggerPressed$.next(isPressed),
       setTags: population.setTags,
       getTags: population.getTags,

@@ -14,7 +14,7 @@ declare global {
 const isAutomated = navigator.webdriver;
 const browserAdapters = createBrowserAdapters();
 if (isAutomated) {
-  // The print dialog blocks a test and the clipboard needs a grant. Both are still recorded.
+  // The print dialog blocks a test and the clipboard needs a grant. A PDF is still recorded.
   browserAdapters.documents = {
     ...browserAdapters.documents,
     sharePdf: async () => undefined,
