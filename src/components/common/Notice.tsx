@@ -38,7 +38,7 @@ export function Notice({ message, tone, icon = ICONS[tone], action }: NoticeProp
         tintClassName
       )}>
       <Icon name={icon} color={color} />
-      <Text variant="label" color={color} className="grow basis-[55%] py-2.5">
+      <Text variant="label" color={color} className="grow basis-[50%] py-2.5">
         {message}
       </Text>
       {action && (

@@ -18,7 +18,7 @@ export interface RowProps {
   trailing?: ReactNode;
   /** A control of its own, which stands outside the row's pressable area. */
   action?: ReactNode;
-  /** Makes a pressable row a checkbox. */
+  /** Makes a pressable row a checkbox, whose mark replaces `leading`. */
   isChecked?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
@@ -42,10 +42,11 @@ export function Row(props: RowProps): ReactElement {
     'min-h-[52px] flex-row items-center gap-3 px-3.5 py-3',
     isSingleColumn ? 'grow basis-[75%]' : 'flex-1'
   );
+  const hasChevron = onPress && !action && trailing === undefined && isChecked === undefined;
   const lineCount = isSingleColumn ? 3 : 2;
   const content = (
     <>
-      {leading}
+      {isChecked === undefined ? leading : <CheckMark isChecked={isChecked} />}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <View className={clsx('grow gap-0.5', isSingleColumn ? 'basis-[70%]' : 'basis-[45%]')}>
           <Text variant="row" color={titleColor} numberOfLines={lineCount}>
@@ -57,7 +58,7 @@ export function Row(props: RowProps): ReactElement {
             </Text>
           ) : null}
         </View>
-        {trailing === undefined ? <DefaultTrailing {...props} /> : trailing}
+        {hasChevron ? <Icon name="chevron-forward" color="muted" /> : trailing}
       </View>
     </>
   );
@@ -80,17 +81,16 @@ export function Row(props: RowProps): ReactElement {
   );
 }
 
-function DefaultTrailing({ action, isChecked, onPress }: RowProps): ReactElement | null {
-  if (isChecked !== undefined) {
-    return (
+function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
+  return (
+    <View className="h-10 w-10 items-center justify-center">
       <Icon
         name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
+        size={26}
         color={isChecked ? 'accent-text' : 'muted'}
       />
-    );
-  }
-  return onPress && !action ? <Icon name="chevron-forward" color="muted" /> : null;
+    </View>
+  );
 }
 
 interface ValueRowProps {

@@ -72,7 +72,7 @@ function EventForm({
         label={t('fields.client')}
       />
       {(['start', 'end'] as const).map(edge => (
-        <FieldRow key={edge}>
+        <FieldRow key={edge} weights={[4, 3]}>
           <DateField control={control} name={`${edge}.date`} label={t(`fields.${edge}`)} />
           <DateField
             control={control}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
+import { Pill } from '@/components/common/Pill';
 import { Row, type RowProps } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { EmptyState } from '@/components/common/States';
@@ -79,6 +80,7 @@ export function AssignmentSection<Item extends RosterRecord, SortField extends s
         {...describe(record)}
         action={undefined}
         isChecked={isAssigned}
+        trailing={findClashes(crew, [record]) && <Pill tone="warning" label={t('crew.clash')} />}
         onPress={() => assign(record, !isAssigned)}
       />
     );
