@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { useIsWideDesk } from '@/theme/useIsWideDesk';
+
 import { CardList, type CardListProps } from './CardList';
 import { TableHeader, TableRow } from './TableRows';
 import type { Selection } from './useSelection';
@@ -16,6 +18,10 @@ export interface Column<Item> {
   title: string;
   /** The column's share of the row's width. */
   weight: number;
+  /** In points, for an amount, a date or a pill that must not be cut off. */
+  minWidth?: number;
+  /** Shown only at a wide desk. */
+  isOptional?: boolean;
   /** A string is shown as one line of text. */
   render: (item: Item) => ReactNode;
   isNumeric?: boolean;
@@ -43,9 +49,12 @@ interface TableProps<Item> extends Omit<CardListProps<Item>, 'renderRow'> {
 
 /** The column titles stay above the scrolling rows, so they keep the focus when the order changes. */
 export function Table<Item extends { id: string }>({
-  table,
+  table: fullTable,
   ...listProps
 }: TableProps<Item>): ReactElement {
+  const isWide = useIsWideDesk();
+  const columns = fullTable.columns.filter(column => isWide || !column.isOptional);
+  const table = { ...fullTable, columns };
   // A browser's scrollbar makes the rows narrower than the table.
   const [listWidth, setListWidth] = useState<number>();
   const hasRows = listProps.items.length > 0;

@@ -126,7 +126,7 @@ function Cell<Item>({ column, children }: CellProps<Item>): ReactElement {
   return (
     <View
       className={column.isNumeric ? 'items-end' : 'items-stretch'}
-      style={{ flex: column.weight }}>
+      style={{ flex: column.weight, minWidth: column.minWidth }}>
       {children}
     </View>
   );

@@ -30,12 +30,17 @@ export function useAssetList(filter: AssetFilter): AssetList {
     // The index is the offline copy.
     meta: { topics: ['asset.updated', 'folder.updated', 'event.updated'], isTransient: true },
   });
-  const usesIndex = phase === 'ready' && (!isOnline || isUnreachable(query.error));
+  const isOffline = !isOnline || isUnreachable(query.error);
+  const usesIndex = isOffline && phase === 'ready';
   const matches = useAssetSearch({
     ...createIndexSearch(engine, filter, offlineLimit),
     filterKey: JSON.stringify(filter),
     isEnabled: usesIndex,
   });
+  if (isOffline && phase === 'loading') {
+    // The stored index is still being read, so the failed request is not yet an error.
+    return { data: undefined, error: null, refetch: query.refetch };
+  }
   if (!usesIndex) {
     return query;
   }

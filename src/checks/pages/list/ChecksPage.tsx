@@ -114,10 +114,16 @@ function useColumns({
       sort: getColumnSort('started_at'),
       render: check => formatDateTime(check.started_at),
     },
-    { title: t('list.operators'), weight: 3, render: check => listOperatorNames(check).join(', ') },
+    {
+      title: t('list.operators'),
+      weight: 3,
+      isOptional: true,
+      render: check => listOperatorNames(check).join(', '),
+    },
     {
       title: t('document.result'),
       weight: 1.5,
+      minWidth: 104,
       render: check => <CheckResultPill check={check} />,
     },
   ];

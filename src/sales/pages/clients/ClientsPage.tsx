@@ -90,13 +90,15 @@ function useColumns({
     {
       title: t('fields.email'),
       weight: 3,
+      isOptional: true,
       sort: getColumnSort('email'),
       render: client => client.email ?? '',
     },
-    { title: t('fields.phone'), weight: 2, render: client => client.phone },
+    { title: t('fields.phone'), weight: 2, minWidth: 140, render: client => client.phone },
     {
       title: t('fields.kind'),
       weight: 1.5,
+      minWidth: 104,
       sort: getColumnSort('kind'),
       render: client =>
         client.active ? (

@@ -81,6 +81,7 @@ function useColumns({
     {
       title: t('columns.number'),
       weight: 1.3,
+      minWidth: 72,
       sort: getColumnSort('number'),
       render: quote => formatQuoteNumber(quote.number),
     },
@@ -93,24 +94,28 @@ function useColumns({
     {
       title: t('columns.job'),
       weight: 4,
+      isOptional: true,
       sort: getColumnSort('name'),
       render: quote => joinDetails(quote.name, quote.venue),
     },
     {
       title: t('columns.dates'),
       weight: 2.4,
+      isOptional: true,
       sort: getColumnSort('start_date'),
       render: quote => formatDateRange(quote.start_date, quote.end_date),
     },
     {
       title: t('columns.status'),
       weight: 1.7,
+      minWidth: 92,
       sort: getColumnSort('status'),
       render: quote => <QuoteStatusPill status={quote.status} />,
     },
     {
       title: t('total'),
       weight: 1.9,
+      minWidth: 104,
       sort: getColumnSort('total'),
       isNumeric: true,
       render: quote => formatMoney(quote.total),

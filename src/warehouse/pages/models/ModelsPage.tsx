@@ -92,6 +92,7 @@ function useColumns({
   const countColumn = (title: string, count: 'total' | 'warehouse' | 'event'): Column<Model> => ({
     title,
     weight: 1.5,
+    minWidth: 80,
     isNumeric: true,
     sort: getColumnSort(`${count}_count`),
     render: model => formatNumber(model.counts[count]),
@@ -106,6 +107,8 @@ function useColumns({
     {
       title: t('models.tracking'),
       weight: 1.8,
+      isOptional: true,
+      minWidth: 128,
       sort: getColumnSort('tracking'),
       render: model =>
         model.active ? (
@@ -123,6 +126,7 @@ function useColumns({
     {
       title: t('models.fields.day_rate'),
       weight: 1.6,
+      minWidth: 88,
       sort: getColumnSort('day_rate'),
       isNumeric: true,
       render: model => formatMoney(model.day_rate),

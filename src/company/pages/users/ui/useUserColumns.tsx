@@ -33,18 +33,21 @@ export function useUserColumns({ getColumnSort }: ListSort<UserSortField>): Colu
     {
       title: t('fields.email'),
       weight: 3.5,
+      isOptional: true,
       sort: getColumnSort('email'),
       render: entry => entry.email,
     },
     {
       title: t('fields.role'),
       weight: 1.8,
+      minWidth: 104,
       sort: getColumnSort('role'),
       render: entry => t(`common:roles.${entry.role}`),
     },
     {
       title: t('users.columns.status'),
       weight: 1.8,
+      minWidth: 96,
       sort: getColumnSort('status'),
       render: renderStatus,
     },

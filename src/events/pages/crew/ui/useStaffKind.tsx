@@ -59,7 +59,7 @@ export function useStaffKind(): RosterKind<StaffMember, 'name' | 'role'> {
         sort: getColumnSort('role'),
         render: person => person.role,
       },
-      { title: t('staff.phone'), weight: 2, render: person => person.phone },
+      { title: t('staff.phone'), weight: 2, minWidth: 140, render: person => person.phone },
     ],
     useBulkActions: useStaffBulkActions,
     FormSheet: StaffFormSheet,

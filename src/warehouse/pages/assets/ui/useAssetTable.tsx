@@ -8,7 +8,6 @@ import type { TableLayout } from '@/components/list/Table';
 import type { ListSort } from '@/components/list/useListSort';
 import type { Selection } from '@/components/list/useSelection';
 import { useAppNavigation } from '@/navigation/routes';
-import { useIsWideDesk } from '@/theme/useIsWideDesk';
 import { AssetStatusPill } from '@/warehouse/components/AssetStatusPill';
 import type { AssetSummary } from '@/warehouse/helpers/assetSummary';
 import { formatDmxAddress, getDmxPatch } from '@/warehouse/helpers/dmx';
@@ -25,13 +24,7 @@ export function useAssetTable(
   const { t } = useTranslation('assets');
   const navigation = useAppNavigation();
   const canSelect = useCanSelect();
-  const isWide = useIsWideDesk();
   const bar = <AssetBulkActions selection={selection} />;
-  const detailColumns = [
-    { title: t('fields.where'), weight: 2.8, render: renderLocation },
-    { title: t('fields.dmx'), weight: 1.1, render: renderDmxAddress },
-    { title: t('fields.tags'), weight: 2.2, render: renderTags },
-  ];
   return {
     columns: [
       {
@@ -49,10 +42,13 @@ export function useAssetTable(
       {
         title: t('fields.status'),
         weight: 2.3,
+        minWidth: 100,
         sort: getColumnSort('status'),
         render: renderStatus,
       },
-      ...(isWide ? detailColumns : []),
+      { title: t('fields.where'), weight: 2.8, isOptional: true, render: renderLocation },
+      { title: t('fields.dmx'), weight: 1.1, isOptional: true, render: renderDmxAddress },
+      { title: t('fields.tags'), weight: 2.2, isOptional: true, render: renderTags },
     ],
     onPressRow: ({ id }) => navigation.navigate('Asset', { id }),
     selection: canSelect ? { ...selection, getName: asset => asset.code, bar } : undefined,
