@@ -29,7 +29,7 @@ export function Sidebar({ current }: { current: DestinationName }): ReactElement
       role="navigation"
       className="w-56 bg-header"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-      <View className="flex-row items-center gap-3 p-5">
+      <View className="flex-row items-center gap-3 px-5 pb-3 pt-4">
         <Logo size={34} />
         <Text variant="title" color="on-header">
           {t('appName')}
@@ -38,7 +38,7 @@ export function Sidebar({ current }: { current: DestinationName }): ReactElement
       <Pressable
         role="link"
         onPress={() => navigation.navigate('Search', undefined, { pop: true })}
-        className="mx-3 mb-3 min-h-11 flex-row items-center gap-3 rounded-[10px] border border-on-header/15 px-3 hover:bg-on-header/5 active:opacity-70">
+        className="mx-3 mb-2 min-h-11 flex-row items-center gap-3 rounded-[10px] border border-on-header/15 px-3 hover:bg-on-header/5 active:opacity-70">
         <Icon name="search-outline" color="on-header-muted" />
         <Text color="on-header-muted">{t('actions.search')}</Text>
       </Pressable>
@@ -63,7 +63,7 @@ export function Sidebar({ current }: { current: DestinationName }): ReactElement
           </Pressable>
         ))}
       </ScrollView>
-      <View className="flex-row items-center gap-3 p-5">
+      <View className="flex-row items-center gap-3 px-5 pb-3 pt-2">
         <Avatar name={user.name} size={36} />
         <View className="flex-1">
           <Text variant="label" color="on-header" numberOfLines={1}>

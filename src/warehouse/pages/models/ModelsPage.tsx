@@ -107,7 +107,6 @@ function useColumns({
     {
       title: t('models.tracking'),
       weight: 1.8,
-      isOptional: true,
       minWidth: 128,
       sort: getColumnSort('tracking'),
       render: model =>
@@ -121,8 +120,8 @@ function useColumns({
         ),
     },
     countColumn(t('models.fields.total'), 'total'),
-    countColumn(t('statuses.warehouse'), 'warehouse'),
-    countColumn(t('statuses.event'), 'event'),
+    { ...countColumn(t('statuses.warehouse'), 'warehouse'), isOptional: true },
+    { ...countColumn(t('statuses.event'), 'event'), isOptional: true },
     {
       title: t('models.fields.day_rate'),
       weight: 1.6,
