@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { Query, QueryClient } from '@tanstack/react-query';
 
 import type { Schema } from '@/lib/api/types';
 
@@ -20,12 +20,36 @@ declare module '@tanstack/react-query' {
 }
 
 export function invalidateTopics(queryClient: QueryClient, topics: Topic[]): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: query => query.meta?.topics.some(topic => topics.includes(topic)) ?? false,
-  });
+  return invalidateMatches(
+    queryClient,
+    query => query.meta?.topics.some(topic => topics.includes(topic)) ?? false
+  );
 }
 
 /** Invalidates every query that has a topic. One without, such as a photo, never changes. */
 export function invalidateAllQueries(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({ predicate: query => query.meta?.topics.length !== 0 });
+  return invalidateMatches(queryClient, query => query.meta?.topics.length !== 0);
+}
+
+/** A refetch cancels the request for a next page, and a list asks for that page only once. */
+async function invalidateMatches(
+  queryClient: QueryClient,
+  isMatch: (query: Query) => boolean
+): Promise<void> {
+  const pagingQueries = queryClient
+    .getQueryCache()
+    .findAll({ predicate: query => isMatch(query) && isFetchingNextPage(query) });
+  await Promise.all([
+    queryClient.invalidateQueries({
+      predicate: query => isMatch(query) && !isFetchingNextPage(query),
+    }),
+    ...pagingQueries.map(async ({ promise, queryKey }) => {
+      await promise?.catch(() => undefined);
+      await queryClient.invalidateQueries({ queryKey, exact: true });
+    }),
+  ]);
+}
+
+function isFetchingNextPage({ state }: Query): boolean {
+  return state.fetchStatus === 'fetching' && state.fetchMeta?.fetchMore !== undefined;
 }
