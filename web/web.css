@@ -45,6 +45,12 @@ body {
   display: flex;
 }
 
+/* The default track is white, also on a dark surface. */
+* {
+  scrollbar-width: thin;
+  scrollbar-color: rgb(var(--color-muted)) transparent;
+}
+
 /* With `display: none`, FlashList on a covered screen measures 0 and mounts thousands of rows. */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
