@@ -19,6 +19,9 @@ import { useSyncEngine } from '../hooks/useSyncEngine';
 /** Fewer operations than this leave within a moment, and a banner would only flicker. */
 const MIN_VISIBLE_BACKLOG = 500;
 
+/** Together with a check's five updates, the banner stays below ten renders a second. */
+const MIN_UPDATE_INTERVAL_MS = 250;
+
 const STYLES = {
   offline: { className: 'bg-offline', color: 'on-accent' },
   danger: { className: 'bg-danger-tint', color: 'danger' },
@@ -50,6 +53,7 @@ export function SyncBanner(): ReactElement | null {
   const status = getStatus();
   const banner = chooseBanner(status, t);
   useRenderOnChange(engine.statusChanged$, {
+    minIntervalMs: MIN_UPDATE_INTERVAL_MS,
     shouldRender: () => chooseBanner(getStatus(), t)?.message !== banner?.message,
   });
   if (banner === null) {

@@ -75,8 +75,13 @@ export class AssetIndex {
   }
 
   applyChanges(changes: IndexedAsset[]): void {
-    changes.forEach(change => this.table.put(change));
-    this.changed$.next([...changes.map(change => change.id), ...this.rebuildOverlay()]);
+    const changedIds: string[] = [];
+    for (const change of changes) {
+      if (this.table.put(change)) {
+        changedIds.push(change.id);
+      }
+    }
+    this.changed$.next(changedIds.concat(this.rebuildOverlay()));
   }
 
   clear(): void {

@@ -79,12 +79,12 @@ export class AssetTable {
     return this.byEvent.get(eventId);
   }
 
-  /** Keeps the version with the higher revision. */
-  put(asset: IndexedAsset): void {
+  /** Keeps the version with the higher revision. Returns whether that is `asset`. */
+  put(asset: IndexedAsset): boolean {
     const previous = this.records.get(asset.id);
     if (previous !== undefined) {
-      if (previous.revision > asset.revision) {
-        return;
+      if (previous.revision >= asset.revision) {
+        return false;
       }
       this.updateKeys('remove', previous);
     }
@@ -92,6 +92,7 @@ export class AssetTable {
     if (!asset.is_deleted) {
       this.updateKeys('add', asset);
     }
+    return true;
   }
 
   private updateKeys(action: 'add' | 'remove', asset: IndexedAsset): void {
