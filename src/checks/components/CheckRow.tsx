@@ -1,32 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { IconName } from '@/components/common/Icon';
 import { Pill } from '@/components/common/Pill';
 import { Row } from '@/components/common/Row';
 import { Tile } from '@/components/common/Tile';
 import { joinDetails } from '@/helpers/text';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
-import { useAppNavigation } from '@/navigation/routes';
 import { useOpenChecks } from '@/sync/hooks/useChecks';
 
-import { getCheckSubject } from '../helpers/report';
+import { CHECK_ICONS, getCheckSubject } from '../helpers/checkAppearance';
+import { useNavigateToCheck } from '../hooks/useNavigateToCheck';
 
 type Check = Schema<'Check'>;
-
-export const CHECK_ICONS: Record<Check['kind'], IconName> = {
-  dispatch: 'arrow-up-circle-outline',
-  return: 'arrow-down-circle-outline',
-  inventory: 'clipboard-outline',
-};
-
-/** Returns a function that opens an open check's session, or any other's report. */
-export function useOpenCheck(): (check: Check) => void {
-  const navigation = useAppNavigation();
-  return ({ id, status }) =>
-    navigation.navigate(status === 'open' ? 'CheckSession' : 'CheckReport', { id });
-}
 
 interface CheckRowProps {
   check: Check;
@@ -35,13 +21,13 @@ interface CheckRowProps {
 }
 
 export function CheckRow({ check, isSubjectHidden }: CheckRowProps): ReactElement {
-  const { t } = useTranslation(['checkReports', 'checks']);
+  const { t } = useTranslation('checks');
   const { formatDateTime } = useFormatter();
-  const openCheck = useOpenCheck();
-  const kind = t(`checks:kinds.${check.kind}`);
+  const navigateToCheck = useNavigateToCheck();
+  const kind = t(`kinds.${check.kind}`);
   return (
     <Row
-      title={isSubjectHidden ? kind : getCheckSubject(check, t)}
+      title={isSubjectHidden ? kind : getCheckSubject(check)}
       subtitle={joinDetails(
         !isSubjectHidden && kind,
         formatDateTime(check.finished_at ?? check.started_at)
@@ -53,7 +39,7 @@ export function CheckRow({ check, isSubjectHidden }: CheckRowProps): ReactElemen
         />
       }
       trailing={<CheckResultPill check={check} />}
-      onPress={() => openCheck(check)}
+      onPress={() => navigateToCheck(check)}
     />
   );
 }

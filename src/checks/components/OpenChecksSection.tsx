@@ -19,8 +19,8 @@ import type { CheckHeader } from '@/sync/engine/checks/provisionalCheck';
 import { useOpenChecks } from '@/sync/hooks/useChecks';
 import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
 
+import { CHECK_ICONS, getCheckSubject } from '../helpers/checkAppearance';
 import { getRequiredPermission } from '../helpers/getRequiredPermission';
-import { CHECK_ICONS } from './CheckRow';
 
 /** Joining and leaving send no socket message, so the participants are fetched again. */
 const REFRESH_INTERVAL_MS = 30_000;
@@ -66,7 +66,7 @@ function OpenCheckCard({
   const navigation = useAppNavigation();
   const canJoin = usePermission(getRequiredPermission(header.kind));
   const { checkedCount, expectedCount } = check.getProgress();
-  const title = header.event_name ?? header.folder_name ?? t('wholeWarehouse');
+  const title = getCheckSubject(header);
   const scanningCount = check.participants.filter(({ state }) => state === 'connected').length;
   const label = t(canJoin ? 'home.join' : 'home.view');
   return (

@@ -46,11 +46,6 @@ export function getReportTotals(report: CheckReport): {
   };
 }
 
-/** Names the check's event or folder. */
-export function getCheckSubject(check: Check, t: Translate): string {
-  return check.event_name ?? check.folder_name ?? t('wholeWarehouse');
-}
-
 export function listOperatorNames({ participants }: Check): string[] {
   return [...new Set(participants.flatMap(({ name }) => name || []))];
 }

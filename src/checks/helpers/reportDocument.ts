@@ -5,11 +5,11 @@ import type { Formatter } from '@/i18n/createFormatter';
 import type { DocumentContent } from '@/lib/documents/businessDocument';
 import { renderTable } from '@/lib/documents/documentBlocks';
 
+import { getCheckSubject } from './checkAppearance';
 import {
   type CheckReport,
   describeReportItem,
   getBulkShortfall,
-  getCheckSubject,
   getReportTotals,
   getSectionSize,
   getSectionTitle,
@@ -91,7 +91,7 @@ export function buildReportDocument(
     parties: [
       {
         label: t(check.kind === 'inventory' ? 'inventory.scope' : 'document.event'),
-        name: getCheckSubject(check, t),
+        name: getCheckSubject(check),
         lines: [listOperatorNames(check).join(', ')],
       },
       {

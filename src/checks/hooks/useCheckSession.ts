@@ -39,7 +39,7 @@ export interface CheckSession {
 /** Joins the check, and renders the screen at most five times a second however fast tags arrive. */
 export function useCheckSession(checkId: string): CheckSession {
   const engine = useSyncEngine();
-  const { checks, checkActions, assets } = engine;
+  const { checks, checkActions, checkPresence, assets } = engine;
   const { permissions } = useWorkspace().company;
   const [lastScan$] = useState(() => new BehaviorSubject<LastScan | null>(null));
   useRenderOnChange(
@@ -51,8 +51,8 @@ export function useCheckSession(checkId: string): CheckSession {
   const kind = check?.header?.kind;
   const canOperate = kind !== undefined && permissions.includes(getRequiredPermission(kind));
   useEffect(
-    () => checkActions.watchCheck(checkId, canOperate),
-    [checkActions, checkId, canOperate]
+    () => checkPresence.watchCheck(checkId, canOperate),
+    [checkPresence, checkId, canOperate]
   );
 
   function listUncountedContents(caseId: string): IndexedAsset[] {

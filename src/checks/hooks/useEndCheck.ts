@@ -19,7 +19,7 @@ interface EndCheckActions {
 export function useEndCheck(check: CheckState, kind: CheckKind): EndCheckActions {
   const { t } = useTranslation('checks');
   const engine = useSyncEngine();
-  const { checkActions } = engine;
+  const { checkActions, checkPresence } = engine;
 
   const options = {
     meta: { handlesError: true },
@@ -40,7 +40,7 @@ export function useEndCheck(check: CheckState, kind: CheckKind): EndCheckActions
     async mutationFn() {
       // The question is about the latest counts and participants.
       await checkActions.sendQueue();
-      const otherParticipants = await checkActions.listUnsyncedParticipants(check);
+      const otherParticipants = await checkPresence.listUnsyncedParticipants(check);
       const warnings = otherParticipants.map(({ name }) =>
         t('finish.unsyncedParticipant', { name: name ?? t('participants.unnamed') })
       );

@@ -25,7 +25,7 @@ interface CameraPanelProps {
 }
 
 export function CameraPanel({ scanner, fallback, footer }: CameraPanelProps): ReactElement | null {
-  const { t } = useTranslation('scanning');
+  const { t } = useTranslation(['scanning', 'common']);
   const { camera, device } = useAdapters();
   const access = useCameraAccess();
   const [hasFailed, setHasFailed] = useState(false);
@@ -48,7 +48,7 @@ export function CameraPanel({ scanner, fallback, footer }: CameraPanelProps): Re
       problem === 'denied' && device.openSettings
         ? { label: t('openSettings'), onPress: device.openSettings }
         : {
-            label: t('retry'),
+            label: t('common:actions.retry'),
             onPress: () => {
               setHasFailed(false);
               access.refresh();

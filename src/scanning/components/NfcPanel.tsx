@@ -14,7 +14,7 @@ interface NfcPanelProps {
 }
 
 export function NfcPanel({ scanner, fallback }: NfcPanelProps): ReactElement | null {
-  const { t } = useTranslation('scanning');
+  const { t } = useTranslation(['scanning', 'common']);
   const { nfc } = useAdapters();
   const availability = useNfcAvailability();
   const [isStopped, setIsStopped] = useState(false);
@@ -40,7 +40,7 @@ export function NfcPanel({ scanner, fallback }: NfcPanelProps): ReactElement | n
     const { openSettings } = nfc;
     const remedy = openSettings
       ? { label: t('openSettings'), onPress: () => openSettings().then(availability.refresh) }
-      : { label: t('retry'), onPress: availability.refresh };
+      : { label: t('common:actions.retry'), onPress: availability.refresh };
     return (
       <PanelMessage
         icon="phone-portrait-outline"

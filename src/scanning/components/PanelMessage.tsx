@@ -22,7 +22,7 @@ export function PanelMessage({
   actions = [],
 }: PanelMessageProps): ReactElement {
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <View className="max-w-[420px] items-center gap-1.5 p-4">
         <View className="mb-1 rounded-full bg-on-header/10 p-3">
           <Icon name={icon} size={28} color="on-header-accent" />

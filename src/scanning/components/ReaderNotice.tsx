@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { useAppNavigation } from '@/navigation/routes';
 
+import { describeReaderState } from '../helpers/describeReaderState';
 import { useReaderState, useReaderSupervisor } from '../hooks/useReader';
-import { describeReaderState } from './ReaderStatusLine';
 
 /** For a screen that needs the reader: says why it is not connected, and offers the remedy. */
 export function ReaderNotice(): ReactElement | null {
   const { t } = useTranslation(['hardware', 'common']);
-  const { t: translateScanning } = useTranslation('scanning');
   const navigation = useAppNavigation();
   const supervisor = useReaderSupervisor();
   const state = useReaderState();
@@ -25,7 +24,7 @@ export function ReaderNotice(): ReactElement | null {
     <Notice
       tone="warning"
       icon="bluetooth-outline"
-      message={describeReaderState(state, translateScanning)}
+      message={describeReaderState(state)}
       action={state.status === 'failed' || state.status === 'disconnected' ? action : undefined}
     />
   );

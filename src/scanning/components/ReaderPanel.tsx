@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { LabeledAction } from '@/components/common/Notice';
 import { useAppNavigation } from '@/navigation/routes';
 
+import { describeReaderState } from '../helpers/describeReaderState';
 import { useReaderState, useReaderSupervisor } from '../hooks/useReader';
 import { PanelMessage } from './PanelMessage';
-import { describeReaderState } from './ReaderStatusLine';
 
 export function ReaderPanel({ fallback }: { fallback: LabeledAction }): ReactElement {
-  const { t } = useTranslation('scanning');
-  const { t: translateCommon } = useTranslation();
+  const { t } = useTranslation(['scanning', 'common']);
   const navigation = useAppNavigation();
   const supervisor = useReaderSupervisor();
   const state = useReaderState();
@@ -18,11 +17,11 @@ export function ReaderPanel({ fallback }: { fallback: LabeledAction }): ReactEle
     return (
       <PanelMessage
         icon="bluetooth-outline"
-        title={describeReaderState(state, t)}
+        title={describeReaderState(state)}
         message={t('reader.pairHint')}
         actions={[
           state.status === 'failed' && {
-            label: translateCommon('actions.retry'),
+            label: t('common:actions.retry'),
             onPress: () => supervisor.retry(),
           },
           { label: t('reader.settings'), onPress: () => navigation.navigate('ReaderSettings') },
@@ -34,7 +33,7 @@ export function ReaderPanel({ fallback }: { fallback: LabeledAction }): ReactEle
   return (
     <PanelMessage
       icon="radio-outline"
-      title={state.isReading ? t('reader.reading') : describeReaderState(state, t)}
+      title={state.isReading ? t('reader.reading') : describeReaderState(state)}
       message={t(state.model.hasTrigger ? 'reader.triggerHint' : 'reader.buttonHint')}
       actions={[
         {

@@ -1,5 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
+import { showToast } from '@/components/common/overlay.store';
+import { i18n } from '@/i18n/i18n';
 import { useAdapters } from '@/lib/ports/adapters';
 
 import { ReaderContext } from '../hooks/useReader';
@@ -14,7 +16,13 @@ export function ReaderProvider({ children }: { children: ReactNode }): ReactElem
     const { restore, supervisor } = store.getState();
     // Unreadable storage leaves the defaults, with no paired reader.
     restore().catch(() => undefined);
-    return () => supervisor.disconnect();
+    const subscription = supervisor.errors$.subscribe(() =>
+      showToast(i18n.t('scanning:reader.commandFailed'), 'danger')
+    );
+    return () => {
+      subscription.unsubscribe();
+      supervisor.disconnect();
+    };
   }, [store]);
 
   return <ReaderContext value={store}>{children}</ReaderContext>;

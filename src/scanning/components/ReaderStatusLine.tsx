@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -7,11 +6,11 @@ import { Button } from '@/components/common/Button';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import type { ReaderState } from '@/lib/rfid/readerState';
-import { RECONNECT_ATTEMPT_COUNT } from '@/lib/rfid/readerSupervisor';
 import { useAppNavigation } from '@/navigation/routes';
 import type { ColorName } from '@/theme/palette';
 import { useIsCompact } from '@/theme/useIsCompact';
 
+import { describeReaderState } from '../helpers/describeReaderState';
 import { useReaderState, useReaderSupervisor } from '../hooks/useReader';
 
 const APPEARANCES: Record<ReaderState['status'], { icon: IconName; color: ColorName }> = {
@@ -22,16 +21,9 @@ const APPEARANCES: Record<ReaderState['status'], { icon: IconName; color: ColorN
   failed: { icon: 'alert-circle-outline', color: 'danger' },
 };
 
-export function describeReaderState(state: ReaderState, t: TFunction<'scanning'>): string {
-  return state.status === 'reconnecting'
-    ? t('reader.reconnecting', { attempt: state.attempt, total: RECONNECT_ATTEMPT_COUNT })
-    : t(`reader.${state.status}`);
-}
-
 /** Opens Reader settings, which explains a failure, and offers Retry after one. */
 export function ReaderStatusLine(): ReactElement {
-  const { t } = useTranslation('scanning');
-  const { t: translateCommon } = useTranslation();
+  const { t } = useTranslation(['scanning', 'common']);
   const supervisor = useReaderSupervisor();
   const navigation = useAppNavigation();
   const state = useReaderState();
@@ -48,7 +40,7 @@ export function ReaderStatusLine(): ReactElement {
           variant="label"
           color={state.status === 'connected' ? 'foreground' : color}
           className="flex-1">
-          {describeReaderState(state, t)}
+          {describeReaderState(state)}
         </Text>
         {state.status === 'connected' && hasPower && (
           <Text variant="detail" color="muted">
@@ -68,7 +60,7 @@ export function ReaderStatusLine(): ReactElement {
         <Button
           variant="link"
           size="small"
-          label={translateCommon('actions.retry')}
+          label={t('common:actions.retry')}
           onPress={() => supervisor.retry()}
         />
       )}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button, IconButton } from '@/components/common/Button';
 import { useIsCompact } from '@/theme/useIsCompact';
 
-import { useNfcAvailability } from '../hooks/useDeviceAccess';
+import { useHasNfc } from '../hooks/useDeviceAccess';
 import { useReaderState, useReaderSupervisor } from '../hooks/useReader';
 import type { Scanner } from '../hooks/useScanner';
 import { ReaderStatusLine } from './ReaderStatusLine';
@@ -22,7 +22,7 @@ export function ScanSourceBar({ scanner, children }: ScanSourceBarProps): ReactE
   const { t } = useTranslation('scanning');
   const supervisor = useReaderSupervisor();
   const reader = useReaderState();
-  const hasNfc = (useNfcAvailability().value ?? 'unsupported') !== 'unsupported';
+  const hasNfc = useHasNfc();
   const [isTyping, setIsTyping] = useState(false);
   const hasIcon = !useIsCompact();
   const isCameraOpen = scanner.source === 'camera';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 
-import { useNfcAvailability } from '../hooks/useDeviceAccess';
+import { useHasNfc } from '../hooks/useDeviceAccess';
 import type { PanelSource, Scanner } from '../hooks/useScanner';
 
 interface ScanSourceTabsProps {
@@ -14,7 +14,7 @@ interface ScanSourceTabsProps {
 /** Chooses what `ScanPanel` shows. A device without NFC has no NFC tab. */
 export function ScanSourceTabs({ scanner, isOnHeader }: ScanSourceTabsProps): ReactElement {
   const { t } = useTranslation('scanning');
-  const hasNfc = (useNfcAvailability().value ?? 'unsupported') !== 'unsupported';
+  const hasNfc = useHasNfc();
   const sources: PanelSource[] = hasNfc ? ['camera', 'nfc', 'reader'] : ['camera', 'reader'];
   return (
     <SegmentedControl

@@ -14,20 +14,35 @@ interface DeviceAccess<Value> {
 /** Prompts for permission when the user has not decided yet. */
 export function useCameraAccess(): DeviceAccess<CameraAccess> {
   const { camera } = useAdapters();
-  return useAccessValue(useCallback(() => camera.requestAccess(), [camera]));
+  return useAccessValue(
+    useCallback(() => camera.requestAccess(), [camera]),
+    'unavailable'
+  );
 }
 
 export function useNfcAvailability(): DeviceAccess<NfcAvailability> {
   const { nfc } = useAdapters();
-  return useAccessValue(useCallback(() => nfc.getAvailability(), [nfc]));
+  return useAccessValue(
+    useCallback(() => nfc.getAvailability(), [nfc]),
+    'unsupported'
+  );
 }
 
-/** Asks again when the user comes back from the system settings. */
-function useAccessValue<Value>(getValue: () => Promise<Value>): DeviceAccess<Value> {
+/** A device whose NFC is turned off has it too. */
+export function useHasNfc(): boolean {
+  const { value } = useNfcAvailability();
+  return value !== null && value !== 'unsupported';
+}
+
+/** Asks again when the user comes back from the system settings. A failure gives `fallback`. */
+function useAccessValue<Value>(
+  getValue: () => Promise<Value>,
+  fallback: Value
+): DeviceAccess<Value> {
   const [value, setValue] = useState<Value | null>(null);
   const refresh = useCallback(() => {
-    void getValue().then(setValue);
-  }, [getValue]);
+    getValue().then(setValue, () => setValue(fallback));
+  }, [getValue, fallback]);
   useEffect(() => {
     refresh();
     const listener = AppState.addEventListener('change', state => state === 'active' && refresh());

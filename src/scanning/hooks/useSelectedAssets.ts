@@ -5,7 +5,7 @@ import type { QueryState } from '@/components/common/QueryContent';
 import { UserFacingError } from '@/i18n/getErrorMessage';
 import type { IndexedAsset } from '@/sync/engine/model';
 import { useAssetIndex } from '@/sync/hooks/useAssetIndex';
-import { useSyncEngine, useSyncStatus } from '@/sync/hooks/useSyncEngine';
+import { useConnectionStatus, useSyncEngine } from '@/sync/hooks/useSyncEngine';
 
 /**
  * Returns the assets `ids` from the device's index, which works offline. When one is absent, as
@@ -15,7 +15,7 @@ export function useSelectedAssets(ids: string[]): QueryState<IndexedAsset[]> {
   const { t } = useTranslation('hardware');
   const engine = useSyncEngine();
   const index = useAssetIndex();
-  const { phase, isOnline } = useSyncStatus();
+  const { phase, isOnline } = useConnectionStatus();
   const [isCatchingUp, setIsCatchingUp] = useState(true);
 
   useEffect(() => {

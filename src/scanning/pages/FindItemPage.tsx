@@ -1,27 +1,19 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { showToast } from '@/components/common/overlay.store';
 import { QueryContent } from '@/components/common/QueryContent';
 import { EmptyState } from '@/components/common/States';
 import { ScrollPage } from '@/components/layout/Page';
 import { joinDetails } from '@/helpers/text';
 import { usePermission } from '@/lib/workspace';
-import { type ScreenProps, useAppNavigation } from '@/navigation/routes';
-import { ReaderNotice } from '@/scanning/components/ReaderNotice';
-import { useProximity } from '@/scanning/hooks/useProximity';
-import { useReaderConfig, useReaderState, useReaderSupervisor } from '@/scanning/hooks/useReader';
-import { useSelectedAssets } from '@/scanning/hooks/useSelectedAssets';
-import type { IndexedAsset } from '@/sync/engine/model';
-import { useMoveAssets } from '@/sync/hooks/useAssetIndex';
+import { type ScreenProps } from '@/navigation/routes';
 import { PALETTES } from '@/theme/palette';
 import { PaletteScope } from '@/theme/PaletteScope';
 
+import { useSelectedAssets } from '../hooks/useSelectedAssets';
 import { LastKnownLocation } from './ui/LastKnownLocation';
-import { PowerPresets } from './ui/PowerPresets';
-import { SignalGauge } from './ui/SignalGauge';
+import { TagSearch } from './ui/TagSearch';
 
 /** The search is dark in both themes, so that the gauge reads at arm's length. */
 const SEARCH_PALETTE = {
@@ -63,80 +55,6 @@ export function FindItemPage({ route, navigation }: ScreenProps<'FindItem'>): Re
         )}
       </QueryContent>
       {asset && <LastKnownLocation asset={asset} />}
-    </ScrollPage>
-  );
-}
-
-function TagSearch({ asset, epc }: { asset: IndexedAsset; epc: string }): ReactElement {
-  const { t } = useTranslation('hardware');
-  const navigation = useAppNavigation();
-  const supervisor = useReaderSupervisor();
-  const reader = useReaderState();
-  const config = useReaderConfig();
-  const moveAssets = useMoveAssets();
-  const canMarkFound = usePermission('scan') && asset.status === 'lost';
-  const [isAudible, setIsAudible] = useState(config.beep);
-  const signal = useProximity(epc, isAudible);
-  const isReading = reader.status === 'connected' && reader.isReading;
-
-  // The search starts at full range, and narrowing it must not weaken the next check.
-  useFocusEffect(
-    useCallback(() => {
-      void supervisor.setPower(null);
-      return () => {
-        void supervisor.setPower(config.powerDbm);
-      };
-    }, [supervisor, config.powerDbm])
-  );
-
-  function finishSearch(): void {
-    if (canMarkFound) {
-      moveAssets([asset.id], { status: 'warehouse' });
-      showToast(t('find.markedFound', { code: asset.code }));
-    }
-    navigation.goBack();
-  }
-
-  return (
-    <ScrollPage
-      title={t('find.title')}
-      subtitle={joinDetails(asset.name, asset.code)}
-      actions={[
-        {
-          icon: isAudible ? 'volume-high-outline' : 'volume-mute-outline',
-          label: t(isAudible ? 'find.mute' : 'find.unmute'),
-          onPress: () => setIsAudible(!isAudible),
-        },
-      ]}
-      footer={
-        <>
-          <Button
-            className="flex-1"
-            variant="header"
-            icon={isReading ? 'pause' : 'play'}
-            label={t(isReading ? 'find.pause' : 'find.search')}
-            isDisabled={reader.status !== 'connected'}
-            onPress={() => supervisor.setReadingRequested(!isReading)}
-          />
-          <Button
-            className="flex-1"
-            label={t(canMarkFound ? 'find.markFound' : 'find.found')}
-            onPress={finishSearch}
-          />
-        </>
-      }>
-      <ReaderNotice />
-      <SignalGauge signal={signal} isReading={isReading} />
-      <LastKnownLocation asset={asset} />
-      {reader.status === 'connected' && (
-        <PaletteScope palette={PALETTES.light}>
-          <PowerPresets
-            isOnHeader
-            reader={reader}
-            onChange={powerDbm => supervisor.setPower(powerDbm)}
-          />
-        </PaletteScope>
-      )}
     </ScrollPage>
   );
 }

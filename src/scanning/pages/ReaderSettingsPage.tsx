@@ -11,8 +11,8 @@ import { EmptyState } from '@/components/common/States';
 import { SwitchRow } from '@/components/form/SwitchField';
 import { ScrollPage } from '@/components/layout/Page';
 import { useAdapters } from '@/lib/ports/adapters';
-import { useReader } from '@/scanning/hooks/useReader';
 
+import { useReader } from '../hooks/useReader';
 import { ReaderCard } from './ui/ReaderCard';
 import { ReaderTuning } from './ui/ReaderTuning';
 

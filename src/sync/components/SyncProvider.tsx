@@ -11,8 +11,8 @@ import { invalidateAllQueries, invalidateTopics } from '@/lib/query/invalidation
 import { useWorkspace } from '@/lib/workspace';
 
 import { SyncEngine } from '../engine/syncEngine';
+import { describeRejection } from '../helpers/describeRejection';
 import { SyncEngineContext } from '../hooks/useSyncEngine';
-import { describeRejection } from './describeRejection';
 import { SyncBanner } from './SyncBanner';
 
 /** Changes that arrive within this time cause one refetch. */

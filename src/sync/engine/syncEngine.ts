@@ -23,6 +23,7 @@ import { AssetIndex } from './assetIndex';
 import { AssetReplica } from './assetReplica';
 import { Catalog } from './catalog';
 import { CheckActions } from './checks/checkActions';
+import { CheckPresence } from './checks/checkPresence';
 import { CheckRegistry } from './checks/checkRegistry';
 import { Downloader } from './downloader';
 import { observeSocket, type SocketEvent } from './liveSocket';
@@ -76,6 +77,7 @@ export class SyncEngine {
   readonly catalog: Catalog;
   readonly checks: CheckRegistry;
   readonly checkActions: CheckActions;
+  readonly checkPresence: CheckPresence;
   readonly uploader: Uploader;
   /** Emits when `getStatus` may return something new. */
   readonly statusChanged$: Observable<unknown>;
@@ -128,7 +130,8 @@ export class SyncEngine {
       assets: this.assetReplica,
       store: cache.openChild('download'),
     });
-    this.checkActions = new CheckActions(this, api, getDeviceId);
+    this.checkActions = new CheckActions(this, api);
+    this.checkPresence = new CheckPresence(this, api, getDeviceId);
 
     const reportError = (error: unknown): void => this.reportError(error);
     this.uploadTask = new RetryingTask(
@@ -327,7 +330,7 @@ export class SyncEngine {
       this.downloader.invalidateAssets();
       this.downloadTask.request();
     } else {
-      this.checkActions.handleAnswer(operation);
+      this.checkPresence.handleAnswer(operation);
       this.refreshCheck(operation.check_id, revision);
     }
   }
@@ -340,7 +343,7 @@ export class SyncEngine {
 
   private async downloadChanges(): Promise<void> {
     await this.downloader.downloadChanges(this.downloadAbort.signal);
-    await this.checkActions.releaseIdleChecks();
+    await this.checkPresence.releaseIdleChecks();
     this.hasCacheFailed = false;
     this.setOnline();
   }

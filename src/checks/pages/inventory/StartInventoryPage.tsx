@@ -13,8 +13,7 @@ import { FolderRow } from '@/warehouse/components/FolderRow';
 import { useFolders } from '@/warehouse/hooks/useFolders';
 
 export function StartInventoryPage({ navigation }: ScreenProps<'StartInventory'>): ReactElement {
-  const { t } = useTranslation('checkReports');
-
+  const { t } = useTranslation(['checkReports', 'checks']);
   const folders = useFolders();
   const startCheck = useStartCheck();
   const [folderId, setFolderId] = useState<string | null>(null);
@@ -47,7 +46,7 @@ export function StartInventoryPage({ navigation }: ScreenProps<'StartInventory'>
             <Section title={t('inventory.scope')}>
               <Card>
                 <FolderRow
-                  name={t('wholeWarehouse')}
+                  name={t('checks:wholeWarehouse')}
                   isSelected={folderId === null}
                   onPress={() => setFolderId(null)}
                 />

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { OpenChecksSection } from '@/checks/components/OpenChecksSection';
 import { Button } from '@/components/common/Button';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { EmptyState } from '@/components/common/States';
@@ -19,9 +18,12 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useOpenChecks } from '@/sync/hooks/useChecks';
 import { useSyncStatus } from '@/sync/hooks/useSyncEngine';
 
-import { CheckResultPill, CheckRow, useOpenCheck } from '../../components/CheckRow';
-import { getCheckSubject, listOperatorNames } from '../../helpers/report';
+import { CheckResultPill, CheckRow } from '../../components/CheckRow';
+import { OpenChecksSection } from '../../components/OpenChecksSection';
+import { getCheckSubject } from '../../helpers/checkAppearance';
+import { listOperatorNames } from '../../helpers/report';
 import { useCheckList } from '../../hooks/useCheckList';
+import { useNavigateToCheck } from '../../hooks/useNavigateToCheck';
 
 const TAB_PARAMS = { tab: z.enum(['open', 'past']) };
 const FILTERS = { kind: z.enum(['dispatch', 'return', 'inventory']) };
@@ -85,7 +87,7 @@ export function ChecksPage({ navigation }: ScreenProps<'Checks'>): ReactElement 
       }
       columns={useColumns(sort)}
       renderRow={check => <CheckRow check={check} />}
-      onOpen={useOpenCheck()}
+      onOpen={useNavigateToCheck()}
     />
   );
 }
@@ -100,7 +102,7 @@ function useColumns({
       title: t('list.subject'),
       weight: 3,
       sort: getColumnSort('subject'),
-      render: check => getCheckSubject(check, t),
+      render: check => getCheckSubject(check),
     },
     {
       title: t('list.kind'),

@@ -10,13 +10,11 @@ import { useFormatter } from '@/i18n/useFormatter';
 import { usePermission } from '@/lib/workspace';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { type CheckReport, getCheckSubject, getLosableQuantity } from '../../helpers/report';
-import {
-  type Loss,
-  useCheckReport,
-  useMarkAsLost,
-  useShareReport,
-} from '../../hooks/useCheckReport';
+import { getCheckSubject } from '../../helpers/checkAppearance';
+import { type CheckReport, getLosableQuantity } from '../../helpers/report';
+import { useCheckReport } from '../../hooks/useCheckReport';
+import { type Loss, useMarkAsLost } from '../../hooks/useMarkAsLost';
+import { useShareReport } from '../../hooks/useShareReport';
 import { ReportList } from './ui/ReportList';
 
 export function CheckReportPage({ route, navigation }: ScreenProps<'CheckReport'>): ReactElement {
@@ -40,7 +38,7 @@ export function CheckReportPage({ route, navigation }: ScreenProps<'CheckReport'
 
   const subtitle =
     check &&
-    joinDetails(getCheckSubject(check, t), formatDateTime(check.finished_at ?? check.started_at));
+    joinDetails(getCheckSubject(check), formatDateTime(check.finished_at ?? check.started_at));
   if (report?.check.status !== 'finished') {
     const cancelledCheck = check?.status === 'cancelled' ? check : undefined;
     return (

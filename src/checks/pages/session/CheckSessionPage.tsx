@@ -9,6 +9,7 @@ import { ApiError } from '@/lib/api/ApiError';
 import type { ScreenProps } from '@/navigation/routes';
 import { useConnectionStatus, useSyncEngine } from '@/sync/hooks/useSyncEngine';
 
+import { getCheckSubject } from '../../helpers/checkAppearance';
 import { useCheckSession } from '../../hooks/useCheckSession';
 import { OpenCheck } from './ui/OpenCheck';
 
@@ -56,7 +57,7 @@ export function CheckSessionPage({ route, navigation }: ScreenProps<'CheckSessio
   return (
     <ScrollPage
       title={header ? t(`kinds.${header.kind}`) : t('session.title')}
-      subtitle={header?.event_name ?? undefined}>
+      subtitle={header ? getCheckSubject(header) : undefined}>
       {renderState()}
     </ScrollPage>
   );

@@ -14,9 +14,10 @@ import { Text } from '@/components/common/Text';
 import { Tile } from '@/components/common/Tile';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { ReaderState } from '@/lib/rfid/readerState';
-import { describeReaderState } from '@/scanning/components/ReaderStatusLine';
-import { useReaderConfig, useReaderState } from '@/scanning/hooks/useReader';
 import type { Tone } from '@/theme/tones';
+
+import { describeReaderState } from '../../helpers/describeReaderState';
+import { useReaderConfig, useReaderState } from '../../hooks/useReader';
 
 const LOW_BATTERY_PERCENT = 20;
 
@@ -30,7 +31,6 @@ const STATUS_TONES: Record<ReaderState['status'], Tone> = {
 
 export function ReaderCard(): ReactElement {
   const { t } = useTranslation('hardware');
-  const { t: translateScanning } = useTranslation('scanning');
   const { formatDateTime } = useFormatter();
   const state = useReaderState();
   const config = useReaderConfig();
@@ -43,10 +43,7 @@ export function ReaderCard(): ReactElement {
           <Tile icon="radio-outline" tone={STATUS_TONES[state.status]} size={56} />
           <View role="status" className="flex-1 gap-1.5">
             <Text variant="section">{(isPaired && config.model) || t('reader.title')}</Text>
-            <Pill
-              tone={STATUS_TONES[state.status]}
-              label={describeReaderState(state, translateScanning)}
-            />
+            <Pill tone={STATUS_TONES[state.status]} label={describeReaderState(state)} />
           </View>
         </View>
         {batteryPercent !== null && (

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { distinct } from 'rxjs';
+import { distinct, map, throttleTime } from 'rxjs';
 
 import { Button, IconButton } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -11,9 +11,11 @@ import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
 import { Tile } from '@/components/common/Tile';
 import type { ConnectedReaderState } from '@/lib/rfid/readerState';
-import { useReaderSupervisor } from '@/scanning/hooks/useReader';
 
+import { useReaderSupervisor } from '../../hooks/useReader';
 import { PowerPresets } from './PowerPresets';
+
+const COUNT_DISPLAY_INTERVAL_MS = 200;
 
 interface ReaderTuningProps {
   reader: ConnectedReaderState;
@@ -82,8 +84,12 @@ function useTagCount(powerDbm: number): number {
     setTagCount(0);
     const subscription = supervisor
       .observeReads()
-      .pipe(distinct(read => read.epc))
-      .subscribe(() => setTagCount(count => count + 1));
+      .pipe(
+        distinct(read => read.epc),
+        map((_, index) => index + 1),
+        throttleTime(COUNT_DISPLAY_INTERVAL_MS, undefined, { leading: true, trailing: true })
+      )
+      .subscribe(setTagCount);
     return () => {
       supervisor.setReadingRequested(false);
       subscription.unsubscribe();

@@ -5,9 +5,10 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
-import type { TagSignal } from '@/scanning/hooks/useProximity';
-import { useReaderState } from '@/scanning/hooks/useReader';
 import { usePalette } from '@/theme/PaletteScope';
+
+import type { TagSignal } from '../../hooks/useProximity';
+import { useReaderState } from '../../hooks/useReader';
 
 const SIZE = 280;
 const CENTER = SIZE / 2;

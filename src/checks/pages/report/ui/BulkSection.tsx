@@ -15,7 +15,7 @@ import {
   getLosableQuantity,
   isBulkLineSkipped,
 } from '../../../helpers/report';
-import type { Loss } from '../../../hooks/useCheckReport';
+import type { Loss } from '../../../hooks/useMarkAsLost';
 
 interface BulkSectionProps {
   report: CheckReport;

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '@/components/common/ActionSheet';
 import { IconButton } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
 import { QueryContent } from '@/components/common/QueryContent';
@@ -24,11 +23,12 @@ import {
   listOperatorNames,
   type ReportItem,
 } from '../../../helpers/report';
-import { type Loss, useReportItems } from '../../../hooks/useCheckReport';
+import { useReportItems } from '../../../hooks/useCheckReport';
+import type { Loss } from '../../../hooks/useMarkAsLost';
 import { useScanResolver } from '../../../hooks/useScanResolver';
 import { BulkSection } from './BulkSection';
 import { ReportRow } from './ReportRow';
-import { CheckedItemsSheet, DamageDetailsSheet } from './ReportSheets';
+import { CheckedItemsSheet, DamageDetailsSheet, MissingItemSheet } from './ReportSheets';
 import { ReportSummary } from './ReportSummary';
 
 const EXPLAINED_SECTIONS = ['moved', 'superseded', 'late'] as const;
@@ -118,31 +118,11 @@ export function ReportList({ report, onRefresh, onMarkAsLost }: ReportListProps)
   }
 
   function renderSheet(item: ReportItem): ReactElement {
-    if (item.section === 'damaged') {
-      return (
-        <DamageDetailsSheet item={item} onOpenAsset={() => openAsset(item)} onClose={closeSheet} />
-      );
-    }
-    return (
-      <ActionSheet
-        title={joinDetails(item.name, item.code)}
-        onClose={closeSheet}
-        actions={[
-          { icon: 'cube-outline', label: t('item.open'), onPress: () => openAsset(item) },
-          {
-            icon: 'locate-outline',
-            label: t('item.find'),
-            onPress: () => navigation.navigate('FindItem', { assetId: item.item_id }),
-          },
-          onMarkAsLost !== undefined &&
-            item.can_mark_lost && {
-              icon: 'alert-circle-outline',
-              label: t('loss.action'),
-              isDestructive: true,
-              onPress: () => onMarkAsLost({ input: { asset_ids: [item.item_id] }, count: 1 }),
-            },
-        ]}
-      />
+    const sheetProps = { item, onOpenAsset: () => openAsset(item), onClose: closeSheet };
+    return item.section === 'damaged' ? (
+      <DamageDetailsSheet {...sheetProps} />
+    ) : (
+      <MissingItemSheet {...sheetProps} onMarkAsLost={onMarkAsLost} />
     );
   }
 

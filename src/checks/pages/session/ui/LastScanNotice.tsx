@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { describeReason, describeTag } from '@/checks/helpers/scanReasons';
 import { Icon, type IconName } from '@/components/common/Icon';
 import type { LabeledAction } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
 import { joinDetails } from '@/helpers/text';
 import { type Tone, TONES } from '@/theme/tones';
 
+import { describeReason, describeTag } from '../../../helpers/scanReasons';
 import type { OpenCheckProps } from './OpenCheck';
 
 interface LastScanNoticeProps extends OpenCheckProps {

@@ -12,6 +12,7 @@ import type { CheckHeader } from '@/sync/engine/checks/provisionalCheck';
 
 import { PortalSheet } from '../../../components/PortalSheet';
 import { ResolutionList } from '../../../components/ResolutionList';
+import { getCheckSubject } from '../../../helpers/checkAppearance';
 import type { CheckSession } from '../../../hooks/useCheckSession';
 import { useEndCheck } from '../../../hooks/useEndCheck';
 import { CaseOffer } from './CaseOffer';
@@ -52,7 +53,7 @@ export function OpenCheck(props: OpenCheckProps): ReactElement {
     <Page
       isNarrow
       title={t(`kinds.${header.kind}`)}
-      subtitle={header.event_name ?? header.folder_name ?? t('wholeWarehouse')}
+      subtitle={getCheckSubject(header)}
       headerAside={
         hasPanel ? (
           <SessionCount {...progress} isCompact />

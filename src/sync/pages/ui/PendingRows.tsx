@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/common/Button';
+import type { IconName } from '@/components/common/Icon';
+import { Row } from '@/components/common/Row';
+import { Text } from '@/components/common/Text';
+import { Tile } from '@/components/common/Tile';
+import { joinDetails } from '@/helpers/text';
+import { useFormatter } from '@/i18n/useFormatter';
+
+import type { Operation, QueueRecord } from '../../engine/operations';
+import { describeOperation } from '../../helpers/describeOperation';
+import { describeRejection } from '../../helpers/describeRejection';
+import { type OutboxChange } from '../../hooks/useOutbox';
+import { useSyncEngine } from '../../hooks/useSyncEngine';
+
+export type QueueItem = Omit<QueueRecord, 'sequence'>;
+
+const ICONS: Record<Operation['type'], IconName> = {
+  move: 'swap-horizontal-outline',
+  start: 'play-outline',
+  scan: 'scan-outline',
+  undo: 'arrow-undo-outline',
+  bulk_count: 'layers-outline',
+  damage: 'construct-outline',
+};
+
+export function OutboxRow({ assetId, description, icon }: OutboxChange): ReactElement {
+  const { t } = useTranslation('sync');
+  const asset = useSyncEngine().assets.getAsset(assetId);
+  return (
+    <Row
+      title={asset ? joinDetails(asset.name, asset.code) : t('operations.deletedAsset')}
+      subtitle={description}
+      leading={<Tile icon={icon} tone="accent" />}
+    />
+  );
+}
+
+export function OperationRow({ operation, rejection }: QueueItem): ReactElement {
+  const { t } = useTranslation('sync');
+  const engine = useSyncEngine();
+  const { formatDateTime } = useFormatter();
+  const { subject, action } = describeOperation(operation, engine, t);
+  return (
+    <View>
+      <Row
+        title={subject}
+        subtitle={joinDetails(action, formatDateTime(operation.at))}
+        leading={<Tile icon={ICONS[operation.type]} tone={rejection ? 'danger' : 'accent'} />}
+        action={
+          rejection && (
+            <View className="flex-row gap-2">
+              {/* The server remembers the outcome of an operation, but not a refused request. */}
+              {rejection.message !== null && (
+                <IconButton
+                  icon="refresh-outline"
+                  label={t('page.retry')}
+                  onPress={() => engine.queue.retry(operation.id)}
+                />
+              )}
+              <IconButton
+                icon="close"
+                label={t('page.dismiss')}
+                onPress={() => engine.queue.remove([operation.id])}
+              />
+            </View>
+          )
+        }
+      />
+      {rejection && (
+        <Text variant="label" color="danger" className="px-3.5 pb-3">
+          {describeRejection(rejection)}
+        </Text>
+      )}
+    </View>
+  );
+}
