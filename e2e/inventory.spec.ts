@@ -1,6 +1,6 @@
 import { getAsset, moveAssets } from './support/assets';
 import { runCheck } from './support/checkRecords';
-import { expectProgress, scanLabels } from './support/checks';
+import { expectProgress, scanLabels, startSimulatedDevice } from './support/checks';
 import { expect, getVisibleText, pressButton, test } from './support/fixtures';
 import { createAssets } from './support/records';
 
@@ -99,4 +99,23 @@ test('offline, a device that never opened Assets offers the folders to count', a
   await pressButton(page, /inventory/i);
 
   await expect(page.getByRole('button', { name: /^Lighting/ })).toBeVisible();
+});
+
+test('a bulk count in an inventory that was started offline reaches the server', async ({
+  admin,
+}) => {
+  const model = await admin.api.post('/models', { body: { name: 'XLR 10 m', bulk_quantity: 100 } });
+  const device = await startSimulatedDevice(admin);
+  const { checkActions, checks } = device.engine;
+  device.setOffline(true);
+  const id = checkActions.startCheck({ kind: 'inventory' });
+  checkActions.addBulkCount(id, model.id, 96);
+  const offlineLines = checks.find(id).listBulkLines();
+
+  await device.reconnect();
+  await device.stop();
+
+  const { bulk_lines } = await admin.api.get('/checks/{id}', { path: { id } });
+  expect(bulk_lines).toMatchObject([{ expected_quantity: 100, counted_quantity: 96 }]);
+  expect(offlineLines).toEqual(bulk_lines);
 });

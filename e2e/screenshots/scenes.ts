@@ -103,6 +103,16 @@ export const SCENES: Scenes = {
   models: { selected: [selectAll], 'no-match': NO_MATCH },
   'model-new': { invalid: [save] },
 
+  check: {
+    units: [pressText('Spot 700 Profile')],
+    camera: [press('scanning:camera.open')],
+    code: [press('scanning:typed.title')],
+    participants: [openMenu, press('checks:participants.title')],
+    finish: [press('checks:finish.action'), waitForText('checks:finish.keepScanning')],
+  },
+  'check-report': { checked: [press('checkReports:report.checkedItems')] },
+  reader: { pairing: [press('hardware:reader.pair')] },
+
   events: {
     selected: [selectAll],
     week: [press('events:views.week')],

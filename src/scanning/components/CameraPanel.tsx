@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -74,27 +75,18 @@ export function CameraPanel({ scanner, fallback, footer }: CameraPanelProps): Re
         onCodeRead={code => scanner.cameraCodes$.next(code)}
         onError={() => setHasFailed(true)}
       />
-      {isPaused ? (
-        <View className="absolute inset-0 bg-header">
+      <View className={clsx('absolute inset-0', isPaused && 'bg-header')}>
+        {isPaused ? (
           <PanelMessage
             icon="pause"
             title={t('camera.paused.title')}
             message={t('camera.paused.message')}
           />
-        </View>
-      ) : (
-        <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
-          <View className="aspect-square h-[56%]">
-            {FRAME_CORNER_CLASS_NAMES.map(className => (
-              <View
-                key={className}
-                className={`absolute h-9 w-9 border-on-header-accent ${className}`}
-              />
-            ))}
-          </View>
-        </View>
-      )}
-      <View className="absolute inset-x-0 bottom-0">{footer}</View>
+        ) : (
+          <AimingFrame />
+        )}
+        {footer}
+      </View>
       <View className="absolute right-4 top-4 gap-2">
         {hasTorch && (
           <View className="rounded-xl bg-header/70">
@@ -114,6 +106,21 @@ export function CameraPanel({ scanner, fallback, footer }: CameraPanelProps): Re
             onPress={() => setIsPaused(!isPaused)}
           />
         </View>
+      </View>
+    </View>
+  );
+}
+
+function AimingFrame(): ReactElement {
+  return (
+    <View className="flex-1 items-center justify-center">
+      <View className="aspect-square h-[70%]">
+        {FRAME_CORNER_CLASS_NAMES.map(className => (
+          <View
+            key={className}
+            className={clsx('absolute h-1/4 w-1/4 border-on-header-accent', className)}
+          />
+        ))}
       </View>
     </View>
   );

@@ -24,12 +24,13 @@ export function ScanSourceBar({ scanner, children }: ScanSourceBarProps): ReactE
   const reader = useReaderState();
   const hasNfc = useHasNfc();
   const [isTyping, setIsTyping] = useState(false);
-  const hasIcon = !useIsCompact();
+  const isCompact = useIsCompact();
   const isCameraOpen = scanner.source === 'camera';
   const isNfcOpen = scanner.source === 'nfc';
   const isReading = reader.status === 'connected' && reader.isReading;
   const usesReader =
     !isCameraOpen && reader.status !== 'disconnected' && reader.status !== 'failed';
+  const readerLabel = t(isReading ? 'reader.stop' : 'reader.start');
   const cameraAction = {
     label: t(isCameraOpen ? 'camera.close' : 'camera.open'),
     onPress: () => scanner.setSource(isCameraOpen ? null : 'camera'),
@@ -64,8 +65,9 @@ export function ScanSourceBar({ scanner, children }: ScanSourceBarProps): ReactE
           <Button
             className="flex-1"
             variant={isReading ? 'accent' : 'primary'}
-            icon={hasIcon ? 'radio-outline' : undefined}
-            label={t(isReading ? 'reader.stop' : 'reader.start')}
+            icon={isCompact ? undefined : 'radio-outline'}
+            label={isCompact && !isReading ? t('reader.startShort') : readerLabel}
+            accessibilityLabel={readerLabel}
             isDisabled={reader.status !== 'connected'}
             onPress={() => supervisor.setReadingRequested(!isReading)}
           />
@@ -74,7 +76,7 @@ export function ScanSourceBar({ scanner, children }: ScanSourceBarProps): ReactE
             {...cameraAction}
             className="flex-1"
             variant={isCameraOpen ? 'outline' : 'primary'}
-            icon={hasIcon && !isCameraOpen ? 'qr-code-outline' : undefined}
+            icon={isCompact || isCameraOpen ? undefined : 'qr-code-outline'}
           />
         )}
         {children}

@@ -15,7 +15,7 @@ export function useSelectedAssets(ids: string[]): QueryState<IndexedAsset[]> {
   const { t } = useTranslation('hardware');
   const engine = useSyncEngine();
   const index = useAssetIndex();
-  const { phase, isOnline } = useConnectionStatus();
+  const { phase, isOnline, downloadError } = useConnectionStatus();
   const [isCatchingUp, setIsCatchingUp] = useState(true);
 
   useEffect(() => {
@@ -26,12 +26,15 @@ export function useSelectedAssets(ids: string[]): QueryState<IndexedAsset[]> {
 
   const uniqueIds = [...new Set(ids)];
   const assets = uniqueIds.flatMap(id => index.getAsset(id) ?? []);
-  const isSettled = !isCatchingUp && (phase === 'ready' || !isOnline);
+  const isSettled = !isCatchingUp && (phase === 'ready' || !isOnline || downloadError !== null);
   const isUsable = phase === 'ready' && (isSettled || assets.length === uniqueIds.length);
   const data = isUsable && assets.length > 0 ? assets : undefined;
   return {
     data,
-    error: isSettled && !data ? new UserFacingError(t('selection.unavailable')) : null,
+    error:
+      isSettled && !data
+        ? (downloadError ?? new UserFacingError(t('selection.unavailable')))
+        : null,
     refetch: () => setIsCatchingUp(true),
   };
 }

@@ -1,7 +1,7 @@
 import { BehaviorSubject } from 'rxjs';
 
 import type { ApiClient } from '@/lib/api/ApiClient';
-import { hasErrorCode } from '@/lib/api/ApiError';
+import { ApiError, hasErrorCode } from '@/lib/api/ApiError';
 import { LIMITS } from '@/lib/api/generated/limits';
 import type { QueryOf, Schema } from '@/lib/api/types';
 
@@ -47,6 +47,8 @@ export class Downloader {
 
   /** Whether the device has held every asset and open check at some time. */
   readonly isComplete$ = new BehaviorSubject(false);
+  /** The request that failed the last download, or `null`. */
+  readonly error$ = new BehaviorSubject<ApiError | null>(null);
   /** How many assets the first download has to fetch. */
   totalAssetCount: number | null = null;
 
@@ -83,10 +85,9 @@ export class Downloader {
   }
 
   async downloadChanges(signal: AbortSignal): Promise<void> {
-    const { api, assets, catalog, checks } = this.dependencies;
-    const { isCatalogStale } = this;
+    const { assets, checks } = this.dependencies;
     try {
-      if (isCatalogStale) {
+      if (this.isCatalogStale) {
         this.isCatalogStale = false;
         await this.downloadCatalog(signal);
       }
@@ -100,12 +101,11 @@ export class Downloader {
         await assets.pinAssets(checks.listOpenItemKeys(MAX_PINNED_COUNT));
       }
       await this.downloadPickLists(signal);
-      if (isCatalogStale) {
-        await catalog.saveBulkStock(await listBulkStock(api, signal));
-      }
       await this.setComplete(true);
+      this.error$.next(null);
     } catch (error) {
       this.invalidateAll();
+      this.error$.next(error instanceof ApiError ? error : null);
       throw error;
     }
   }
@@ -124,6 +124,7 @@ export class Downloader {
     }
     await catalog.saveState(state);
     state.open_check_ids.forEach(id => checks.open(id));
+    await catalog.saveBulkStock(await listBulkStock(api, signal));
   }
 
   private async downloadAssets(signal: AbortSignal): Promise<void> {

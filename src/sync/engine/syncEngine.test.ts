@@ -208,6 +208,17 @@ test('a 503 is retried after a delay', async () => {
   expect(device.engine.getStatus().pendingCount).toBe(0);
 });
 
+test('a failed download is reported until one succeeds', async () => {
+  const device = await startDevice();
+  server.failNextRequest('GET /sync/state', 500, { code: 'internal_error', message: '' });
+
+  await device.engine.synchronize();
+  expect(device.engine.getStatus().downloadError).toMatchObject({ status: 500 });
+
+  await device.engine.synchronize();
+  expect(device.engine.getStatus().downloadError).toBeNull();
+});
+
 test('a 403 reverts the move and keeps the message of the server', async () => {
   const device = await startDevice();
   const problem = { code: 'forbidden', message: 'Your role does not allow this.' };

@@ -61,6 +61,8 @@ export interface SyncStatus {
   isStorageFailing: boolean;
   /** `loading` reads the storage, and `downloading` is the first sync. */
   phase: 'loading' | 'downloading' | 'ready';
+  /** Why the last download failed, until one succeeds. */
+  downloadError: ApiError | null;
   loadedAssetCount: number;
   totalAssetCount: number | null;
 }
@@ -154,7 +156,8 @@ export class SyncEngine {
       assets.changed$,
       this.isOnline$,
       this.isLoaded$,
-      this.downloader.isComplete$
+      this.downloader.isComplete$,
+      this.downloader.error$
     );
   }
 
@@ -185,6 +188,7 @@ export class SyncEngine {
       rejectedCount: this.queue.rejectedCount,
       isStorageFailing: this.queue.isStorageFailing || this.hasCacheFailed,
       phase: this.isLoaded$.value ? loadedPhase : 'loading',
+      downloadError: this.downloader.error$.value,
       loadedAssetCount: this.assets.records.size,
       totalAssetCount: this.downloader.totalAssetCount,
     };

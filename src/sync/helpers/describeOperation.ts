@@ -12,7 +12,7 @@ export function describeOperation(
 ): { subject: string; action: string } {
   const asset = 'asset_id' in operation ? assets.getAsset(operation.asset_id ?? '') : undefined;
   const tagValue = 'tag_value' in operation ? operation.tag_value : t('operations.deletedAsset');
-  const subject = asset ? joinDetails(asset.name, asset.code) : tagValue;
+  const subject = asset ? joinDetails(asset.code, asset.name) : tagValue;
   if (operation.type === 'move') {
     const eventName = catalog.getEvent(operation.event_id)?.name;
     return { subject, action: joinDetails(t(`operations.move.${operation.status}`), eventName) };

@@ -20,14 +20,18 @@ export function useSyncStatus(): SyncStatus {
 }
 
 /** Unlike `useSyncStatus`, it does not render the component when only a count changes. */
-export function useConnectionStatus(): Pick<SyncStatus, 'isOnline' | 'phase'> {
+export function useConnectionStatus(): Pick<SyncStatus, 'isOnline' | 'phase' | 'downloadError'> {
   const engine = useSyncEngine();
-  const { isOnline, phase } = engine.getStatus();
+  const { isOnline, phase, downloadError } = engine.getStatus();
   useRenderOnChange(engine.statusChanged$, {
     shouldRender() {
       const status = engine.getStatus();
-      return status.isOnline !== isOnline || status.phase !== phase;
+      return (
+        status.isOnline !== isOnline ||
+        status.phase !== phase ||
+        status.downloadError?.status !== downloadError?.status
+      );
     },
   });
-  return { isOnline, phase };
+  return { isOnline, phase, downloadError };
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
 import { EmptyState } from '@/components/common/States';
+import { Text } from '@/components/common/Text';
 import { Page } from '@/components/layout/Page';
 import { CardList } from '@/components/list/CardList';
 import { useFormatter } from '@/i18n/useFormatter';
@@ -40,7 +40,13 @@ export function PendingOperationsPage(): ReactElement {
         action={{ label: t('page.dismissAll'), onPress: dismissAll }}
       />
     ) : (
-      <Section title={t('page.pending')} summary={formatNumber(pendingCount)} />
+      <Section title={t('page.pending')} summary={formatNumber(pendingCount)}>
+        {!isOnline && (
+          <Text variant="detail" color="muted" className="-mt-1.5 pb-2">
+            {t('page.saved')}
+          </Text>
+        )}
+      </Section>
     );
   }
 
@@ -58,7 +64,6 @@ export function PendingOperationsPage(): ReactElement {
           'operation' in item ? <OperationRow {...item} /> : <OutboxRow {...item} />
         }
         onRefresh={synchronize}
-        header={!isOnline && pendingCount > 0 && <Notice tone="info" message={t('page.saved')} />}
         placeholder={
           <EmptyState
             icon="cloud-done-outline"

@@ -20,7 +20,7 @@ export function CheckSessionPage({ route, navigation }: ScreenProps<'CheckSessio
   const isFocused = useIsFocused();
   const { check } = session;
   const header = check?.header ?? null;
-  const { isOnline, phase } = useConnectionStatus();
+  const { isOnline, phase, downloadError } = useConnectionStatus();
 
   // The report waits for this device's late scans, so that it opens complete.
   const reportId =
@@ -47,10 +47,11 @@ export function CheckSessionPage({ route, navigation }: ScreenProps<'CheckSessio
         </EmptyState>
       );
     }
-    return isOnline || phase === 'loading' ? (
+    const error = isOnline ? downloadError : new ApiError(null, null);
+    return error === null || phase === 'loading' ? (
       <Skeleton />
     ) : (
-      <ErrorState error={new ApiError(null, null)} onRetry={() => engine.synchronize()} />
+      <ErrorState error={error} onRetry={() => engine.synchronize()} />
     );
   }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Icon } from '@/components/common/Icon';
@@ -11,6 +11,8 @@ import type { TagSignal } from '../../hooks/useProximity';
 import { useReaderState } from '../../hooks/useReader';
 
 const SIZE = 280;
+/** On a short phone the gauge shrinks, so that the power presets stay on screen. */
+const MAX_HEIGHT_FRACTION = 0.34;
 const CENTER = SIZE / 2;
 const ARC_RADIUS = 128;
 const START_DEGREES = 135;
@@ -50,6 +52,7 @@ export function SignalGauge({
   const { t } = useTranslation('hardware');
   const palette = usePalette();
   const { level, trend, rssiDbm } = signal;
+  const size = Math.min(SIZE, useWindowDimensions().height * MAX_HEIGHT_FRACTION);
   const hasSignal = isReading && level > 0;
   const pausedHint = useReaderState().status === 'connected' ? 'pausedHint' : 'connectHint';
   const idleHint = t(`find.${isReading ? 'sweep' : pausedHint}`);
@@ -62,7 +65,7 @@ export function SignalGauge({
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={level}>
-        <Svg width={SIZE} height={SIZE}>
+        <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
           <Circle cx={CENTER} cy={CENTER} r={96} fill={palette.accent} fillOpacity={0.1} />
           <Circle cx={CENTER} cy={CENTER} r={70} fill={palette.accent} fillOpacity={0.12} />
           <Arc level={100} color={palette.border} />

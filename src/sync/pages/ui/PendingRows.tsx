@@ -10,10 +10,10 @@ import { Tile } from '@/components/common/Tile';
 import { joinDetails } from '@/helpers/text';
 import { useFormatter } from '@/i18n/useFormatter';
 
-import type { Operation, QueueRecord } from '../../engine/operations';
+import type { Operation, QueueRecord, Rejection } from '../../engine/operations';
 import { describeOperation } from '../../helpers/describeOperation';
 import { describeRejection } from '../../helpers/describeRejection';
-import { type OutboxChange } from '../../hooks/useOutbox';
+import type { OutboxChange } from '../../hooks/useOutbox';
 import { useSyncEngine } from '../../hooks/useSyncEngine';
 
 export type QueueItem = Omit<QueueRecord, 'sequence'>;
@@ -32,7 +32,7 @@ export function OutboxRow({ assetId, description, icon }: OutboxChange): ReactEl
   const asset = useSyncEngine().assets.getAsset(assetId);
   return (
     <Row
-      title={asset ? joinDetails(asset.name, asset.code) : t('operations.deletedAsset')}
+      title={asset ? joinDetails(asset.code, asset.name) : t('operations.deletedAsset')}
       subtitle={description}
       leading={<Tile icon={icon} tone="accent" />}
     />
@@ -50,31 +50,34 @@ export function OperationRow({ operation, rejection }: QueueItem): ReactElement 
         title={subject}
         subtitle={joinDetails(action, formatDateTime(operation.at))}
         leading={<Tile icon={ICONS[operation.type]} tone={rejection ? 'danger' : 'accent'} />}
-        action={
-          rejection && (
-            <View className="flex-row gap-2">
-              {/* The server remembers the outcome of an operation, but not a refused request. */}
-              {rejection.message !== null && (
-                <IconButton
-                  icon="refresh-outline"
-                  label={t('page.retry')}
-                  onPress={() => engine.queue.retry(operation.id)}
-                />
-              )}
-              <IconButton
-                icon="close"
-                label={t('page.dismiss')}
-                onPress={() => engine.queue.remove([operation.id])}
-              />
-            </View>
-          )
-        }
       />
-      {rejection && (
-        <Text variant="label" color="danger" className="px-3.5 pb-3">
-          {describeRejection(rejection)}
-        </Text>
+      {rejection && <RejectionLine operationId={operation.id} rejection={rejection} />}
+    </View>
+  );
+}
+
+function RejectionLine(props: { operationId: string; rejection: Rejection }): ReactElement {
+  const { operationId, rejection } = props;
+  const { t } = useTranslation('sync');
+  const { queue } = useSyncEngine();
+  return (
+    <View className="-mt-1 flex-row items-center gap-2 px-3.5 pb-3">
+      <Text variant="label" color="danger" className="flex-1">
+        {describeRejection(rejection)}
+      </Text>
+      {/* The server remembers the outcome of an operation, but not a refused request. */}
+      {rejection.message !== null && (
+        <IconButton
+          icon="refresh-outline"
+          label={t('page.retry')}
+          onPress={() => queue.retry(operationId)}
+        />
       )}
+      <IconButton
+        icon="close"
+        label={t('page.dismiss')}
+        onPress={() => queue.remove([operationId])}
+      />
     </View>
   );
 }

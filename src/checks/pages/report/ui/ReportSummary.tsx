@@ -39,7 +39,7 @@ export function ReportSummary({ report }: { report: CheckReport }): ReactElement
           {t('summary.bulkShare', { total: missingBulkQuantity })}
         </Text>
       )}
-      <View className="mt-3 flex-row self-stretch border-t border-border pt-3">
+      <View className="mt-3 flex-row flex-wrap gap-x-3 gap-y-2 self-stretch border-t border-border pt-3">
         <Figure value={checkedCount} label={t(`summary.${kind}.checked`)} color="success" />
         <Figure
           value={getSectionSize(report, highlightedSection)}
@@ -56,7 +56,7 @@ function Figure(props: { value: number; label: string; color: ColorName }): Reac
   const { value, label, color } = props;
   const { formatNumber } = useFormatter();
   return (
-    <View accessible className="flex-1 items-center">
+    <View accessible className="min-w-[28%] grow items-center">
       <Text variant="figure" color={value > 0 ? color : 'muted'}>
         {formatNumber(value)}
       </Text>

@@ -8,6 +8,7 @@ import type { LabeledAction } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
 import { joinDetails } from '@/helpers/text';
 import { type Tone, TONES } from '@/theme/tones';
+import { useIsSingleColumn } from '@/theme/useIsSingleColumn';
 
 import { describeReason, describeTag } from '../../../helpers/scanReasons';
 import type { OpenCheckProps } from './OpenCheck';
@@ -24,10 +25,11 @@ interface ScanResult {
   action?: LabeledAction;
 }
 
-/** Keeps one height for every result, so that the list below does not move between scans. */
+/** Keeps one height at a normal text size, so that the list below does not move between scans. */
 export function LastScanNotice(props: LastScanNoticeProps): ReactElement {
   const { tone, icon, title, detail, action } = useScanResult(props);
   const { color, tintClassName } = TONES[tone];
+  const titleLineCount = useIsSingleColumn() ? 2 : 1;
   return (
     <View
       role={tone === 'warning' ? 'alert' : 'status'}
@@ -37,7 +39,7 @@ export function LastScanNotice(props: LastScanNoticeProps): ReactElement {
       )}>
       <Icon name={icon} size={22} color={color} />
       <View className="flex-1 py-1.5">
-        <Text variant="row" color={color} numberOfLines={1}>
+        <Text variant="row" color={color} numberOfLines={titleLineCount}>
           {title}
         </Text>
         {detail ? (

@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { EmptyState, Skeleton } from '@/components/common/States';
 import { CardList } from '@/components/list/CardList';
@@ -22,7 +23,11 @@ export function MissingList(props: OpenCheckProps & { scanner: Scanner }): React
   const engine = useSyncEngine();
   const [expandedModelId, setExpandedModelId] = useState<string | null>(null);
   if (tally.hasUnindexedItems && !engine.isReady()) {
-    return <Skeleton />;
+    return (
+      <View className="flex-1 overflow-hidden px-4 pt-3">
+        <Skeleton />
+      </View>
+    );
   }
   return (
     <ModelTalliesContext value={new Map(tally.models)}>

@@ -45,7 +45,8 @@ export function OpenCheck(props: OpenCheckProps): ReactElement {
   const progress = check.getProgress();
   const missingCount = progress.expectedCount - progress.checkedCount;
   const uncountedCount = check.tally.uncounted.size;
-  const hasPanel = scanner.source !== null;
+  // A scan panel, or the rows with their resolutions, need the space.
+  const isCompact = scanner.source !== null || tab === 'notOnList';
   const closeSheet = (): void => setOpenSheet(null);
   const lastScanNotice = <LastScanNotice {...props} onShowUncounted={() => setTab('notOnList')} />;
 
@@ -55,15 +56,15 @@ export function OpenCheck(props: OpenCheckProps): ReactElement {
       title={t(`kinds.${header.kind}`)}
       subtitle={getCheckSubject(header)}
       headerAside={
-        hasPanel ? (
+        isCompact ? (
           <SessionCount {...progress} isCompact />
         ) : (
           <ParticipantAvatars check={check} onPress={() => setOpenSheet('participants')} />
         )
       }
-      headerContent={<SessionProgress {...progress} isCompact={hasPanel} />}
+      headerContent={<SessionProgress {...progress} isCompact={isCompact} />}
       menu={
-        hasPanel || !session.canOperate
+        isCompact || !session.canOperate
           ? []
           : [
               {
@@ -97,7 +98,7 @@ export function OpenCheck(props: OpenCheckProps): ReactElement {
       <ScanPanel scanner={scanner}>{scanner.source === 'camera' && lastScanNotice}</ScanPanel>
       <View className="gap-3 px-4 pt-3">
         {!session.canOperate && <Notice tone="info" message={t('session.readOnly')} />}
-        {session.canOperate && scanner.source !== 'camera' && lastScanNotice}
+        {session.canOperate && scanner.source !== 'camera' && tab !== 'notOnList' && lastScanNotice}
         <CaseOffer session={session} />
         <SegmentedControl
           value={tab}

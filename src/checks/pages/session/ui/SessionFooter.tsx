@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { ScanSourceBar } from '@/scanning/components/ScanSourceBar';
 import type { Scanner } from '@/scanning/hooks/useScanner';
+import { useIsCompact } from '@/theme/useIsCompact';
 
 interface SessionFooterProps {
   scanner: Scanner;
@@ -15,6 +16,7 @@ interface SessionFooterProps {
 export const SessionFooter = memo(function (props: SessionFooterProps): ReactElement {
   const { scanner, isComplete, isFinishing, onFinish } = props;
   const { t } = useTranslation('checks');
+  const isCompact = useIsCompact();
   const isCameraOpen = scanner.source === 'camera';
   return (
     <ScanSourceBar scanner={scanner}>
@@ -22,7 +24,7 @@ export const SessionFooter = memo(function (props: SessionFooterProps): ReactEle
         // The spinner takes the label's place, so that the buttons beside it keep their width.
         label={isFinishing ? '' : t('finish.action')}
         accessibilityLabel={t('finish.action')}
-        className={isCameraOpen ? 'min-w-[32%]' : 'min-w-[76px]'}
+        className={isCameraOpen && !isCompact ? 'min-w-[32%]' : 'min-w-[76px]'}
         variant={isComplete || isCameraOpen ? 'primary' : 'outline'}
         isBusy={isFinishing}
         onPress={onFinish}

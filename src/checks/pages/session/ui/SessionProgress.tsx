@@ -9,7 +9,7 @@ import { useFormatter } from '@/i18n/useFormatter';
 interface SessionProgressProps {
   checkedCount: number;
   expectedCount: number;
-  /** The camera needs the space, so the count stands beside the title. */
+  /** The count stands beside the title. */
   isCompact: boolean;
 }
 
