@@ -17,7 +17,7 @@ export function ScanListFooter({ scanner, confirmation }: ScanListFooterProps): 
   return (
     <View className="flex-1 gap-2">
       <View className="flex-row">
-        <ScanSourceBar scanner={scanner} />
+        <ScanSourceBar scanner={scanner} isSecondary={confirmation !== false} />
       </View>
       {confirmation && <Button {...confirmation} variant="accent" />}
     </View>

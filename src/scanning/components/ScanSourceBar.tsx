@@ -13,12 +13,18 @@ import { TypedCodeSheet } from './TypedCodeSheet';
 
 interface ScanSourceBarProps {
   scanner: Scanner;
+  /** Another button is the screen's main action. */
+  isSecondary?: boolean;
   /** The screen's own action, such as Finish. */
   children?: ReactNode;
 }
 
 /** A page's `footer`. Its main button is the reader's when one is in use, and else the camera's. */
-export function ScanSourceBar({ scanner, children }: ScanSourceBarProps): ReactElement {
+export function ScanSourceBar({
+  scanner,
+  isSecondary,
+  children,
+}: ScanSourceBarProps): ReactElement {
   const { t } = useTranslation('scanning');
   const supervisor = useReaderSupervisor();
   const reader = useReaderState();
@@ -30,6 +36,7 @@ export function ScanSourceBar({ scanner, children }: ScanSourceBarProps): ReactE
   const isReading = reader.status === 'connected' && reader.isReading;
   const usesReader =
     !isCameraOpen && reader.status !== 'disconnected' && reader.status !== 'failed';
+  const variant = isSecondary || isCameraOpen ? 'outline' : 'primary';
   const readerLabel = t(isReading ? 'reader.stop' : 'reader.start');
   const cameraAction = {
     label: t(isCameraOpen ? 'camera.close' : 'camera.open'),
@@ -64,7 +71,7 @@ export function ScanSourceBar({ scanner, children }: ScanSourceBarProps): ReactE
         {usesReader ? (
           <Button
             className="flex-1"
-            variant={isReading ? 'accent' : 'primary'}
+            variant={isReading ? 'accent' : variant}
             icon={isCompact ? undefined : 'radio-outline'}
             label={isCompact && !isReading ? t('reader.startShort') : readerLabel}
             accessibilityLabel={readerLabel}
@@ -75,7 +82,7 @@ export function ScanSourceBar({ scanner, children }: ScanSourceBarProps): ReactE
           <Button
             {...cameraAction}
             className="flex-1"
-            variant={isCameraOpen ? 'outline' : 'primary'}
+            variant={variant}
             icon={isCompact || isCameraOpen ? undefined : 'qr-code-outline'}
           />
         )}
