@@ -111,12 +111,14 @@ pub(super) async fn list_events(
              AND ($8::timestamptz IS NULL OR end_at <= $8)
              AND ($9::text IS NULL OR get_event_status(status, start_at) = $9)
              AND ($10::boolean IS NULL OR $10 = (status NOT IN ('closed', 'cancelled')))
-             AND ($11::boolean IS NULL OR $11 = (
-               end_at <= now() AND status NOT IN ('closed', 'cancelled')
-               AND (SELECT true FROM assets WHERE current_event_id = events.id
-                    UNION ALL
-                    SELECT true FROM pick_quantities WHERE event_id = events.id AND out_quantity > 0
-                    LIMIT 1) IS NOT NULL))
+             -- As an array, the few overdue events are found first, whatever the order.
+             AND ($11::boolean IS NULL OR $11 = (events.id = ANY (ARRAY(
+               SELECT id FROM events AS ended
+               WHERE end_at <= now() AND status NOT IN ('closed', 'cancelled')
+                 AND (SELECT true FROM assets WHERE current_event_id = ended.id
+                      UNION ALL
+                      SELECT true FROM pick_quantities WHERE event_id = ended.id AND out_quantity > 0
+                      LIMIT 1)))))
              AND ($12::uuid IS NULL OR client_id = $12)
              AND ($13 = '' OR events.search_text LIKE (SELECT build_search_pattern($13))
                            OR client_id IN (SELECT id FROM clients
