@@ -72,7 +72,7 @@ test('a long press selects assets that then move to a folder', async ({ admin, o
   await page.mouse.down();
   await expect(page.getByRole('heading', { name: '1 selected' })).toBeVisible();
   await page.mouse.up();
-  await getAssetRow(page, 'MH-0002').click();
+  await page.getByRole('checkbox', { name: 'MH-0002' }).click();
   await pressButton(page, 'More actions');
   await pressButton(page, 'Move to folder');
   await pressButton(page, 'Lighting');

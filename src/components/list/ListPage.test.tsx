@@ -59,7 +59,7 @@ test('a long press starts a selection that a tap extends', async () => {
 
   await selectAnaAndBruno();
 
-  expect(screen.getByRole('heading', { name: '2 selected' })).toBeOnTheScreen();
+  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
 });
 
 test('Select all includes the records of every page', async () => {

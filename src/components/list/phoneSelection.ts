@@ -1,11 +1,8 @@
 // How a selection shows in a phone's header and rows. A desk shows it in the table.
 
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { MenuAction } from '@/components/common/ActionSheet';
-import { Icon } from '@/components/common/Icon';
 import type { RowProps } from '@/components/common/Row';
 import type { HeaderProps } from '@/components/layout/Header';
 import { useIsDesk } from '@/theme/useIsDesk';
@@ -13,16 +10,16 @@ import { useIsDesk } from '@/theme/useIsDesk';
 import type { Selection } from './useSelection';
 
 /** What a list passes to a record's row component, which spreads it over its `Row`. */
-export type RowOverrides = Pick<RowProps, 'leading' | 'action' | 'onPress' | 'onLongPress'>;
+export type RowOverrides = Pick<RowProps, 'isChecked' | 'action' | 'onPress' | 'onLongPress'>;
 
-/** A long press starts selecting. From then on, a mark leads the row and a tap toggles it. */
+/** A long press starts selecting. From then on, the row is a checkbox. */
 export function getSelectionOverrides(selection: Selection, id: string): RowOverrides {
   const toggle = (): void => selection.toggle(id);
   if (!selection.isActive) {
     return { onLongPress: toggle };
   }
   return {
-    leading: <SelectionMark isSelected={selection.ids.has(id)} />,
+    isChecked: selection.ids.has(id),
     action: null,
     onPress: toggle,
     onLongPress: toggle,
@@ -57,20 +54,4 @@ export function useSelectionHeader(selection: Selection): SelectionHeader {
       onPress: () => selection.select([]),
     },
   };
-}
-
-function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View
-      role="img"
-      aria-label={t(isSelected ? 'selection.selected' : 'selection.notSelected')}
-      className="h-10 w-10 items-center justify-center">
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={26}
-        color={isSelected ? 'accent-text' : 'muted'}
-      />
-    </View>
-  );
 }
