@@ -69,7 +69,9 @@ CALL protect_tenant_table('pick_counts');
 
 DROP INDEX pick_items_company_id_asset_id_idx;
 CREATE INDEX ON pick_items (company_id, asset_id, released_at);
-CREATE INDEX ON assets (company_id, id) WHERE deleted_at IS NOT NULL;
+-- The few assets whose picks availability and utilisation subtract from these counts.
+CREATE INDEX ON assets (company_id, id) INCLUDE (model_id, status, deleted_at)
+  WHERE status IN ('maintenance', 'lost') OR deleted_at IS NOT NULL;
 
 -- These two compare what is at an event with what it has reserved, without reading either table.
 DROP INDEX assets_company_id_current_event_id_idx;

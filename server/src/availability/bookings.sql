@@ -9,6 +9,11 @@ tagged_units AS (
   SELECT event_id, model_id, item_count FROM pick_counts
   WHERE event_id = ANY (ARRAY(SELECT id FROM open_events)) AND released_at IS NULL
   UNION ALL
+  -- A picked unit that is in maintenance or lost has already left the usable stock.
+  SELECT event_id, model_id, -1 FROM pick_items JOIN assets ON assets.id = asset_id
+  WHERE event_id = ANY (ARRAY(SELECT id FROM open_events)) AND released_at IS NULL
+    AND status IN ('maintenance', 'lost')
+  UNION ALL
   SELECT event_id, model_id, 1
   FROM open_events,
     LATERAL (SELECT * FROM unreserved_event_assets WHERE event_id = open_events.id OFFSET 0) AS unreserved

@@ -39,7 +39,8 @@ impl Operation for MoveInput {
     }
 }
 
-/// Changes statuses in order. A case takes its contents, except those in maintenance or lost.
+/// Changes statuses in order. A case takes its contents, except those in maintenance, lost or at
+/// another event.
 ///
 /// An outcome is `applied`, `superseded`, `asset_not_found`, `event_not_found`, `event_closed`,
 /// `invalid`, or `forbidden` for `lost` without the permission `manage_assets`.

@@ -62,7 +62,7 @@ pub struct StatusChange {
     pub target: Location,
     pub at: DateTime<Utc>,
     pub cause: Cause,
-    /// Follow the asset when its change is applied, except those in maintenance or lost.
+    /// Follow the asset when its change is applied; see [`follows_case`].
     pub content_ids: Vec<Uuid>,
 }
 
@@ -122,18 +122,23 @@ impl Plan {
     }
 
     fn apply_with_contents(&mut self, change: &StatusChange) -> Outcome {
+        let origin = self.get_location(change.asset_id);
         let outcome = self.apply(change);
-        if outcome != Outcome::Applied {
+        let (Outcome::Applied, Some(origin)) = (outcome, origin) else {
             return outcome;
-        }
+        };
         for &content_id in &change.content_ids {
-            let status = self.assets.get(&content_id).map(|content| content.location.status);
-            if matches!(status, Some(AssetStatus::Warehouse | AssetStatus::Event)) {
+            let location = self.get_location(content_id);
+            if location.is_some_and(|content| follows_case(content, origin, change.target)) {
                 let cause = Cause { case_id: Some(change.asset_id), ..change.cause.clone() };
                 self.apply(&StatusChange::new(content_id, change.target, change.at, cause));
             }
         }
         outcome
+    }
+
+    fn get_location(&self, asset_id: Uuid) -> Option<Location> {
+        self.assets.get(&asset_id).map(|asset| asset.location)
     }
 
     fn apply(&mut self, change: &StatusChange) -> Outcome {
@@ -148,7 +153,7 @@ impl Plan {
         }
         let is_superseded = asset.observed_at > Some(at);
         let has_effect = target != origin || cause.note.is_some();
-        if has_effect {
+        if has_effect || (is_superseded && cause.check_id.is_none()) {
             let entry_type = get_history_type(origin.status, target.status, cause);
             // A move names only its destination. The other types can name the event that was left.
             let origin_event_id = (cause.origin_event_id.or(origin.event_id))
@@ -193,6 +198,16 @@ impl Plan {
             transaction.publish(Topic::PickListUpdated, &Vec::from_iter(self.event_ids));
         }
         Ok(())
+    }
+}
+
+/// Content that is at an event without its case was taken out of it, and stays there. But when the
+/// case is only confirmed where it is recorded, a dispatch has missed its tag and not the content's.
+fn follows_case(content: Location, case_origin: Location, case_target: Location) -> bool {
+    match content.status {
+        AssetStatus::Warehouse => true,
+        AssetStatus::Event => content == case_origin || case_origin == case_target,
+        AssetStatus::Maintenance | AssetStatus::Lost => false,
     }
 }
 

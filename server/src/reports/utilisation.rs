@@ -74,7 +74,7 @@ pub(super) async fn get_utilisation_report(
              -- OFFSET 0 forces a lookup by asset.
              SELECT event_id, model_id, released_at, is_unused, -1
              FROM assets, LATERAL (SELECT * FROM pick_items WHERE asset_id = assets.id OFFSET 0) AS item
-             WHERE deleted_at IS NOT NULL OR (deleted_at IS NULL AND status = 'lost')),
+             WHERE deleted_at IS NOT NULL OR status = 'lost'),
            bookings AS (
              SELECT model_id, sum(item_count
                * greatest(least(end_second, date_part('epoch', released_at)) - start_second, 0)) AS seconds

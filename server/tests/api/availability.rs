@@ -147,6 +147,17 @@ async fn a_unit_at_an_event_counts_once_whether_picked_or_not(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn a_picked_unit_in_maintenance_is_deducted_once(pool: PgPool) {
+    let (_app, admin, asset_ids) = start_with_stock(pool).await;
+    let event_id = admin.create_event("2100-06-01T00:00:00Z", "2100-06-03T00:00:00Z").await;
+    admin.add_pick_items(&event_id, &asset_ids).await;
+
+    admin.move_asset(&asset_ids[0], "maintenance").await;
+
+    assert_eq!(get_available_count(&admin, JUNE_1_TO_5).await, 0);
+}
+
+#[sqlx::test]
 async fn an_overdue_unit_stays_unavailable(pool: PgPool) {
     let (app, admin, _) = start_with_stock(pool).await;
     book_units(&admin, 6, "2020-06-01", "2020-06-02").await;

@@ -34,6 +34,38 @@ async fn move_older_than_the_last_observation_is_recorded_as_superseded(pool: Pg
 }
 
 #[sqlx::test]
+async fn superseded_move_to_the_current_status_is_recorded(pool: PgPool) {
+    let Job { app: _app, admin, asset_ids, .. } = Job::plan(pool, 1).await;
+    admin.move_asset(&asset_ids[0], "lost").await;
+
+    admin.send_moves(vec![build_move(&asset_ids[0], "lost", minutes_ago(5))]).await;
+
+    let history = admin.get_history_entries(&asset_ids[0]).await;
+    assert!(history.as_array().unwrap().iter().any(|entry| entry["is_superseded"] == true));
+}
+
+#[sqlx::test]
+async fn moving_a_case_leaves_content_that_went_to_an_event_without_it(pool: PgPool) {
+    let Job { app: _app, admin, asset_ids, event_id } = Job::plan(pool, 2).await;
+    let case_id = admin.create_packed_case("CASE-1", &asset_ids).await;
+    admin.move_asset_to_event(&asset_ids[0], &event_id).await;
+
+    admin.move_asset(&case_id, "maintenance").await;
+
+    assert_eq!(admin.get_statuses(&asset_ids).await, ["event", "maintenance"]);
+}
+
+#[sqlx::test]
+async fn case_whose_dispatch_was_not_recorded_brings_its_contents_back(pool: PgPool) {
+    let Job { app: _app, admin, asset_ids, .. } = Job::dispatched(pool, 1).await;
+    let case_id = admin.create_packed_case("CASE-1", &asset_ids).await;
+
+    admin.move_asset(&case_id, "warehouse").await;
+
+    assert_eq!(admin.get_statuses(&asset_ids).await, ["warehouse"]);
+}
+
+#[sqlx::test]
 async fn later_move_wins_when_the_times_are_equal(pool: PgPool) {
     let Job { app: _app, admin, asset_ids, .. } = Job::plan(pool, 1).await;
     let at = minutes_ago(5);

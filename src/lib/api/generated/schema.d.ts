@@ -299,7 +299,8 @@ export interface paths {
         get?: never;
         put?: never;
         /**
-         * Changes statuses in order. A case takes its contents, except those in maintenance or lost.
+         * Changes statuses in order. A case takes its contents, except those in maintenance, lost or at
+         *     another event.
          * @description An outcome is `applied`, `superseded`, `asset_not_found`, `event_not_found`, `event_closed`,
          *     `invalid`, or `forbidden` for `lost` without the permission `manage_assets`.
          */
