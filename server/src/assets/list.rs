@@ -10,7 +10,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::http::{Cursor, Json, Page, PageSize, Query};
 use crate::values::ShortText;
 
-#[derive(Clone, Copy, Default, Deserialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, Default, PartialEq, Deserialize, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "text", rename_all = "snake_case")]
 enum AssetSortField {
@@ -54,13 +54,15 @@ pub async fn list_assets(
 ) -> ApiResult<Json<Page<Asset>>> {
     let page_size = filter.limit.unwrap_or_default();
     let sort_field = filter.sort.unwrap_or_default();
+    let is_descending = filter.descending.unwrap_or_default();
+    let order = (sort_field, is_descending);
     let (after_value, after_code) =
-        Cursor::decode::<(ShortText, AssetCode)>(filter.cursor.as_ref())?.unzip();
+        Cursor::decode_sorted::<_, (ShortText, AssetCode)>(filter.cursor.as_ref(), order)?.unzip();
     let mut transaction = member.begin_read().await?;
     let ids = sqlx::query_scalar!(
         r#"SELECT list_asset_ids($1, $2, $3, $4, $5, $6, $7, $8, $9) AS "ids!""#,
         sort_field as _,
-        filter.descending.unwrap_or_default(),
+        is_descending,
         after_value.as_deref(),
         after_code.as_deref().map(build_code_key),
         filter.folder_id,
@@ -73,7 +75,7 @@ pub async fn list_assets(
     .await?;
     let assets = fetch_assets(&mut transaction, &ids).await?;
     Ok(Json(Page::new(assets, page_size, |asset| {
-        (sort_field.get_value(asset).to_owned(), asset.code.clone())
+        (order, (sort_field.get_value(asset).to_owned(), asset.code.clone()))
     })))
 }
 

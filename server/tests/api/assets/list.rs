@@ -1,3 +1,4 @@
+use axum::http::StatusCode;
 use serde_json::json;
 use sqlx::PgPool;
 
@@ -118,4 +119,17 @@ async fn counts_group_assets_by_status(pool: PgPool) {
         admin.get("/assets/counts").await.expect_ok(),
         json!({ "total": 3, "warehouse": 2, "event": 0, "maintenance": 0, "lost": 1 })
     );
+}
+
+#[sqlx::test]
+async fn cursor_of_another_order_is_rejected(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let admin = app.create_company().await;
+    admin.create_assets("Par", 2).await;
+    let first_page = admin.get("/assets?limit=1").await.expect_ok();
+
+    let request =
+        admin.get("/assets?sort=name").add_query_param("cursor", &first_page["next_cursor"]);
+
+    request.await.expect_error(StatusCode::UNPROCESSABLE_ENTITY, "cursor_sort_mismatch");
 }
