@@ -19,8 +19,8 @@ import { useSyncEngine } from '../hooks/useSyncEngine';
 /** Fewer operations than this leave within a moment, and a banner would only flicker. */
 const MIN_VISIBLE_BACKLOG = 500;
 
-/** Together with a check's five updates, the banner stays below ten renders a second. */
-const MIN_UPDATE_INTERVAL_MS = 250;
+/** Together with a check's count and list, the banner stays below ten renders a second. */
+const MIN_UPDATE_INTERVAL_MS = 500;
 
 const STYLES = {
   offline: { className: 'bg-offline', color: 'on-accent' },

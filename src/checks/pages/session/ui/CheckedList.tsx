@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/common/ActionSheet';
@@ -11,19 +11,26 @@ import { PhotoTile } from '@/components/photos/Photo';
 import { joinDetails } from '@/helpers/text';
 import { useFormatter } from '@/i18n/useFormatter';
 import { useAppNavigation } from '@/navigation/routes';
+import type { CheckState } from '@/sync/engine/checks/checkState';
 import type { CheckEntry } from '@/sync/engine/checks/checkTally';
+import { useRenderOnChange } from '@/sync/hooks/useRenderOnChange';
 import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
 
-import { DamageSheet } from '../../../components/DamageSheet';
 import { BulkRow } from './BulkRow';
-import { DRAW_DISTANCE } from './drawDistance';
-import type { OpenCheckProps } from './OpenCheck';
+import { DamageSheet } from './DamageSheet';
+import { DRAW_DISTANCE, SCAN_LIST_INTERVAL_MS } from './listSettings';
 
-/** The list grows by this many as it is scrolled, so an update costs the same in any check. */
-const PAGE_SIZE = 50;
+/** A list mounts its first rows in one task, so it starts with few, and doubles at its end. */
+const INITIAL_LIMIT = 3;
 
-/** Lists the counted items, the latest first. */
-export function CheckedList({ session, check, header }: OpenCheckProps): ReactElement {
+interface CheckedListProps {
+  check: CheckState;
+  canOperate: boolean;
+}
+
+/** Lists the counted items, the latest first. An update costs the same in a check of any size. */
+export const CheckedList = memo(function ({ check, canOperate }: CheckedListProps): ReactElement {
+  useRenderOnChange(check.changed$, { minIntervalMs: SCAN_LIST_INTERVAL_MS });
   const { t } = useTranslation('checks');
   const { formatTime } = useFormatter();
   const navigation = useAppNavigation();
@@ -31,7 +38,7 @@ export function CheckedList({ session, check, header }: OpenCheckProps): ReactEl
   const { assets } = engine;
   const [selected, setSelected] = useState<CheckEntry | null>(null);
   const [damagedId, setDamagedId] = useState<string | null>(null);
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [limit, setLimit] = useState(INITIAL_LIMIT);
   const entries = check.tally.listLatestCounted(limit);
   const items = [...check.listBulkLines().filter(line => line.counted_quantity > 0), ...entries];
 
@@ -72,12 +79,12 @@ export function CheckedList({ session, check, header }: OpenCheckProps): ReactEl
           'key' in item ? (
             renderEntry(item)
           ) : (
-            <BulkRow checkId={check.id} line={item} isReadOnly={!session.canOperate} />
+            <BulkRow checkId={check.id} line={item} isReadOnly={!canOperate} />
           )
         }
         drawDistance={DRAW_DISTANCE}
         onRefresh={() => engine.synchronize()}
-        onEndReached={() => setLimit(entries.length + PAGE_SIZE)}
+        onEndReached={() => startTransition(() => setLimit(Math.max(limit, 2 * entries.length)))}
         placeholder={
           <EmptyState
             icon="scan-outline"
@@ -96,16 +103,16 @@ export function CheckedList({ session, check, header }: OpenCheckProps): ReactEl
               label: t('checked.open'),
               onPress: () => navigation.navigate('Asset', { id: selected.key }),
             },
-            session.canOperate &&
-              header.kind !== 'dispatch' && {
+            canOperate &&
+              check.header?.kind !== 'dispatch' && {
                 icon: 'construct-outline',
                 label: t('checked.reportDamage'),
                 onPress: () => setDamagedId(selected.key),
               },
-            session.canOperate && {
+            canOperate && {
               icon: 'arrow-undo-outline',
               label: t('checked.undo'),
-              onPress: () => session.undoScan(selected),
+              onPress: () => engine.checkActions.undoScan(check.id, selected),
             },
           ]}
         />
@@ -115,4 +122,4 @@ export function CheckedList({ session, check, header }: OpenCheckProps): ReactEl
       )}
     </>
   );
-}
+});

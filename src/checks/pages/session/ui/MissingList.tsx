@@ -11,7 +11,7 @@ import { useSyncEngine } from '@/sync/hooks/useSyncEngine';
 
 import { buildMissingRows, type MissingRow } from './buildMissingRows';
 import { BulkRow } from './BulkRow';
-import { DRAW_DISTANCE } from './drawDistance';
+import { DRAW_DISTANCE } from './listSettings';
 import { ModelRow, ModelTalliesContext } from './ModelRow';
 import type { OpenCheckProps } from './OpenCheck';
 import { UnitRow } from './UnitRow';

@@ -10,8 +10,6 @@ import { useScanner } from '@/scanning/hooks/useScanner';
 import type { CheckState } from '@/sync/engine/checks/checkState';
 import type { CheckHeader } from '@/sync/engine/checks/provisionalCheck';
 
-import { PortalSheet } from '../../../components/PortalSheet';
-import { ResolutionList } from '../../../components/ResolutionList';
 import { getCheckSubject } from '../../../helpers/checkAppearance';
 import type { CheckSession } from '../../../hooks/useCheckSession';
 import { useEndCheck } from '../../../hooks/useEndCheck';
@@ -20,6 +18,8 @@ import { CheckedList } from './CheckedList';
 import { LastScanNotice } from './LastScanNotice';
 import { MissingList } from './MissingList';
 import { ParticipantAvatars, ParticipantsSheet } from './Participants';
+import { PortalSheet } from './PortalSheet';
+import { ResolutionList } from './ResolutionList';
 import { SessionFooter } from './SessionFooter';
 import { SessionCount, SessionProgress } from './SessionProgress';
 
@@ -115,14 +115,8 @@ export function OpenCheck(props: OpenCheckProps): ReactElement {
         />
       </View>
       {tab === 'missing' && <MissingList {...props} scanner={scanner} />}
-      {tab === 'checked' && <CheckedList {...props} />}
-      {tab === 'notOnList' && (
-        <ResolutionList
-          checkId={check.id}
-          entries={[...check.tally.uncounted.values()].reverse()}
-          onUndo={session.canOperate ? session.undoScan : undefined}
-        />
-      )}
+      {tab === 'checked' && <CheckedList check={check} canOperate={session.canOperate} />}
+      {tab === 'notOnList' && <ResolutionList check={check} canOperate={session.canOperate} />}
       {openSheet === 'participants' && <ParticipantsSheet check={check} onClose={closeSheet} />}
       {openSheet === 'portals' && <PortalSheet checkId={check.id} onClose={closeSheet} />}
     </Page>

@@ -15,7 +15,7 @@ import { photoSchema } from '@/components/photos/photoValue';
 import { LIMITS } from '@/lib/api/generated/limits';
 import { useIndexedAsset } from '@/sync/hooks/useAssetIndex';
 
-import { useReportDamage } from '../hooks/useReportDamage';
+import { useReportDamage } from '../../../hooks/useReportDamage';
 
 const DAMAGE_SCHEMA = z.object({ note: textSchema(LIMITS.LongText), photo: photoSchema });
 

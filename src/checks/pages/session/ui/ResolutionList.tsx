@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/common/ActionSheet';
@@ -14,12 +14,19 @@ import { PhotoTile } from '@/components/photos/Photo';
 import { joinDetails } from '@/helpers/text';
 import { useAppNavigation } from '@/navigation/routes';
 import { getItemKey } from '@/sync/engine/checks/checkReplica';
+import type { CheckState } from '@/sync/engine/checks/checkState';
 import type { CheckEntry } from '@/sync/engine/checks/checkTally';
+import { useRenderOnChange } from '@/sync/hooks/useRenderOnChange';
 import { useConnectionStatus, useSyncEngine } from '@/sync/hooks/useSyncEngine';
 
-import { describeReason, describeTag, getReasonStyle } from '../helpers/scanReasons';
-import { type Resolution, type UncountedScan, useScanResolver } from '../hooks/useScanResolver';
-import { AssignmentSheet, ResolutionButton } from './ResolutionControls';
+import { AssignmentSheet, ResolutionButton } from '../../../components/ResolutionControls';
+import { describeReason, describeTag, getReasonStyle } from '../../../helpers/scanReasons';
+import {
+  type Resolution,
+  type UncountedScan,
+  useScanResolver,
+} from '../../../hooks/useScanResolver';
+import { SCAN_LIST_INTERVAL_MS } from './listSettings';
 
 const RESOLUTION_ICONS: Record<Resolution, IconName> = {
   swap: 'swap-horizontal',
@@ -32,11 +39,8 @@ const RESOLUTION_ICONS: Record<Resolution, IconName> = {
 };
 
 interface ResolutionListProps {
-  checkId: string;
-  /** The device's uncounted scans, including those that it has not sent. */
-  entries: CheckEntry[];
-  /** Absent for a user who cannot scan in this check. */
-  onUndo?: (entry: CheckEntry) => void;
+  check: CheckState;
+  canOperate: boolean;
 }
 
 interface ListItem {
@@ -46,12 +50,17 @@ interface ListItem {
 }
 
 /** The "Not on list" tab: each uncounted scan with its reason and the resolution that fits. */
-export function ResolutionList({ checkId, entries, onUndo }: ResolutionListProps): ReactElement {
+export const ResolutionList = memo(function ({
+  check,
+  canOperate,
+}: ResolutionListProps): ReactElement {
+  useRenderOnChange(check.changed$, { minIntervalMs: SCAN_LIST_INTERVAL_MS });
   const { t } = useTranslation('checkReports');
   const navigation = useAppNavigation();
-  const { assets } = useSyncEngine();
+  const { assets, checkActions } = useSyncEngine();
   const { isOnline } = useConnectionStatus();
-  const resolver = useScanResolver(checkId, isOnline && entries.length > 0);
+  const entries = [...check.tally.uncounted.values()].reverse();
+  const resolver = useScanResolver(check.id, isOnline && entries.length > 0);
   const [selected, setSelected] = useState<ListItem | null>(null);
 
   const scans = new Map(isOnline ? resolver.scans?.map(scan => [getItemKey(scan), scan]) : []);
@@ -120,10 +129,10 @@ export function ResolutionList({ checkId, entries, onUndo }: ResolutionListProps
             label: t('item.open'),
             onPress: () => navigation.navigate('Asset', { id: entry.key }),
           },
-          onUndo !== undefined && {
+          canOperate && {
             icon: 'arrow-undo-outline',
             label: t('notOnList.undo'),
-            onPress: () => onUndo(entry),
+            onPress: () => checkActions.undoScan(check.id, entry),
           },
         ]}
       />
@@ -156,7 +165,7 @@ export function ResolutionList({ checkId, entries, onUndo }: ResolutionListProps
       <AssignmentSheet resolver={resolver} />
     </>
   );
-}
+});
 
 function isSwap({ scan }: ListItem): boolean {
   return scan?.resolutions[0] === 'swap';
