@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { ApiError } from '@/lib/api/ApiError';
+
 import { prepareDispatch } from '../../../../dev/memoryServer/contractTests';
 import { createMemoryServer } from '../../../../dev/memoryServer/createMemoryServer';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
@@ -84,6 +86,17 @@ test('the screen stays awake until the session closes', async () => {
   screen.unmount();
 
   expect(device.isScreenKeptAwake()).toBe(false);
+});
+
+test('a check that the server fails to send shows the error', async () => {
+  const server = createMemoryServer();
+  const problem = { code: 'internal_error', message: 'The server failed.' };
+  jest.spyOn(server.api, 'get').mockRejectedValue(new ApiError(500, problem));
+  const CheckSession = props => <CheckSessionPage {...props} route={{ params: { id: 'a' } }} />;
+
+  await renderScreen({ CheckSession }, { server });
+
+  expect(await screen.findByText(problem.message)).toBeTruthy();
 });
 
 test('a role that cannot scan has no scan controls', async () => {

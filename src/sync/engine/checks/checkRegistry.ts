@@ -73,10 +73,10 @@ export class CheckRegistry {
   /** Lists the items of as many open checks as fit within `maxCount`, the smallest checks first. */
   listOpenItemKeys(maxCount: number): string[] {
     const tallies = this.listOpen().map(state => state.tally);
-    const keys: string[] = [];
+    let keys: string[] = [];
     for (const tally of tallies.sort((a, b) => a.size - b.size)) {
       if (keys.length + tally.size <= maxCount) {
-        keys.push(...tally.iterateKeys());
+        keys = [...keys, ...tally.iterateKeys()];
       }
     }
     return keys;
