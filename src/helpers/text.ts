@@ -18,3 +18,8 @@ export function getInitials(name: string): string {
     .join('')
     .toUpperCase();
 }
+
+/** For a heading that starts with a month or weekday, which some languages write in lower case. */
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

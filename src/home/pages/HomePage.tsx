@@ -9,6 +9,7 @@ import { QueryContent } from '@/components/common/QueryContent';
 import { ScrollPage } from '@/components/layout/Page';
 import { TodayEventsSection } from '@/events/components/TodayEventsSection';
 import { UnpaidTotalsSection } from '@/finance/components/UnpaidTotalsSection';
+import { capitalizeFirstLetter } from '@/helpers/text';
 import { useFormatter } from '@/i18n/useFormatter';
 import { invalidateAllQueries } from '@/lib/query/invalidation';
 import { usePermission, useWorkspace } from '@/lib/workspace';
@@ -38,7 +39,9 @@ export function HomePage({ navigation }: ScreenProps<'Home'>): ReactElement {
     <ScrollPage
       isNarrow={false}
       title={company.name}
-      subtitle={formatDate(getToday(), { weekday: 'long', day: 'numeric', month: 'long' })}
+      subtitle={capitalizeFirstLetter(
+        formatDate(getToday(), { weekday: 'long', day: 'numeric', month: 'long' })
+      )}
       actions={[
         // The sidebar has its own search, and More also leads to the account.
         !isDesk && {

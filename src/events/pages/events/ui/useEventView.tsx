@@ -8,6 +8,7 @@ import type { RecordQuery } from '@/components/list/useRecordSelection';
 import { EventRow } from '@/events/components/EventRow';
 import { DAYS_PER_WEEK, getDaysFilter, getDayStart, getWeekStart } from '@/events/helpers/schedule';
 import { type EventFilter, useAgenda, useEvents } from '@/events/hooks/useEvents';
+import { capitalizeFirstLetter } from '@/helpers/text';
 import { addDays, getToday } from '@/helpers/zonedTime';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { Schema } from '@/lib/api/types';
@@ -78,7 +79,7 @@ function useGroupTitle(period: 'day' | 'month'): (event: Event) => string {
   return event => {
     const startDate = toDate(event.start_at);
     if (period === 'month') {
-      return formatDate(startDate, { month: 'long', year: 'numeric' });
+      return capitalizeFirstLetter(formatDate(startDate, { month: 'long', year: 'numeric' }));
     }
     if (event.is_overdue) {
       return t('overdueReturns');
@@ -86,6 +87,6 @@ function useGroupTitle(period: 'day' | 'month'): (event: Event) => string {
     const date = startDate < today ? today : startDate;
     return date <= addDays(today, 1)
       ? formatRelativeDate(date)
-      : `${formatDate(date, { weekday: 'short' })}, ${formatDate(date)}`;
+      : capitalizeFirstLetter(`${formatDate(date, { weekday: 'short' })}, ${formatDate(date)}`);
   };
 }
