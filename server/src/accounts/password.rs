@@ -1,5 +1,5 @@
 use std::ops::RangeInclusive;
-use std::sync::{Arc, Mutex};
+use std::sync::Arc;
 
 use anyhow::Context;
 use argon2::password_hash::phc::{Output, Salt};
@@ -12,6 +12,9 @@ use crate::translate;
 
 const PASSWORD_LENGTH: RangeInclusive<usize> = 8..=128;
 const MAX_CONCURRENT_HASHES: usize = 2;
+/// glibc returns a freed allocation above 32 MiB to the system, but would keep one of the 19 MiB that
+/// a hash uses in every thread's arena. Capacity that is not written takes no memory.
+const BUFFER_CAPACITY_BYTES: usize = 33 * 1024 * 1024;
 
 /// A password that a user is choosing. Unlike other text, it is not trimmed.
 #[derive(Deserialize)]
@@ -45,19 +48,14 @@ impl utoipa::PartialSchema for NewPassword {
 
 impl utoipa::ToSchema for NewPassword {}
 
-/// Runs Argon2id on blocking threads. It reuses the 19 MiB buffers, because glibc does not return
-/// freed ones to the system.
+/// Runs Argon2id on blocking threads, a few hashes at a time.
 pub struct PasswordHasher {
     permits: Arc<Semaphore>,
-    idle_buffers: Arc<Mutex<Vec<Vec<Block>>>>,
 }
 
 impl Default for PasswordHasher {
     fn default() -> Self {
-        Self {
-            permits: Arc::new(Semaphore::new(MAX_CONCURRENT_HASHES)),
-            idle_buffers: Arc::default(),
-        }
+        Self { permits: Arc::new(Semaphore::new(MAX_CONCURRENT_HASHES)) }
     }
 }
 
@@ -99,10 +97,9 @@ impl PasswordHasher {
         params: Params,
     ) -> anyhow::Result<Output> {
         let permit = Arc::clone(&self.permits).acquire_owned().await?;
-        let idle_buffers = Arc::clone(&self.idle_buffers);
         tokio::task::spawn_blocking(move || {
-            let lock_buffers = || idle_buffers.lock().expect("the buffer list is not poisoned");
-            let mut buffer = lock_buffers().pop().unwrap_or_default();
+            let _permit = permit;
+            let mut buffer = Vec::with_capacity(BUFFER_CAPACITY_BYTES / Block::SIZE);
             buffer.resize(params.block_count(), Block::default());
             let mut output = [0; Params::DEFAULT_OUTPUT_LEN];
             Argon2::new(Algorithm::Argon2id, Version::V0x13, params)
@@ -112,8 +109,6 @@ impl PasswordHasher {
                     &mut output,
                     &mut buffer,
                 )?;
-            lock_buffers().push(buffer);
-            drop(permit);
             Ok(Output::new(&output)?)
         })
         .await?

@@ -163,7 +163,7 @@ async fn build_preview(
     let duplicates = sqlx::query_as!(
         DuplicateCode,
         "SELECT code, id AS asset_id, name AS asset_name FROM assets
-         WHERE code_key = ANY ($1) AND deleted_at IS NULL ORDER BY code_key",
+         WHERE code_key = ANY ((SELECT $1::text[])::text[]) AND deleted_at IS NULL ORDER BY code_key",
         &code_keys,
     )
     .fetch_all(connection)

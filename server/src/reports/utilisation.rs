@@ -76,18 +76,19 @@ pub(super) async fn get_utilisation_report(
              FROM assets, LATERAL (SELECT * FROM pick_items WHERE asset_id = assets.id OFFSET 0) AS item
              WHERE deleted_at IS NOT NULL OR status = 'lost'),
            bookings AS (
-             SELECT model_id, sum(item_count
-               * greatest(least(end_second, date_part('epoch', released_at)) - start_second, 0)) AS seconds
+             SELECT model_id, event_id,
+                    item_count * greatest(least(end_second, date_part('epoch', released_at)) - start_second, 0)
+                      AS seconds
              FROM windows JOIN owned_picks USING (event_id) WHERE NOT is_unused
-             GROUP BY model_id, event_id HAVING sum(item_count) > 0
              UNION ALL
-             SELECT model_id, (end_second - start_second) * CASE event_status
+             SELECT model_id, event_id, (end_second - start_second) * CASE event_status
                WHEN 'closed' THEN dispatched_quantity
                ELSE greatest(picked_quantity, dispatched_quantity) END
              FROM windows JOIN pick_quantities USING (event_id)),
            usage AS (
-             SELECT model_id, count(*) AS event_count, sum(seconds)::numeric AS seconds
-             FROM bookings WHERE seconds > 0 GROUP BY model_id),
+             SELECT model_id, count(DISTINCT event_id) FILTER (WHERE seconds > 0) AS event_count,
+                    sum(seconds)::bigint::numeric AS seconds
+             FROM bookings GROUP BY model_id),
            stock AS (
              SELECT id, name, name_key,
                     coalesce(bulk_quantity, warehouse_count + event_count + maintenance_count) AS unit_count
