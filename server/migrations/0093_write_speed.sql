@@ -1,6 +1,9 @@
 -- Asset rows are never deleted, and checking this key doubles the cost of a history entry.
 ALTER TABLE asset_history DROP CONSTRAINT asset_history_company_id_asset_id_fkey;
 
+-- The trigger that fills pick_counts looks each asset up too, and fails for an unknown one.
+ALTER TABLE pick_items DROP CONSTRAINT pick_items_company_id_asset_id_fkey;
+
 -- Lists a model's units in the order in which a pick list takes them: those in the warehouse first.
 DROP INDEX assets_company_id_model_id_deleted_at_status_idx;
 CREATE INDEX ON assets (company_id, model_id, deleted_at, status DESC, code_key);

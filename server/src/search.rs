@@ -94,12 +94,18 @@ async fn search_records(
     member: Member<can::Read>,
     Query(SearchFilter { search }): Query<SearchFilter>,
 ) -> ApiResult<Json<SearchResults>> {
-    let mut transaction = member.begin_read().await?;
+    // Each kind has its own transaction, so the four scans run at the same time.
+    let (assets, clients, quotes, events) = tokio::try_join!(
+        async { search_assets(&mut *member.begin_read().await?, &search).await },
+        async { search_clients(&mut *member.begin_read().await?, &search).await },
+        async { search_quotes(&mut *member.begin_read().await?, &search).await },
+        async { search_events(&mut *member.begin_read().await?, &search).await },
+    )?;
     Ok(Json(SearchResults {
-        assets: search_assets(&mut transaction, &search).await?.into(),
-        clients: search_clients(&mut transaction, &search).await?.into(),
-        quotes: search_quotes(&mut transaction, &search).await?.into(),
-        events: search_events(&mut transaction, &search).await?.into(),
+        assets: assets.into(),
+        clients: clients.into(),
+        quotes: quotes.into(),
+        events: events.into(),
     }))
 }
 

@@ -1,6 +1,7 @@
 //! The tables that triggers derive from assets and pick items always equal a recount.
 
 use serde_json::json;
+use sqlx::error::ErrorKind;
 use sqlx::{PgExecutor, PgPool};
 
 use crate::support::ResponseExt;
@@ -88,4 +89,14 @@ async fn are_filled_by_the_upgrade_from_the_first_release(pool: PgPool) {
 
     sqlx::raw_sql("RESET ROLE").execute(&mut *connection).await.unwrap();
     assert_equal_to_recount(connection).await;
+}
+
+#[sqlx::test]
+async fn reject_a_pick_item_of_an_unknown_asset(pool: PgPool) {
+    let job = Job::plan(pool, 1).await;
+    let sql = "INSERT INTO pick_items SELECT company_id, id, gen_random_uuid() FROM events";
+
+    let error = sqlx::query(sql).execute(&job.app.owner_pool).await.unwrap_err();
+
+    assert_eq!(error.into_database_error().unwrap().kind(), ErrorKind::NotNullViolation);
 }
