@@ -20,6 +20,8 @@ export interface RowProps {
   action?: ReactNode;
   /** Makes a pressable row a checkbox, whose mark replaces `leading`. */
   isChecked?: boolean;
+  /** Tells a screen reader whether the rows that this one opens are shown. */
+  isExpanded?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
 }
@@ -68,6 +70,7 @@ export function Row(props: RowProps): ReactElement {
         <Pressable
           role={isChecked === undefined ? 'button' : 'checkbox'}
           aria-checked={isChecked}
+          aria-expanded={props.isExpanded}
           onPress={() => onPress()}
           onLongPress={onLongPress}
           className={clsx(className, 'hover:bg-track/50 active:bg-track')}>

@@ -27,6 +27,7 @@ export const ModelRow = memo(function (props: ModelRowProps): ReactElement {
       title={name}
       subtitle={folderPath.map(folder => folder.name).join(' / ')}
       leading={photoUrl ? <PhotoTile photoUrl={photoUrl} icon="cube-outline" /> : null}
+      isExpanded={isExpanded}
       onPress={() => onExpand(isExpanded ? null : id)}
       trailing={
         <View className="flex-row items-center gap-3">
