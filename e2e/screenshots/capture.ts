@@ -7,7 +7,7 @@ import { getDemoEmail } from '../../dev/demo/logins';
 import { DEMO_ADMIN, listDemoPaths, SIGNED_OUT_PATHS, STATIC_PATHS } from '../support/demoScreens';
 import { expect, signIn, test, waitUntilLoaded } from '../support/fixtures';
 import { waitForStorageWrites } from '../support/hardware';
-import { SCENES, SIGNED_OUT_SCENES } from './scenes';
+import { OFFLINE_SCENES, SCENES, SIGNED_OUT_SCENES } from './scenes';
 import { press, type Step } from './steps';
 import { isApiRequest, SERVER_ERROR, VARIANTS } from './variants';
 
@@ -26,6 +26,7 @@ interface Shot {
 /** The device stays on the picker afterwards, so this comes last. */
 const COMPANY_PICKER_SHOTS: Shot[] = [
   { name: 'company-picker', path: 'more', steps: [press('home:more.switchCompany')] },
+  { name: 'company-new', path: '', steps: [press('auth:createCompany.title')] },
 ];
 
 function listShots(paths: Record<string, string>, scenes: typeof SCENES = {}): Shot[] {
@@ -117,6 +118,8 @@ test('offline', async ({ openDevice }) => {
   const page = await openDevice(DEMO_ADMIN);
   await waitUntilLoaded(page);
   await expect(page.getByRole('button', { name: /^Join/ })).toBeVisible();
-  await page.route(isApiRequest, route => route.abort());
-  await captureShots(page, listShots(await listDemoPaths()));
+  await page.context().route(isApiRequest, route => route.abort());
+  const paths = await listDemoPaths();
+  await captureShots(page, listShots(paths, OFFLINE_SCENES));
+  await captureShots(page, listShots({ 'sync-pending': paths.sync }));
 });

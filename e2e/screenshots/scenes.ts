@@ -5,6 +5,7 @@ import {
   fill,
   holdWrites,
   press,
+  pressTab,
   pressText,
   reload,
   search,
@@ -64,8 +65,34 @@ export const SIGNED_OUT_SCENES: Scenes = {
   },
 };
 
+const typeCode = (code: string): Step[] => [
+  press('scanning:typed.title'),
+  fill('scanning:typed.label', code),
+  press('scanning:typed.submit'),
+];
+
+/** These queue operations, so their device must never reconnect. */
+export const OFFLINE_SCENES: Scenes = {
+  home: {
+    damage: [
+      pressText('Winter Gala'),
+      press('events:detail.return.start'),
+      page => page.getByRole('button', { expanded: false }).last().click(),
+      pressText('by hand'),
+      pressTab(1),
+      pressText('By hand'),
+      press('checks:checked.reportDamage'),
+    ],
+  },
+  check: { 'not-on-list': [...typeCode('BM-0002'), ...typeCode('HZ-0001'), pressTab(2)] },
+};
+
 export const SCENES: Scenes = {
-  more: { theme: [press('home:more.theme')], 'sign-out': [press('auth:signOut.action')] },
+  more: {
+    theme: [press('home:more.theme')],
+    language: [press('home:more.language')],
+    'sign-out': [press('auth:signOut.action')],
+  },
   search: { results: [search('ha'), waitForText('home:search.hasMore')], 'no-match': NO_MATCH },
 
   assets: { selected: [selectAll], 'no-match': NO_MATCH },
@@ -105,12 +132,17 @@ export const SCENES: Scenes = {
 
   check: {
     units: [pressText('Spot 700 Profile')],
+    checked: [pressTab(1)],
+    'not-on-list': [pressTab(2)],
+    'bulk-quantity': [press('checks:bulk.type', { model: 'DMX cable 10 m' })],
+    portals: [openMenu, press('checks:portals.action')],
     camera: [press('scanning:camera.open')],
     code: [press('scanning:typed.title')],
     participants: [openMenu, press('checks:participants.title')],
     finish: [press('checks:finish.action'), waitForText('checks:finish.keepScanning')],
   },
   'check-report': { checked: [press('checkReports:report.checkedItems')] },
+  scan: { nfc: [press('scanning:sources.nfc')], reader: [press('scanning:sources.reader')] },
   reader: { pairing: [press('hardware:reader.pair')] },
 
   events: {
@@ -128,8 +160,8 @@ export const SCENES: Scenes = {
     quantity: [pressText('DMX cable 10 m')],
   },
   'event-new': { invalid: [save] },
-  staff: { selected: [selectAll], 'no-match': NO_MATCH },
-  fleet: { selected: [selectAll], 'no-match': NO_MATCH },
+  staff: { new: [press('events:staff.new')], selected: [selectAll], 'no-match': NO_MATCH },
+  fleet: { new: [press('events:vehicles.new')], selected: [selectAll], 'no-match': NO_MATCH },
 
   clients: {
     selected: [selectAll],

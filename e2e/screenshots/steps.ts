@@ -9,8 +9,8 @@ import { isApiRequest } from './variants';
 
 export type Step = (page: Page) => Promise<unknown>;
 
-async function translate(page: Page, key: string) {
-  return i18n.t(key, { lng: await page.evaluate(() => navigator.language) });
+async function translate(page: Page, key: string, values = {}) {
+  return i18n.t(key, { ...values, lng: await page.evaluate(() => navigator.language) });
 }
 
 /** Presses the frontmost control whose name contains `text`, such as a record's name. */
@@ -25,8 +25,13 @@ export function pressText(text: string): Step {
       .click();
 }
 
-export function press(key: string): Step {
-  return async page => pressText(await translate(page, key))(page);
+export function press(key: string, values = {}): Step {
+  return async page => pressText(await translate(page, key, values))(page);
+}
+
+/** For a tab whose name contains a count. */
+export function pressTab(index: number): Step {
+  return page => page.getByRole('tablist').last().getByRole('tab').nth(index).click();
 }
 
 export function fill(labelKey: string, text: string): Step {
