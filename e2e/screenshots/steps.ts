@@ -69,6 +69,13 @@ export function stubResponse(url: string | RegExp, json: unknown): Step {
   return page => page.route(url, route => route.fulfill({ json }));
 }
 
+/** Mounts the last rows of a virtualised list that fills the lower half of the screen. */
+export const scrollToEnd: Step = async page => {
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height * 0.75);
+  await page.mouse.wheel(0, 10_000);
+};
+
 export const reload: Step = page => page.reload();
 
 /** Leaves every later write unanswered. */

@@ -11,6 +11,7 @@ import { Text } from '@/components/common/Text';
 import { joinDetails } from '@/helpers/text';
 import { useFormatter } from '@/i18n/useFormatter';
 import type { CheckState } from '@/sync/engine/checks/checkState';
+import { useIsCompact } from '@/theme/useIsCompact';
 
 const MAX_AVATAR_COUNT = 3;
 const STATE_TONES = { connected: 'success', disconnected: 'warning', left: 'neutral' } as const;
@@ -25,6 +26,7 @@ export function ParticipantAvatars({
   onPress,
 }: ParticipantAvatarsProps): ReactElement | null {
   const { t } = useTranslation('checks');
+  const avatarCount = useIsCompact() ? 1 : MAX_AVATAR_COUNT;
   const present = check.participants.filter(participant => participant.state === 'connected');
   if (present.length === 0) {
     return null;
@@ -35,14 +37,14 @@ export function ParticipantAvatars({
       aria-label={t('participants.count', { count: present.length })}
       onPress={onPress}
       className="min-h-11 min-w-11 flex-row items-center justify-end pl-2 active:opacity-70">
-      {present.slice(0, MAX_AVATAR_COUNT).map(({ user_id, device_id, name }) => (
+      {present.slice(0, avatarCount).map(({ user_id, device_id, name }) => (
         <View key={user_id + device_id} className="-ml-2 rounded-full border-2 border-header">
           <Avatar name={name ?? t('participants.unnamed')} size={28} />
         </View>
       ))}
-      {present.length > MAX_AVATAR_COUNT && (
+      {present.length > avatarCount && (
         <Text variant="pill" color="on-header-muted" className="ml-1">
-          {`+${present.length - MAX_AVATAR_COUNT}`}
+          {`+${present.length - avatarCount}`}
         </Text>
       )}
     </Pressable>
