@@ -20,6 +20,9 @@ const SESSION_SETUP: &str = "
 /// The pool pings a connection when it is released, so one that was just used needs no second ping.
 const MAX_IDLE_WITHOUT_PING: Duration = Duration::from_millis(100);
 
+/// More than the server has statements. With the default of 100, mixed requests are parsed and planned again.
+const STATEMENT_CACHE_CAPACITY: usize = 400;
+
 pub async fn run_migrations(options: &PgConnectOptions) -> anyhow::Result<()> {
     let mut connection = options.connect().await.context("cannot connect to DATABASE_URL")?;
     sqlx::migrate!().run(&mut connection).await?;
@@ -44,7 +47,7 @@ pub fn create_pool(options: PgConnectOptions, max_connections: u32) -> PgPool {
                 async move { sqlx::raw_sql(SESSION_SETUP).execute(connection).await.map(drop) },
             )
         })
-        .connect_lazy_with(options)
+        .connect_lazy_with(options.statement_cache_capacity(STATEMENT_CACHE_CAPACITY))
 }
 
 /// Returns one column of `rows`, to bind as an array for `unnest`.

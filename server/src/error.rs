@@ -3,7 +3,7 @@
 use std::collections::BTreeMap;
 
 use axum::Json;
-use axum::http::StatusCode;
+use axum::http::{StatusCode, header};
 use axum::response::{IntoResponse, Response};
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -65,8 +65,8 @@ pub enum ApiError {
     /// The request had no effect or an unknown one, and can be retried.
     Unavailable,
     Internal(anyhow::Error),
-    /// Ends a repeated idempotent request early, with the stored response of the first one.
-    AlreadyApplied(serde_json::Value),
+    /// Ends a repeated idempotent request early, with the stored JSON response of the first one.
+    AlreadyApplied(Vec<u8>),
 }
 
 impl IntoResponse for ApiError {
@@ -88,7 +88,9 @@ impl IntoResponse for ApiError {
                 tracing::error!(error = format!("{error:#}"), "request failed");
                 (StatusCode::INTERNAL_SERVER_ERROR, problem!("internal_error"))
             }
-            Self::AlreadyApplied(response) => return Json(response).into_response(),
+            Self::AlreadyApplied(response) => {
+                return ([(header::CONTENT_TYPE, "application/json")], response).into_response();
+            }
         };
         (status, Json(problem)).into_response()
     }

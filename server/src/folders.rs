@@ -95,7 +95,9 @@ async fn delete_folder(
     sqlx::query!("DELETE FROM folders WHERE id = $1 RETURNING id", id)
         .fetch_one(&mut *transaction)
         .await
-        .on_constraint("assets_folder_fkey", || ApiError::Conflict(problem!("folder_has_assets")))
+        .on_constraint("folder_asset_counts_folder_fkey", || {
+            ApiError::Conflict(problem!("folder_has_assets"))
+        })
         .on_constraint("folders_parent_fkey", || {
             ApiError::Conflict(problem!("folder_has_subfolders"))
         })?;

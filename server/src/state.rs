@@ -6,6 +6,7 @@ use tokio_util::sync::CancellationToken;
 
 use crate::access::WriteLocks;
 use crate::accounts::PasswordHasher;
+use crate::assets::SearchIndexer;
 use crate::config::Config;
 use crate::database;
 use crate::live::Hub;
@@ -26,6 +27,7 @@ pub struct AppState {
     pub photo_processor: Arc<PhotoProcessor>,
     pub file_task_limit: FileTaskLimit,
     pub statistics_refresher: StatisticsRefresher,
+    pub search_indexer: Arc<SearchIndexer>,
     /// Cancelling it closes the sockets and stops the background tasks.
     pub shutdown: CancellationToken,
 }
@@ -44,6 +46,7 @@ impl AppState {
             photo_processor: Arc::default(),
             file_task_limit: FileTaskLimit::default(),
             statistics_refresher: StatisticsRefresher::start(&pool, &shutdown),
+            search_indexer: SearchIndexer::start(&pool, &shutdown),
             pool,
             shutdown,
         })

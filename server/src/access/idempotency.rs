@@ -5,7 +5,6 @@ use axum::http::request::Parts;
 use serde::Serialize;
 use sha2::{Digest, Sha256};
 use sqlx::PgConnection;
-use sqlx::types::Json;
 
 use crate::error::{ApiError, ApiResult};
 use crate::http::get_header;
@@ -73,11 +72,12 @@ impl ClaimedKey {
         connection: &mut PgConnection,
         response: &(impl Serialize + Sync),
     ) -> ApiResult<()> {
+        let response = serde_json::to_vec(response).context("cannot serialise the response")?;
         sqlx::query!(
             "INSERT INTO idempotency_keys (key, request_hash, response) VALUES ($1, $2, $3)",
             self.key,
             self.request_hash,
-            Json(response) as _,
+            response,
         )
         .execute(connection)
         .await?;

@@ -13,5 +13,5 @@ pub use self::idempotency::IdempotencyKey;
 pub use self::one_time_code::OneTimeCode;
 pub use self::permissions::{Permission, RequiredPermission, Role, can};
 pub use self::secret::Secret;
-pub use self::transaction::{ReadTransaction, WriteResult, WriteTransaction};
+pub use self::transaction::{ReadTransaction, WriteResult, WriteTransaction, begin_as_member};
 pub use self::write_locks::WriteLocks;

@@ -3,7 +3,7 @@
 use std::ops::{Deref, DerefMut};
 
 use serde::Serialize;
-use sqlx::{AssertSqlSafe, PgConnection, PgTransaction};
+use sqlx::{AssertSqlSafe, PgConnection, PgPool, PgTransaction};
 use tokio::sync::OwnedMutexGuard;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -18,21 +18,26 @@ use crate::state::AppState;
 /// Reads one snapshot of the database. It ends when it is dropped.
 pub type ReadTransaction = PgTransaction<'static>;
 
+/// Takes one round trip. The interpolated values are UUIDs, which cannot contain a quote.
+pub async fn begin_as_member(
+    pool: &PgPool,
+    begin: &'static str,
+    company_id: Uuid,
+    user_id: Uuid,
+) -> sqlx::Result<PgTransaction<'static>> {
+    let sql = format!("{begin}; SELECT set_request_member('{company_id}', '{user_id}')");
+    pool.begin_with(AssertSqlSafe(sql)).await
+}
+
 impl<P> Member<P> {
     pub async fn begin_read(&self) -> ApiResult<ReadTransaction> {
-        Ok(self.begin_as_member("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY").await?)
+        let begin = "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY";
+        Ok(begin_as_member(&self.state.pool, begin, self.company_id, self.user_id).await?)
     }
 
     /// For rows that carry no revision, which need not wait for the company's write lock.
     pub async fn begin_unlocked_write(&self) -> sqlx::Result<PgTransaction<'static>> {
-        self.begin_as_member("BEGIN").await
-    }
-
-    /// Takes one round trip. The interpolated values are UUIDs, which cannot contain a quote.
-    async fn begin_as_member(&self, begin: &'static str) -> sqlx::Result<PgTransaction<'static>> {
-        let Self { company_id, user_id, .. } = self;
-        let sql = format!("{begin}; SELECT set_request_member('{company_id}', '{user_id}')");
-        self.state.pool.begin_with(AssertSqlSafe(sql)).await
+        begin_as_member(&self.state.pool, "BEGIN", self.company_id, self.user_id).await
     }
 
     pub async fn begin_write(&self) -> ApiResult<WriteTransaction> {
@@ -66,6 +71,7 @@ pub struct WriteTransaction {
     pub revision: i64,
     transaction: PgTransaction<'static>,
     company_id: Uuid,
+    user_id: Uuid,
     changes: Vec<Change>,
     claimed_key: Option<ClaimedKey>,
     state: AppState,
@@ -86,6 +92,7 @@ impl WriteTransaction {
             revision,
             transaction,
             company_id,
+            user_id,
             changes: Vec::new(),
             claimed_key: None,
             state: state.clone(),
@@ -103,6 +110,9 @@ impl WriteTransaction {
             key.store_response(&mut self.transaction, &response).await?;
         }
         self.transaction.commit().await?;
+        if self.changes.iter().any(|change| change.topic == Topic::AssetUpdated) {
+            self.state.search_indexer.request_update(self.company_id, self.user_id);
+        }
         for change in self.changes {
             self.state.hub.publish(self.company_id, change);
         }

@@ -133,7 +133,7 @@ pub async fn create_asset_batch(
     )
     .execute(&mut *transaction)
     .await
-    .on_missing_reference("assets_folder_fkey")?;
+    .on_missing_reference("folder_asset_counts_folder_fkey")?;
 
     transaction.publish(Topic::AssetUpdated, &ids);
     let items = fetch_assets(&mut transaction, &ids).await?;

@@ -151,7 +151,7 @@ pub async fn move_assets_to_folder(
     )
     .fetch_one(&mut *transaction)
     .await
-    .on_missing_reference("assets_folder_fkey")?;
+    .on_missing_reference("folder_asset_counts_folder_fkey")?;
     if found_count as usize != input.asset_ids.len() {
         return Err(ApiError::NotFound);
     }
@@ -205,7 +205,7 @@ async fn save_asset(
     )
     .execute(&mut **transaction)
     .await
-    .on_missing_reference("assets_folder_fkey")
+    .on_missing_reference("folder_asset_counts_folder_fkey")
     .on_missing_reference("assets_photo_fkey")?;
     transaction.publish(Topic::AssetUpdated, &[id]);
     fetch_asset(transaction, id).await

@@ -8,6 +8,7 @@ mod history;
 mod identifiers;
 mod list;
 mod record;
+mod search_index;
 mod tag_values;
 mod tags;
 
@@ -16,6 +17,7 @@ use utoipa_axum::routes;
 pub use self::dmx::DmxPatch;
 pub use self::history::AssetHistoryType;
 pub use self::record::{Asset, AssetStatus, fetch_asset, fetch_assets};
+pub use self::search_index::SearchIndexer;
 pub use self::tag_values::{AssetCode, HexTag, build_code_key, resolve_tag_values};
 use crate::http::ApiRouter;
 

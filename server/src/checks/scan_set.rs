@@ -1,6 +1,6 @@
 //! The scans of one check that a request touches: loaded once, changed in memory, saved once.
 
-use std::collections::{HashMap, HashSet};
+use std::collections::{BTreeSet, HashMap};
 
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
@@ -68,7 +68,7 @@ pub struct ScanSet {
     check_id: Uuid,
     revision: i64,
     scans: HashMap<Uuid, StoredScan>,
-    dirty_ids: HashSet<Uuid>,
+    dirty_ids: BTreeSet<Uuid>,
 }
 
 impl ScanSet {
@@ -92,7 +92,7 @@ impl ScanSet {
             check_id,
             revision: transaction.revision,
             scans: scans.into_iter().map(|scan| (scan.item_id, scan)).collect(),
-            dirty_ids: HashSet::new(),
+            dirty_ids: BTreeSet::new(),
         })
     }
 

@@ -16,6 +16,7 @@ use super::Change;
 const NOTIFY_CHANNEL: &str = "gearcall_changes";
 const COMPANY_BUFFER_SIZE: usize = 128;
 const OUTGOING_BUFFER_SIZE: usize = 1024;
+const MIN_NOTIFY_INTERVAL: Duration = Duration::from_millis(20);
 
 #[derive(Deserialize, Serialize)]
 struct Notification {
@@ -107,5 +108,6 @@ async fn send_notifications(pool: PgPool, mut receiver: mpsc::Receiver<Notificat
             tracing::warn!(%error, "cannot notify other instances");
         }
         batch.clear();
+        tokio::time::sleep(MIN_NOTIFY_INTERVAL).await;
     }
 }

@@ -1,5 +1,6 @@
 //! Photos of clients, models, assets and damage. They are stored in the database.
 
+mod jpeg;
 mod processing;
 
 use axum::body::{Body, Bytes};

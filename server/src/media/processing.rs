@@ -1,11 +1,13 @@
-//! Re-encodes an upload, so that nothing of the original file but its pixels is stored.
+//! Converts an upload, so that nothing of the original file but its pixels is stored.
 
 use std::io::Cursor;
 use std::sync::Arc;
 
 use anyhow::Context;
 use axum::body::Bytes;
+use fast_image_resize::{FilterType, ResizeAlg, ResizeOptions, Resizer};
 use image::error::{EncodingError, LimitError, LimitErrorKind};
+use image::metadata::Orientation;
 use image::{
     DynamicImage, ImageDecoder, ImageError, ImageFormat, ImageReader, ImageResult, Limits, Pixel,
     Rgb, RgbImage, Rgba,
@@ -13,6 +15,7 @@ use image::{
 use jpeg_encoder::{ColorType, Encoder};
 use tokio::sync::Semaphore;
 
+use super::jpeg::strip_metadata;
 use crate::error::{ApiError, ApiResult};
 use crate::problem;
 
@@ -21,6 +24,8 @@ const MAX_DECODED_BYTES: u64 = MAX_MEGAPIXELS * 1_000_000 * 4;
 const IMAGE_MAX_DIMENSION: u32 = 2048;
 const THUMBNAIL_MAX_DIMENSION: u32 = 256;
 const JPEG_QUALITY: u8 = 82;
+/// A larger file is compressed again, to save space.
+const MAX_KEPT_FILE_BYTES: usize = 1024 * 1024;
 const MAX_QUEUED_PHOTOS: usize = 16;
 
 pub struct ProcessedPhoto {
@@ -65,7 +70,7 @@ pub fn build_unreadable_error() -> ApiError {
     ApiError::Invalid(problem!("photo_unreadable").on_field("file"))
 }
 
-fn convert_photo(file: &[u8]) -> ImageResult<ProcessedPhoto> {
+fn convert_photo(file: &Bytes) -> ImageResult<ProcessedPhoto> {
     let mut limits = Limits::default();
     limits.max_alloc = Some(MAX_DECODED_BYTES);
     let mut reader = ImageReader::new(Cursor::new(file)).with_guessed_format()?;
@@ -78,20 +83,35 @@ fn convert_photo(file: &[u8]) -> ImageResult<ProcessedPhoto> {
         return Err(ImageError::Limits(LimitError::from_kind(LimitErrorKind::DimensionError)));
     }
     let orientation = decoder.orientation()?;
+    // The app sends such files.
+    let is_ready = orientation == Orientation::NoTransforms
+        && width.max(height) <= IMAGE_MAX_DIMENSION
+        && file.len() <= MAX_KEPT_FILE_BYTES;
     let mut image = scale_down(DynamicImage::from_decoder(decoder)?, IMAGE_MAX_DIMENSION);
     image.apply_orientation(orientation);
     let image = remove_transparency(image);
     Ok(ProcessedPhoto {
-        image: encode_jpeg(&image)?,
+        image: match is_ready.then(|| strip_metadata(file)).flatten() {
+            Some(stripped) => stripped,
+            None => encode_jpeg(&image)?,
+        },
         thumbnail: encode_jpeg(&scale_down(image, THUMBNAIL_MAX_DIMENSION))?,
     })
 }
 
 fn scale_down(image: DynamicImage, max_dimension: u32) -> DynamicImage {
-    if image.width().max(image.height()) <= max_dimension {
+    let scale = f64::from(max_dimension) / f64::from(image.width().max(image.height()));
+    if scale >= 1.0 {
         return image;
     }
-    image.thumbnail(max_dimension, max_dimension)
+    let [width, height] = [image.width(), image.height()]
+        .map(|dimension| (f64::from(dimension) * scale).round().max(1.0) as u32);
+    let mut scaled = DynamicImage::new(width, height, image.color());
+    // Weighting by alpha would copy the whole image.
+    let options =
+        ResizeOptions::new().resize_alg(ResizeAlg::Convolution(FilterType::Box)).use_alpha(false);
+    Resizer::new().resize(&image, &mut scaled, &options).expect("both images have one colour type");
+    scaled
 }
 
 /// JPEG has no alpha channel. Without this, a logo's transparent background would turn black.

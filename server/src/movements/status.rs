@@ -1,8 +1,9 @@
 //! The one function that changes statuses. The latest observation wins, and history records it.
 
-use std::collections::{BTreeMap, BTreeSet};
+use std::collections::BTreeSet;
 
 use chrono::{DateTime, Utc};
+use indexmap::IndexMap;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -90,7 +91,8 @@ pub async fn change_statuses(
 /// The effect of a list of changes, computed in memory and then saved.
 #[derive(Default)]
 struct Plan {
-    assets: BTreeMap<Uuid, AssetState>,
+    /// In the order of codes, in which the update finds most index pages already in the CPU's cache.
+    assets: IndexMap<Uuid, AssetState>,
     history: Vec<HistoryEntry>,
     ended_reservations: Vec<(Uuid, Uuid)>,
     event_ids: BTreeSet<Uuid>,
@@ -102,9 +104,11 @@ impl Plan {
             .iter()
             .flat_map(|change| change.content_ids.iter().copied().chain([change.asset_id]))
             .collect();
+        // OFFSET 0 forces a lookup by id.
         let rows = sqlx::query!(
             r#"SELECT id, status AS "status: AssetStatus", current_event_id, status_note, status_observed_at
-               FROM assets WHERE id = ANY ((SELECT $1::uuid[])::uuid[]) AND deleted_at IS NULL"#,
+               FROM (SELECT * FROM assets WHERE id = ANY ((SELECT $1::uuid[])::uuid[]) OFFSET 0) AS assets
+               WHERE deleted_at IS NULL ORDER BY code_key"#,
             &asset_ids,
         )
         .fetch_all(&mut **transaction)

@@ -5,7 +5,7 @@ WITH RECURSIVE reserved AS MATERIALIZED (
     SELECT id FROM events WHERE start_at < $4 AND end_at > $3 UNION SELECT $1::uuid))
 ),
 usable AS NOT MATERIALIZED (
-  SELECT id, model_id, parent_case_id, is_case, deleted_at, status, code_key,
+  SELECT id, model_id, parent_case_id, is_case, status, code_key,
     -- An asset that is out must be due back before the start, and not be overdue.
     (status = 'warehouse' OR (SELECT end_at > now() AND end_at <= $3 FROM events WHERE id = current_event_id))
     AND id NOT IN (TABLE reserved) AS is_free
@@ -16,7 +16,7 @@ loose_units AS (
   SELECT unit.* FROM unnest($2::uuid[], $5::integer[]) AS demand (model_id, quantity), LATERAL (
     SELECT * FROM (
       SELECT * FROM usable WHERE model_id = demand.model_id AND parent_case_id IS NULL AND NOT is_case
-      ORDER BY deleted_at, status DESC, code_key OFFSET 0) AS sorted
+      ORDER BY status DESC, code_key OFFSET 0) AS sorted
     WHERE is_free LIMIT quantity) AS unit
 ),
 units_and_cases AS (

@@ -215,6 +215,31 @@ async fn delete_rejects_a_model_with_assets(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn delete_rejects_the_model_of_a_deleted_asset(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let admin = app.create_company().await;
+    let asset = admin.create_asset(json!({ "code": "A" })).await;
+    admin.delete(&format!("/assets/{}", get_id(&asset))).await.expect_ok();
+
+    let response = admin.delete(&format!("/models/{}", asset["model_id"].as_str().unwrap())).await;
+
+    response.expect_error(StatusCode::CONFLICT, "model_in_use");
+}
+
+#[sqlx::test]
+async fn delete_removes_a_model_whose_last_asset_got_another_model(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let admin = app.create_company().await;
+    let asset = admin.create_asset(json!({ "code": "A", "model": "Spot" })).await;
+    let body = json!({ "code": "A", "model": "Wash" });
+    admin.put(&format!("/assets/{}", get_id(&asset)), &asset, body).await.expect_ok();
+
+    admin.delete(&format!("/models/{}", asset["model_id"].as_str().unwrap())).await.expect_ok();
+
+    assert_eq!(collect_field(&admin.list_items("/models").await, "name"), ["Wash"]);
+}
+
+#[sqlx::test]
 async fn delete_removes_an_unused_model(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let admin = app.create_company().await;

@@ -2,4 +2,5 @@ mod batch;
 mod changes;
 mod edit;
 mod list;
+mod search_index;
 mod tags;

@@ -15,8 +15,11 @@ DO $$
 DECLARE
   table_name text;
 BEGIN
-  -- A background task writes to outgoing_mail at any time.
-  FOR table_name IN SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'outgoing_mail' LOOP
+  -- Background tasks write to the excluded tables at any time.
+  FOR table_name IN
+    SELECT tablename FROM pg_tables WHERE schemaname = 'public'
+      AND tablename NOT IN ('outgoing_mail', 'asset_search_entries', 'asset_search_cursors')
+  LOOP
     EXECUTE format('CREATE UNLOGGED TABLE snapshot.%1$I AS TABLE public.%1$I', table_name);
     EXECUTE format(
       'CREATE TRIGGER log_write AFTER INSERT OR UPDATE OR DELETE ON public.%I
