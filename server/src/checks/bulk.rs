@@ -84,7 +84,9 @@ pub(super) async fn add_check_bulk_counts(
     Json(input): Json<BulkCountBatchInput>,
 ) -> ApiResult<Json<OperationResults>> {
     let mut transaction = member.begin_write().await?;
-    let check = CheckContext::fetch_for_operator(&mut transaction, &member, id).await?;
+    let check =
+        CheckContext::fetch_for_device(&mut transaction, &member, id, Some(&input.device_id))
+            .await?;
     let (batch, counts) = Batch::begin(&mut transaction, "counts", input.counts).await?;
     if let Some(rejection) = check.get_rejection() {
         return batch.commit(transaction, vec![rejection; counts.len()]).await;
@@ -121,7 +123,7 @@ pub(super) async fn add_check_bulk_counts(
         apply_bulk_counts(&mut transaction, check).await?;
         update_totals(&mut transaction, check).await?;
     }
-    record_activity(&mut transaction, check.id, &input.device_id).await?;
+    record_activity(&mut transaction, check, &input.device_id).await?;
     transaction.publish(Topic::ScanAdded, &[check.id]);
     batch.commit(transaction, outcomes).await
 }

@@ -44,19 +44,33 @@ pub struct CheckContext {
     pub status: CheckStatus,
     pub event_id: Option<Uuid>,
     is_event_closed: bool,
+    /// The device given to [`Self::fetch_for_device`] was seen in the last 5 seconds.
+    pub(super) is_device_present: bool,
 }
 
 impl CheckContext {
     /// Returns the check whose id or alias is `id`.
     pub async fn find(connection: &mut PgConnection, id: Uuid) -> ApiResult<Option<Self>> {
+        Self::find_for_device(connection, id, None).await
+    }
+
+    async fn find_for_device(
+        connection: &mut PgConnection,
+        id: Uuid,
+        device_id: Option<&str>,
+    ) -> ApiResult<Option<Self>> {
         let check = sqlx::query_as!(
             Self,
             r#"SELECT id, kind AS "kind: _", status AS "status: _", event_id,
                       (SELECT status IN ('closed', 'cancelled') FROM events WHERE id = event_id)
-                        IS TRUE AS "is_event_closed!"
+                        IS TRUE AS "is_event_closed!",
+                      (SELECT last_seen_at > now() - interval '5 seconds' FROM check_participants
+                       WHERE check_id = id AND user_id = (SELECT get_request_user_id()) AND device_id = $2)
+                        IS TRUE AS "is_device_present!"
                FROM checks
                WHERE id = (SELECT coalesce((SELECT check_id FROM check_aliases WHERE id = $1), $1))"#,
             id,
+            device_id,
         )
         .fetch_optional(connection)
         .await?;
@@ -73,7 +87,18 @@ impl CheckContext {
         member: &Member<P>,
         id: Uuid,
     ) -> ApiResult<Self> {
-        let check = Self::fetch(connection, id).await?;
+        Self::fetch_for_device(connection, member, id, None).await
+    }
+
+    /// Like [`Self::fetch_for_operator`], for a request that then records the device's activity.
+    pub async fn fetch_for_device<P>(
+        connection: &mut PgConnection,
+        member: &Member<P>,
+        id: Uuid,
+        device_id: Option<&str>,
+    ) -> ApiResult<Self> {
+        let check =
+            Self::find_for_device(connection, id, device_id).await?.ok_or(ApiError::NotFound)?;
         member.require_permission(check.kind.required_permission())?;
         Ok(check)
     }

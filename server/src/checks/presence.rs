@@ -83,16 +83,19 @@ pub(super) async fn report_check_presence(
     Ok(Json(Page::complete(participants.unwrap_or_default())))
 }
 
-/// Lists the caller's `device_id` as a participant that was seen now.
+/// Lists the caller's `device_id` as a participant that was seen now, unless it just was.
 pub async fn record_activity(
     connection: &mut PgConnection,
-    check_id: Uuid,
+    check: CheckContext,
     device_id: &str,
 ) -> ApiResult<()> {
+    if check.is_device_present {
+        return Ok(());
+    }
     sqlx::query!(
         "INSERT INTO check_participants (check_id, device_id) VALUES ($1, $2)
          ON CONFLICT (company_id, check_id, user_id, device_id) DO UPDATE SET last_seen_at = now()",
-        check_id,
+        check.id,
         device_id,
     )
     .execute(connection)

@@ -77,17 +77,7 @@ impl ScanSet {
         check_id: Uuid,
         item_ids: &[Uuid],
     ) -> ApiResult<Self> {
-        let scans = sqlx::query_as!(
-            StoredScan,
-            r#"SELECT item_id, asset_id, tag_value, outcome AS "outcome: _", resolution AS "resolution: _",
-                      user_id, device_id, source AS "source: _", via_case_id, at, last_read_at, revision
-               FROM (SELECT DISTINCT unnest((SELECT $2::uuid[])) AS id) AS requested,
-               LATERAL (SELECT * FROM check_scans WHERE check_id = $1 AND item_id = requested.id LIMIT 1) AS scan"#,
-            check_id,
-            item_ids,
-        )
-        .fetch_all(&mut **transaction)
-        .await?;
+        let scans = fetch_scans(transaction, check_id, item_ids).await?;
         Ok(Self {
             check_id,
             revision: transaction.revision,
@@ -152,10 +142,34 @@ impl ScanSet {
     }
 }
 
+async fn fetch_scans(
+    connection: &mut PgConnection,
+    check_id: Uuid,
+    item_ids: &[Uuid],
+) -> ApiResult<Vec<StoredScan>> {
+    if item_ids.is_empty() {
+        return Ok(Vec::new());
+    }
+    let scans = sqlx::query_as!(
+        StoredScan,
+        r#"SELECT item_id, asset_id, tag_value, outcome AS "outcome: _", resolution AS "resolution: _",
+                  user_id, device_id, source AS "source: _", via_case_id, at, last_read_at, revision
+           FROM (SELECT DISTINCT unnest((SELECT $2::uuid[])) AS id) AS requested,
+           LATERAL (SELECT * FROM check_scans WHERE check_id = $1 AND item_id = requested.id LIMIT 1) AS scan"#,
+        check_id,
+        item_ids,
+    )
+    .fetch_all(connection)
+    .await?;
+    Ok(scans)
+}
+
 #[derive(Clone, Copy)]
 pub struct AssetFacts {
     pub scanned: ScannedAsset,
     pub observed_at: Option<DateTime<Utc>>,
+    /// The check has stored a scan of the asset, counted or not.
+    pub has_scan: bool,
 }
 
 /// Returns what `check` knows about each of `asset_ids` that exists.
@@ -171,7 +185,9 @@ pub async fn fetch_asset_facts(
         r#"SELECT id, status AS "status: AssetStatus", status_observed_at,
                   (current_event_id = $3) IS TRUE AS "is_at_check_event!",
                   (SELECT is_expected FROM check_items WHERE check_id = $2 AND asset_id = assets.id)
-                    IS TRUE AS "is_expected!"
+                    IS TRUE AS "is_expected!",
+                  (SELECT true FROM check_scans WHERE check_id = $2 AND item_id = assets.id)
+                    IS TRUE AS "has_scan!"
            FROM assets WHERE id = ANY ((SELECT $1::uuid[])::uuid[]) AND deleted_at IS NULL"#,
         asset_ids,
         check.id,
@@ -185,7 +201,8 @@ pub async fn fetch_asset_facts(
             is_at_check_event: row.is_at_check_event,
             is_expected: row.is_expected,
         };
-        (row.id, AssetFacts { scanned, observed_at: row.status_observed_at })
+        let observed_at = row.status_observed_at;
+        (row.id, AssetFacts { scanned, observed_at, has_scan: row.has_scan })
     });
     Ok(facts.collect())
 }

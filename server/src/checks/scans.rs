@@ -62,7 +62,9 @@ pub(super) async fn add_check_scans(
     Json(input): Json<ScanBatchInput>,
 ) -> ApiResult<Json<OperationResults>> {
     let mut transaction = member.begin_write().await?;
-    let check = CheckContext::fetch_for_operator(&mut transaction, &member, id).await?;
+    let check =
+        CheckContext::fetch_for_device(&mut transaction, &member, id, Some(&input.device_id))
+            .await?;
     let (batch, scans) = Batch::begin(&mut transaction, "scans", input.scans).await?;
     let reads: Vec<_> = scans
         .iter()
@@ -77,7 +79,7 @@ pub(super) async fn add_check_scans(
         })
         .collect();
     let classifications = record_reads(&mut transaction, check, &reads).await?;
-    record_activity(&mut transaction, check.id, &input.device_id).await?;
+    record_activity(&mut transaction, check, &input.device_id).await?;
     batch.commit(transaction, classifications).await
 }
 
@@ -122,7 +124,10 @@ pub async fn record_reads(
     }
     let Subjects { asset_ids, item_ids, assets } =
         identify_reads(transaction, check, reads).await?;
-    let mut stored_scans = ScanSet::load(transaction, check.id, &item_ids).await?;
+    // Most reads are an asset's first, and then there is nothing to load.
+    let may_have_scan = |id: &Uuid| assets.get(id).is_none_or(|asset| asset.has_scan);
+    let scanned_ids: Vec<_> = item_ids.iter().copied().filter(may_have_scan).collect();
+    let mut stored_scans = ScanSet::load(transaction, check.id, &scanned_ids).await?;
 
     let mut classifications = Vec::with_capacity(reads.len());
     let mut counted_ids = Vec::new();
@@ -169,7 +174,7 @@ fn classify_read(
     if previous.is_some_and(|scan| scan.outcome == Outcome::Undone && read.at < scan.last_read_at) {
         return Outcome::Undone.into();
     }
-    let scanned = asset.map(|AssetFacts { mut scanned, observed_at }| {
+    let scanned = asset.map(|AssetFacts { mut scanned, observed_at, .. }| {
         // What happened to an asset after a late scan is no reason to reject that scan.
         let has_moved_on = check.status == CheckStatus::Finished && observed_at > Some(read.at);
         if has_moved_on && scanned.is_expected {

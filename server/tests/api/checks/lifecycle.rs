@@ -111,6 +111,18 @@ async fn cancelled_check_moves_nothing_and_cannot_be_finished(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn cancelled_check_keeps_its_counts(pool: PgPool) {
+    let job = Job::plan(pool, 2).await;
+    let check_id = job.start("dispatch").await;
+    job.admin.scan(&check_id, &job.asset_ids[..1]).await;
+
+    job.admin.post(&format!("/checks/{check_id}/cancel"), json!({})).await.expect_ok();
+
+    let check = job.admin.get_check(&check_id).await;
+    assert_eq!([&check["checked_count"], &check["expected_count"]], [1, 2]);
+}
+
+#[sqlx::test]
 async fn cancelling_an_event_cancels_its_open_check(pool: PgPool) {
     let job = Job::plan(pool, 1).await;
     let check_id = job.start("dispatch").await;
@@ -162,4 +174,18 @@ async fn silent_participant_is_disconnected_unless_it_left_with_an_empty_queue(p
 
     let participants = &job.admin.get_check(&check_id).await["participants"];
     assert_eq!(collect_field(participants, "state"), ["disconnected", "left"]);
+}
+
+#[sqlx::test]
+async fn scan_reconnects_a_silent_participant(pool: PgPool) {
+    let job = Job::plan(pool, 2).await;
+    let check_id = job.start("dispatch").await;
+    job.admin.scan(&check_id, &job.asset_ids[..1]).await;
+    let sql = "UPDATE check_participants SET last_seen_at = now() - interval '1 minute'";
+    job.app.execute_sql(sql).await;
+
+    job.admin.scan(&check_id, &job.asset_ids[1..]).await;
+
+    let participants = &job.admin.get_check(&check_id).await["participants"];
+    assert_eq!(collect_field(participants, "state"), ["connected"]);
 }
