@@ -7,6 +7,7 @@ use std::time::Duration;
 
 use sqlx::PgPool;
 use tokio::sync::Notify;
+use tokio::time::timeout;
 use tokio_util::sync::CancellationToken;
 use uuid::Uuid;
 
@@ -14,7 +15,9 @@ use crate::access::begin_as_member;
 
 /// Companies take turns after this many assets, so that an import does not delay the others.
 const CHUNK_SIZE: i32 = 2000;
-const MIN_UPDATE_INTERVAL: Duration = Duration::from_millis(200);
+/// An update waits for a pause of this length, so that it does not compete with a burst of writes.
+const WRITE_PAUSE: Duration = Duration::from_millis(200);
+const MAX_UPDATE_DELAY: Duration = Duration::from_secs(5);
 
 #[derive(Default)]
 pub struct SearchIndexer {
@@ -43,9 +46,13 @@ impl SearchIndexer {
     async fn update_on_request(self: Arc<Self>, pool: PgPool) {
         loop {
             self.requests.notified().await;
-            tokio::time::sleep(MIN_UPDATE_INTERVAL).await;
+            timeout(MAX_UPDATE_DELAY, self.wait_for_write_pause()).await.ok();
             while self.index_pending_companies(&pool).await {}
         }
+    }
+
+    async fn wait_for_write_pause(&self) {
+        while timeout(WRITE_PAUSE, self.requests.notified()).await.is_ok() {}
     }
 
     /// Indexes one chunk for each company, and returns whether one of them has more.

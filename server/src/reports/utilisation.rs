@@ -1,3 +1,5 @@
+use std::collections::HashSet;
+
 use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
@@ -86,7 +88,8 @@ pub(super) async fn get_utilisation_report(
                ELSE greatest(picked_quantity, dispatched_quantity) END
              FROM windows JOIN pick_quantities USING (event_id)),
            usage AS (
-             SELECT model_id, count(DISTINCT event_id) FILTER (WHERE seconds > 0) AS event_count,
+             -- count(DISTINCT event_id) would sort every booking.
+             SELECT model_id, array_agg(event_id) FILTER (WHERE seconds > 0) AS event_ids,
                     sum(seconds)::bigint::numeric AS seconds
              FROM bookings GROUP BY model_id),
            stock AS (
@@ -94,7 +97,7 @@ pub(super) async fn get_utilisation_report(
                     coalesce(bulk_quantity, warehouse_count + event_count + maintenance_count) AS unit_count
              FROM models LEFT JOIN model_asset_counts ON model_id = id)
            SELECT id AS "id!", name AS "name!", unit_count::bigint AS "unit_count!",
-                  coalesce(event_count, 0) AS "event_count!", coalesce(seconds, 0) AS "booked_seconds!"
+                  coalesce(event_ids, '{}') AS "event_ids!", coalesce(seconds, 0) AS "booked_seconds!"
            FROM stock LEFT JOIN usage ON model_id = id
            WHERE unit_count > 0
            ORDER BY name_key"#,
@@ -111,7 +114,7 @@ pub(super) async fn get_utilisation_report(
             model_id: row.id,
             model: row.name,
             unit_count: row.unit_count,
-            event_count: row.event_count,
+            event_count: row.event_ids.iter().collect::<HashSet<_>>().len() as i64,
             utilisation_percent: compute_percent(row.booked_seconds, available_seconds)
                 .unwrap_or_default(),
         }
